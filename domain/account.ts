@@ -1,0 +1,19 @@
+import { z } from "zod"
+import { countSchema, idSchema, instantSchema } from "./values"
+
+export const allowancesSchema = z.object({
+  projects: countSchema,
+  modelCallsPerDay: countSchema,
+  transcriptionsPerDay: countSchema,
+})
+export type Allowances = z.infer<typeof allowancesSchema>
+
+export const accountSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  /** Rules, operations and jobs all refuse an account that is closing. */
+  status: z.enum(["active", "closing"]),
+  allowances: allowancesSchema,
+  createdAt: instantSchema,
+})
+export type Account = z.infer<typeof accountSchema>

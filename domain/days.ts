@@ -1,0 +1,45 @@
+import { TZDateMini } from "@date-fns/tz/date/mini"
+import { lightFormat } from "date-fns/lightFormat"
+
+export const SECOND_MS = 1000
+export const MINUTE_MS = 60 * SECOND_MS
+export const HOUR_MS = 60 * MINUTE_MS
+export const DAY_MS = 24 * HOUR_MS
+
+export function later(instant: Date | string, milliseconds: number): Date {
+  return new Date(new Date(instant).getTime() + milliseconds)
+}
+
+/** The calendar day that an instant falls on in a time zone. */
+export function dayIn(instant: Date | string, timeZone: string): string {
+  return lightFormat(new TZDateMini(new Date(instant), timeZone), "yyyy-MM-dd")
+}
+
+export function clockIn(instant: Date | string, timeZone: string): string {
+  return lightFormat(new TZDateMini(new Date(instant), timeZone), "HH:mm")
+}
+
+/** The instant at which a wall clock in that zone shows this day and time. */
+export function instantAt(day: string, clock: string, timeZone: string): Date {
+  const wall = new Date(`${day}T${clock}:00Z`)
+  const [year, month, date] = [wall.getUTCFullYear(), wall.getUTCMonth(), wall.getUTCDate()]
+  const zoned = new TZDateMini(
+    year,
+    month,
+    date,
+    wall.getUTCHours(),
+    wall.getUTCMinutes(),
+    timeZone,
+  )
+  return new Date(zoned.getTime())
+}
+
+export function shiftDay(day: string, by: number): string {
+  return later(day, by * DAY_MS)
+    .toISOString()
+    .slice(0, 10)
+}
+
+export function daysFrom(firstDay: string, count: number): string[] {
+  return Array.from({ length: count }, (_, index) => shiftDay(firstDay, index))
+}

@@ -1,0 +1,91 @@
+import { z } from "zod"
+import { channelTypeSchema, lengthRuleSchema, MASTODON_LENGTH } from "./channel"
+import { countSchema, idSchema, instantSchema, translationsSchema } from "./values"
+
+export const draftKindSchema = z.enum(["post", "community", "reply"])
+export type DraftKind = z.infer<typeof draftKindSchema>
+
+export const draftStatusSchema = z.enum([
+  "waiting",
+  "rewriting",
+  "approved",
+  "dropped",
+  "posted",
+  "failed",
+])
+export type DraftStatus = z.infer<typeof draftStatusSchema>
+
+export const sourcePostSchema = z.object({
+  /** Its id on the channel. */
+  id: z.string().optional(),
+  author: z.string(),
+  text: z.string(),
+  url: z.string(),
+  postedAt: instantSchema,
+})
+export type SourcePost = z.infer<typeof sourcePostSchema>
+
+/** Something in the text that neither the facts nor the owner vouch for. */
+export const flagSchema = z.object({
+  type: z.enum(["price", "date", "link", "mention"]),
+  text: z.string(),
+})
+export type Flag = z.infer<typeof flagSchema>
+
+export const draftFailureSchema = z.object({
+  /** `stopped` when the owner stopped it. */
+  reason: z.string(),
+  translations: translationsSchema,
+  /** Where to look whether the post went out after all. */
+  url: z.string().optional(),
+})
+
+export const draftSchema = z.object({
+  id: idSchema,
+  projectId: idSchema,
+  kind: draftKindSchema,
+  status: draftStatusSchema,
+  /** Rises whenever what would go out changes. */
+  revision: z.int(),
+
+  /** The channel's name. */
+  channel: z.string(),
+  channelId: idSchema,
+  channelType: channelTypeSchema.default("mastodon"),
+  channelAccount: z.string().optional(),
+  lengthRule: lengthRuleSchema.default(MASTODON_LENGTH),
+
+  /** A few words for lists and the feed; never published. */
+  title: z.string().default(""),
+  text: z.string(),
+  mediaUrls: z.array(z.string()).default([]),
+  /** In the order of `mediaUrls`: each picture's description and its content when drafted. */
+  media: z.array(z.object({ alt: z.string(), sha256: z.string() })).default([]),
+  reason: z.string().optional(),
+  sourcePost: sourcePostSchema.optional(),
+  flags: z.array(flagSchema).default([]),
+  topic: z.string().optional(),
+  planItemId: idSchema.optional(),
+  /** Marks this draft's links to the owner's site, so that visits are credited to it. */
+  linkTag: z.string().optional(),
+  /** The agent's own wording, once the owner has changed it. */
+  agentText: z.string().optional(),
+  /** Why the last rewrite brought no new text. */
+  rewriteFailure: translationsSchema.optional(),
+
+  scheduledAt: instantSchema.optional(),
+  approvedAt: instantSchema.optional(),
+  /** From here on the owner can no longer stop it. */
+  sendingSince: instantSchema.optional(),
+  /** When a manual channel's post fell due and became the owner's task. */
+  handedOverAt: instantSchema.optional(),
+  postedAt: instantSchema.optional(),
+  postUrl: z.string().optional(),
+  /** The post's id on the channel. */
+  remoteId: z.string().optional(),
+  reactions: countSchema.optional(),
+  failure: draftFailureSchema.optional(),
+  createdAt: instantSchema.optional(),
+  updatedAt: instantSchema,
+})
+export type Draft = z.infer<typeof draftSchema>

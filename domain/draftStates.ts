@@ -1,0 +1,18 @@
+import type { DraftStatus } from "./draft"
+
+/** Every move that a draft can make. */
+const MOVES = {
+  approve: { from: "waiting", to: "approved" },
+  rewrite: { from: "waiting", to: "rewriting" },
+  drop: { from: "waiting", to: "dropped" },
+  endRewrite: { from: "rewriting", to: "waiting" },
+  post: { from: "approved", to: "posted" },
+  fail: { from: "approved", to: "failed" },
+} as const satisfies Record<string, { from: DraftStatus; to: DraftStatus }>
+
+export type DraftMove = keyof typeof MOVES
+
+/** Where the move leads, or undefined if a draft in this status can't make it. */
+export function statusAfter(status: DraftStatus, move: DraftMove): DraftStatus | undefined {
+  return MOVES[move].from === status ? MOVES[move].to : undefined
+}

@@ -1,0 +1,45 @@
+import { z } from "zod"
+import { emailSchema, languageSchema } from "../values"
+import { done } from "./common"
+
+export const CODE_LENGTH = 6
+export const SHORTEST_PASSWORD = 10
+
+/** Mail programs and people add spaces and dashes. */
+export const codeSchema = z
+  .string()
+  .max(32)
+  .transform((typed) => typed.replace(/[\s-]/g, ""))
+  .pipe(z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`)))
+
+/** Callable without being signed in. */
+export const openOperations = {
+  requestCode: {
+    input: z.strictObject({
+      email: emailSchema,
+      locale: languageSchema.optional(),
+      signUp: z.boolean().optional(),
+    }),
+    result: done,
+  },
+  verifyCode: {
+    input: z.strictObject({ email: emailSchema, code: codeSchema }),
+    result: z.object({ token: z.string() }),
+  },
+}
+
+export const accountOperations = {
+  describeServer: {
+    input: z.strictObject({}),
+    result: z.object({
+      /** Whether a push gateway announces new drafts. */
+      pushes: z.boolean(),
+      ownServer: z.boolean(),
+    }),
+  },
+  setPassword: {
+    input: z.strictObject({ password: z.string().min(SHORTEST_PASSWORD).max(200) }),
+    result: done,
+  },
+  deleteAccount: { input: z.strictObject({ code: codeSchema }), result: done },
+}

@@ -1,0 +1,22 @@
+import { z } from "zod"
+import { draftStatusSchema } from "./draft"
+import { clockSchema, daySchema, idSchema, instantSchema } from "./values"
+
+export const planItemSchema = z.object({
+  id: idSchema,
+  projectId: idSchema,
+  /** `date` and `time` are in the project's time zone; `at` is the same moment for any other. */
+  date: daySchema,
+  time: clockSchema,
+  at: instantSchema,
+  channel: z.string(),
+  channelId: idSchema.optional(),
+  title: z.string(),
+  topic: z.string().optional(),
+  reason: z.string().optional(),
+  status: z.enum(["planned", "waiting", "posted"]),
+  draftId: idSchema.optional(),
+  /** Follows the draft, so that the plan reads no drafts. A dropped slot stays stored, unshown. */
+  draftStatus: draftStatusSchema.optional(),
+})
+export type PlanItem = z.infer<typeof planItemSchema>

@@ -1,0 +1,68 @@
+import { z } from "zod"
+import { allowancesSchema } from "./account"
+import { draftStatusSchema } from "./draft"
+
+/** Why the server says no, and the callable error code that each reason travels under. */
+export const REFUSAL_CODES = {
+  /** With `field`. */
+  invalid: "invalid-argument",
+  emptyText: "invalid-argument",
+  /** With `field` and `limit`. */
+  tooLong: "invalid-argument",
+  /** A channel's credentials were tried and failed; with `field` and `cause`. */
+  channelRefused: "invalid-argument",
+  signedOut: "unauthenticated",
+  wrongPassword: "unauthenticated",
+  wrongCode: "permission-denied",
+  noAccount: "permission-denied",
+  notFound: "not-found",
+  /** These two come with the draft's `status`. */
+  handled: "aborted",
+  changed: "aborted",
+  /** It is too late to stop the post. */
+  sending: "aborted",
+  tooManyTries: "resource-exhausted",
+  /** With `allowance` and `limit`. */
+  allowance: "resource-exhausted",
+  /** The operator left out a `setting`. */
+  notConfigured: "failed-precondition",
+  mailFailed: "unavailable",
+} as const
+export type RefusalReason = keyof typeof REFUSAL_CODES
+
+export const CHANNEL_CAUSES = ["blocked", "unreachable", "notMastodon", "token", "scope"] as const
+
+export const refusalDetailsSchema = z.object({
+  reason: z.enum(Object.keys(REFUSAL_CODES) as RefusalReason[]),
+  field: z.string().optional(),
+  limit: z.number().optional(),
+  status: draftStatusSchema.optional(),
+  cause: z.enum(CHANNEL_CAUSES).optional(),
+  allowance: allowancesSchema.keyof().optional(),
+  setting: z.string().optional(),
+})
+export type RefusalDetails = z.infer<typeof refusalDetailsSchema>
+
+/** An expected no. Clients word it from `details`; the message is for programmers and logs. */
+export class Refusal extends Error {
+  constructor(
+    message: string,
+    readonly details: RefusalDetails,
+  ) {
+    super(message)
+  }
+}
+
+/** Parses a caller's input, or refuses it and names the first field at fault. */
+export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const parsed = schema.safeParse(input)
+  if (parsed.success) return parsed.data
+  const issue = parsed.error.issues[0]
+  const field = issue?.code === "unrecognized_keys" ? issue.keys[0] : issue?.path.join(".")
+  throw new Refusal(
+    `${field || "input"}: ${issue?.message}`,
+    issue?.code === "too_big"
+      ? { reason: "tooLong", field, limit: Number(issue.maximum) }
+      : { reason: "invalid", field },
+  )
+}

@@ -1,0 +1,7 @@
+export const SITE_PAGES = ["account", "project", "channels", "strategy"] as const
+export type SitePage = (typeof SITE_PAGES)[number]
+
+/** The page stands in the fragment, so that any static web server can serve the site. */
+export function siteLink(siteUrl: string, page: SitePage, projectId?: string): string {
+  return `${siteUrl.replace(/\/+$/, "")}/#/${page}${projectId ? `/${projectId}` : ""}`
+}

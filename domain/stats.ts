@@ -1,0 +1,37 @@
+import { z } from "zod"
+import { countSchema, daySchema, idSchema, instantSchema } from "./values"
+
+export const SOURCES = ["search", "social", "direct", "referral", "other"] as const
+export type Source = (typeof SOURCES)[number]
+
+/** Twice the longest period, so that it can be compared with the one before. */
+export const STATS_DAYS = 56
+
+export const visitorDaySchema = z.object({
+  date: daySchema,
+  count: countSchema,
+  sources: z.partialRecord(z.enum(SOURCES), countSchema).default({}),
+  /** Visitors by the id of the draft whose link brought them. */
+  posts: z.record(idSchema, countSchema).default({}),
+})
+export type VisitorDay = z.infer<typeof visitorDaySchema>
+
+/** One for each project, under the project's id. "All projects" is summed from these. */
+export const statsSchema = z.object({
+  id: idSchema,
+  projectId: idSchema,
+  /** The first of the seven days that `sources`, `postsPublished` and `repliesSent` cover. */
+  periodStart: daySchema,
+  visitorsDaily: z.array(visitorDaySchema),
+  sources: z.array(z.object({ name: z.enum(SOURCES), count: countSchema })),
+  postsPublished: countSchema,
+  repliesSent: countSchema,
+  pendingApprovals: countSchema,
+  /** The posts that `visitorsDaily` names. */
+  creditedPosts: z
+    .array(z.object({ id: idSchema, title: z.string(), channel: z.string(), at: instantSchema }))
+    .default([]),
+  /** Absent until the project's website has reported a visit. */
+  firstVisitAt: instantSchema.optional(),
+})
+export type Stats = z.infer<typeof statsSchema>

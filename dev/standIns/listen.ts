@@ -1,0 +1,42 @@
+import { once } from "node:events"
+import { createServer, type RequestListener, type Server } from "node:http"
+import type { AddressInfo } from "node:net"
+
+export const LOOPBACK = "127.0.0.1"
+
+export interface Place {
+  /** Any free one, unless given. */
+  port?: number
+  /** This computer's address on the local network, where a phone is to reach the server too. */
+  lanHost?: string
+}
+
+export interface Running {
+  /** For programs on this computer. */
+  url: string
+  /** For links that a person opens, perhaps on a phone. */
+  publicUrl: string
+  close: () => Promise<void>
+}
+
+export function bindHost({ lanHost }: Place): string {
+  return lanHost ? "0.0.0.0" : LOOPBACK
+}
+
+export function listen(handler: RequestListener, place: Place = {}): Promise<Running> {
+  return open(createServer(handler), "http", place)
+}
+
+export async function open(server: Server, scheme: string, place: Place): Promise<Running> {
+  await once(server.listen(place.port ?? 0, bindHost(place)), "listening")
+  const { port } = server.address() as AddressInfo
+  return {
+    url: `${scheme}://${LOOPBACK}:${port}`,
+    publicUrl: `${scheme}://${place.lanHost ?? LOOPBACK}:${port}`,
+    close: async () => {
+      const closed = once(server.close(), "close")
+      server.closeAllConnections()
+      await closed
+    },
+  }
+}

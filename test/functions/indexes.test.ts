@@ -1,0 +1,22 @@
+import { describeList, LISTS, type ListName } from "@domain/lists"
+import { NOW } from "../support/rows"
+import { missingIndex } from "./support/indexes"
+
+const params = { id: "dough", limit: 20, since: NOW, from: NOW, until: NOW }
+
+test.each(Object.keys(LISTS) as ListName[])("the list %s has its indexes", (name) => {
+  for (const scope of ["all", "bakery"]) {
+    const { collection, ...shape } = describeList(name, { ...params, scope })
+    expect(missingIndex(collection, shape)).toBeUndefined()
+  }
+})
+
+test("a query without an index is noticed", () => {
+  const filters = [["status", "==", "posted"]] as const
+  expect(missingIndex("drafts", { filters, order: ["postedAt", "asc"] })).toBe(
+    "drafts: status, postedAt asc",
+  )
+  expect(missingIndex("tasks", { filters: [...filters, ["doneAt", ">", NOW]] })).toBe(
+    "tasks: status, doneAt asc",
+  )
+})

@@ -1,0 +1,104 @@
+import { randomUUID } from "node:crypto"
+import { deleteApp, initializeApp } from "firebase-admin/app"
+import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { CollectionName } from "@domain/collections"
+import type { OperationName } from "@domain/operations"
+import { markDueJobs } from "@functions/jobs/markDueJobs"
+import { perform } from "@functions/operations/perform"
+import { runtimeFor, type AddressPolicy, type Surroundings } from "@functions/runtime/runtime"
+import { SECRET_NAMES, type SettingName } from "@functions/runtime/settings"
+import { Store } from "@functions/runtime/store"
+import { TRIGGERS } from "@functions/triggers"
+import { anAccount, NOW } from "../../support/rows"
+import { missingIndex } from "./indexes"
+
+type TriggerName = keyof typeof TRIGGERS
+
+/** Tests reach the servers that they start, and nothing else: no name resolves. */
+const LOOPBACK_ONLY: AddressPolicy = {
+  permits: ({ range }) => range === "loopback",
+  lookup: (hostname, _options, answer) =>
+    answer(Object.assign(new Error(`${hostname} is unknown`), { code: "ENOTFOUND" }), ""),
+}
+
+class IndexCheckingStore extends Store {
+  override query(...[collection, shape]: Parameters<Store["query"]>) {
+    const missing = missingIndex(collection.id, shape)
+    if (missing) throw new Error(`firestore.indexes.json lacks ${missing}`)
+    return super.query(collection, shape)
+  }
+}
+
+/**
+ * The server's code in this process, on an empty project of the emulators, with a clock that the
+ * test moves. Triggers fire when the test calls `settle`.
+ */
+export class World {
+  readonly app = initializeApp({ projectId: `demo-${randomUUID().slice(0, 18)}` }, randomUUID())
+  readonly store = new IndexCheckingStore(this.app)
+  settings: Partial<Record<SettingName, string>> = { SERVER_SECRET: randomUUID() }
+  time = new Date(NOW)
+  readonly surroundings: Surroundings = {
+    app: this.app,
+    store: this.store,
+    readSetting: (name) => this.settings[name],
+    addresses: LOOPBACK_ONLY,
+    now: () => this.time,
+  }
+  readonly runtime = runtimeFor(this.surroundings, SECRET_NAMES)
+  private readonly delivered = new Map<string, DocumentSnapshot>()
+
+  advance(milliseconds: number) {
+    this.time = new Date(this.time.getTime() + milliseconds)
+  }
+
+  async addOwner(uid = "owner", fields = {}) {
+    await this.store
+      .account(uid)
+      .set(anAccount({ id: uid, email: `${uid}@example.com`, ...fields }))
+    return uid
+  }
+
+  async put(uid: string, name: CollectionName, ...rows: { id: string }[]) {
+    const batch = this.store.db.batch()
+    for (const row of rows) batch.set(this.store.doc(uid, name, row.id), row)
+    await batch.commit()
+  }
+
+  call<Name extends OperationName>(uid: string | undefined, name: Name, input: unknown = {}) {
+    return perform(this.surroundings, name, { uid, address: "127.0.0.1" }, input)
+  }
+
+  /** Fires a trigger for each document written since it last fired; answers how many there were. */
+  async fire(name: Exclude<TriggerName, "noteChange">) {
+    const { document, secrets, react } = TRIGGERS[name]
+    const pattern = document.split("/")
+    const { docs } = await this.store.db.collectionGroup(pattern.at(-2)!).get()
+    const written = docs.filter(
+      (doc) => !this.delivered.get(doc.ref.path)?.updateTime?.isEqual(doc.updateTime),
+    )
+    for (const after of written) {
+      const before = this.delivered.get(after.ref.path) ?? (await after.ref.parent.doc().get())
+      this.delivered.set(after.ref.path, after)
+      const segments = after.ref.path.split("/")
+      const params = Object.fromEntries(
+        pattern.flatMap((part, at) => (part[0] === "{" ? [[part.slice(1, -1), segments[at]]] : [])),
+      )
+      await react(runtimeFor(this.surroundings, secrets), { before, after, params })
+    }
+    return written.length
+  }
+
+  /** Runs the schedule once, then the job and draft triggers until nothing changes any more. */
+  async settle() {
+    await markDueJobs(this.surroundings)
+    for (let round = 0; round < 50; round++) {
+      if ((await this.fire("followDraft")) + (await this.fire("runJob")) === 0) return
+    }
+    throw new Error("The triggers never came to rest")
+  }
+
+  close() {
+    return deleteApp(this.app)
+  }
+}

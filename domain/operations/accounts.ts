@@ -4,6 +4,7 @@ import { done } from "./common"
 
 export const CODE_LENGTH = 6
 export const SHORTEST_PASSWORD = 10
+export const LONGEST_PASSWORD = 200
 
 /** Mail programs and people add spaces and dashes. */
 export const codeSchema = z
@@ -38,7 +39,7 @@ export const accountOperations = {
     }),
   },
   setPassword: {
-    input: z.strictObject({ password: z.string().min(SHORTEST_PASSWORD).max(200) }),
+    input: z.strictObject({ password: z.string().min(SHORTEST_PASSWORD).max(LONGEST_PASSWORD) }),
     result: done,
   },
   deleteAccount: { input: z.strictObject({ code: codeSchema }), result: done },

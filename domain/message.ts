@@ -1,5 +1,14 @@
 import { z } from "zod"
-import { idSchema, instantSchema } from "./values"
+import { idSchema, instantSchema, languageSchema, translationsSchema } from "./values"
+
+/** A figure card's `refId`. Its number is read from Stats, for the thread's scope and the week. */
+export const FIGURE_NAMES = [
+  "visitors",
+  "postsPublished",
+  "repliesSent",
+  "pendingApprovals",
+] as const
+export type FigureName = (typeof FIGURE_NAMES)[number]
 
 export const cardSchema = z.object({
   type: z.enum(["draft", "task", "figure"]),
@@ -9,6 +18,15 @@ export const cardSchema = z.object({
 })
 export type Card = z.infer<typeof cardSchema>
 
+/** How far the agent is with an owner's message. Sending the same id again retries. */
+export const answerProgressSchema = z.object({
+  state: z.enum(["pending", "given", "failed"]),
+  /** An answer that is still pending after this counts as failed. */
+  dueBy: instantSchema,
+  problem: translationsSchema.optional(),
+})
+export type AnswerProgress = z.infer<typeof answerProgressSchema>
+
 export const messageSchema = z.object({
   id: idSchema,
   projectId: idSchema,
@@ -17,5 +35,9 @@ export const messageSchema = z.object({
   cards: z.array(cardSchema),
   sentAt: instantSchema,
   state: z.enum(["sending", "sent", "failed"]),
+  /** These three are on the owner's messages only. */
+  answer: answerProgressSchema.optional(),
+  locale: languageSchema.optional(),
+  timeZone: z.string().optional(),
 })
 export type ChatMessage = z.infer<typeof messageSchema>

@@ -16,6 +16,14 @@ export const visitorDaySchema = z.object({
 })
 export type VisitorDay = z.infer<typeof visitorDaySchema>
 
+export const creditedPostSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  channel: z.string(),
+  at: instantSchema,
+})
+export type CreditedPost = z.infer<typeof creditedPostSchema>
+
 /** One for each project, under the project's id. "All projects" is summed from these. */
 export const statsSchema = z.object({
   id: idSchema,
@@ -28,9 +36,7 @@ export const statsSchema = z.object({
   repliesSent: countSchema,
   pendingApprovals: countSchema,
   /** The posts that `visitorsDaily` names. */
-  creditedPosts: z
-    .array(z.object({ id: idSchema, title: z.string(), channel: z.string(), at: instantSchema }))
-    .default([]),
+  creditedPosts: z.array(creditedPostSchema).default([]),
   /** Absent until the project's website has reported a visit. */
   firstVisitAt: instantSchema.optional(),
 })

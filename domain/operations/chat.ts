@@ -3,6 +3,27 @@ import { idSchema, languageSchema, timeZoneSchema } from "../values"
 import { done } from "./common"
 
 export const LONGEST_MESSAGE = 4000
+export const LARGEST_AUDIO_BYTES = 4 * 1024 * 1024
+
+/** Transcription servers tell a recording's format by its file name. */
+export const AUDIO_EXTENSIONS = {
+  "audio/mp4": "m4a",
+  "audio/m4a": "m4a",
+  "audio/x-m4a": "m4a",
+  "audio/webm": "webm",
+  "audio/ogg": "ogg",
+  "audio/mpeg": "mp3",
+  "audio/wav": "wav",
+  "audio/x-wav": "wav",
+  "audio/flac": "flac",
+} as const
+
+/** Yields the bare type: `audio/webm` for `audio/webm;codecs=opus`. */
+const audioTypeSchema = z
+  .string()
+  .max(200)
+  .transform((type) => type.replace(/;.*/, "").trim().toLowerCase())
+  .pipe(z.enum(Object.keys(AUDIO_EXTENSIONS) as (keyof typeof AUDIO_EXTENSIONS)[]))
 
 export const chatOperations = {
   sendMessage: {
@@ -16,7 +37,13 @@ export const chatOperations = {
     result: done,
   },
   transcribe: {
-    input: z.strictObject({ audio: z.string(), mimeType: z.string(), locale: languageSchema }),
+    input: z.strictObject({
+      /** Base64, of at most `LARGEST_AUDIO_BYTES`. */
+      audio: z.string().min(1),
+      mimeType: audioTypeSchema,
+      locale: languageSchema,
+    }),
+    /** Empty where nothing was understood. */
     result: z.object({ text: z.string() }),
   },
 }

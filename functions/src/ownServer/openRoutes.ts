@@ -1,0 +1,42 @@
+import { Router } from "express"
+import {
+  API_VERSION,
+  passwordGrantSchema,
+  refreshGrantSchema,
+  type Health,
+} from "@domain/ownServer"
+import { parseOrRefuse } from "@domain/refusal"
+import { callerAddress } from "../runtime/callerAddress"
+import type { Runtime } from "../runtime/runtime"
+import { jsonBody } from "./exchange"
+import { grantForPassword, grantForRefreshToken } from "./grants"
+import { endSession, sessionOf } from "./sessions"
+
+/** The routes that need no access token. */
+export function openRoutes(runtime: Runtime): Router {
+  const routes = Router()
+
+  routes.get("/health", (_request, response) => {
+    const siteUrl = runtime.settings.optional("SITE_URL")
+    response.json({ service: "nodpost", version: API_VERSION, siteUrl } satisfies Health)
+  })
+
+  routes.post("/token", async (request, response) => {
+    const body = jsonBody(request) ?? {}
+    if (Object.hasOwn(body, "refreshToken")) {
+      const { refreshToken } = parseOrRefuse(refreshGrantSchema, body)
+      response.json(await grantForRefreshToken(runtime, refreshToken))
+    } else {
+      const grant = parseOrRefuse(passwordGrantSchema, body)
+      response.json(await grantForPassword(runtime, callerAddress(request), grant))
+    }
+  })
+
+  routes.post("/revoke", async (request, response) => {
+    const { refreshToken } = parseOrRefuse(refreshGrantSchema, jsonBody(request))
+    await endSession(runtime, sessionOf(runtime, refreshToken))
+    response.json({})
+  })
+
+  return routes
+}

@@ -3,6 +3,16 @@ import { idSchema, languageSchema, timeZoneSchema } from "../values"
 import { webAddressSchema } from "../webAddress"
 import { done } from "./common"
 
+/** A blank field means none. A single word is a slip rather than a host. */
+const websiteSchema = z
+  .string()
+  .transform((typed) => typed.trim() || undefined)
+  .pipe(
+    webAddressSchema
+      .refine((address) => new URL(address).hostname.includes("."), "Not a website's address")
+      .optional(),
+  )
+
 export const projectOperations = {
   saveProject: {
     input: z.strictObject({
@@ -11,7 +21,7 @@ export const projectOperations = {
       description: z.string().trim().min(1).max(2000),
       language: languageSchema,
       timeZone: timeZoneSchema,
-      website: webAddressSchema.optional(),
+      website: websiteSchema.optional(),
     }),
     result: z.object({ projectId: idSchema }),
   },

@@ -2,7 +2,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme"
 import { z } from "zod"
 import { approvableAtAGlance, PREVIEW_LENGTH } from "./approval"
 import type { Draft, DraftKind } from "./draft"
-import { idSchema, type Language, type Translations } from "./values"
+import { idSchema, instantSchema, type Language, type Translations } from "./values"
 
 /** The category of the notifications that carry the Approve action. */
 export const NOTIFICATION_CATEGORY = "approvableDraft"
@@ -15,6 +15,8 @@ export const announcementSchema = z.object({
   heading: z.string(),
   text: z.string(),
   approvable: z.boolean(),
+  /** A notification may be pressed hours later, when its draft has turned late. */
+  scheduledAt: instantSchema.optional(),
 })
 export type Announcement = z.infer<typeof announcementSchema>
 
@@ -68,6 +70,7 @@ export function announcementFor(draft: Draft, occasion: Occasion): Announcement 
     heading,
     text,
     approvable: approveInline && showsAll && approvableAtAGlance(draft, now),
+    scheduledAt: draft.scheduledAt,
   }
 }
 

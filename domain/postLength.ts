@@ -1,16 +1,47 @@
 import { countGraphemes } from "unicode-segmenter/grapheme"
 import type { LengthRule } from "./channel"
 
-const LINK = /\bhttps?:\/\/[^\s<>"]*[^\s<>".,;:!?)]/gi
-const REMOTE_MENTION = /(^|[^\w/=])(@\w[\w.-]*)@[\w.-]*\w/g
+const WORD = String.raw`[\p{L}\p{M}\p{N}_]`
+const LABEL = `(?:${WORD}|-)+`
+const AUTHORITY = String.raw`(?:[\w.:%~-]+@)?${LABEL}(?:\.${LABEL})*(?::\d+)?`
+const IN_PATH = String.raw`[^\s<>()?]`
+const BRACKETED = String.raw`\((?:${IN_PATH}|\(${IN_PATH}+\))+\)`
+const ENDS_PATH = String.raw`[^\s<>()?!*"'「」;:=,.$%[\]~&|@]`
+const PATH = `/(?:(?:${IN_PATH}|${BRACKETED})*(?:${ENDS_PATH}|${BRACKETED}))?`
+const ENDS_QUERY = String.raw`[\w&=#/-]|[^\s\0-\x9f]`
+const QUERY = String.raw`\?(?:${ENDS_QUERY}|[!?*'();:+$%[\].,~|@^])*(?:${ENDS_QUERY})`
+
+/** Finds http(s) links, and ends each where Mastodon does: before the sentence's punctuation. */
+export const LINK = new RegExp(
+  `(?<![a-z0-9@$#])https?://${AUTHORITY}(?:${PATH})?(?:${QUERY})?`,
+  "giu",
+)
+
+/** Finds `@name` and `@name@domain`. The first group is the part without the domain. */
+export const MENTION = new RegExp(
+  String.raw`(?<![=/]|${WORD})(@\w+(?:[.-]+\w+)*)(?:@${WORD}+(?:[.-]+${WORD}+)*)?`,
+  "gu",
+)
+
+/** Mastodon counts any other link in full: one to an IP address, say, or with a user name. */
+const TO_A_DOMAIN = /^https?:\/\/[^/?@]+\.(?:\p{L}{2,}|xn--[\w-]+)(?::\d+)?(?:[/?]|$)/iu
+const LONGEST_LINK = 4096
+
+export function withoutMentionDomains(text: string): string {
+  return text.replace(MENTION, "$1")
+}
 
 /** The length as the channel counts it. */
 export function postLength(text: string, { linkLength }: LengthRule): number {
   if (linkLength === undefined) return countGraphemes(text)
-  return countGraphemes(text.replace(LINK, "x".repeat(linkLength)).replace(REMOTE_MENTION, "$1$2"))
+  const shortened = text.replace(LINK, (link) =>
+    link.length <= LONGEST_LINK && TO_A_DOMAIN.test(link) ? "x".repeat(linkLength) : link,
+  )
+  return countGraphemes(withoutMentionDomains(shortened))
 }
 
 export function textProblem(text: string, rule: LengthRule): "emptyText" | "tooLong" | undefined {
-  if (!text.trim()) return "emptyText"
+  // Zero-width characters survive `trim`, and show as little as spaces do.
+  if (!/[^\s\p{Cf}]/u.test(text)) return "emptyText"
   return postLength(text, rule) > rule.limit ? "tooLong" : undefined
 }

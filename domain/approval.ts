@@ -10,6 +10,15 @@ export function isLate(draft: Pick<Draft, "scheduledAt">, now: Date): boolean {
   return draft.scheduledAt !== undefined && later(draft.scheduledAt, HOUR_MS) < now
 }
 
+/** When an approved draft is to go out: at its time or on its approval, whichever is later. */
+export function dueTime({
+  scheduledAt,
+  approvedAt,
+}: Pick<Draft, "scheduledAt" | "approvedAt">): Date {
+  const times = [scheduledAt, approvedAt].map((time) => new Date(time ?? 0).getTime())
+  return new Date(Math.max(...times))
+}
+
 /**
  * Whether a preview may carry an Approve button: it must show all that would go out, and nothing
  * about the draft may call for a closer look. Pass the draft with the owner's unsent edit in it.

@@ -15,6 +15,8 @@ export const lengthRuleSchema = z.object({
 export type LengthRule = z.infer<typeof lengthRuleSchema>
 
 export const MASTODON_LENGTH: LengthRule = { limit: 500, linkLength: 23 }
+/** For channels that can't be asked for their limit. */
+export const PLAIN_LENGTH: LengthRule = { limit: 5000 }
 
 export const channelSchema = z.object({
   id: idSchema,
@@ -29,6 +31,8 @@ export const channelSchema = z.object({
   url: z.string().optional(),
   lengthRule: lengthRuleSchema,
   state: z.enum(["connected", "refused"]),
+  /** When its access was last given and tried. */
+  connectedAt: instantSchema.optional(),
   createdAt: instantSchema,
 })
 export type Channel = z.infer<typeof channelSchema>

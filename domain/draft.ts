@@ -39,6 +39,7 @@ export const draftFailureSchema = z.object({
   /** Where to look whether the post went out after all. */
   url: z.string().optional(),
 })
+export type DraftFailure = z.infer<typeof draftFailureSchema>
 
 export const draftSchema = z.object({
   id: idSchema,
@@ -77,6 +78,8 @@ export const draftSchema = z.object({
   approvedAt: instantSchema.optional(),
   /** From here on the owner can no longer stop it. */
   sendingSince: instantSchema.optional(),
+  /** When a rate limit or an outage first held it up. It is tried again until it is a day late. */
+  delayedSince: instantSchema.optional(),
   /** When a manual channel's post fell due and became the owner's task. */
   handedOverAt: instantSchema.optional(),
   postedAt: instantSchema.optional(),
@@ -85,6 +88,8 @@ export const draftSchema = z.object({
   remoteId: z.string().optional(),
   reactions: countSchema.optional(),
   failure: draftFailureSchema.optional(),
+  /** The draft that "Draft again" made of this failed one. */
+  redraftedAs: idSchema.optional(),
   createdAt: instantSchema.optional(),
   updatedAt: instantSchema,
 })

@@ -1,0 +1,13 @@
+import { PLAIN_LENGTH } from "@domain/channel"
+import { NOTHING_TO_READ, type ChannelDriver } from "./driver"
+
+/** The owner posts by hand, as whoever they like. The address is only a link, and never fetched. */
+export const manual: ChannelDriver = {
+  identify: async (_outside, { address }) => ({
+    address,
+    url: address,
+    account: "",
+    lengthRule: PLAIN_LENGTH,
+  }),
+  open: () => ({ ...NOTHING_TO_READ, prepare: async () => undefined }),
+}

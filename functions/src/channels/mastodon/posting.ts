@@ -1,0 +1,104 @@
+import { setTimeout as pause } from "node:timers/promises"
+import { z } from "zod"
+import { later, MINUTE_MS, SECOND_MS } from "@domain/days"
+import type { Draft, SourcePost } from "@domain/draft"
+import { withoutMentionDomains } from "@domain/postLength"
+import type { OutgoingPost, Picture, Receipt } from "../driver"
+import { ChannelProblem, orProblem } from "../problem"
+import type { MastodonApi } from "./api"
+import {
+  createdSchema,
+  listOf,
+  plainText,
+  statusSchema,
+  type Created,
+  type Status,
+} from "./entities"
+import { readOwnAccount, readStatus } from "./reading"
+
+const CLOCK_DRIFT_MS = 2 * MINUTE_MS
+const PAUSES_WHILE_PROCESSING = [0.1, 1, 2, 4, 8].map((seconds) => seconds * SECOND_MS)
+
+const attachmentSchema = z.object({ id: z.string(), url: z.string().nullish() })
+const searchSchema = z.object({ statuses: listOf(statusSchema) })
+
+export async function preparePost(
+  api: MastodonApi,
+  post: OutgoingPost,
+): Promise<() => Promise<Receipt>> {
+  // A read comes first: if it meets a 502 or a timeout, that can be waited out. A post's can't.
+  const source = post.sourcePost && (await readUnchangedSource(api, post.sourcePost))
+  if (!source) await readOwnAccount(api)
+
+  const mediaIds = await Promise.all(post.pictures.map((picture) => upload(api, picture)))
+  const fields = {
+    status: post.text,
+    language: post.language,
+    visibility: source?.visibility ?? "public",
+    in_reply_to_id: source?.id,
+    media_ids: mediaIds,
+  }
+
+  return async () => {
+    const created = await api.post("v1/statuses", createdSchema, fields, post.id)
+    // The spam filter answers a reply with a status that it never saved.
+    const vanished = source && (await orProblem(readStatus(api, created.id))) === undefined
+    if (vanished) throw new ChannelProblem("unclear")
+    return receiptFor(created)
+  }
+}
+
+export async function findSent(
+  api: MastodonApi,
+  post: Pick<Draft, "text" | "sourcePost">,
+  since: string,
+): Promise<Receipt | undefined> {
+  const { id } = await readOwnAccount(api)
+  const path = `v1/accounts/${encodeURIComponent(id)}/statuses?limit=40`
+  const sent = (await api.get(path, listOf(statusSchema))).find(
+    (status) =>
+      !status.reblog &&
+      status.created_at >= later(since, -CLOCK_DRIFT_MS) &&
+      (!post.sourcePost?.id || status.in_reply_to_id === post.sourcePost.id) &&
+      gist(plainText(status.content)) === gist(post.text),
+  )
+  return sent && receiptFor(sent)
+}
+
+/** What is left of a text however a server renders its spaces, mentions and markdown. */
+function gist(text: string): string {
+  return withoutMentionDomains(text)
+    .replace(/[\s\p{P}`~>]/gu, "")
+    .toLowerCase()
+}
+
+function receiptFor({ id, url, uri }: Created): Receipt {
+  return { remoteId: id, postUrl: url ?? uri }
+}
+
+async function readUnchangedSource(api: MastodonApi, shown: SourcePost): Promise<Status> {
+  const source = await (shown.id ? readStatus(api, shown.id) : findByUrl(api, shown.url))
+  if (!source) throw new ChannelProblem("sourceGone")
+  const text = plainText(source.content)
+  if (source.edited_at && text !== shown.text) {
+    throw new ChannelProblem("sourceChanged", { sourcePost: { ...shown, text } })
+  }
+  return source
+}
+
+async function findByUrl(api: MastodonApi, url: string): Promise<Status | undefined> {
+  const query = new URLSearchParams({ q: url, type: "statuses", resolve: "true" })
+  const found = await api.find(`v2/search?${query}`, searchSchema)
+  return found?.statuses.find((status) => status.url === url || status.uri === url)
+}
+
+async function upload(api: MastodonApi, picture: Picture): Promise<string> {
+  let attachment = await api.upload("v2/media", attachmentSchema, picture)
+  for (const milliseconds of PAUSES_WHILE_PROCESSING) {
+    if (attachment.url) break
+    await pause(milliseconds)
+    attachment = await api.get(`v1/media/${encodeURIComponent(attachment.id)}`, attachmentSchema)
+  }
+  if (!attachment.url) throw new ChannelProblem("unavailable")
+  return attachment.id
+}

@@ -1,0 +1,49 @@
+import { z } from "zod"
+import type { FoundPost, Identity } from "../driver"
+import type { MastodonApi } from "./api"
+import { accountSchema, listOf, plainText, statusSchema, type Status } from "./entities"
+
+const mentionsSchema = listOf(z.object({ type: z.literal("mention"), status: statusSchema }))
+
+export function readOwnAccount(api: MastodonApi): Promise<z.infer<typeof accountSchema>> {
+  return api.get("v1/accounts/verify_credentials", accountSchema)
+}
+
+export function readStatus(api: MastodonApi, id: string): Promise<Status | undefined> {
+  return api.find(`v1/statuses/${encodeURIComponent(id)}`, statusSchema)
+}
+
+export async function readMentions(api: MastodonApi): Promise<Status[]> {
+  const mentions = await api.get("v1/notifications?types[]=mention&limit=80", mentionsSchema)
+  return mentions.map(({ status }) => status)
+}
+
+export function readHashtag(api: MastodonApi, tag: string): Promise<Status[]> {
+  return api.get(`v1/timelines/tag/${encodeURIComponent(tag)}?limit=40`, listOf(statusSchema))
+}
+
+export async function readReactions(api: MastodonApi, id: string): Promise<number | undefined> {
+  const status = await readStatus(api, id)
+  return status && status.favourites_count + status.reblogs_count + status.replies_count
+}
+
+/** Leaves out boosts, and posts without a page at which the owner could read them. */
+export function foundPosts(statuses: Status[], channel: Identity): FoundPost[] {
+  return statuses.flatMap(({ account, ...status }) => {
+    const url = status.url ?? status.uri
+    if (status.reblog || !url) return []
+    return {
+      id: status.id,
+      author: `@${account.acct}`,
+      text: plainText(status.content),
+      url,
+      postedAt: status.created_at.toISOString(),
+      bot: account.bot,
+      nobot: /#nobots?\b/i.test(plainText(account.note)),
+      private: status.visibility !== "public" && status.visibility !== "unlisted",
+      own:
+        channel.account.startsWith(`${account.acct}@`) ||
+        (account.url !== undefined && account.url === channel.url),
+    }
+  })
+}

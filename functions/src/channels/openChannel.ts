@@ -1,0 +1,59 @@
+import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { Channel } from "@domain/channel"
+import type { Runtime } from "../runtime/runtime"
+import { rowOf } from "../runtime/store"
+import { credentialsOf, tokenIn } from "./credentials"
+import type { ChannelClient } from "./driver"
+import { DRIVERS } from "./drivers"
+import { ChannelProblem } from "./problem"
+import { askToReconnect } from "./reconnectTask"
+
+/** A channel's client. When its token is refused, the owner is asked to reconnect it. */
+export async function openChannel(
+  runtime: Runtime,
+  uid: string,
+  { id }: Pick<Channel, "id">,
+): Promise<ChannelClient> {
+  const connection = await readConnection(runtime, uid, id)
+  if (!connection) throw new ChannelProblem("channelRemoved")
+  return connection.client
+}
+
+export interface Connection {
+  channel: Channel
+  client: ChannelClient
+}
+
+/** Reads the channel and its token at one instant, so that a reconnect can't come between them. */
+export async function readConnection(
+  runtime: Runtime,
+  uid: string,
+  channelId: string,
+): Promise<Connection | undefined> {
+  const { store } = runtime
+  const [stored, credentials] = (await store.db.getAll(
+    store.doc(uid, "channels", channelId),
+    credentialsOf(store, uid).doc(channelId),
+  )) as [DocumentSnapshot, DocumentSnapshot]
+  const channel = rowOf("channels", stored)
+  if (!channel) return undefined
+
+  const noteRefusal = async (error: unknown): Promise<never> => {
+    if (error instanceof ChannelProblem && error.kind === "token") {
+      await askToReconnect(runtime, uid, stored)
+    }
+    throw error
+  }
+  const bare = DRIVERS[channel.type].open(runtime, channel, tokenIn(runtime, credentials))
+  const client: ChannelClient = {
+    async prepare(post) {
+      const send = await bare.prepare(post).catch(noteRefusal)
+      return send && (() => send().catch(noteRefusal))
+    },
+    findSent: (post, since) => bare.findSent(post, since).catch(noteRefusal),
+    mentions: () => bare.mentions().catch(noteRefusal),
+    hashtag: (tag) => bare.hashtag(tag).catch(noteRefusal),
+    reactions: (remoteId) => bare.reactions(remoteId).catch(noteRefusal),
+  }
+  return { channel, client }
+}

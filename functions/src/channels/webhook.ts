@@ -1,0 +1,82 @@
+import { randomUUID } from "node:crypto"
+import { Webhook } from "standardwebhooks"
+import { z } from "zod"
+import { PLAIN_LENGTH } from "@domain/channel"
+import { Refusal } from "@domain/refusal"
+import { stableId } from "../runtime/keys"
+import { askChannel, pageUrlSchema } from "./askChannel"
+import { causeOf, channelRefused, requireAccess } from "./connectRefusals"
+import {
+  NOTHING_TO_READ,
+  type Access,
+  type ChannelDriver,
+  type OutgoingPost,
+  type Outside,
+} from "./driver"
+import { ChannelProblem, orProblem } from "./problem"
+
+/** Standard Webhooks asks for at least 24 bytes. */
+const keySchema = z.base64().min(32)
+const answerSchema = z.object({ url: pageUrlSchema }).catch({ url: undefined })
+
+interface WebhookEvent {
+  id: string
+  type: "channel.test" | "post.approved"
+  data: object
+}
+
+export const webhook: ChannelDriver = {
+  async identify(outside, typed) {
+    const access = requireAccess(typed)
+    if (!keySchema.safeParse(access.token.replace(/^whsec_/, "")).success) {
+      throw new Refusal("token: A signing secret is whsec_ and at least 24 bytes in base64", {
+        reason: "invalid",
+        field: "token",
+      })
+    }
+    const test: WebhookEvent = { id: randomUUID(), type: "channel.test", data: {} }
+    const page = await orProblem(deliver(outside, access, test))
+    if (page instanceof ChannelProblem) throw channelRefused(causeOf(page))
+
+    const { address } = access
+    const { host, origin } = new URL(address)
+    // A hook's path is often a secret too, so drafts carry only a fingerprint of it.
+    const account = `${host} #${stableId(address).slice(0, 8)}`
+    return { address, account, url: page ?? origin, lengthRule: PLAIN_LENGTH }
+  },
+
+  open: (outside, { address }, token) => ({
+    ...NOTHING_TO_READ,
+    async prepare(post) {
+      if (!address || !token) throw new ChannelProblem("token")
+      return async () => ({ postUrl: await deliver(outside, { address, token }, eventFor(post)) })
+    },
+  }),
+}
+
+function eventFor({ id, kind, text, language, pictures, sourcePost }: OutgoingPost): WebhookEvent {
+  const listed = pictures.map(({ url, alt, sha256 }) => ({ url, alt, sha256 }))
+  return {
+    id,
+    type: "post.approved",
+    data: { id, kind, text, language, pictures: listed, inReplyTo: sourcePost?.url },
+  }
+}
+
+/** Answers with the page that the receiver names, if it names one. */
+async function deliver(
+  outside: Outside,
+  { address, token }: Required<Access>,
+  { id, type, data }: WebhookEvent,
+): Promise<string | undefined> {
+  const now = outside.now()
+  const body = JSON.stringify({ type, timestamp: now.toISOString(), data })
+  const headers = {
+    "content-type": "application/json",
+    "webhook-id": id,
+    "webhook-timestamp": String(Math.floor(now.getTime() / 1000)),
+    "webhook-signature": new Webhook(token).sign(id, now, body),
+  }
+  const answer = await askChannel(outside, address, { method: "POST", headers, body })
+  return answerSchema.parse(answer).url
+}

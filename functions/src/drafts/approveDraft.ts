@@ -1,0 +1,18 @@
+import { dueTime } from "@domain/approval"
+import { requestJob } from "../jobs/job"
+import type { Handler } from "../operations/handler"
+import { moveDraft } from "./moveDraft"
+import { ownerEdit } from "./ownerEdit"
+
+export const approveDraft: Handler<"approveDraft"> = async (runtime, { uid }, input) => {
+  const approvedAt = runtime.now().toISOString()
+  let goesOutAt = approvedAt
+  await moveDraft(runtime, uid, input.draftId, "approve", (draft, batch) => {
+    const edit = ownerEdit(draft, input)
+    if (!input.now) goesOutAt = dueTime({ ...draft, approvedAt }).toISOString()
+    const job = { uid, kind: "publish", targetId: draft.id } as const
+    requestJob(batch, runtime.store, job, new Date(goesOutAt))
+    return { ...edit, approvedAt, scheduledAt: goesOutAt }
+  })
+  return { goesOutAt }
+}

@@ -1,0 +1,22 @@
+import { Refusal } from "@domain/refusal"
+import { jobRef } from "../jobs/job"
+import type { Handler } from "../operations/handler"
+import { moveDraft } from "./moveDraft"
+
+/** The owner may also post ahead of the time, and is then no longer reminded. */
+export const confirmPosted: Handler<"confirmPosted"> = async (runtime, { uid }, { draftId }) => {
+  const { store, now } = runtime
+  const { channelId, channelType } = await store.require(uid, "drafts", draftId)
+  if (channelType !== "manual") {
+    throw new Refusal("Only a manual channel's post is confirmed by hand", {
+      reason: "invalid",
+      field: "draftId",
+    })
+  }
+  const channel = await store.read(uid, "channels", channelId)
+  await moveDraft(runtime, uid, draftId, "post", (_draft, batch) => {
+    batch.delete(jobRef(store, { uid, kind: "publish", targetId: draftId }))
+    return { postedAt: now().toISOString(), postUrl: channel?.url }
+  })
+  return {}
+}

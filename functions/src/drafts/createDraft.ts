@@ -1,0 +1,82 @@
+import type { WriteBatch } from "firebase-admin/firestore"
+import type { Channel } from "@domain/channel"
+import { draftSchema, type Draft } from "@domain/draft"
+import type { Project } from "@domain/project"
+import type { Runtime } from "../runtime/runtime"
+import { addDraftTask } from "./draftTasks"
+import { loadAvailablePictures, type PictureLink } from "./pictures"
+import { lineAbout } from "./wording"
+
+export interface NewDraft
+  extends
+    Pick<Draft, "id" | "title" | "text">,
+    Partial<Pick<Draft, "reason" | "sourcePost" | "flags" | "topic" | "planItemId" | "linkTag">> {
+  project: Pick<Project, "id">
+  channel: Channel
+  scheduledAt: Date | string
+  pictures?: PictureLink[]
+}
+
+type ChannelFields = Pick<
+  Draft,
+  "kind" | "channel" | "channelId" | "channelType" | "channelAccount" | "lengthRule"
+>
+
+/** What a draft takes from its channel. */
+export function channelFields(
+  channel: Channel,
+  { sourcePost }: Pick<Draft, "sourcePost">,
+): ChannelFields {
+  const ownKind = channel.audience === "community" ? "community" : "post"
+  return {
+    kind: sourcePost ? "reply" : ownKind,
+    channel: channel.name,
+    channelId: channel.id,
+    channelType: channel.type,
+    channelAccount: channel.account,
+    lengthRule: channel.lengthRule,
+  }
+}
+
+/** On another account's server the same id would be another post, so only the address is kept. */
+export function sourcePostOn(
+  { account }: Channel,
+  { sourcePost, channelAccount }: Draft,
+): Draft["sourcePost"] {
+  return sourcePost && channelAccount !== account ? { ...sourcePost, id: undefined } : sourcePost
+}
+
+/** A waiting draft, not yet stored. Loads its pictures, since an approval covers their content. */
+export async function composeDraft(runtime: Runtime, added: NewDraft): Promise<Draft> {
+  const { project, channel, scheduledAt, pictures = [], ...content } = added
+  const loaded = await loadAvailablePictures(runtime, pictures)
+  const now = runtime.now().toISOString()
+  return draftSchema.parse({
+    ...content,
+    ...channelFields(channel, content),
+    projectId: project.id,
+    status: "waiting",
+    revision: 1,
+    mediaUrls: loaded.map(({ url }) => url),
+    media: loaded.map(({ alt, sha256 }) => ({ alt, sha256 })),
+    scheduledAt: new Date(scheduledAt).toISOString(),
+    createdAt: now,
+    updatedAt: now,
+  })
+}
+
+/** Adds the draft and its review task. If the draft exists already, the whole batch fails. */
+export function addDraft(
+  batch: WriteBatch,
+  runtime: Runtime,
+  uid: string,
+  project: Pick<Project, "id" | "timeZone" | "language">,
+  draft: Draft,
+): void {
+  batch.create(runtime.store.doc(uid, "drafts", draft.id), draft)
+  addDraftTask(batch, runtime, uid, draft, {
+    kind: draft.kind === "reply" ? "reviewReply" : "reviewPost",
+    project,
+    title: lineAbout(draft, "review"),
+  })
+}

@@ -1,0 +1,35 @@
+import type { Draft } from "@domain/draft"
+import { countDrafts } from "../figures/countDrafts"
+import { announceDraft } from "../push/announceDraft"
+import type { Runtime } from "../runtime/runtime"
+import type { Written } from "../triggers"
+import { completeDraftTasks } from "./draftTasks"
+import { mirrorToPlan } from "./mirrorToPlan"
+
+/** Brings tasks, plan, counts and phones up to date with a new draft or a new status. */
+export async function followDraft(
+  runtime: Runtime,
+  { before, after, params: { uid, draftId } }: Written<"uid" | "draftId">,
+): Promise<void> {
+  const status = after.get("status")
+  const moved = before.exists ? status !== before.get("status") : status === "waiting"
+  if (!after.exists || !moved) return
+
+  // Events come in any order, so only the stored draft says how things stand.
+  const draft = await runtime.store.read(uid, "drafts", draftId)
+  if (!draft) return
+  await Promise.all([
+    completeSettledTasks(runtime, uid, draft),
+    mirrorToPlan(runtime, uid, draft),
+    countDrafts(runtime, uid, draft.projectId),
+  ])
+  if (!before.exists && draft.status === "waiting") await announceDraft(runtime, uid, draft)
+}
+
+async function completeSettledTasks(runtime: Runtime, uid: string, draft: Draft): Promise<void> {
+  const { id, status } = draft
+  if (status === "waiting" || status === "rewriting") return
+  // Excepted even where they can't exist yet: the draft may have moved on since it was read.
+  const except = status === "approved" ? (["postByHand"] as const) : []
+  await completeDraftTasks(runtime, uid, id, [...except, "seeFailure"])
+}

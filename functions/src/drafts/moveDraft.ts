@@ -1,0 +1,60 @@
+import type { DocumentSnapshot, FieldValue, WriteBatch } from "firebase-admin/firestore"
+import type { Draft } from "@domain/draft"
+import { statusAfter, type DraftMove } from "@domain/draftStates"
+import { Refusal } from "@domain/refusal"
+import { wins } from "../runtime/races"
+import type { Runtime } from "../runtime/runtime"
+import { requireRow } from "../runtime/store"
+
+export type DraftChanges = { [Field in Exclude<keyof Draft, "status">]?: Draft[Field] | FieldValue }
+
+/** Says what changes in the draft. It may add writes that must land with it, or throw a Refusal. */
+export type Change = (draft: Draft, batch: WriteBatch) => DraftChanges
+
+/** Changes a draft, and with `move` its status, unless it was written since it was read. */
+export async function changeUntouched(
+  { store, now }: Runtime,
+  read: DocumentSnapshot,
+  change: Change,
+  move?: DraftMove,
+): Promise<boolean> {
+  const draft = requireRow("drafts", read)
+  const status = move ? statusAfter(draft.status, move) : draft.status
+  if (!status) throw alreadyHandled(draft)
+
+  const batch = store.db.batch()
+  const changes = { ...change(draft, batch), status, updatedAt: now().toISOString() }
+  return wins(batch.update(read.ref, changes, { lastUpdateTime: read.updateTime }).commit())
+}
+
+/** One read and one write. Whoever loses a race reads again, and is told what became of the draft. */
+export async function moveDraft(
+  runtime: Runtime,
+  uid: string,
+  draftId: string,
+  move: DraftMove,
+  change: Change = () => ({}),
+): Promise<void> {
+  const read = await runtime.store.doc(uid, "drafts", draftId).get()
+  if (await changeUntouched(runtime, read, change, move)) return
+  await moveDraft(runtime, uid, draftId, move, change)
+}
+
+/** For the server's own moves, which have nothing to do if somebody else was quicker. */
+export async function moveDraftIfAble(...move: Parameters<typeof moveDraft>): Promise<boolean> {
+  try {
+    await moveDraft(...move)
+    return true
+  } catch (error) {
+    if (error instanceof Refusal) return false
+    throw error
+  }
+}
+
+export function alreadyHandled({ status }: Draft): Refusal {
+  return new Refusal(`The draft is ${status}`, { reason: "handled", status })
+}
+
+export function refuseOnceSending({ sendingSince, status }: Draft): void {
+  if (sendingSince) throw new Refusal("Sending has begun", { reason: "sending", status })
+}

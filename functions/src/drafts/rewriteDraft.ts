@@ -1,0 +1,23 @@
+import { FieldValue } from "firebase-admin/firestore"
+import { requestJob } from "../jobs/job"
+import type { Handler } from "../operations/handler"
+import { moveDraft } from "./moveDraft"
+import { ownerEdit } from "./ownerEdit"
+import { addRewriteRequest } from "./rewriteRequests"
+
+/** An edit that has grown too long is a good reason to ask for a rewrite. */
+const ANY_LENGTH = { limit: Infinity }
+
+export const rewriteDraft: Handler<"rewriteDraft"> = async (runtime, { uid }, input) => {
+  const { store } = runtime
+  const { draftId, wish } = input
+  const now = runtime.now()
+  await moveDraft(runtime, uid, draftId, "rewrite", (draft, batch) => {
+    const edit = ownerEdit(draft, input, ANY_LENGTH)
+    const { projectId } = draft
+    addRewriteRequest(batch, store, uid, { draftId, projectId, wish, createdAt: now.toISOString() })
+    requestJob(batch, store, { uid, kind: "rewrite", targetId: draftId }, now)
+    return { ...edit, rewriteFailure: FieldValue.delete() }
+  })
+  return {}
+}

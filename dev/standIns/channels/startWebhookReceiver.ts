@@ -1,0 +1,96 @@
+import { createHmac, randomBytes, randomUUID } from "node:crypto"
+import express, { type Request } from "express"
+import { z } from "zod"
+import { html, page } from "../html"
+import { listen, type Place } from "../listen"
+import { Faults } from "./faults"
+import { postCard, SentPosts, type ChannelStandIn } from "./sentPosts"
+
+export interface Hook {
+  name: string
+  /** What `connectChannel` takes as `address`. */
+  address: string
+  /** The signing secret. */
+  token: string
+  /** The page with what it received. */
+  url: string
+}
+
+export interface WebhookStandIn extends ChannelStandIn {
+  addHook: (hook: { name: string; token?: string }) => Hook
+  hooks: () => Hook[]
+}
+
+const eventSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("channel.test") }),
+  z.object({
+    type: z.literal("post.approved"),
+    timestamp: z.iso.datetime(),
+    data: z.object({
+      text: z.string(),
+      pictures: z.array(z.object({ url: z.string(), alt: z.string() })),
+      inReplyTo: z.string().optional(),
+    }),
+  }),
+])
+
+/** An owner's automation at its most careless: it posts again when a `webhook-id` repeats. */
+export async function startWebhookReceiver(place?: Place): Promise<WebhookStandIn> {
+  const app = express()
+  const running = await listen(app, place)
+  const hooks = new Map<string, Hook>()
+  const faults = new Faults()
+  const sentPosts = new SentPosts()
+
+  app.post("/hooks/:name", express.text({ type: "application/json" }), (request, response) => {
+    const hook = hooks.get(request.params.name)
+    if (!hook) return response.sendStatus(404)
+    if (!isSignedFor(hook, request)) return response.sendStatus(401)
+    if (faults.intercept(hook.name, response)) return
+
+    const event = eventSchema.parse(JSON.parse(request.body))
+    if (event.type === "channel.test") return response.json({ url: hook.url })
+    faults.answerPost(hook.name, response, () => {
+      const id = randomUUID()
+      const url = `${hook.url}/${id}`
+      sentPosts.add({ ...event.data, id, url, name: hook.name, postedAt: event.timestamp })
+      return { url }
+    })
+  })
+
+  app.get(["/", "/hooks/:name{/:id}"], ({ params }, response) => {
+    const title = String(params.name ?? "Stand-in webhooks")
+    const posts = sentPosts.controls
+      .sent()
+      .filter(({ name, id }) => name === (params.name ?? name) && id === (params.id ?? id))
+    const body = html`<h1>${title}</h1>
+      ${posts.length ? posts.map(postCard) : html`<p>Nothing has arrived here.</p>`}`
+    response.send(page(title, body))
+  })
+
+  return {
+    ...running,
+    ...faults.controls,
+    ...sentPosts.controls,
+    addHook({ name, token = `whsec_${randomBytes(24).toString("base64")}` }) {
+      const path = `/hooks/${encodeURIComponent(name)}`
+      const hook = { name, token, address: running.url + path, url: running.publicUrl + path }
+      hooks.set(name, hook)
+      return hook
+    },
+    hooks: () => [...hooks.values()],
+    reset() {
+      hooks.clear()
+      faults.reset()
+      sentPosts.reset()
+    },
+  }
+}
+
+/** Checked without the sender's library, and whatever the time, since tests move their clock. */
+function isSignedFor({ token }: Hook, request: Request): boolean {
+  const signature = createHmac("sha256", Buffer.from(token.replace("whsec_", ""), "base64"))
+    .update([request.get("webhook-id"), request.get("webhook-timestamp"), request.body].join("."))
+    .digest("base64")
+  return request.get("webhook-signature") === `v1,${signature}`
+}

@@ -9,3 +9,8 @@ function bareHost(url: URL): string {
 export function isOnWebsite(page: URL, website: string): boolean {
   return bareHost(page) === bareHost(new URL(website))
 }
+
+/** The tag in a page's address, if it looks like one of ours. */
+export function linkTagOf(page: URL): string | undefined {
+  return page.searchParams.get(LINK_TAG_PARAMETER)?.match(/^[\w-]{1,40}$/)?.[0]
+}

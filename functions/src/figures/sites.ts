@@ -1,11 +1,20 @@
+import { setTimeout as pause } from "node:timers/promises"
 import { FieldValue, type DocumentReference } from "firebase-admin/firestore"
-import { dayIn, instantAt, shiftDay } from "@domain/days"
+import { dayIn, instantAt, SECOND_MS, shiftDay } from "@domain/days"
 import { periodStart, WEEK } from "@domain/figures"
 import type { Project } from "@domain/project"
 import { SOURCES, type Stats } from "@domain/stats"
 import { requestJob } from "../jobs/job"
 import type { Runtime } from "../runtime/runtime"
 import type { Store, Writer } from "../runtime/store"
+
+/** How long an instance of the visit function goes on without reading a site again. */
+export const SITE_REMEMBERED_MS = 5 * SECOND_MS
+
+export interface Salt {
+  day: string
+  value: string
+}
 
 /** How far the visits have been added to Stats. */
 export interface Bookmark {
@@ -21,7 +30,7 @@ export interface Site {
   projectId: string
   timeZone: string
   website?: string
-  salt?: { day: string; value: string }
+  salt?: Salt
   /** The figures job is going to count whatever arrives before this. */
   watchedUntil?: string
   bookmark?: Bookmark
@@ -66,12 +75,14 @@ export function registerSite(
 
 /** Erases a project's key, salt, visits and Stats. Safe to repeat. */
 export async function forgetSite(
-  { store }: Runtime,
+  { store, now }: Runtime,
   uid: string,
   project: Pick<Project, "id" | "siteKey">,
 ): Promise<void> {
-  const site = siteRef(store, project.siteKey)
-  // The key goes first, so that visits stop arriving while the old ones are erased.
-  await Promise.all([site.delete(), store.doc(uid, "stats", project.id).delete()])
-  await store.db.recursiveDelete(site)
+  const ref = siteRef(store, project.siteKey)
+  const site = (await ref.get()).data() as Site | undefined
+  await Promise.all([ref.delete(), store.doc(uid, "stats", project.id).delete()])
+  // Instances that remember a busy site go on writing its visits for a moment.
+  if ((site?.watchedUntil ?? "") > now().toISOString()) await pause(SITE_REMEMBERED_MS + SECOND_MS)
+  await store.db.recursiveDelete(ref)
 }

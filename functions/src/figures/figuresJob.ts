@@ -1,0 +1,79 @@
+import { FieldValue, type DocumentSnapshot } from "firebase-admin/firestore"
+import { dayIn, HOUR_MS, later } from "@domain/days"
+import type { Project } from "@domain/project"
+import { addActivity } from "../feed/activity"
+import type { Worker } from "../jobs/job"
+import { wins } from "../runtime/races"
+import type { Runtime } from "../runtime/runtime"
+import { requireRow } from "../runtime/store"
+import { addVisits } from "./addVisits"
+import { countDrafts } from "./countDrafts"
+import { creditVisits } from "./creditVisits"
+import { nextMidnight, siteRef, type Site } from "./sites"
+import { readNewVisits } from "./visits"
+
+/** Keeps a project's Stats current. It runs while visits arrive, and otherwise at midnight. */
+export const worker: Worker = {
+  async run(runtime, { uid, targetId }) {
+    const { store } = runtime
+    const began = runtime.now()
+    const project = await store.read(uid, "projects", targetId)
+    if (!project) return undefined
+    const [site, stats] = await store.db.getAll(
+      siteRef(store, project.siteKey),
+      store.doc(uid, "stats", project.id),
+    )
+    if (!site?.exists || !stats?.exists) return undefined
+
+    const undisturbed =
+      (await deleteOldSalt(site, dayIn(began, project.timeZone))) &&
+      (await countVisits(runtime, uid, project, site, stats))
+    if (!undisturbed) return began
+    await countDrafts(runtime, uid, project.id)
+
+    const midnight = nextMidnight(began, project.timeZone)
+    const watchEnd = new Date((site.data() as Site).watchedUntil ?? began)
+    return watchEnd > began && watchEnd < midnight ? watchEnd : midnight
+  },
+
+  async giveUp(runtime, { uid, targetId }) {
+    const project = await runtime.store.read(uid, "projects", targetId)
+    if (!project) return undefined
+    const batch = runtime.store.db.batch()
+    addActivity(batch, runtime, uid, {
+      event: `figures stuck ${dayIn(runtime.now(), project.timeZone)}`,
+      project,
+      summary: {
+        de: "Konnte die Zahlen nicht aktualisieren und versucht es weiter",
+        en: "Could not update the figures and keeps trying",
+      },
+    })
+    await batch.commit()
+    return later(runtime.now(), HOUR_MS)
+  },
+}
+
+/** Without its salt, nobody can tell whose a day's hashes were. False if the site just changed. */
+async function deleteOldSalt(site: DocumentSnapshot, today: string): Promise<boolean> {
+  const { salt } = site.data() as Site
+  if (!salt || salt.day >= today) return true
+  return wins(site.ref.update({ salt: FieldValue.delete() }, { lastUpdateTime: site.updateTime }))
+}
+
+/** Stats and the bookmark move together. False if someone else wrote Stats meanwhile. */
+async function countVisits(
+  runtime: Runtime,
+  uid: string,
+  project: Project,
+  site: DocumentSnapshot,
+  stats: DocumentSnapshot,
+): Promise<boolean> {
+  const { store, now } = runtime
+  const { visits, bookmark } = await readNewVisits(runtime, site.id, (site.data() as Site).bookmark)
+  const credited = await creditVisits(store, uid, project, visits)
+  const counted = addVisits(requireRow("stats", stats), credited, dayIn(now(), project.timeZone))
+  const batch = store.db.batch()
+  batch.update(stats.ref, counted, { lastUpdateTime: stats.updateTime })
+  batch.update(site.ref, { bookmark })
+  return wins(batch.commit())
+}

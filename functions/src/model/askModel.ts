@@ -1,0 +1,85 @@
+import { createOpenAICompatible } from "@ai-sdk/openai-compatible"
+import {
+  APICallError,
+  extractJsonMiddleware,
+  generateText,
+  NoObjectGeneratedError,
+  NoOutputGeneratedError,
+  Output,
+  wrapLanguageModel,
+  type LanguageModel,
+} from "ai"
+import type { z } from "zod"
+import { SECOND_MS } from "@domain/days"
+import { spendAllowance } from "../accounts/allowances"
+import type { Runtime } from "../runtime/runtime"
+import type { Settings } from "../runtime/settings"
+import { unwrapAnswer } from "./unwrapAnswer"
+
+export const MODEL_TIMEOUT_MS = 75 * SECOND_MS
+
+export interface Question<Answer> {
+  /** The name of the answer's JSON schema. */
+  name: string
+  system: string
+  prompt: string
+  /** Keep it flat and describe it in the prompt too: some servers never show it to the model. */
+  schema: z.ZodType<Answer>
+  timeoutMs?: number
+}
+
+/** The server gave no answer in time, or an error. */
+export class ModelDown extends Error {
+  /** The HTTP status, if there was one. */
+  readonly status?: number
+
+  constructor(cause: unknown) {
+    super(`The model server gave no answer: ${String(cause)}`)
+    this.status = APICallError.isInstance(cause) ? cause.statusCode : undefined
+  }
+}
+
+/** The model answered, but not with JSON of the schema. */
+export class FaultyAnswer extends Error {}
+
+function configuredModel(settings: Settings): LanguageModel {
+  const provider = createOpenAICompatible({
+    name: "nodpost",
+    baseURL: settings.required("MODEL_URL"),
+    apiKey: settings.optional("MODEL_KEY"),
+    supportsStructuredOutputs: true,
+  })
+  return wrapLanguageModel({
+    model: provider.chatModel(settings.required("MODEL_NAME")),
+    middleware: extractJsonMiddleware({ transform: unwrapAnswer }),
+  })
+}
+
+/**
+ * Makes exactly one model call. Throws ModelDown, FaultyAnswer, or a Refusal for a missing setting
+ * or a used-up allowance.
+ */
+export async function askModel<Answer>(
+  runtime: Runtime,
+  uid: string,
+  { name, system, prompt, schema, timeoutMs = MODEL_TIMEOUT_MS }: Question<Answer>,
+): Promise<Answer> {
+  const model = configuredModel(runtime.settings)
+  await spendAllowance(runtime, uid, "modelCallsPerDay")
+  try {
+    const { output } = await generateText({
+      model,
+      system,
+      prompt,
+      output: Output.object({ name, schema }),
+      maxRetries: 0,
+      abortSignal: AbortSignal.timeout(timeoutMs),
+    })
+    return output
+  } catch (error) {
+    if (NoObjectGeneratedError.isInstance(error) || NoOutputGeneratedError.isInstance(error)) {
+      throw new FaultyAnswer(error.message)
+    }
+    throw new ModelDown(error)
+  }
+}

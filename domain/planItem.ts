@@ -18,5 +18,7 @@ export const planItemSchema = z.object({
   draftId: idSchema.optional(),
   /** Follows the draft, so that the plan reads no drafts. A dropped slot stays stored, unshown. */
   draftStatus: draftStatusSchema.optional(),
+  /** The last day on which the model gave no usable text for it. The next morning tries again. */
+  unwrittenOn: daySchema.optional(),
 })
 export type PlanItem = z.infer<typeof planItemSchema>

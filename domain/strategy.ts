@@ -11,14 +11,31 @@ export const rhythmSchema = z.object({
 })
 export type Rhythm = z.infer<typeof rhythmSchema>
 
+/** The most entries that each part may have, and the most characters in one. */
+export const STRATEGY_LIMITS = {
+  audience: { length: 300 },
+  tone: { length: 200 },
+  topics: { length: 80, count: 12 },
+  facts: { length: 200, count: 20 },
+  hashtags: { length: 50, count: 8 },
+} as const
+const { audience, tone, topics, facts, hashtags } = STRATEGY_LIMITS
+
+/** Stored without the `#`, which people may type or leave out. */
+const hashtagSchema = z
+  .string()
+  .trim()
+  .overwrite((typed) => typed.replace(/^#/, ""))
+  .max(hashtags.length)
+  .regex(/^[\p{L}\p{N}_]+$/u, "A hashtag is one word of letters and digits")
+
 export const strategySchema = z.object({
-  audience: phrase(300),
-  tone: phrase(200),
-  topics: z.array(phrase(80)).min(1).max(12),
+  audience: phrase(audience.length),
+  tone: phrase(tone.length),
+  topics: z.array(phrase(topics.length)).min(1).max(topics.count),
   /** What a draft may state without being flagged. */
-  facts: z.array(phrase(200)).max(20),
-  /** Without the `#`. */
-  hashtags: z.array(z.string().regex(/^[\p{L}\p{N}_]{1,50}$/u)).max(8),
+  facts: z.array(phrase(facts.length)).max(facts.count),
+  hashtags: z.array(hashtagSchema).max(hashtags.count),
   rhythms: z.array(rhythmSchema).max(20),
 })
 export type Strategy = z.infer<typeof strategySchema>

@@ -1,0 +1,49 @@
+import { later, SECOND_MS } from "@domain/days"
+import { askModel, FaultyAnswer, MODEL_TIMEOUT_MS, type Question } from "../model/askModel"
+import type { Assignment } from "./assignment"
+import { endSetback } from "./setbacks"
+import type { Verdict } from "./writing/checkText"
+
+/** After this, two slow answers would no longer fit into the five minutes that a job may run. */
+const LAST_START_MS = 120 * SECOND_MS
+const SHORTEST_TIMEOUT_MS = 20 * SECOND_MS
+const NOT_JSON = "It was not one complete JSON object with the fields asked for. Keep it brief."
+
+/** The rest of the work needs a run of its own. */
+export class OutOfTime extends Error {}
+
+export interface AskOptions<Answer> {
+  /** An answer from an earlier call, which then counts as the first. */
+  firstAnswer?: Answer
+  /** When somebody stops waiting for the result. */
+  deadline?: Date
+}
+
+/** Asks the model, and after a fault once more with the reason. Gives nothing after two faults. */
+export async function askTwice<Answer, Result>(
+  assignment: Assignment,
+  question: Question<Answer>,
+  judge: (answer: Answer) => Verdict<Result>,
+  { firstAnswer, deadline }: AskOptions<Answer> = {},
+): Promise<Result | undefined> {
+  const { runtime, uid, startedAt } = assignment
+  if (runtime.now() > later(startedAt, LAST_START_MS)) throw new OutOfTime()
+
+  const ask = async (prompt: string): Promise<Verdict<Result>> => {
+    const left = (deadline?.getTime() ?? Infinity) - runtime.now().getTime()
+    const timeoutMs = Math.min(Math.max(left, SHORTEST_TIMEOUT_MS), MODEL_TIMEOUT_MS)
+    try {
+      const verdict = judge(await askModel(runtime, uid, { ...question, prompt, timeoutMs }))
+      if ("accepted" in verdict) await endSetback(assignment)
+      return verdict
+    } catch (error) {
+      if (error instanceof FaultyAnswer) return { fault: NOT_JSON }
+      throw error
+    }
+  }
+
+  const first = firstAnswer ? judge(firstAnswer) : await ask(question.prompt)
+  if ("accepted" in first) return first.accepted
+  const second = await ask(`${question.prompt}\nYour last answer was rejected. ${first.fault}`)
+  return "accepted" in second ? second.accepted : undefined
+}

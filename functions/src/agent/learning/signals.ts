@@ -1,0 +1,56 @@
+import { z } from "zod"
+import type { Draft } from "@domain/draft"
+import { instantSchema } from "@domain/values"
+import type { RewriteRequest } from "../../drafts/rewriteRequests"
+import { hashtagsIn } from "../writing/hashtags"
+import { kindsOfWish } from "./wishes"
+
+/** An edit that keeps at most this share of the text counts as a wish for shorter ones. */
+const CUT_TO = 0.75
+/** Enough for every threshold, and it keeps the memory small over years. */
+const KEPT_PER_SUBJECT = 12
+
+/** One thing that the owner did which says something about their taste. */
+export const signalSchema = z.object({
+  kind: z.enum(["wish", "deletedHashtag", "droppedTopic"]),
+  /** The kind of wish, the hashtag in lower case, or the topic. */
+  subject: z.string(),
+  /** The draft or request that shows it, so that it counts once. */
+  source: z.string(),
+  at: instantSchema,
+})
+export type Signal = z.infer<typeof signalSchema>
+
+export function signalsOfWish({ draftId, wish, createdAt }: RewriteRequest): Signal[] {
+  const source = `${draftId} ${createdAt}`
+  return kindsOfWish(wish).map((subject) => ({ kind: "wish", subject, source, at: createdAt }))
+}
+
+export function signalsOfDraft({ id, status, topic, text, agentText, updatedAt }: Draft): Signal[] {
+  const signals: Signal[] = []
+  const note = (kind: Signal["kind"], subject: string): void => {
+    signals.push({ kind, subject, source: id, at: updatedAt })
+  }
+  if (status === "dropped" && topic) note("droppedTopic", topic)
+  if (agentText) {
+    const kept = hashtagsIn(text)
+    for (const hashtag of hashtagsIn(agentText)) {
+      if (!kept.includes(hashtag)) note("deletedHashtag", hashtag)
+    }
+    if (text.length <= agentText.length * CUT_TO) note("wish", "shorter")
+  }
+  return signals
+}
+
+/** Oldest first. A signal that was known already keeps its time. */
+export function mergeSignals(known: Signal[], seen: Signal[]): Signal[] {
+  const identified = [...seen, ...known].map(
+    (signal) => [`${signal.kind} ${signal.source} ${signal.subject}`, signal] as const,
+  )
+  const all = [...new Map(identified).values()].sort((a, b) => a.at.localeCompare(b.at))
+  return all.filter(
+    ({ kind, subject }, at) =>
+      all.slice(at).filter((newer) => newer.kind === kind && newer.subject === subject).length <=
+      KEPT_PER_SUBJECT,
+  )
+}

@@ -1,0 +1,19 @@
+import { instantAt, shiftDay } from "@domain/days"
+import type { PlanItem } from "@domain/planItem"
+import type { Assignment } from "../assignment"
+
+/** The items from the start of one day to the start of another, both counted from today. */
+export function readPlan(assignment: Assignment, from: number, until: number): Promise<PlanItem[]> {
+  const { runtime, uid, project, today } = assignment
+  const startOf = (day: number): string =>
+    instantAt(shiftDay(today, day), "00:00", project.timeZone).toISOString()
+  return runtime.store.list(uid, "plan", {
+    scope: project.id,
+    from: startOf(from),
+    until: startOf(until),
+  })
+}
+
+export function lacksDraft({ status, draftId }: PlanItem): boolean {
+  return status === "planned" && draftId === undefined
+}

@@ -1,0 +1,34 @@
+import type { Strategy } from "@domain/strategy"
+import type { Taste } from "../learning/taste"
+import type { Memory } from "../memory"
+
+export type TopicWeights = Memory["topicWeights"]
+
+/** Should the owner have dropped every topic that they set, their list still stands. */
+export function wantedTopics({ topics }: Strategy, { unwantedTopics }: Taste): string[] {
+  const wanted = topics.filter((topic) => !unwantedTopics.includes(topic))
+  return wanted.length > 0 ? wanted : topics
+}
+
+/** The topics by how long each has waited for its turn, times its weight. `used` is oldest first. */
+export function byTurn(topics: string[], used: string[], weights: TopicWeights): string[] {
+  const waited = (topic: string): number => {
+    const weight = weights.find((weighted) => weighted.topic === topic)?.weight ?? 1
+    const last = used.includes(topic) ? used.lastIndexOf(topic) : -topics.length
+    return (used.length - 1 - last) * weight
+  }
+  return [...topics].sort((a, b) => waited(b) - waited(a))
+}
+
+export function nextTopics(
+  count: number,
+  topics: string[],
+  used: string[],
+  weights: TopicWeights,
+): string[] {
+  const next: string[] = []
+  for (let turn = 0; turn < count; turn++) {
+    next.push(...byTurn(topics, [...used, ...next], weights).slice(0, 1))
+  }
+  return next
+}

@@ -1,0 +1,50 @@
+import type { z } from "zod"
+import type { Question } from "../../model/askModel"
+
+/** With a second request's reason this stays under 9,000, which a 4,000-token context holds. */
+const LONGEST_QUESTION = 8500
+
+type Material = string | number | readonly unknown[] | undefined
+
+interface Request<Brief, Answer> {
+  name: string
+  schema: z.ZodType<Answer>
+  /** Our own words only. */
+  instructions: string[]
+  /** Everything that owners, websites and strangers wrote. It travels as JSON, so it stays data. */
+  brief: Brief
+  /** The fields of the brief that are never shortened. */
+  keepWhole?: (keyof Brief)[]
+  /** Comes last, where a small model heeds it most. */
+  task: string
+}
+
+function shortened(material: string | readonly unknown[]): Material {
+  return material.slice(0, Math.floor(material.length * 0.9))
+}
+
+/** Shortens the longest field, again and again. Lists lose their end, so put the best first. */
+function fitted(brief: Record<string, Material>, keepWhole: unknown[], room: number): string {
+  const json = JSON.stringify(brief, undefined, 1)
+  const [longest] = Object.entries(brief)
+    .flatMap(([field, value]) =>
+      typeof value === "number" || !value?.length || keepWhole.includes(field)
+        ? []
+        : [{ field, value, size: JSON.stringify(value).length }],
+    )
+    .sort((a, b) => b.size - a.size)
+  if (json.length <= room || !longest) return json
+  return fitted({ ...brief, [longest.field]: shortened(longest.value) }, keepWhole, room)
+}
+
+export function question<Brief extends Partial<Record<keyof Brief, Material>>, Answer>({
+  instructions,
+  brief,
+  keepWhole = [],
+  task,
+  ...answer
+}: Request<Brief, Answer>): Question<Answer> {
+  const system = instructions.join("\n")
+  const room = LONGEST_QUESTION - system.length - task.length
+  return { ...answer, system, prompt: `${fitted(brief, keepWhole, room)}\n\n${task}` }
+}

@@ -1,0 +1,66 @@
+import type { Channel } from "@domain/channel"
+import { HOUR_MS, later } from "@domain/days"
+import type { FoundPost } from "../../channels/driver"
+import { openChannel } from "../../channels/openChannel"
+import { ChannelProblem, orProblem } from "../../channels/problem"
+import { stableId } from "../../runtime/keys"
+import type { Assignment } from "../assignment"
+import { asksSomething, complains } from "./intent"
+
+const OLDEST_MS = 48 * HOUR_MS
+
+/** A stranger's post that may be worth a reply. */
+export interface Candidate {
+  /** The id that its draft would have. It comes from the post's address, so there is only ever one. */
+  id: string
+  channel: Channel
+  post: FoundPost
+  /** It mentions the business. */
+  direct: boolean
+}
+
+/** A channel that can't be read now is read again at the next run. */
+async function readChannel(
+  { runtime, uid, project }: Assignment,
+  channel: Channel,
+): Promise<Candidate[]> {
+  const client = await orProblem(openChannel(runtime, uid, channel))
+  if (client instanceof ChannelProblem) return []
+  const read = async (reading: Promise<FoundPost[]>, direct: boolean): Promise<Candidate[]> => {
+    const posts = await orProblem(reading)
+    if (posts instanceof ChannelProblem) return []
+    return posts.map((post) => ({ id: stableId(project.id, post.url), channel, post, direct }))
+  }
+  const found = await Promise.all([
+    read(client.mentions(), true),
+    ...(project.strategy?.hashtags ?? []).map((hashtag) => read(client.hashtag(hashtag), false)),
+  ])
+  return found.flat()
+}
+
+function urgency({ direct, post }: Candidate): number {
+  if (!direct) return 0
+  return asksSomething(post.text) || complains(post.text) ? 2 : 1
+}
+
+/** The posts not yet weighed: questions and complaints to the business first, then the newest. */
+export async function findCandidates(
+  assignment: Assignment,
+  channels: Channel[],
+): Promise<Candidate[]> {
+  const since = later(assignment.runtime.now(), -OLDEST_MS).toISOString()
+  const ownHandles = assignment.channels.map(({ account }) => `@${account}`)
+  const found = (
+    await Promise.all(channels.map((channel) => readChannel(assignment, channel)))
+  ).flat()
+  const settled = new Set(
+    [...assignment.memory.weighed, ...found.filter(({ post }) => post.own)].map(({ id }) => id),
+  )
+
+  return found
+    .filter(({ post }) => !post.bot && !post.nobot && !post.private && post.postedAt >= since)
+    .filter(({ id, post }) => !settled.has(id) && !ownHandles.includes(post.author))
+    .filter(({ direct, post }) => direct || asksSomething(post.text))
+    .sort((a, b) => urgency(b) - urgency(a) || b.post.postedAt.localeCompare(a.post.postedAt))
+    .filter(({ id }, at, all) => all.findIndex((other) => other.id === id) === at)
+}

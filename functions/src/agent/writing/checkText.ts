@@ -1,0 +1,84 @@
+import type { LengthRule } from "@domain/channel"
+import type { Flag } from "@domain/draft"
+import { postLength } from "@domain/postLength"
+import type { Language } from "@domain/values"
+import { unvouchedClaims } from "./claims"
+import { withoutHashtags } from "./hashtags"
+import { certainLanguage, LANGUAGE_NAMES, proseOf } from "./language"
+import { tagLinks } from "./links"
+import { addressTo } from "./mentions"
+import { repairText, tidySpaces } from "./repairText"
+import { readsTheSame, wordsOf } from "./words"
+
+const WRAPPER = /^[{[]\s*["{]|"\w+"\s*:\s*["[{]|<\|\w+\|>|<\/?\w+_\w+>|\[\/?INST\]/
+const PLACEHOLDER = /\[\p{L}[^\]\n]{2,40}\]|\{+\s?\p{L}[^}\n]{1,40}\}+|<\p{L}[\p{L} ]{2,40}>/u
+const NOT_A_POST =
+  /\b(?:as an ai\b|language model, I|als (?:eine? )?(?:KI|Sprachmodell)[ ,]|I (?:cannot|can['’]t) (?:assist|fulfil|comply))/i
+
+/** What one draft's text is held to. */
+export interface TextRules {
+  businessName: string
+  /** Unset where the owner asked for another language. */
+  language?: Language
+  lengthRule: LengthRule
+  /** The facts and the owner's words. */
+  vouchers: string[]
+  website?: string
+  linkTag: string
+  /** The author of the post that this answers. */
+  replyTo?: string
+  isUnwantedHashtag: (hashtag: string) => boolean
+  /** What it must not repeat. */
+  earlierTexts?: string[]
+  /** A last check of the finished text. */
+  findFault?: (text: string) => string | undefined
+}
+
+export interface CheckedText {
+  text: string
+  flags: Flag[]
+  linkTag: string
+}
+
+/** A fault is worded for the model, which gets it with the second request. */
+export type Verdict<Result> = { accepted: Result } | { fault: string }
+
+function faultInWording(text: string, rules: TextRules): string | undefined {
+  const prose = proseOf(text)
+  if (wordsOf(prose).length === 0) return "The text was empty."
+  if (WRAPPER.test(text)) return 'The field "text" held JSON or markup. Put only the words there.'
+  if (PLACEHOLDER.test(text)) return "The text held a placeholder. Leave out what you don't know."
+  if (NOT_A_POST.test(text)) return "The text spoke about you. Write as the business."
+
+  const found = certainLanguage(text.replaceAll(rules.businessName, ""))
+  if (rules.language && found && found !== rules.language) {
+    return `The text was in the wrong language. Write it in ${LANGUAGE_NAMES[rules.language]}.`
+  }
+  if (rules.earlierTexts?.some((earlier) => readsTheSame(prose, proseOf(earlier)))) {
+    return "The text repeated an earlier post. Say something else, in other words."
+  }
+  return undefined
+}
+
+function faultInLength(text: string, rule: LengthRule): string | undefined {
+  const length = postLength(text, rule)
+  if (length <= rule.limit) return undefined
+  return `The text had ${length} characters, and the channel allows ${rule.limit}. Write a much shorter one.`
+}
+
+/** The one check of every draft and rewrite: repairs what is safe, then accepts or names a fault. */
+export function checkText(written: string, rules: TextRules): Verdict<CheckedText> {
+  const { website, linkTag, replyTo } = rules
+  const repaired = tidySpaces(withoutHashtags(repairText(written), rules.isUnwantedHashtag))
+  const addressed = replyTo ? addressTo(replyTo, repaired) : repaired
+  const text = website ? tagLinks(addressed, website, linkTag) : addressed
+
+  const fault =
+    faultInWording(repaired, rules) ??
+    faultInLength(text, rules.lengthRule) ??
+    rules.findFault?.(text)
+  if (fault) return { fault }
+
+  const vouchers = [...rules.vouchers, website ?? "", replyTo ?? ""]
+  return { accepted: { text, linkTag, flags: unvouchedClaims(text, vouchers) } }
+}

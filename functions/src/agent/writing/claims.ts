@@ -1,0 +1,35 @@
+import type { Flag } from "@domain/draft"
+import { CLAIM_PATTERNS, LOOSE_PATTERNS, type ClaimPattern } from "./claimPatterns"
+import { pageKey, replaceLinks } from "./links"
+
+interface Claim extends Flag {
+  keys: string[]
+}
+
+function claimsIn(text: string, patterns: ClaimPattern[]): Claim[] {
+  const claims: Claim[] = []
+  let rest = replaceLinks(text, (link, url) => {
+    claims.push({ type: "link", text: link, keys: [pageKey(url)] })
+    return "…"
+  })
+  for (const { type, pattern, keys } of patterns) {
+    for (const [whole, ...groups] of rest.matchAll(pattern)) {
+      claims.push({ type, text: whole, keys: keys(whole, ...groups) })
+    }
+    rest = rest.replace(pattern, "…")
+  }
+  return claims
+}
+
+/** The prices, dates, links and mentions in a text that none of the sources states. */
+export function unvouchedClaims(text: string, sources: string[]): Flag[] {
+  const vouched = new Set(
+    sources
+      .flatMap((source) => claimsIn(source, [...CLAIM_PATTERNS, ...LOOSE_PATTERNS]))
+      .flatMap((claim) => claim.keys),
+  )
+  const unvouched = claimsIn(text, CLAIM_PATTERNS).filter(
+    ({ keys }) => !keys.every((key) => vouched.has(key)),
+  )
+  return [...new Map(unvouched.map(({ type, text }) => [text, { type, text }])).values()]
+}

@@ -6,6 +6,7 @@ import {
   type Health,
 } from "@domain/ownServer"
 import { parseOrRefuse } from "@domain/refusal"
+import { webAddressSchema } from "@domain/webAddress"
 import { callerAddress } from "../runtime/callerAddress"
 import type { Runtime } from "../runtime/runtime"
 import { jsonBody } from "./exchange"
@@ -17,7 +18,7 @@ export function openRoutes(runtime: Runtime): Router {
   const routes = Router()
 
   routes.get("/health", (_request, response) => {
-    const siteUrl = runtime.settings.optional("SITE_URL")
+    const siteUrl = webAddressSchema.safeParse(runtime.settings.optional("SITE_URL")).data
     response.json({ service: "nodpost", version: API_VERSION, siteUrl } satisfies Health)
   })
 

@@ -1,0 +1,106 @@
+import { siteRef } from "@functions/figures/sites"
+import { jobsOf } from "@functions/jobs/job"
+import { aProject, NOW } from "../../support/rows"
+import { outcome, race } from "../accounts/support"
+import { World } from "../support/world"
+
+const details = {
+  name: "Rohr & Söhne",
+  description: "We mend pipes in Halle.",
+  language: "de",
+  timeZone: "Europe/Berlin",
+}
+let world: World
+
+async function save(fields = {}) {
+  const { projectId } = await world.call("owner", "saveProject", { ...details, ...fields })
+  return world.store.require("owner", "projects", projectId)
+}
+const site = async (siteKey: string) => (await siteRef(world.store, siteKey).get()).data()
+const jobs = async () => (await jobsOf(world.store).get()).docs.map((job) => job.data())
+
+beforeEach(async () => {
+  world = new World()
+  await world.addOwner()
+})
+afterEach(() => world.close())
+
+test("a new project is active, and has Stats and a site key of its own", async () => {
+  const project = await save({ name: ` ${details.name} `, timeZone: "europe/berlin" })
+  expect(project).toMatchObject({ ...details, active: true, channelIds: [], createdAt: NOW })
+  expect(await world.store.read("owner", "stats", project.id)).toBeDefined()
+  expect(await site(project.siteKey)).toMatchObject({ uid: "owner", projectId: project.id })
+  expect((await save()).siteKey).not.toBe(project.siteKey)
+})
+
+test.each([
+  ["example.com", "https://example.com/"],
+  ["https://www.example.com/", "https://www.example.com/"],
+  [" WWW.Example.com/Shop ", "https://www.example.com/Shop"],
+  ["bäckerei.example", "https://xn--bckerei-5wa.example/"],
+  ["", undefined],
+  ["  ", undefined],
+  [null, undefined],
+])("the website %p is saved as %p", async (website, saved) => {
+  expect((await save({ website })).website).toBe(saved)
+})
+
+test.each([
+  ["name", " "],
+  ["description", ""],
+  ["timeZone", "Europe/Leipzig"],
+  ["website", "bakery"],
+  ["website", "my bakery.com"],
+  ["website", "info@example.com"],
+  ["website", "ftp://example.com"],
+  ["website", "javascript:alert(1)"],
+])("a refusal names the %s when it is %p", async (field, value) => {
+  await expect(save({ [field]: value })).rejects.toMatchObject({
+    details: { reason: "invalid", field },
+  })
+})
+
+test("editing keeps the strategy, the channels, the pause and the site key", async () => {
+  const before = aProject({
+    active: false,
+    strategy: {
+      audience: "Locals",
+      tone: "Warm",
+      topics: ["Rye"],
+      facts: [],
+      hashtags: [],
+      rhythms: [],
+    },
+  })
+  await world.put("owner", "projects", before)
+
+  const website = "https://example.com/"
+  expect(await save({ projectId: "bakery", website })).toEqual({ ...before, ...details, website })
+  expect(await site(before.siteKey)).toMatchObject({ website })
+  expect(await save({ projectId: "bakery", website: "" })).toEqual({ ...before, ...details })
+  expect(await site(before.siteKey)).not.toHaveProperty("website")
+})
+
+test("the allowance holds against racing saves, and a deletion frees a place", async () => {
+  await world.store.account("owner").update({ "allowances.projects": 2 })
+  const { id: projectId } = await save()
+  expect(await race(3, () => save())).toEqual({ ok: 1, allowance: 2 })
+  await expect(save()).rejects.toMatchObject({ details: { allowance: "projects", limit: 2 } })
+
+  expect(await outcome(save({ projectId }))).toBe("ok")
+  await world.call("owner", "deleteProject", { projectId })
+  expect(await outcome(save())).toBe("ok")
+})
+
+test("pausing asks for no work, and resuming starts the agent at once", async () => {
+  await world.put("owner", "projects", aProject())
+  await world.call("owner", "setProjectActive", { projectId: "bakery", active: false })
+  expect(await world.store.read("owner", "projects", "bakery")).toEqual(aProject({ active: false }))
+  expect(await jobs()).toEqual([])
+
+  await world.call("owner", "setProjectActive", { projectId: "bakery", active: true })
+  expect(await jobs()).toMatchObject([
+    { kind: "plan", targetId: "bakery", dueAt: NOW },
+    { kind: "replies", targetId: "bakery", dueAt: NOW },
+  ])
+})

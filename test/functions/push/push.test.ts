@@ -47,7 +47,7 @@ test("iOS gets an alert with the Approve category, and Android only data", async
   await register("pixel", { platform: "android" })
   await announce({ revision: 3 })
 
-  const { text } = aDraft()
+  const { text, scheduledAt } = aDraft()
   const announcement = { userId: "owner", draftId: "dough", revision: 3, text, approvable: true }
   expect(pushTo("iphone")).toMatchObject({
     announcement,
@@ -60,7 +60,7 @@ test("iOS gets an alert with the Approve category, and Android only data", async
     },
   })
   const heading = "New draft · Bakery Lindner · Mastodon"
-  expect(pushTo("pixel").announcement).toEqual({ ...announcement, heading })
+  expect(pushTo("pixel").announcement).toEqual({ ...announcement, heading, scheduledAt })
   expect(pushTo("pixel").notification).toEqual({
     notif_id: "pixel",
     tokens: ["pixel"],

@@ -1,4 +1,4 @@
-import { createHmac, randomBytes, randomUUID } from "node:crypto"
+import { createHmac, randomBytes } from "node:crypto"
 import express, { type Request } from "express"
 import { z } from "zod"
 import { html, page } from "../html"
@@ -34,11 +34,12 @@ const eventSchema = z.discriminatedUnion("type", [
   }),
 ])
 
-/** An owner's automation at its most careless: it posts again when a `webhook-id` repeats. */
+/** An owner's automation. It posts a repeated `webhook-id` again, unless its own 503 asked for that. */
 export async function startWebhookReceiver(place?: Place): Promise<WebhookStandIn> {
   const app = express()
   const running = await listen(app, place)
   const hooks = new Map<string, Hook>()
+  const storedBefore503 = new Set<string>()
   const faults = new Faults()
   const sentPosts = new SentPosts()
 
@@ -50,12 +51,16 @@ export async function startWebhookReceiver(place?: Place): Promise<WebhookStandI
 
     const event = eventSchema.parse(JSON.parse(request.body))
     if (event.type === "channel.test") return response.json({ url: hook.url })
+    const id = String(request.get("webhook-id"))
+    const url = `${hook.url}/${id}`
+    let stored = storedBefore503.has(url)
     faults.answerPost(hook.name, response, () => {
-      const id = randomUUID()
-      const url = `${hook.url}/${id}`
-      sentPosts.add({ ...event.data, id, url, name: hook.name, postedAt: event.timestamp })
+      if (!stored)
+        sentPosts.add({ ...event.data, id, url, name: hook.name, postedAt: event.timestamp })
+      stored = true
       return { url }
     })
+    if (stored && response.statusCode === 503) storedBefore503.add(url)
   })
 
   app.get(["/", "/hooks/:name{/:id}"], ({ params }, response) => {
@@ -81,6 +86,7 @@ export async function startWebhookReceiver(place?: Place): Promise<WebhookStandI
     hooks: () => [...hooks.values()],
     reset() {
       hooks.clear()
+      storedBefore503.clear()
       faults.reset()
       sentPosts.reset()
     },

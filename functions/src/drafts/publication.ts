@@ -57,14 +57,15 @@ export async function recordAnswer(
   publication: Publication,
   change: Change,
   move?: DraftMove,
-): Promise<void> {
-  const { runtime, read } = publication
+): Promise<Date | undefined> {
   const pauses = [...PAUSES_BETWEEN_WRITES_MS]
+  let read: DocumentSnapshot | undefined
   for (;;) {
     try {
-      const current = await read.ref.get()
-      if (current.get("status") !== "approved") return
-      if (await changeUntouched(runtime, current, change, move)) return
+      // Read once: a write that only seemed to fail must not be repeated on a later run's try.
+      read ??= await publication.read.ref.get()
+      if (read.get("status") !== "approved") return undefined
+      return await conclude({ ...publication, read }, change, move)
     } catch (error) {
       if (pauses.length === 0) throw error
       await pause(pauses.shift())

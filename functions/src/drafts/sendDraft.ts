@@ -55,17 +55,17 @@ async function sendOnce(
   const { runtime, uid, outcomes } = publication
   const answer = await orProblem(send())
   if (!(answer instanceof ChannelProblem)) {
-    await recordAnswer(publication, outcomes.posted(answer), "post")
+    const rerun = await recordAnswer(publication, outcomes.posted(answer), "post")
     await withdrawReconnect(runtime, uid, channel)
-    return undefined
+    return rerun
   }
   // `sendingSince` stays, so the next run looks for the post instead of sending it.
   if (answer.kind === "unclear") return runtime.now()
 
   const failure = failureFor(answer)
-  if (failure) await recordAnswer(publication, outcomes.failed(failure), "fail")
-  else await recordAnswer(publication, outcomes.delayed())
-  return failure ? undefined : nextTry(publication, answer)
+  if (failure) return recordAnswer(publication, outcomes.failed(failure), "fail")
+  await recordAnswer(publication, outcomes.delayed())
+  return nextTry(publication, answer)
 }
 
 /** Nothing for a problem that can be waited out. */

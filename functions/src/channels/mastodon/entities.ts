@@ -39,7 +39,7 @@ export function listOf<Entry>(entry: z.ZodType<Entry>): z.ZodType<Entry[]> {
     .transform((entries) => entries.flatMap((each) => entry.safeParse(each).data ?? []))
 }
 
-export const plainText = compile({
+const convert = compile({
   wordwrap: false,
   // A stranger's markup could otherwise nest until the stack overflows.
   limits: { maxDepth: 50 },
@@ -48,3 +48,7 @@ export const plainText = compile({
     { selector: "img", format: "skip" },
   ],
 })
+
+export function plainText(markup: string): string {
+  return convert(markup).trim()
+}

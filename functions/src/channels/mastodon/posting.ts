@@ -27,8 +27,8 @@ export async function preparePost(
   post: OutgoingPost,
 ): Promise<() => Promise<Receipt>> {
   // A read comes first: if it meets a 502 or a timeout, that can be waited out. A post's can't.
+  await readOwnAccount(api)
   const source = post.sourcePost && (await readUnchangedSource(api, post.sourcePost))
-  if (!source) await readOwnAccount(api)
 
   const mediaIds = await Promise.all(post.pictures.map((picture) => upload(api, picture)))
   const fields = {
@@ -65,10 +65,10 @@ export async function findSent(
   return sent && receiptFor(sent)
 }
 
-/** What is left of a text however a server renders its spaces, mentions and markdown. */
+/** What is left of a text however a server renders spaces, mentions, markdown and smileys. */
 function gist(text: string): string {
   return withoutMentionDomains(text)
-    .replace(/[\s\p{P}`~>]/gu, "")
+    .replace(/<3|[:;]-?[DP]\b|[\s\p{P}\p{S}]|\ufe0f/gu, "")
     .toLowerCase()
 }
 

@@ -1,12 +1,16 @@
 import { z } from "zod"
 import type { FoundPost, Identity } from "../driver"
+import { ChannelProblem, orProblem } from "../problem"
 import type { MastodonApi } from "./api"
 import { accountSchema, listOf, plainText, statusSchema, type Status } from "./entities"
 
 const mentionsSchema = listOf(z.object({ type: z.literal("mention"), status: statusSchema }))
 
-export function readOwnAccount(api: MastodonApi): Promise<z.infer<typeof accountSchema>> {
-  return api.get("v1/accounts/verify_credentials", accountSchema)
+export async function readOwnAccount(api: MastodonApi): Promise<z.infer<typeof accountSchema>> {
+  const account = await orProblem(api.get("v1/accounts/verify_credentials", accountSchema))
+  if (!(account instanceof ChannelProblem)) return account
+  // 422 is snac's answer to an unknown token, and Mastodon's to one that belongs to no user.
+  throw account.details.status === 422 ? new ChannelProblem("token") : account
 }
 
 export function readStatus(api: MastodonApi, id: string): Promise<Status | undefined> {

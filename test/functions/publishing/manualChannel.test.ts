@@ -1,0 +1,55 @@
+import type { Channel } from "@domain/channel"
+import { DAY_MS, HOUR_MS, later } from "@domain/days"
+import { NOW } from "../../support/rows"
+import { Bakery, expectRefusal } from "./bakery"
+
+const bread = { draftId: "bread" }
+let bakery: Bakery
+let channel: Channel
+beforeEach(async () => {
+  bakery = await Bakery.open()
+  channel = await bakery.connect("manual", { name: "Instagram" })
+})
+afterEach(() => bakery.close())
+
+test("a due post becomes a task, and stays approved until the owner has posted it", async () => {
+  await bakery.publish(channel)
+  await bakery.wait(7 * DAY_MS)
+  expect(await bakery.draft()).toMatchObject({ status: "approved", handedOverAt: NOW })
+  expect(await bakery.openTasks()).toMatchObject([
+    { title: "Post “Fresh bread” on Instagram", targetType: "draft", targetId: "bread" },
+  ])
+
+  await bakery.ask("confirmPosted", bread)
+  await bakery.settle()
+  const postedAt = bakery.time.toISOString()
+  expect(await bakery.draft()).toMatchObject({ status: "posted", postedAt })
+  expect(await bakery.openTasks()).toEqual([])
+  await expectRefusal(bakery.ask("confirmPosted", bread), { reason: "handled", status: "posted" })
+})
+
+test("the approval's event doesn't tick the task, even if it comes after the handover", async () => {
+  await bakery.write(channel)
+  await bakery.settle()
+  await bakery.ask("approveDraft", { ...bread, revision: 1 })
+  await bakery.fire("runJob")
+  await bakery.fire("followDraft")
+  expect(await bakery.openTasks()).toMatchObject([{ id: "postByHand-bread" }])
+})
+
+test("the owner can decide against a post that was handed over", async () => {
+  await bakery.publish(channel)
+  await bakery.ask("stopDraft", bread)
+  await bakery.settle()
+  expect((await bakery.draft()).status).toBe("failed")
+  expect(await bakery.openTasks()).toEqual([])
+})
+
+test("a post can be confirmed ahead of its time, but not before its approval", async () => {
+  await bakery.write(channel, { scheduledAt: later(NOW, HOUR_MS) })
+  await expectRefusal(bakery.ask("confirmPosted", bread), { reason: "handled", status: "waiting" })
+  await bakery.ask("approveDraft", { ...bread, revision: 1 })
+  await bakery.ask("confirmPosted", bread)
+  await bakery.wait(HOUR_MS)
+  expect(await bakery.openTasks()).toEqual([])
+})

@@ -38,8 +38,8 @@ export const chatOperations = {
   },
   transcribe: {
     input: z.strictObject({
-      /** Base64, of at most `LARGEST_AUDIO_BYTES`. */
-      audio: z.string().min(1),
+      /** At most `LARGEST_AUDIO_BYTES`. */
+      audio: z.base64().min(1),
       mimeType: audioTypeSchema,
       locale: languageSchema,
     }),

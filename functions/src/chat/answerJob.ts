@@ -1,0 +1,83 @@
+import type { DocumentSnapshot } from "firebase-admin/firestore"
+import * as logger from "firebase-functions/logger"
+import type { ChatMessage } from "@domain/message"
+import type { Translations } from "@domain/values"
+import type { Worker } from "../jobs/job"
+import { askModel } from "../model/askModel"
+import { stableId } from "../runtime/keys"
+import { wins } from "../runtime/races"
+import type { Runtime } from "../runtime/runtime"
+import { rowOf } from "../runtime/store"
+import { bringNews, type Reply } from "./bringNews"
+import { chosenCards } from "./cards"
+import { chatPrompt } from "./chatPrompt"
+import { NO_ANSWER, problemOf } from "./problems"
+import { readSituation } from "./readSituation"
+import { nextSentAt, type OwnerMessage } from "./thread"
+import { writeBriefing } from "./writeBriefing"
+
+/** Answers one message. The owner is waiting, so a failure is shown at once, not waited out. */
+export const worker: Worker = {
+  async run(runtime, { uid, targetId }) {
+    const stored = await runtime.store.doc(uid, "messages", targetId).get()
+    const message = unanswered(stored)
+    if (!message) return
+    try {
+      await deliver(runtime, uid, message, await composeReply(runtime, uid, message))
+    } catch (error) {
+      const problem = problemOf(error)
+      if (!problem) throw error
+      logger.warn(`No answer to ${stored.ref.path}`, error)
+      await fail(stored, problem)
+    }
+  },
+
+  async giveUp({ store }, { uid, targetId }) {
+    const stored = await store.doc(uid, "messages", targetId).get()
+    if (unanswered(stored)) await fail(stored, NO_ANSWER)
+  },
+}
+
+function unanswered(stored: DocumentSnapshot): OwnerMessage | undefined {
+  const message = rowOf("messages", stored)
+  return message?.answer?.state === "pending" ? (message as OwnerMessage) : undefined
+}
+
+async function composeReply(runtime: Runtime, uid: string, message: OwnerMessage): Promise<Reply> {
+  const situation = await readSituation(runtime, uid, message)
+  const { question, briefing } = chatPrompt(writeBriefing(situation, message), message)
+  const answer = await askModel(runtime, uid, question)
+  if (answer.newsText) return bringNews(runtime, uid, message, situation, answer)
+  return {
+    text: answer.text,
+    cards: chosenCards(answer.cards, briefing, situation, message.locale),
+  }
+}
+
+/** Writes nothing if the message has its answer already, or was deleted with its project. */
+async function deliver(
+  runtime: Runtime,
+  uid: string,
+  { id, projectId }: OwnerMessage,
+  reply: Reply,
+): Promise<void> {
+  const { store } = runtime
+  const answer: ChatMessage = {
+    id: stableId("answer", id),
+    projectId,
+    role: "agent",
+    state: "sent",
+    sentAt: await nextSentAt(runtime, uid, projectId),
+    ...reply,
+  }
+  const batch = store.db.batch()
+  batch.create(store.doc(uid, "messages", answer.id), answer)
+  batch.update(store.doc(uid, "messages", id), { "answer.state": "given" })
+  await wins(batch.commit())
+}
+
+/** Leaves the message pending if the owner has retried it meanwhile. */
+async function fail(stored: DocumentSnapshot, problem: Translations): Promise<void> {
+  const failure = { "answer.state": "failed", "answer.problem": problem }
+  await wins(stored.ref.update(failure, { lastUpdateTime: stored.updateTime }))
+}

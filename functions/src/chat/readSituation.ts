@@ -1,0 +1,67 @@
+import type { AgentActivity } from "@domain/activity"
+import { dayIn, instantAt, shiftDay } from "@domain/days"
+import type { Draft } from "@domain/draft"
+import { WEEK } from "@domain/figures"
+import type { ChatMessage } from "@domain/message"
+import type { PlanItem } from "@domain/planItem"
+import type { Project } from "@domain/project"
+import type { Stats } from "@domain/stats"
+import type { Task } from "@domain/task"
+import { ALL_PROJECTS } from "@domain/values"
+import type { Runtime } from "../runtime/runtime"
+import { messagesBefore, type OwnerMessage } from "./thread"
+
+const MOST_DRAFTS = 12
+const MOST_ACTIVITY = 4
+
+/** The owner's data that bears on a message. The maps go by the short ids that the model sees. */
+export interface Situation {
+  now: Date
+  projects: Map<string, Project>
+  waiting: Map<string, Draft>
+  tasks: Map<string, Task>
+  plan: PlanItem[]
+  stats: Stats[]
+  activity: AgentActivity[]
+  /** Newest first. */
+  earlier: ChatMessage[]
+}
+
+export async function readSituation(
+  runtime: Runtime,
+  uid: string,
+  message: OwnerMessage,
+): Promise<Situation> {
+  const { store } = runtime
+  const { projectId: scope, timeZone } = message
+  const now = runtime.now()
+  const today = dayIn(now, timeZone)
+  const startOf = (day: string): string => instantAt(day, "00:00", timeZone).toISOString()
+  const week = { from: startOf(today), until: startOf(shiftDay(today, WEEK)) }
+  const [projects, waiting, tasks, plan, stats, activity, earlier] = await Promise.all([
+    store.list(uid, "projects", {}),
+    store.list(uid, "waiting", { scope, limit: MOST_DRAFTS }),
+    store.list(uid, "openTasks", {}),
+    store.list(uid, "plan", { scope, ...week }),
+    store.list(uid, "stats", {}),
+    store.list(uid, "activity", { scope, limit: MOST_ACTIVITY }),
+    messagesBefore(store, uid, message),
+  ])
+  const inScope = (projectId: string): boolean => scope === ALL_PROJECTS || projectId === scope
+  const chosenProjects = projects.filter((project) => inScope(project.id))
+  const dueTasks = tasks.filter((task) => inScope(task.projectId) && task.dueDate <= today)
+  return {
+    now,
+    projects: byShortId("p", chosenProjects),
+    waiting: byShortId("d", waiting),
+    tasks: byShortId("t", dueTasks),
+    plan,
+    stats,
+    activity,
+    earlier,
+  }
+}
+
+function byShortId<Row>(letter: string, rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row, index) => [`${letter}${index + 1}`, row]))
+}

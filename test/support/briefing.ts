@@ -1,0 +1,78 @@
+import type { Briefing } from "@functions/chat/briefing"
+
+/** The "all" thread of an owner with two projects, on the Thursday of `NOW`. */
+export const aBriefing = (fields: Partial<Briefing> = {}): Briefing => ({
+  now: "Thursday 2027-01-07 09:00",
+  comingDays: [
+    "Friday 2027-01-08",
+    "Saturday 2027-01-09",
+    "Sunday 2027-01-10",
+    "Monday 2027-01-11",
+    "Tuesday 2027-01-12",
+    "Wednesday 2027-01-13",
+    "Thursday 2027-01-14",
+  ],
+  week: {
+    visitors: 412,
+    percentChange: 18,
+    sources: { search: 165, social: 128, direct: 82, referral: 29, other: 8 },
+    bestPost: { title: "How we feed our starter", visitors: 46 },
+    postsPublished: 6,
+    repliesSent: 1,
+    pendingApprovals: 3,
+  },
+  visitors: { today: 50, yesterday: 88, last28Days: 1390 },
+  openTasks: { count: 1, minutes: 10 },
+  projects: [
+    { id: "p1", name: "Bakery Lindner", language: "en" },
+    { id: "p2", name: "Lindner Catering", language: "de" },
+  ],
+  strategies: [{ project: "p1", about: "A bakery", audience: "Neighbours", topics: "Rye, buns" }],
+  waiting: [
+    {
+      id: "d1",
+      project: "p1",
+      kind: "reply",
+      channel: "Mastodon",
+      due: "Thursday 2027-01-07 11:00",
+      title: "Reply on rye bread",
+      text: "@mara We bake a pure rye sourdough every morning.",
+      reason: "Someone in your town is looking for your bread.",
+      replyTo: { author: "@mara@social.example", text: "Where do I get a proper rye?" },
+    },
+    {
+      id: "d2",
+      project: "p1",
+      kind: "post",
+      channel: "Mastodon",
+      due: "Friday 2027-01-08 07:30",
+      title: "Overnight dough",
+      text: "Our dough rested all night.",
+      reason: "Posts from the bakehouse do best.",
+    },
+    {
+      id: "d3",
+      project: "p2",
+      kind: "community",
+      channel: "Town forum",
+      due: "Saturday 2027-01-09 10:00",
+      title: "Mittagessen fürs Büro",
+      text: "Drei Suppen für den Januar.",
+      reason: "Offices plan their year now.",
+    },
+  ],
+  tasks: [{ id: "t1", project: "p1", title: "Look over the plan", minutes: 10 }],
+  plan: [
+    {
+      project: "p1",
+      due: "Monday 2027-01-11 17:30",
+      channel: "Instagram",
+      title: "Where our flour grows",
+      status: "planned",
+      reason: "People ask about the flour.",
+    },
+  ],
+  recentWork: ["Wrote 3 drafts for this week"],
+  earlierMessages: [],
+  ...fields,
+})

@@ -14,10 +14,7 @@ let world: WebsiteWorld
 beforeEach(async () => {
   world = await new WebsiteWorld().open()
 })
-afterEach(async () => {
-  jest.restoreAllMocks()
-  await world.close()
-})
+afterEach(() => world.close())
 
 const nextRun = async () => (await jobRef(world.store, job).get()).get("dueAt")
 const stats = () => world.store.require("owner", "stats", "bakery")

@@ -8,10 +8,7 @@ let world: WebsiteWorld
 beforeEach(async () => {
   world = await new WebsiteWorld().open()
 })
-afterEach(async () => {
-  jest.restoreAllMocks()
-  await world.close()
-})
+afterEach(() => world.close())
 
 const counted = async () => (await world.statsAfter(MINUTE_MS)).visitorsDaily
 

@@ -49,6 +49,11 @@ export class WebsiteWorld extends World {
     return this.store.require("owner", "stats", this.project.id)
   }
 
+  override close() {
+    jest.restoreAllMocks()
+    return super.close()
+  }
+
   async storedVisits() {
     return (await this.site.collection("visits").get()).docs
   }

@@ -3,7 +3,7 @@ import { STATS_DAYS, type Stats, type VisitorDay } from "@domain/stats"
 import type { CreditedVisit } from "./creditVisits"
 
 /** Keeps Stats small even if someone calls up every link that was ever posted. */
-export const MOST_POSTS_PER_DAY = 40
+const MOST_POSTS_PER_DAY = 40
 
 /** Stats as of today: with these visits added to what it holds, and without days that are too old. */
 export function addVisits(stats: Stats, visits: CreditedVisit[], today: string): Stats {

@@ -59,6 +59,7 @@ export const LISTS = {
     order: ["postedAt", "desc"],
     limit,
   })),
+  newestDrafts: list("drafts", none, () => ({ order: ["createdAt", "desc"], limit: PAGE_SIZE })),
   draft: list("drafts", z.object({ id: idSchema }), ({ id }) => ({ filters: [["id", "==", id]] })),
   task: list("tasks", z.object({ id: idSchema }), ({ id }) => ({ filters: [["id", "==", id]] })),
   plan: list(

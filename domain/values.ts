@@ -20,6 +20,10 @@ export type Translations = z.infer<typeof translationsSchema>
 /** Stands in the place of a project id where every project is meant. */
 export const ALL_PROJECTS = "all"
 
+export function isInScope(projectId: string, scope: string): boolean {
+  return scope === ALL_PROJECTS || scope === projectId
+}
+
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email())
 
 /** An IANA zone in any letter case; yields its usual spelling. */

@@ -1,0 +1,14 @@
+import { t } from "i18next"
+import { isLate } from "@domain/approval"
+import type { Draft } from "@domain/draft"
+import { deviceDay } from "@/utils/deviceDays"
+import { phraseMoment } from "./format"
+
+/** When a waiting or an approved draft goes out, as a short sentence. */
+export function describeTiming(draft: Draft, now: Date): string {
+  const { scheduledAt = now.toISOString(), channelType, status } = draft
+  const moment = phraseMoment(scheduledAt, deviceDay(now))
+  if (status === "waiting" && isLate(draft, now)) return t("draft.wasDue", { when: moment })
+  const when = new Date(scheduledAt) > now ? moment : t("draft.rightAway")
+  return t(channelType === "manual" ? "draft.dueByHand" : "draft.goesOut", { when })
+}

@@ -1,0 +1,6 @@
+export * from "./colors"
+export * from "./layout"
+export * from "./shapes"
+export * from "./spacing"
+export * from "./timing"
+export * from "./typography"

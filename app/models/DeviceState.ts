@@ -1,0 +1,22 @@
+import { types, type Instance } from "mobx-state-tree"
+import { EditStore } from "./EditStore"
+import { LanguageStore } from "./LanguageStore"
+import { NotificationStore } from "./NotificationStore"
+import { Outbox } from "./Outbox"
+import { RoundStore } from "./RoundStore"
+import { SessionStore } from "./SessionStore"
+import { TickQueue } from "./TickQueue"
+import { ToastStore } from "./ToastStore"
+
+/** All that the device owns. What the server owns is in the list cache. */
+export const DeviceStateModel = types.model("DeviceState", {
+  session: types.optional(SessionStore, {}),
+  language: types.optional(LanguageStore, {}),
+  toast: types.optional(ToastStore, {}),
+  round: types.optional(RoundStore, {}),
+  ticks: types.optional(TickQueue, {}),
+  edits: types.optional(EditStore, {}),
+  outbox: types.optional(Outbox, {}),
+  notifications: types.optional(NotificationStore, {}),
+})
+export type DeviceState = Instance<typeof DeviceStateModel>

@@ -1,0 +1,31 @@
+import { types } from "mobx-state-tree"
+import type { Permission } from "@/services/push/PushChannel"
+
+export const NotificationStore = types
+  .model("Notifications", {
+    /** Names this phone's document on the server, from the first time they were turned on. */
+    deviceId: types.maybe(types.string),
+    enabled: false,
+    approveInline: false,
+  })
+  .volatile(() => ({
+    permission: "undetermined" as Permission,
+    /** Undefined until the system has been asked. */
+    token: undefined as string | undefined,
+  }))
+  .actions((self) => ({
+    enable(newDeviceId: string): void {
+      self.deviceId ??= newDeviceId
+      self.enabled = true
+    },
+    disable(): void {
+      self.enabled = false
+    },
+    allowInlineApproval(approveInline: boolean): void {
+      self.approveInline = approveInline
+    },
+    noteAccess({ permission, token }: { permission: Permission; token: string }): void {
+      self.permission = permission
+      self.token = token
+    },
+  }))

@@ -1,0 +1,46 @@
+import { getSnapshot, types } from "mobx-state-tree"
+import type { ChatMessage } from "@domain/message"
+
+export type Unsent = Pick<ChatMessage, "id" | "projectId" | "text" | "sentAt" | "state">
+
+const UnsentModel = types.model("Unsent", {
+  id: types.identifier,
+  projectId: types.string,
+  text: types.string,
+  sentAt: types.string,
+  state: types.enumeration(["sending", "sent", "failed"]),
+})
+
+/** The owner's side of the chat that no list from the server shows yet. */
+export const Outbox = types
+  .model("Outbox", {
+    /** What stands in the composer, by thread. */
+    typed: types.map(types.string),
+    unsent: types.map(UnsentModel),
+  })
+  .views((self) => ({
+    get messages(): Record<string, Unsent> {
+      return getSnapshot(self.unsent)
+    },
+  }))
+  .actions((self) => ({
+    type(thread: string, text: string): void {
+      self.typed.set(thread, text)
+    },
+    post({ id, projectId, text }: Pick<Unsent, "id" | "projectId" | "text">): void {
+      self.unsent.put({ id, projectId, text, sentAt: new Date().toISOString(), state: "sending" })
+    },
+    mark(id: string, state: Unsent["state"]): void {
+      const message = self.unsent.get(id)
+      if (message) message.state = state
+    },
+    /** A call from before a restart or an expired session will never be answered. */
+    failInterrupted(): void {
+      for (const message of self.unsent.values()) {
+        if (message.state === "sending") message.state = "failed"
+      }
+    },
+    remove(ids: string[]): void {
+      ids.forEach((id) => self.unsent.delete(id))
+    },
+  }))

@@ -1,0 +1,52 @@
+import { signOut } from "firebase/auth"
+import {
+  deleteDoc,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  setDoc,
+  updateDoc,
+  type DocumentReference,
+} from "firebase/firestore"
+import type { Connection } from "../server/connection"
+import type { Outcome } from "../server/outcome"
+import { attempt, callables } from "./attempt"
+import type { Firebase } from "./firebase"
+import { firestoreLists } from "./firestoreLists"
+
+export function hostedConnection(
+  { auth, firestore, functions }: Firebase,
+  userId: string,
+): Connection {
+  const call = callables(() => functions)
+  const own = (...path: string[]): DocumentReference => doc(firestore, "users", userId, ...path)
+
+  /** A 401 gets one silent refresh. A refresh that finds no network fails as unreachable. */
+  async function signedIn<Value>(request: () => Promise<Outcome<Value>>): Promise<Outcome<Value>> {
+    await auth.authStateReady()
+    const user = auth.currentUser
+    if (user?.uid !== userId) return { kind: "expired" }
+    const first = await request()
+    // Auth drops a revoked user on its own, and the rules then refuse what they would have taken.
+    if (first.kind !== "ok" && !auth.currentUser) return { kind: "expired" }
+    if (first.kind !== "expired") return first
+    const refresh = await attempt(() => user.getIdToken(true))
+    return refresh.kind === "ok" ? request() : refresh
+  }
+
+  const write = (work: () => Promise<void>): Promise<Outcome> => signedIn(() => attempt(work))
+
+  return {
+    ...firestoreLists(firestore, userId),
+    call: (name, input) => signedIn(() => call(name, input)),
+    tick: (taskId, { done, doneAt = null }) =>
+      write(() => updateDoc(own("tasks", taskId), { done, doneAt })),
+    saveDevice: (deviceId, pref) => write(() => setDoc(own("devices", deviceId), pref)),
+    removeDevice: (deviceId) => write(() => deleteDoc(own("devices", deviceId))),
+    async wake() {
+      await disableNetwork(firestore)
+      await enableNetwork(firestore)
+    },
+    signOut: () => signOut(auth),
+  }
+}

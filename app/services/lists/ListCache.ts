@@ -1,0 +1,62 @@
+import { QueryClient } from "@tanstack/react-query"
+import type { CollectionName, Row } from "@domain/collections"
+import { LISTS, PAGE_SIZE, type ListName, type ListParams, type ListRow } from "@domain/lists"
+import { ALL_PROJECTS } from "@domain/values"
+
+/** A list's name, and the project or document that it is about. */
+export type ListKey = readonly [name: ListName, subject: string]
+
+/** Limits and dates are left out, so that a list keeps its rows while it grows or the day turns. */
+export function listKey(name: ListName, params: ListParams<ListName>): ListKey {
+  const { scope, id } = params as { scope?: string; id?: string }
+  return [name, scope ?? id ?? ""]
+}
+
+/** The lists as they were last loaded. Listeners fill it; nothing in it goes stale or refetches. */
+export class ListCache {
+  readonly client = new QueryClient({
+    defaultOptions: {
+      queries: { gcTime: Infinity, staleTime: Infinity },
+      // A call is made now or fails now. React Query would hold it until the network is back.
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  })
+
+  /** The most recently loaded copy of a document, from whichever list has one. */
+  find<Name extends CollectionName>(collection: Name, id: string): Row<Name> | undefined {
+    const loadedAt = (key: ListKey): number => this.client.getQueryState(key)?.dataUpdatedAt ?? 0
+    return this.listsOf(collection)
+      .sort(([one], [other]) => loadedAt(other) - loadedAt(one))
+      .flatMap(([, rows]) => rows)
+      .find((row) => row.id === id)
+  }
+
+  /** Shows a change that the server has confirmed, ahead of its listener. */
+  amend<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+    change: (row: Row<Name>) => Row<Name>,
+  ): void {
+    for (const [key, rows] of this.listsOf(collection)) {
+      if (!rows.some((row) => row.id === id)) continue
+      const amended = rows.map((row) => (row.id === id ? change(row) : row))
+      const updatedAt = this.client.getQueryState(key)?.dataUpdatedAt
+      this.client.setQueryData(key, amended, { updatedAt })
+    }
+  }
+
+  /** A project's share of the "All projects" list, to show until its own list has loaded. */
+  shareOfAll<Name extends ListName>(name: Name, projectId: string): ListRow<Name>[] | undefined {
+    const all = this.client.getQueryData<ListRow<Name>[]>([name, ALL_PROJECTS])
+    if (!all || name === "messages") return undefined
+    const share = all.filter((row) => "projectId" in row && row.projectId === projectId)
+    return share.length > 0 || all.length < PAGE_SIZE ? share : undefined
+  }
+
+  private listsOf<Name extends CollectionName>(collection: Name): [ListKey, Row<Name>[]][] {
+    return this.client
+      .getQueriesData<Row<Name>[]>({})
+      .map(([key, rows = []]): [ListKey, Row<Name>[]] => [key as ListKey, rows])
+      .filter(([[name]]) => LISTS[name].collection === collection)
+  }
+}

@@ -1,0 +1,42 @@
+import { z } from "zod"
+import { DAY_MS } from "@domain/days"
+import { LISTS, type ListName } from "@domain/lists"
+import type { Stop } from "@/utils/stop"
+import { soundRows } from "../server/connection"
+import type { Shelf } from "../storage/Shelf"
+import type { ListCache, ListKey } from "./ListCache"
+
+/** Android can't read back a stored value of more than about 2 MB. */
+const MOST_ROWS = 200
+/** Single documents would pile up for ever otherwise. */
+const KEEP_DOCUMENTS_MS = 7 * DAY_MS
+
+const savedListSchema = z.object({
+  key: z.tuple([z.enum(Object.keys(LISTS) as ListName[]), z.string()]),
+  rows: z.array(z.unknown()),
+  loadedAt: z.number(),
+})
+
+function isOutdated({ key: [name], loadedAt }: z.infer<typeof savedListSchema>): boolean {
+  return (name === "draft" || name === "task") && loadedAt < Date.now() - KEEP_DOCUMENTS_MS
+}
+
+/** Fills the cache from the shelf, then saves each list whenever it changes. */
+export async function mirrorLists({ client }: ListCache, shelf: Shelf): Promise<Stop> {
+  for (const [name, saved] of await shelf.readAll()) {
+    const { data: list } = savedListSchema.safeParse(saved)
+    const rows = list && !isOutdated(list) ? soundRows(list.key[0], list.rows) : undefined
+    if (list && rows?.length === list.rows.length) {
+      client.setQueryData(list.key, rows, { updatedAt: list.loadedAt })
+    } else {
+      void shelf.remove(name)
+    }
+  }
+
+  return client.getQueryCache().subscribe((event) => {
+    if (event.type !== "updated" || event.action.type !== "success") return
+    const key = event.query.queryKey as ListKey
+    const { data, dataUpdatedAt: loadedAt } = event.query.state
+    shelf.write(key.join(":"), { key, rows: (data as unknown[]).slice(0, MOST_ROWS), loadedAt })
+  })
+}

@@ -1,0 +1,27 @@
+import type { z } from "zod"
+import type { RefusalDetails } from "@domain/refusal"
+
+export type Failure =
+  /** No answer came. The server may have done the work all the same. */
+  | { kind: "unreachable" }
+  /** The session is over, and refreshing it didn't help. */
+  | { kind: "expired" }
+  | { kind: "refused"; details: RefusalDetails }
+  /** The server crashed, or answered something else than Nodpost would. */
+  | { kind: "faulty" }
+
+export type Outcome<Value = unknown> = { kind: "ok"; value: Value } | Failure
+
+export function ok<Value>(value: Value): Outcome<Value> {
+  return { kind: "ok", value }
+}
+
+export function checked<Value>(schema: z.ZodType<Value>, answer: Outcome): Outcome<Value> {
+  if (answer.kind !== "ok") return answer
+  const parsed = schema.safeParse(answer.value)
+  return parsed.success ? ok(parsed.data) : { kind: "faulty" }
+}
+
+export function refusalOf(outcome: Outcome | undefined): RefusalDetails | undefined {
+  return outcome?.kind === "refused" ? outcome.details : undefined
+}

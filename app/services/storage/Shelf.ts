@@ -1,0 +1,53 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+
+/** Raise it with any change that older saved data doesn't fit, and migrate in `unwrap`. */
+const FORMAT_VERSION = 1
+
+function unwrap(stored: string | null): unknown {
+  try {
+    const { version, data } = JSON.parse(stored ?? "{}")
+    return version === FORMAT_VERSION ? data : undefined
+  } catch (error) {
+    console.warn("Left out damaged saved data", error)
+    return undefined
+  }
+}
+
+/** A named part of the phone's storage. Each value stands alone, so damage to one spares the rest. */
+export class Shelf {
+  constructor(private readonly prefix = "nodpost/") {}
+
+  within(name: string): Shelf {
+    return new Shelf(`${this.prefix}${encodeURIComponent(name)}/`)
+  }
+
+  async read(name: string): Promise<unknown> {
+    return unwrap(await AsyncStorage.getItem(this.prefix + name))
+  }
+
+  async readAll(): Promise<[name: string, value: unknown][]> {
+    const names = (await this.keys()).map((key) => key.slice(this.prefix.length))
+    // A value that the system can't read counts as damaged.
+    return Promise.all(names.map(async (name) => [name, await this.read(name).catch(console.warn)]))
+  }
+
+  write(name: string, data: unknown): void {
+    const stored = JSON.stringify({ version: FORMAT_VERSION, data })
+    AsyncStorage.setItem(this.prefix + name, stored).catch((error: unknown) =>
+      console.warn(`Could not save ${name}`, error),
+    )
+  }
+
+  remove(name: string): Promise<void> {
+    return AsyncStorage.removeItem(this.prefix + name)
+  }
+
+  async wipe(): Promise<void> {
+    const keys = await this.keys()
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys)
+  }
+
+  private async keys(): Promise<string[]> {
+    return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(this.prefix))
+  }
+}

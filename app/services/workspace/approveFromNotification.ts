@@ -1,0 +1,37 @@
+import { t } from "i18next"
+import { isLate } from "@domain/approval"
+import type { DraftStatus } from "@domain/draft"
+import type { Announcement } from "@domain/push"
+import { describeFailure } from "@/i18n/describeFailure"
+import { decide, readDraft } from "../drafts/decide"
+import { refusalOf } from "../server/outcome"
+import type { Workspace } from "./workspace"
+
+type Notice = Pick<Announcement, "heading" | "text">
+
+const notApproved = (text: string): Notice => ({ heading: t("push.notApproved"), text })
+
+function alreadyHandled(status: DraftStatus): Notice {
+  return { heading: t("failure.handled"), text: t(`draft.became.${status}`) }
+}
+
+/** Approves what the notification showed. Answers with a notice if that didn't happen. */
+export async function approveFromNotification(
+  workspace: Workspace | undefined,
+  announcement: Announcement,
+): Promise<Notice | undefined> {
+  const { draftId, revision } = announcement
+  if (!workspace) return notApproved(describeFailure({ kind: "expired" }))
+  if (workspace.state.edits.of(draftId)) return notApproved(t("push.edited"))
+
+  if (isLate(announcement, new Date())) {
+    const status = (await readDraft(workspace.server, draftId))?.status ?? "waiting"
+    return status === "waiting" ? notApproved(t("push.late")) : alreadyHandled(status)
+  }
+
+  const outcome = await decide(workspace.server, { draftId, revision }, { move: "approve" })
+  if (outcome.kind === "ok") return undefined
+  const { reason, status } = refusalOf(outcome) ?? {}
+  if (reason !== "handled" || !status) return notApproved(describeFailure(outcome))
+  return alreadyHandled(status)
+}

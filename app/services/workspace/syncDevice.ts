@@ -1,0 +1,40 @@
+import { autorun } from "mobx"
+import type { NotificationPref } from "@domain/device"
+import { languageFor } from "@/i18n"
+import { whenAppTurns } from "@/utils/foreground"
+import { stopAll, type Stop } from "@/utils/stop"
+import type { Workspace } from "./workspace"
+
+/** Keeps this phone's document on the server in step with its settings, token and language. */
+export function syncDevice({ state: { notifications, language }, server, push }: Workspace): Stop {
+  /** Never asks the owner: that happens when they turn notifications on. */
+  async function lookAtAccess(): Promise<void> {
+    const permission = await push.permission()
+    if (!notifications.enabled) return notifications.noteAccess({ permission, token: "" })
+    notifications.noteAccess(
+      permission === "granted" ? await push.register() : { permission: "denied", token: "" },
+    )
+  }
+
+  // In order, so that an earlier setting can't land on top of a later one.
+  let saving: Promise<unknown> = Promise.resolve()
+
+  function save(): void {
+    const { deviceId, enabled, approveInline, token } = notifications
+    if (!deviceId || token === undefined || !server.online) return
+    const pref: NotificationPref = {
+      enabled,
+      approveInline,
+      deviceToken: token,
+      platform: push.platform,
+      language: languageFor(language.locale),
+    }
+    saving = saving.then(() => server.ask((connection) => connection.saveDevice(deviceId, pref)))
+  }
+
+  void lookAtAccess()
+  return stopAll(
+    autorun(save),
+    whenAppTurns("active", () => void lookAtAccess()),
+  )
+}

@@ -1,0 +1,38 @@
+import { hide as hideSplash } from "expo-splash-screen"
+import { StatusBar } from "expo-status-bar"
+import { observer } from "mobx-react-lite"
+import { useEffect, useState, type ReactNode } from "react"
+import { Foundation } from "@/components/Foundation"
+import { Toast } from "@/components/Toast"
+import { NodpostContext, ServerContext } from "@/hooks/contexts"
+import type { Nodpost } from "@/launch"
+import { SignedInNavigator } from "@/navigators/SignedInNavigator"
+import { SignInScreen } from "@/screens/SignInScreen/SignInScreen"
+
+const Screens = observer(function Screens({ app }: { app: Nodpost }): ReactNode {
+  const { workspace } = app.sessions
+  useEffect(hideSplash, [])
+  return (
+    <NodpostContext value={app}>
+      {workspace ? (
+        <ServerContext value={workspace.server}>
+          <SignedInNavigator />
+        </ServerContext>
+      ) : (
+        <SignInScreen />
+      )}
+      <Toast />
+    </NodpostContext>
+  )
+})
+
+export function Root({ launching }: { launching: Promise<Nodpost> }): ReactNode {
+  const [app, setApp] = useState<Nodpost>()
+  useEffect(() => void launching.then(setApp), [launching])
+  return (
+    <Foundation>
+      <StatusBar style="light" />
+      {app && <Screens app={app} />}
+    </Foundation>
+  )
+}

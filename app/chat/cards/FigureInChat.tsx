@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { WEEK } from "@domain/figures"
+import { FIGURE_NAMES, type Card } from "@domain/message"
+import { Button, Caption, Text } from "@/components"
+import { useFigures } from "@/hooks/useFigures"
+import { formatFigure } from "@/i18n/format"
+import { $fill, $row } from "@/theme"
+import { Absent } from "./Absent"
+
+export function FigureInChat({ card }: { card: Card }): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { figures } = useFigures(WEEK)
+  const name = FIGURE_NAMES.find((known) => known === card.refId)
+  if (!figures || !name)
+    return <Absent title={card.title} gone={figures && t("failure.notFound")} />
+
+  const figure = t(`figures.name.${name}`)
+  return (
+    <View style={$row}>
+      <View accessible style={$fill}>
+        <Text variant="figure">{formatFigure(figures, name)}</Text>
+        <Caption
+          parts={[name === "pendingApprovals" ? figure : t("chat.figureOfWeek", { figure })]}
+        />
+      </View>
+      <Button
+        label={t("common.open")}
+        onPress={() =>
+          name === "visitors"
+            ? navigation.navigate("Figures")
+            : navigation.navigate("Tabs", { screen: "Approvals" })
+        }
+      />
+    </View>
+  )
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from "expo-crypto"
+import { getCalendars } from "expo-localization"
+import type { ChatMessage } from "@domain/message"
+import { useNodpost } from "@/hooks/contexts"
+import { useOperation } from "@/hooks/useOperation"
+import { currentLanguage } from "@/i18n"
+import { describeFailure } from "@/i18n/describeFailure"
+
+type Outgoing = Pick<ChatMessage, "id" | "projectId" | "text" | "state">
+
+interface Sending {
+  send: (thread: string, text: string) => void
+  /** Sends a message again under its id, so that it is stored once and gets one answer. */
+  retry: (message: Outgoing) => void
+  busy: boolean
+}
+
+export function useSend(): Sending {
+  const { outbox, toast } = useNodpost().state
+  const { run, busy } = useOperation("sendMessage")
+
+  async function deliver({ id, projectId, text, state }: Outgoing): Promise<void> {
+    if (state !== "sent") outbox.post({ id, projectId, text })
+    const timeZone = getCalendars()[0].timeZone ?? "UTC"
+    const outcome = await run({ id, projectId, text, locale: currentLanguage(), timeZone })
+    outbox.mark(id, outcome.kind === "ok" ? "sent" : "failed")
+    if (outcome.kind !== "ok") toast.warn(describeFailure(outcome))
+  }
+
+  return {
+    send: (projectId, text) => deliver({ id: randomUUID(), projectId, text, state: "sending" }),
+    retry: deliver,
+    busy,
+  }
+}

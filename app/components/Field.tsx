@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from "react"
+import { View, type TextInputProps, type ViewStyle } from "react-native"
+import { $shrink, $spreadRow, $stack, colors, radii, sizes } from "@/theme"
+import { Input } from "./Input"
+import { ErrorLine } from "./Notice"
+import { Caption, Text, type TextProps } from "./Text"
+
+export interface FieldProps extends TextInputProps {
+  label: string
+  labelVariant?: TextProps["variant"]
+  /** Stands opposite the label: a count, say. */
+  aside?: string
+  hint?: string
+  error?: string
+  /** For addresses and secrets, which the keyboard must neither capitalise nor correct. */
+  verbatim?: boolean
+  /** A control inside the field, after the text. */
+  trailing?: ReactNode
+}
+
+export function Field(props: FieldProps): ReactNode {
+  const { label, labelVariant = "small", aside, hint, error, verbatim, trailing, ...input } = props
+  const [focused, setFocused] = useState(false)
+  return (
+    <View style={$stack}>
+      <View style={$spreadRow}>
+        <Text variant={labelVariant} tone="secondary" style={$shrink}>
+          {label}
+        </Text>
+        <Caption parts={[aside]} />
+      </View>
+      <View style={[$frame, focused && $focused, Boolean(error) && $faulty]}>
+        <Input
+          aria-label={label}
+          {...(verbatim && { autoCapitalize: "none", autoCorrect: false })}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+        />
+        {trailing}
+      </View>
+      <ErrorLine text={error} />
+      <Caption parts={[hint]} />
+    </View>
+  )
+}
+
+const $frame: ViewStyle = {
+  flexDirection: "row",
+  minHeight: sizes.bar,
+  borderWidth: 1,
+  borderColor: colors.field,
+  borderRadius: radii.card,
+  backgroundColor: colors.field,
+}
+
+const $focused: ViewStyle = { borderColor: colors.outline }
+
+const $faulty: ViewStyle = { borderColor: colors.danger }

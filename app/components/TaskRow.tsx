@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native"
+import { selectionAsync } from "expo-haptics"
+import { memo, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View, type TextStyle, type ViewStyle } from "react-native"
+import { SITE_PAGES } from "@domain/sitePages"
+import type { Task } from "@domain/task"
+import { useNodpost } from "@/hooks/contexts"
+import { useLinks } from "@/hooks/useLinks"
+import { useProjectLabel } from "@/hooks/useProjects"
+import { translated } from "@/i18n"
+import { $fill, $row, colors, radii, sizes, spacing } from "@/theme"
+import { Icon } from "./Icon"
+import { Check } from "./icons"
+import { Caption, Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+/** The box only ticks the task. The rest of the row opens what the task is about. */
+export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation()
+  const { ticks } = useNodpost().state
+  const navigation = useNavigation()
+  const { openSite } = useLinks()
+  const project = useProjectLabel(task.projectId)
+  const title = translated(task.translations, task.title)
+
+  function toggle(): void {
+    ticks.tick(task.id, !task.done)
+    void selectionAsync()
+  }
+
+  function open(): void {
+    const { targetType, targetId, projectId } = task
+    if (targetType === "web") {
+      openSite(SITE_PAGES.find((page) => page === targetId) ?? "project", projectId)
+    } else if (targetType === "draft" && targetId) {
+      navigation.navigate("Draft", { draftId: targetId })
+    } else {
+      navigation.navigate("Tabs", { screen: targetType === "plan" ? "Plan" : "Approvals" })
+    }
+  }
+
+  return (
+    <View style={$task}>
+      <Touchable
+        role="checkbox"
+        aria-checked={task.done}
+        aria-label={title}
+        onPress={toggle}
+        style={$boxTarget}
+      >
+        <View style={[$box, task.done && $ticked]}>
+          {task.done && <Icon glyph={Check} tone="inverted" small />}
+        </View>
+      </Touchable>
+      <Touchable onPress={open} style={$body}>
+        <View style={$fill}>
+          <Text tone={task.done ? "secondary" : "plain"} style={task.done && $struck}>
+            {title}
+          </Text>
+          <Caption parts={[project]} />
+        </View>
+        <Caption parts={[t("today.shortMinutes", { minutes: task.minutes })]} />
+      </Touchable>
+    </View>
+  )
+})
+
+// The box lines up with the text above it; its larger target reaches into the margin.
+const $task: ViewStyle = { flexDirection: "row", marginLeft: (sizes.icon - sizes.touch) / 2 }
+
+const $boxTarget: ViewStyle = { alignItems: "center", justifyContent: "center" }
+
+const $box: ViewStyle = {
+  ...$boxTarget,
+  width: sizes.icon,
+  height: sizes.icon,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  borderRadius: radii.button,
+}
+
+const $ticked: ViewStyle = { borderColor: colors.action, backgroundColor: colors.action }
+
+const $body: ViewStyle = { ...$row, flex: 1, minHeight: sizes.bar, paddingVertical: spacing.sm }
+
+const $struck: TextStyle = { textDecorationLine: "line-through" }

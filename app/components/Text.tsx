@@ -1,0 +1,28 @@
+import type { ReactNode } from "react"
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
+import { $shrink, tones, typography, type Tone } from "@/theme"
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography
+  tone?: Tone
+}
+
+export function Text({ variant = "body", tone = "plain", style, ...rest }: TextProps): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[typography[variant], { color: tones[tone] }, style]}
+    />
+  )
+}
+
+/** A line of small print. Parts that are missing leave no separator behind. */
+export function Caption({ parts }: { parts: (string | false | undefined)[] }): ReactNode {
+  const line = parts.filter(Boolean).join(" · ")
+  return line ? (
+    <Text variant="small" tone="secondary" style={$shrink}>
+      {line}
+    </Text>
+  ) : null
+}

@@ -1,0 +1,45 @@
+import { observer } from "mobx-react-lite"
+import { useEffect, type ReactNode } from "react"
+import { View, type ViewStyle } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useNodpost } from "@/hooks/contexts"
+import { $card, $row, $shrink, colors, spacing, timing } from "@/theme"
+import { Icon } from "./Icon"
+import { Check, Info } from "./icons"
+import { useAnnouncement } from "./Notice"
+import { Text } from "./Text"
+
+/** Lies over the header, where it hides no button of the round, and lets taps through. */
+export const Toast = observer(function Toast(): ReactNode {
+  const { toast } = useNodpost().state
+  const { message } = toast
+  const { top } = useSafeAreaInsets()
+  useAnnouncement(message?.text)
+  useEffect(() => {
+    const timer = message && setTimeout(toast.clear, timing.toast)
+    return () => clearTimeout(timer)
+  }, [message, toast])
+
+  if (!message) return null
+  const tone = message.isError ? "danger" : "plain"
+  return (
+    <View role="alert" style={[$toast, { top }]}>
+      <Icon glyph={message.isError ? Info : Check} tone={tone} small />
+      <Text tone={tone} style={$shrink}>
+        {message.text}
+      </Text>
+    </View>
+  )
+})
+
+const $toast: ViewStyle = {
+  ...$card,
+  ...$row,
+  position: "absolute",
+  right: spacing.sm,
+  left: spacing.sm,
+  marginTop: spacing.xs,
+  borderColor: colors.raised,
+  backgroundColor: colors.field,
+  pointerEvents: "none",
+}

@@ -1,0 +1,46 @@
+import { useRef, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import type { ViewStyle } from "react-native"
+import type { Dictation } from "@/hooks/useDictation"
+import { useOnline } from "@/hooks/useOnline"
+import { colors, radii, spacing } from "@/theme"
+import { IconButton } from "../Button"
+import { Mic } from "../icons"
+
+/** A thumb wanders while its owner talks. */
+const WANDER = 200
+
+export function MicButton({ dictation }: { dictation: Dictation }): ReactNode {
+  const { t } = useTranslation()
+  const online = useOnline()
+  const touched = useRef(false)
+  const recording = dictation.phase === "recording"
+  const toggle = recording ? dictation.release : dictation.press
+
+  return (
+    <IconButton
+      icon={Mic}
+      label={t(recording ? "dictation.stop" : "dictation.start")}
+      tone={recording ? "inverted" : "secondary"}
+      disabled={!online && !recording}
+      pressRetentionOffset={WANDER}
+      onPressIn={() => {
+        touched.current = true
+        dictation.press()
+      }}
+      onPressOut={dictation.release}
+      // A screen reader can't hold: it clicks with no touch, or activates. Either one toggles.
+      onPress={() => {
+        if (!touched.current) toggle()
+        touched.current = false
+      }}
+      accessibilityActions={[{ name: "activate" }]}
+      onAccessibilityAction={toggle}
+      style={[$mic, recording && $recording]}
+    />
+  )
+}
+
+const $mic: ViewStyle = { alignSelf: "flex-end", margin: spacing.xs, borderRadius: radii.round }
+
+const $recording: ViewStyle = { backgroundColor: colors.action }

@@ -1,0 +1,71 @@
+import { RecordingPresets, useAudioRecorder } from "expo-audio"
+import { t } from "i18next"
+import { useEffect, useRef, useState } from "react"
+import type { RefusalDetails } from "@domain/refusal"
+import { currentLanguage } from "@/i18n"
+import { describeFailure } from "@/i18n/describeFailure"
+import { record } from "@/services/dictation/record"
+import { refusalOf } from "@/services/server/outcome"
+import { whenAppTurns } from "@/utils/foreground"
+import { stopAll } from "@/utils/stop"
+import { useNodpost } from "./contexts"
+import { useOneAtATime } from "./useOneAtATime"
+import { useOperation } from "./useOperation"
+
+type Progress =
+  | { phase: "idle" | "recording" | "transcribing" | "hold" | "denied" }
+  | { phase: "failed"; why: string }
+
+export type Dictation = Progress & { press: () => void; release: () => void }
+
+/** The field that a transcript is added to. It is read late, since the owner may type meanwhile. */
+interface Target {
+  read: () => string
+  write: (text: string) => void
+}
+
+export function useDictation(target: Target): Dictation {
+  const { system } = useNodpost().services
+  const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY)
+  const transcribe = useOperation("transcribe")
+  const [, run] = useOneAtATime()
+  const [progress, setProgress] = useState<Progress>({ phase: "idle" })
+  const letGo = useRef<() => void>(undefined)
+
+  useEffect(() => {
+    const end = (): void => letGo.current?.()
+    return stopAll(whenAppTurns("background", end), end)
+  }, [])
+
+  async function dictate(): Promise<Progress> {
+    const released = new Promise<void>((resolve) => (letGo.current = resolve))
+    const onBegin = (): void => setProgress({ phase: "recording" })
+    const recording = await record({ recorder, system, released, onBegin })
+    if (typeof recording === "string") return { phase: recording }
+
+    setProgress({ phase: "transcribing" })
+    const outcome = await transcribe.run({ ...recording, locale: currentLanguage() })
+    const heard = outcome.kind === "ok" ? outcome.value.text.trim() : ""
+    if (!heard) return failed(refusalOf(outcome))
+    target.write(target.read().replace(/\S$/, "$& ") + heard)
+    return { phase: "idle" }
+  }
+
+  function recover(error: unknown): Progress {
+    console.warn("The recording failed", error)
+    return failed()
+  }
+
+  return {
+    ...progress,
+    press: () => run(() => dictate().catch(recover).then(setProgress)),
+    release: () => letGo.current?.(),
+  }
+}
+
+/** "Try again" would be poor advice where the allowance is used up or the server is not set up. */
+function failed(details?: RefusalDetails): Progress {
+  const lasting = details?.reason === "allowance" || details?.reason === "notConfigured"
+  const why = lasting ? describeFailure({ kind: "refused", details }) : t("dictation.notUnderstood")
+  return { phase: "failed", why }
+}

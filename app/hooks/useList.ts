@@ -1,0 +1,58 @@
+import { skipToken, useQuery } from "@tanstack/react-query"
+import { useEffect, useState } from "react"
+import {
+  LONGEST_LIST,
+  PAGE_SIZE,
+  type ListName,
+  type ListParams,
+  type ListRow,
+} from "@domain/lists"
+import { listKey } from "@/services/lists/ListCache"
+import { useServer } from "./contexts"
+
+export interface Loaded<Row> {
+  /** Undefined until the list has been loaded once, in this run or an earlier one. */
+  rows: Row[] | undefined
+  loadedAt: number | undefined
+}
+
+/** A list from the cache, kept live for as long as the component shows. */
+export function useList<Name extends ListName>(
+  name: Name,
+  params: ListParams<Name>,
+): Loaded<ListRow<Name>> {
+  const { lists } = useServer()
+  const request = JSON.stringify(params)
+  useEffect(() => lists.follow(name, JSON.parse(request)), [lists, name, request])
+
+  const queryKey = listKey(name, params)
+  const { data, dataUpdatedAt } = useQuery<ListRow<Name>[]>(
+    { queryKey, queryFn: skipToken },
+    lists.cache.client,
+  )
+  return {
+    rows: data ?? lists.cache.shareOfAll(name, queryKey[1]),
+    loadedAt: dataUpdatedAt || undefined,
+  }
+}
+
+export interface Paged<Row> extends Loaded<Row> {
+  mayHaveMore: boolean
+  loadMore: () => void
+}
+
+export function usePagedList<Name extends "waiting" | "posted" | "messages">(
+  name: Name,
+  scope: string,
+): Paged<ListRow<Name>> {
+  const [grown, setGrown] = useState({ scope, limit: PAGE_SIZE })
+  const limit = grown.scope === scope ? grown.limit : PAGE_SIZE
+  const list = useList(name, { scope, limit } as ListParams<Name>)
+  const mayHaveMore = (list.rows?.length ?? 0) >= limit
+
+  function loadMore(): void {
+    // Each step reads the list anew. Doubling keeps all the steps within twice the last one.
+    if (mayHaveMore) setGrown({ scope, limit: Math.min(limit * 2, LONGEST_LIST) })
+  }
+  return { ...list, mayHaveMore, loadMore }
+}

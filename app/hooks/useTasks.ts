@@ -1,0 +1,29 @@
+import type { Task } from "@domain/task"
+import { todaysTasks } from "@domain/todaysTasks"
+import { deviceMidnight } from "@/utils/deviceDays"
+import { useNodpost } from "./contexts"
+import { useToday } from "./useClock"
+import { useList, type Loaded } from "./useList"
+import { useObserved } from "./useObserved"
+import { useScope } from "./useProjects"
+
+/** Lays the ticks that the server hasn't answered yet over its tasks. */
+export function useQueuedTicks(): (task: Task) => Task {
+  const { ticks } = useNodpost().state
+  const pending = useObserved(() => ticks.pending)
+  return (task) => (task.id in pending ? { ...task, ...pending[task.id] } : task)
+}
+
+export function useTodaysTasks(): Loaded<Task> {
+  const today = useToday()
+  const midnight = deviceMidnight(today)
+  const scope = useScope()
+  const withTick = useQueuedTicks()
+  const open = useList("openTasks", {})
+  const done = useList("doneTasks", { since: midnight })
+  if (!open.rows || !done.rows) return { ...open, rows: undefined }
+
+  // A task that is on its way from one list to the other can be in both.
+  const byId = new Map([...done.rows, ...open.rows].map((task) => [task.id, withTick(task)]))
+  return { ...open, rows: todaysTasks([...byId.values()], scope, today, midnight) }
+}

@@ -1,0 +1,66 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { autorun } from "mobx"
+import { useEffect, useState, type ReactNode } from "react"
+import { enableScreens } from "react-native-screens"
+import { CrashGuard } from "@/components/CrashGuard"
+import { useNodpost } from "@/hooks/contexts"
+import { DraftScreen } from "@/screens/DraftScreen/DraftScreen"
+import { FiguresScreen } from "@/screens/FiguresScreen/FiguresScreen"
+import { ScheduledScreen } from "@/screens/ScheduledScreen/ScheduledScreen"
+import { SettingsScreen } from "@/screens/SettingsScreen/SettingsScreen"
+import { colors } from "@/theme"
+import type { StackRoutes } from "./routes"
+import { TabNavigator } from "./TabNavigator"
+
+// Takes the tabs that aren't showing out of the keyboard's and the screen reader's way.
+enableScreens()
+
+const Stack = createNativeStackNavigator<StackRoutes>()
+
+const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } }
+
+export function SignedInNavigator(): ReactNode {
+  const { round } = useNodpost().state
+  const container = useNavigationContainerRef<StackRoutes>()
+  const [ready, setReady] = useState(false)
+
+  useEffect(
+    () =>
+      autorun(() => {
+        if (!ready || !round.draftToOpen) return
+        container.navigate("Draft", { draftId: round.draftToOpen })
+        round.askToOpen(undefined)
+      }),
+    [container, ready, round],
+  )
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, route, navigation }) => (
+          <CrashGuard onBack={route.name === "Tabs" ? undefined : navigation.goBack}>
+            {children}
+          </CrashGuard>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Draft" component={DraftScreen} />
+        <Stack.Screen name="Scheduled" component={ScheduledScreen} />
+        <Stack.Screen name="Figures" component={FiguresScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

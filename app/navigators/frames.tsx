@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import type { TextStyle } from "react-native"
+import { Header, IconButton, Screen, Text } from "@/components"
+import { ArrowLeft, Settings } from "@/components/icons"
+import { OfflineBanner } from "@/components/OfflineBanner"
+import { sizes, spacing } from "@/theme"
+import { ProjectSwitcher } from "./ProjectSwitcher"
+
+interface FrameProps {
+  /** When the screen's list was loaded, for the Offline banner. */
+  loadedAt?: number
+  children: ReactNode
+}
+
+export function TabFrame({ loadedAt, children }: FrameProps): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <Screen aboveTabs>
+      <Header>
+        <ProjectSwitcher />
+        <IconButton
+          icon={Settings}
+          label={t("settings.title")}
+          onPress={() => navigation.navigate("Settings")}
+        />
+      </Header>
+      <OfflineBanner loadedAt={loadedAt} />
+      {children}
+    </Screen>
+  )
+}
+
+export function StackFrame({
+  title,
+  loadedAt,
+  children,
+}: FrameProps & { title: string }): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <Screen>
+      <Header>
+        <IconButton
+          icon={ArrowLeft}
+          tone="plain"
+          label={t("common.back")}
+          onPress={navigation.goBack}
+        />
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={$title}
+        >
+          {title}
+        </Text>
+      </Header>
+      <OfflineBanner loadedAt={loadedAt} />
+      {children}
+    </Screen>
+  )
+}
+
+const $title: TextStyle = { flex: 1, marginRight: sizes.touch + spacing.sm, textAlign: "center" }

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { SectionList, View, type TextStyle, type ViewStyle } from "react-native"
+import { NotLoaded, Text } from "@/components"
+import { useToday } from "@/hooks/useClock"
+import { useList } from "@/hooks/useList"
+import { useScope } from "@/hooks/useProjects"
+import { formatDate } from "@/i18n/format"
+import { TabFrame } from "@/navigators/frames"
+import { $listRow, $page, spacing } from "@/theme"
+import { planDays, planRange } from "./planDays"
+import { PlanRow } from "./PlanRow"
+
+export function PlanScreen(): ReactNode {
+  const { t } = useTranslation()
+  const today = useToday()
+  const { rows, loadedAt } = useList("plan", { scope: useScope(), ...planRange(today) })
+
+  return (
+    <TabFrame loadedAt={loadedAt}>
+      <SectionList
+        sections={rows ? planDays(rows, today) : []}
+        renderItem={({ item }) => <PlanRow item={item} />}
+        renderSectionHeader={({ section: { day } }) => (
+          <Text role="heading" aria-level={2} variant="caps" tone="secondary" style={$day}>
+            {day === today ? t("dates.today") : formatDate(day, "weekday")} ·{" "}
+            {formatDate(day, "date")}
+          </Text>
+        )}
+        renderSectionFooter={({ section }) =>
+          section.data.length > 0 ? null : (
+            <View style={$listRow}>
+              <Text tone="secondary">{t("plan.empty")}</Text>
+            </View>
+          )
+        }
+        ListHeaderComponent={
+          <Text role="heading" variant="title">
+            {t("plan.title")}
+          </Text>
+        }
+        ListEmptyComponent={NotLoaded}
+        initialNumToRender={18}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={$list}
+      />
+    </TabFrame>
+  )
+}
+
+const $list: ViewStyle = { ...$page, gap: 0 }
+
+const $day: TextStyle = { marginTop: spacing.xl }

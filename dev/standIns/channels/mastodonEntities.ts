@@ -2,7 +2,8 @@ import { html, type Markup } from "../html"
 import type { StandInAccount, StandInPost } from "./network"
 
 /** A link, a mention or a hashtag. */
-const ENTITY = /(https?:\/\/\S*[\w/]|(?<![\w/])@\w+(?:@[\w.-]*\w)?|(?<![\w/])#[\p{L}\p{N}_]+)/u
+const ENTITY =
+  /(https?:\/\/\S*[\w/]|(?<![\w/])@[\w.-]*\w(?:@[\w.-]*\w)?|(?<![\w/])#[\p{L}\p{N}_]+)/u
 
 /** Whether the text holds this `@mention` or `#hashtag`. */
 export function holds(text: string, entity: string): boolean {

@@ -1,10 +1,10 @@
-import { createHmac, randomBytes } from "node:crypto"
+import { createHmac, randomBytes, randomUUID } from "node:crypto"
 import express, { type Request } from "express"
 import { z } from "zod"
 import { html, page } from "../html"
 import { listen, type Place } from "../listen"
 import { Faults } from "./faults"
-import { postCard, SentPosts, type ChannelStandIn } from "./sentPosts"
+import { postCard, SentPosts, type ChannelStandIn, type ShownPost } from "./sentPosts"
 
 export interface Hook {
   name: string
@@ -19,6 +19,8 @@ export interface Hook {
 export interface WebhookStandIn extends ChannelStandIn {
   addHook: (hook: { name: string; token?: string }) => Hook
   hooks: () => Hook[]
+  /** A post that was there before; it doesn't count as sent. */
+  addPost: (post: { name: string; text: string; postedAt: Date | string }) => ShownPost
 }
 
 const eventSchema = z.discriminatedUnion("type", [
@@ -39,6 +41,7 @@ export async function startWebhookReceiver(place?: Place): Promise<WebhookStandI
   const app = express()
   const running = await listen(app, place)
   const hooks = new Map<string, Hook>()
+  const pastPosts: ShownPost[] = []
   const storedBefore503 = new Set<string>()
   const faults = new Faults()
   const sentPosts = new SentPosts()
@@ -65,9 +68,9 @@ export async function startWebhookReceiver(place?: Place): Promise<WebhookStandI
 
   app.get(["/", "/hooks/:name{/:id}"], ({ params }, response) => {
     const title = String(params.name ?? "Stand-in webhooks")
-    const posts = sentPosts.controls
-      .sent()
+    const posts = [...sentPosts.controls.sent(), ...pastPosts]
       .filter(({ name, id }) => name === (params.name ?? name) && id === (params.id ?? id))
+      .sort((a, b) => b.postedAt.localeCompare(a.postedAt))
     const body = html`<h1>${title}</h1>
       ${posts.length ? posts.map(postCard) : html`<p>Nothing has arrived here.</p>`}`
     response.send(page(title, body))
@@ -78,19 +81,31 @@ export async function startWebhookReceiver(place?: Place): Promise<WebhookStandI
     ...faults.controls,
     ...sentPosts.controls,
     addHook({ name, token = `whsec_${randomBytes(24).toString("base64")}` }) {
-      const path = `/hooks/${encodeURIComponent(name)}`
+      const path = pathOf(name)
       const hook = { name, token, address: running.url + path, url: running.publicUrl + path }
       hooks.set(name, hook)
       return hook
     },
     hooks: () => [...hooks.values()],
+    addPost({ name, text, postedAt }) {
+      const id = randomUUID()
+      const url = `${running.publicUrl}${pathOf(name)}/${id}`
+      const post = { id, url, name, text, postedAt: new Date(postedAt).toISOString(), pictures: [] }
+      pastPosts.push(post)
+      return post
+    },
     reset() {
+      pastPosts.length = 0
       hooks.clear()
       storedBefore503.clear()
       faults.reset()
       sentPosts.reset()
     },
   }
+}
+
+function pathOf(name: string): string {
+  return `/hooks/${encodeURIComponent(name)}`
 }
 
 /** Checked without the sender's library, and whatever the time, since tests move their clock. */

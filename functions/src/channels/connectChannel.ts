@@ -64,6 +64,7 @@ async function accessFor(runtime: Runtime, uid: string, input: Input): Promise<A
     throw new Refusal(`${field}: A channel keeps it`, { reason: "invalid", field })
   }
   const stored = await credentialsOf(runtime.store, uid).doc(channelId).get()
+  // A manual channel has none, and leaving out its address removes that link.
   if (!stored.exists || (address && address !== earlier.address)) return { address, token }
   return { address: earlier.address, token: token || tokenIn(runtime, stored) }
 }

@@ -25,7 +25,15 @@ export const draftAgain: Handler<"draftAgain"> = async (runtime, { uid }, { draf
     const channel = await channelFor(store, uid, failed)
     const { title, text, flags, topic, planItemId, linkTag } = failed
     const draft = await composeDraft(runtime, {
-      ...{ id, project, channel, title, text, flags, topic, planItemId, linkTag },
+      id,
+      project,
+      channel,
+      title,
+      text,
+      flags,
+      topic,
+      planItemId,
+      linkTag,
       ...occasionOf(failed, channel),
       pictures: pictureLinks(failed),
       scheduledAt: dueTime({ ...failed, approvedAt: now().toISOString() }),

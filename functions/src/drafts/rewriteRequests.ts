@@ -10,7 +10,7 @@ export interface RewriteRequest {
 }
 
 /** No client can read these. They outlast their rewrite, since the agent learns from them. */
-export function rewriteRequestsOf(store: Store, uid: string): CollectionReference {
+function rewriteRequestsOf(store: Store, uid: string): CollectionReference {
   return store.account(uid).collection("rewriteRequests")
 }
 

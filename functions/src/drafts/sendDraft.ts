@@ -43,6 +43,7 @@ async function prepareAndSend(publication: Publication): Promise<Date | undefine
   const send = await client.prepare({ ...draft, language: project.language, pictures })
   if (!send) return conclude(publication, outcomes.handedOver())
 
+  // Of all runs and Stop, only the one that wins this write goes on.
   const rerun = await conclude(publication, () => ({ sendingSince: runtime.now().toISOString() }))
   return rerun ?? sendOnce(publication, connection, send)
 }

@@ -1,6 +1,7 @@
 import { createServer, type RequestListener } from "node:http"
 import { gzipSync } from "node:zlib"
-import { LOOPBACK, open, type Running } from "@dev/standIns/listen"
+import { LOOPBACK } from "@dev/addresses"
+import { open, type Running } from "@dev/standIns/listen"
 import { isPublicHttps, type AddressPolicy } from "../runtime/runtime"
 import { guardedFetch, MEGABYTE, type FetchOptions } from "./guardedFetch"
 

@@ -53,10 +53,19 @@ export class Refusal extends Error {
   }
 }
 
+/** Half an emoji can't be stored as it is: Firestore would fail, or store another character. */
+function refuseBrokenText(field: string, value: unknown): unknown {
+  if (typeof value !== "string" || value.isWellFormed()) return value
+  throw new Refusal(`${field}: Holds a broken character`, { reason: "invalid", field })
+}
+
 /** Parses a caller's input, or refuses it and names the first field at fault. */
 export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const parsed = schema.safeParse(input)
-  if (parsed.success) return parsed.data
+  if (parsed.success) {
+    JSON.stringify(parsed.data, refuseBrokenText)
+    return parsed.data
+  }
   const issue = parsed.error.issues[0]
   const field = issue?.code === "unrecognized_keys" ? issue.keys[0] : issue?.path.join(".")
   throw new Refusal(

@@ -54,8 +54,10 @@ function options(
 
 function callable(host: Host, name: OperationName): HttpsFunction {
   return onCall(options(host, OPERATION_SECRETS[name]), async ({ auth, data, rawRequest }) => {
+    // A client can link a password to its Auth user. Only a sign-in with a mailed code counts.
+    const uid = auth?.token.firebase?.sign_in_provider === "custom" ? auth.uid : undefined
     try {
-      return await perform(host, name, { uid: auth?.uid, address: callerAddress(rawRequest) }, data)
+      return await perform(host, name, { uid, address: callerAddress(rawRequest) }, data)
     } catch (error) {
       if (!(error instanceof Refusal)) throw error
       throw new HttpsError(REFUSAL_CODES[error.details.reason], error.message, error.details)

@@ -1,10 +1,11 @@
 import { hide as hideSplash } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import { observer } from "mobx-react-lite"
-import { useEffect, useState, type ReactNode } from "react"
+import { useEffect, type ReactNode } from "react"
 import { Foundation } from "@/components/Foundation"
 import { Toast } from "@/components/Toast"
 import { NodpostContext, ServerContext } from "@/hooks/contexts"
+import { useAwaited } from "@/hooks/useAwaited"
 import type { Nodpost } from "@/launch"
 import { SignedInNavigator } from "@/navigators/SignedInNavigator"
 import { SignInScreen } from "@/screens/SignInScreen/SignInScreen"
@@ -27,8 +28,7 @@ const Screens = observer(function Screens({ app }: { app: Nodpost }): ReactNode 
 })
 
 export function Root({ launching }: { launching: Promise<Nodpost> }): ReactNode {
-  const [app, setApp] = useState<Nodpost>()
-  useEffect(() => void launching.then(setApp), [launching])
+  const app = useAwaited(launching)
   return (
     <Foundation>
       <StatusBar style="light" />

@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from "react"
-import { FlatList, type ViewStyle } from "react-native"
+import { useRef, type ReactNode } from "react"
+import { FlatList, View, type ViewStyle } from "react-native"
 import type { ChatMessage } from "@domain/message"
 import { $page, spacing } from "@/theme"
 import { deviceDay } from "@/utils/deviceDays"
@@ -13,10 +13,15 @@ interface ThreadProps {
 
 export function Thread({ messages, loadOlder }: ThreadProps): ReactNode {
   const list = useRef<FlatList<ChatMessage>>(null)
-  const justSent = messages[0]?.state === "sending"
-  useEffect(() => {
-    if (justSent) list.current?.scrollToOffset({ offset: 0 })
-  }, [justSent])
+  const room = useRef(0)
+  const revealed = useRef(messages[0]?.id)
+
+  /** A new message comes into view. One that is taller than the screen shows its beginning. */
+  function reveal(id: string, height: number): void {
+    if (id !== messages[0]?.id || id === revealed.current) return
+    revealed.current = id
+    list.current?.scrollToOffset({ offset: Math.max(height + spacing.lg - room.current, 0) })
+  }
 
   function opensDay({ sentAt }: ChatMessage, index: number): boolean {
     const earlier = messages[index + 1]
@@ -29,12 +34,15 @@ export function Thread({ messages, loadOlder }: ThreadProps): ReactNode {
       inverted
       data={messages}
       renderItem={({ item, index }) => (
-        <MessageRow message={item} opensDay={opensDay(item, index)} />
+        <View onLayout={({ nativeEvent }) => reveal(item.id, nativeEvent.layout.height)}>
+          <MessageRow message={item} opensDay={opensDay(item, index)} />
+        </View>
       )}
+      onLayout={({ nativeEvent }) => (room.current = nativeEvent.layout.height)}
       windowSize={7}
       onEndReached={loadOlder}
       onEndReachedThreshold={0.5}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={$thread}
     />

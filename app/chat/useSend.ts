@@ -1,10 +1,10 @@
 import { randomUUID } from "expo-crypto"
-import { getCalendars } from "expo-localization"
 import type { ChatMessage } from "@domain/message"
 import { useNodpost } from "@/hooks/contexts"
 import { useOperation } from "@/hooks/useOperation"
 import { currentLanguage } from "@/i18n"
 import { describeFailure } from "@/i18n/describeFailure"
+import { deviceTimeZone } from "@/utils/deviceDays"
 
 type Outgoing = Pick<ChatMessage, "id" | "projectId" | "text" | "state">
 
@@ -21,7 +21,7 @@ export function useSend(): Sending {
 
   async function deliver({ id, projectId, text, state }: Outgoing): Promise<void> {
     if (state !== "sent") outbox.post({ id, projectId, text })
-    const timeZone = getCalendars()[0].timeZone ?? "UTC"
+    const timeZone = deviceTimeZone()
     const outcome = await run({ id, projectId, text, locale: currentLanguage(), timeZone })
     outbox.mark(id, outcome.kind === "ok" ? "sent" : "failed")
     if (outcome.kind !== "ok") toast.warn(describeFailure(outcome))

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react"
-import { View, type TextInputProps, type ViewStyle } from "react-native"
+import { View, type TextInputProps, type TextStyle, type ViewStyle } from "react-native"
 import { $shrink, $spreadRow, $stack, colors, radii, sizes } from "@/theme"
 import { Input } from "./Input"
 import { ErrorLine } from "./Notice"
@@ -14,12 +14,24 @@ export interface FieldProps extends TextInputProps {
   error?: string
   /** For addresses and secrets, which the keyboard must neither capitalise nor correct. */
   verbatim?: boolean
+  /** Starts several lines high. */
+  roomy?: boolean
   /** A control inside the field, after the text. */
   trailing?: ReactNode
 }
 
 export function Field(props: FieldProps): ReactNode {
-  const { label, labelVariant = "small", aside, hint, error, verbatim, trailing, ...input } = props
+  const {
+    label,
+    labelVariant = "small",
+    aside,
+    hint,
+    error,
+    verbatim,
+    roomy,
+    trailing,
+    ...input
+  } = props
   const [focused, setFocused] = useState(false)
   return (
     <View style={$stack}>
@@ -34,6 +46,7 @@ export function Field(props: FieldProps): ReactNode {
           aria-label={label}
           {...(verbatim && { autoCapitalize: "none", autoCorrect: false })}
           {...input}
+          style={roomy && $roomy}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
         />
@@ -53,6 +66,8 @@ const $frame: ViewStyle = {
   borderRadius: radii.card,
   backgroundColor: colors.field,
 }
+
+const $roomy: TextStyle = { minHeight: 144 }
 
 const $focused: ViewStyle = { borderColor: colors.outline }
 

@@ -1,5 +1,10 @@
 import { lightFormat } from "date-fns/lightFormat"
 import { parseISO } from "date-fns/parseISO"
+import { getCalendars } from "expo-localization"
+
+export function deviceTimeZone(): string {
+  return getCalendars()[0].timeZone ?? "UTC"
+}
 
 /** The calendar day in the device's time zone. */
 export function deviceDay(instant: Date | string): string {

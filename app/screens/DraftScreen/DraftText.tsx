@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type TextStyle, type ViewStyle } from "react-native"
+import { View, type ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
 import { postLength, textProblem } from "@domain/postLength"
 import { Field, Section, Text } from "@/components"
@@ -32,6 +32,7 @@ export function DraftText({ draft, stored }: { draft: EditedDraft; stored: Draft
     <View style={$spaced}>
       <Field
         multiline
+        roomy
         label={label}
         labelVariant="caps"
         aside={t("draft.length", { length: postLength(text, lengthRule), limit })}
@@ -39,12 +40,9 @@ export function DraftText({ draft, stored }: { draft: EditedDraft; stored: Draft
         onChangeText={(typed) => edits.write(stored, typed)}
         error={problem && t(`failure.${problem}`, { limit })}
         scrollEnabled={false}
-        style={$roomy}
       />
     </View>
   )
 }
 
 const $spaced: ViewStyle = { marginTop: spacing.sm }
-
-const $roomy: TextStyle = { minHeight: 144 }

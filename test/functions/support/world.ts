@@ -82,7 +82,9 @@ export class World {
       this.delivered.set(after.ref.path, after)
       const segments = after.ref.path.split("/")
       const params = Object.fromEntries(
-        pattern.flatMap((part, at) => (part[0] === "{" ? [[part.slice(1, -1), segments[at]]] : [])),
+        pattern.flatMap((part, at) =>
+          part[0] === "{" ? [[part.slice(1, -1), segments[at]!]] : [],
+        ),
       )
       await react(runtimeFor(this.surroundings, secrets), { before, after, params })
     }

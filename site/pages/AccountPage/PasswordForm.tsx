@@ -1,0 +1,30 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { SHORTEST_PASSWORD } from "@domain/operations/accounts"
+import { Field, Section, Text } from "@/components"
+import { Submit } from "../../components/Submit"
+import { useForm } from "../../hooks/useForm"
+
+export function PasswordForm(): ReactNode {
+  const { t } = useTranslation("site")
+  const { field, submit } = useForm("setPassword", {
+    stored: { password: "" },
+    inputOf: (values) => values,
+    explain: ({ reason }) =>
+      reason === "invalid" ? t("account.shortPassword", { least: SHORTEST_PASSWORD }) : undefined,
+  })
+  return (
+    <Section title={t("account.password")}>
+      <Text>{t("account.passwordHint")}</Text>
+      <Field
+        verbatim
+        secureTextEntry
+        label={t("account.newPassword")}
+        autoComplete="new-password"
+        onSubmitEditing={submit.onPress}
+        {...field("password")}
+      />
+      <Submit {...submit} variant="outlined" label={t("account.setPassword")} />
+    </Section>
+  )
+}

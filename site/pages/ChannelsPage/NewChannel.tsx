@@ -1,0 +1,24 @@
+import { useState, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import type { ChannelType } from "@domain/channel"
+import { Choice } from "../../components/Choice"
+import { ChannelForm } from "./ChannelForm"
+
+const TYPES: ChannelType[] = ["manual", "mastodon", "webhook"]
+
+export function NewChannel(props: { projectId: string; onDone: () => void }): ReactNode {
+  const { t } = useTranslation("site")
+  const [type, setType] = useState<ChannelType>("manual")
+  return (
+    <>
+      <Choice
+        label={t("channels.type")}
+        values={TYPES}
+        chosen={type}
+        labelOf={(value) => t(`channels.types.${value}`)}
+        onChoose={setType}
+      />
+      <ChannelForm key={type} type={type} {...props} />
+    </>
+  )
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { daysFrom } from "@domain/days"
+import type { Rhythm } from "@domain/strategy"
+import { Button, Field, Text } from "@/components"
+import { formatDate } from "@/i18n/format"
+import { $card, $wrappingRow } from "@/theme"
+
+/** Any week from Monday to Sunday, for its days' names. */
+const A_WEEK = daysFrom("2024-01-01", 7)
+
+interface RhythmFieldsProps {
+  channel: string
+  rhythm: Rhythm
+  onChange: (rhythm: Rhythm) => void
+}
+
+export function RhythmFields({ channel, rhythm, onChange }: RhythmFieldsProps): ReactNode {
+  const { t } = useTranslation("site")
+  return (
+    <View role="group" aria-label={channel} style={$card}>
+      <Text variant="strong">{channel}</Text>
+      <View style={$wrappingRow}>
+        {A_WEEK.map((day) => {
+          const weekday = new Date(day).getUTCDay()
+          const others = rhythm.weekdays.filter((each) => each !== weekday)
+          const chosen = rhythm.weekdays.includes(weekday)
+          return (
+            <Button
+              key={day}
+              role="checkbox"
+              aria-checked={chosen}
+              aria-label={formatDate(day, "weekday")}
+              variant={chosen ? "main" : "outlined"}
+              label={formatDate(day, "shortWeekday")}
+              onPress={() =>
+                onChange({ ...rhythm, weekdays: chosen ? others : [...others, weekday] })
+              }
+            />
+          )
+        })}
+      </View>
+      <Field
+        verbatim
+        label={t("strategy.time", { channel })}
+        value={rhythm.time}
+        onChangeText={(time) => onChange({ ...rhythm, time })}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,42 @@
+import type { Rhythm, Strategy } from "@domain/strategy"
+
+/** A strategy as the form's fields hold it. */
+export type TypedStrategy = Record<Exclude<keyof Strategy, "rhythms">, string> & {
+  rhythms: Rhythm[]
+}
+
+export function typedStrategy(strategy: Strategy, channelIds: string[]): TypedStrategy {
+  return {
+    ...strategy,
+    topics: strategy.topics.join("\n"),
+    facts: strategy.facts.join("\n"),
+    hashtags: strategy.hashtags.map((hashtag) => `#${hashtag}`).join(" "),
+    rhythms: strategy.rhythms.filter(({ channelId }) => channelIds.includes(channelId)),
+  }
+}
+
+/** Lists are often pasted with their bullets. */
+function lines(typed: string): string[] {
+  return typed.split("\n").flatMap((line) => line.replace(/^\s*[-*•]\s/, "").trim() || [])
+}
+
+/** "9", "9.30", "0930", "9:30 Uhr" or "5 pm" as `HH:mm`. Anything else stays, to be refused. */
+function clock(typed: string): string {
+  const [, hour, minute = "00", half] =
+    /^(\d{1,2})[:.]?(\d\d)?\s*(?:([ap])m|uhr)?$/.exec(typed.trim().toLowerCase()) ?? []
+  if (!hour || (half && Number(hour) > 12)) return typed
+  const hours = half ? (Number(hour) % 12) + (half === "p" ? 12 : 0) : Number(hour)
+  return `${String(hours).padStart(2, "0")}:${minute}`
+}
+
+/** Only what the owner edited, since the agent leaves those parts alone from then on. */
+export function strategyChanges(edits: Partial<TypedStrategy>): Partial<Strategy> {
+  const { topics, facts, hashtags, rhythms, ...phrases } = edits
+  return {
+    ...phrases,
+    ...(topics !== undefined && { topics: lines(topics) }),
+    ...(facts !== undefined && { facts: lines(facts) }),
+    ...(hashtags !== undefined && { hashtags: hashtags.match(/[^\s,;#]+/g) ?? [] }),
+    ...(rhythms && { rhythms: rhythms.map((rhythm) => ({ ...rhythm, time: clock(rhythm.time) })) }),
+  }
+}

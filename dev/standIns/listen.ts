@@ -1,8 +1,7 @@
 import { once } from "node:events"
 import { createServer, type RequestListener, type Server } from "node:http"
 import type { AddressInfo } from "node:net"
-
-export const LOOPBACK = "127.0.0.1"
+import { LOOPBACK } from "../addresses"
 
 export interface Place {
   /** Any free one, unless given. */

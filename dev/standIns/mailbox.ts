@@ -3,7 +3,7 @@ import type { AddressInfo } from "node:net"
 import { buffer } from "node:stream/consumers"
 import PostalMime from "postal-mime"
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from "smtp-server"
-import { LOOPBACK } from "./listen"
+import { LOOPBACK } from "../addresses"
 
 export interface ReceivedMail {
   to: string

@@ -1,0 +1,66 @@
+import { reaction } from "mobx"
+import { browserPersistence } from "@/services/hosted/persistence"
+import { watchNetwork, type WatchNetwork } from "@/services/network/watchNetwork"
+import { ownServerService } from "@/services/ownServer/ownServerService"
+import type { PushChannel } from "@/services/push/PushChannel"
+import type { Connection, Identity } from "@/services/server/connection"
+import type { Services } from "@/services/services"
+import type { Vault } from "@/services/storage/vault"
+import type { System } from "@/services/system/system"
+import { stopAll } from "@/utils/stop"
+import { emulatedHosted } from "./emulatedHosted"
+import { phone } from "./pretendPhone"
+
+const vault: Vault = {
+  read: async () => localStorage.getItem("vault"),
+  write: async (value) => localStorage.setItem("vault", value),
+  erase: async () => localStorage.removeItem("vault"),
+}
+
+const system: System = {
+  openLink: async (url) => window.open(url, "_blank", "noopener"),
+  openSettings: async () => alert("A phone opens its settings here."),
+  share: async (text) => alert(`A phone offers to share this:\n\n${text}`),
+  async takeRecording(uri) {
+    const recording = await (await fetch(uri)).blob()
+    URL.revokeObjectURL(uri)
+    const bytes = new Uint8Array(await recording.arrayBuffer())
+    const audio = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))
+    return { audio, mimeType: recording.type }
+  },
+}
+
+const watchPretendNetwork: WatchNetwork = (report) =>
+  stopAll(
+    watchNetwork((hasNetwork) => report(hasNetwork && !phone.offline)),
+    reaction(
+      () => phone.offline,
+      (offline) => report(!offline && navigator.onLine),
+    ),
+  )
+
+/** While the panel has the phone offline, no call gets through. */
+function cutWhenOffline<Service extends { connect: (identity: Identity) => Connection }>(
+  service: Service,
+): Service {
+  function connect(identity: Identity): Connection {
+    const { call, read, ...rest } = service.connect(identity)
+    const lost = { kind: "unreachable" } as const
+    return {
+      ...rest,
+      call: async (name, input) => (phone.offline ? lost : call(name, input)),
+      read: async (name, params) => (phone.offline ? lost : read(name, params)),
+    }
+  }
+  return { ...service, connect }
+}
+
+export function browserServices(push: PushChannel): Services {
+  return {
+    hosted: cutWhenOffline(emulatedHosted(location.hostname, browserPersistence())),
+    ownServer: cutWhenOffline(ownServerService(vault)),
+    push,
+    system,
+    watchNetwork: watchPretendNetwork,
+  }
+}

@@ -1,0 +1,19 @@
+import { SECOND_MS } from "@domain/days"
+import type { DeliveredPush } from "../standIns/pushGateway"
+import type { FakePush } from "./FakePush"
+import { addresses, phone } from "./pretendPhone"
+
+/** Plays Google's part: brings what the stand-in gateway was sent to this browser, once each. */
+export function relayPushes(push: FakePush): void {
+  async function relay(): Promise<void> {
+    if (!push.registered || phone.offline || !navigator.onLine) return
+    const pushes: DeliveredPush[] = await (await fetch(`${addresses.desk}/pushes`)).json()
+    for (const { token, announcement } of pushes.reverse()) {
+      const mark = `delivered ${announcement?.draftId}`
+      if (token !== push.token || !announcement || localStorage[mark]) continue
+      localStorage[mark] = true
+      await push.deliver(announcement)
+    }
+  }
+  setInterval(() => relay().catch(console.warn), SECOND_MS)
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from "node:crypto"
+import { z } from "zod"
+import type { Project } from "@domain/project"
+import { SOURCES } from "@domain/stats"
+import { emailSchema, idSchema, languageSchema, timeZoneSchema } from "@domain/values"
+import { findUid } from "@functions/accounts/addresses"
+import { draftNews } from "@functions/agent/draftNews"
+import { requestJob, type Job } from "@functions/jobs/job"
+import { markDueJobs } from "@functions/jobs/markDueJobs"
+import { seedOwner } from "../seed/seedOwner"
+import type { Stack } from "../stack/stack"
+import { FAULTS } from "../standIns/channels/faults"
+import { TEST_LOGIN } from "../testLogin"
+import { sendVisits } from "./sendVisits"
+
+/** Takes a form's or a JSON body's fields. */
+type Action = (stack: Stack, fields: unknown) => Promise<object | void>
+
+function action<Fields extends z.ZodRawShape>(
+  shape: Fields,
+  act: (stack: Stack, fields: z.output<z.ZodObject<Fields>>) => Promise<object | void>,
+): Action {
+  return (stack, fields) => act(stack, z.object(shape).parse(fields ?? {}))
+}
+
+/** `<uid>/<project id>`. */
+const projectPath = z
+  .string()
+  .transform((path) => path.split("/"))
+  .pipe(z.tuple([idSchema, idSchema]))
+
+function readProject({ runtime }: Stack, [uid, id]: [string, string]): Promise<Project> {
+  return runtime.store.require(uid, "projects", id)
+}
+
+async function runNow({ runtime: { store } }: Stack, job: Job): Promise<void> {
+  const batch = store.db.batch()
+  requestJob(batch, store, job, new Date())
+  await batch.commit()
+}
+
+/** Each is served as `POST /<name>`. */
+export const ACTIONS: Record<string, Action> = {
+  tick: ({ runtime }) => markDueJobs(runtime),
+
+  reset: action({ language: languageSchema.optional() }, async (stack, { language }) => {
+    const { store } = stack.runtime
+    // Under the same id, so that an app which is signed in stays so.
+    const uid = await findUid(store, TEST_LOGIN.email)
+    const collections = await store.db.listCollections()
+    await Promise.all(collections.map((collection) => store.db.recursiveDelete(collection)))
+    stack.mastodon.reset()
+    stack.webhooks.reset()
+    await seedOwner(stack, { uid, language })
+  }),
+
+  /** One more seeded account, so that each journey has its own. */
+  owner: action(
+    {
+      email: emailSchema,
+      language: languageSchema.optional(),
+      timeZone: timeZoneSchema.optional(),
+    },
+    async (stack, options) => ({ uid: await seedOwner(stack, options) }),
+  ),
+
+  due: action({ uid: idSchema.optional() }, async (stack, only) => {
+    const { store } = stack.runtime
+    const accounts = await store.db.collection("users").listDocuments()
+    for (const uid of only.uid ? [only.uid] : accounts.map(({ id }) => id)) {
+      for (const { id } of await store.list(uid, "scheduled", { scope: "all" })) {
+        await store.doc(uid, "drafts", id).update({ scheduledAt: new Date().toISOString() })
+        await runNow(stack, { uid, kind: "publish", targetId: id })
+      }
+    }
+  }),
+
+  /** Has the agent write a post about one of the facts of the owner's first working project. */
+  draft: action({ uid: idSchema }, async ({ runtime }, { uid }) => {
+    const projects = await runtime.store.list(uid, "projects", {})
+    const project = projects.find(({ active, channelIds }) => active && channelIds.length > 0)
+    if (!project) throw new Error("This account has no active project with a channel")
+    const facts = project.strategy?.facts ?? []
+    const ownerWords = facts[Date.now() % facts.length] ?? project.description
+    const news = { id: randomUUID(), projectId: project.id, ownerWords, title: "" }
+    return draftNews(runtime, uid, news)
+  }),
+
+  question: action({ project: projectPath, text: z.string().min(1) }, async (stack, fields) => {
+    const [uid, scope] = fields.project
+    const channels = await stack.runtime.store.list(uid, "channels", { scope })
+    const account = stack.mastodon.accounts().find(({ url }) => channels.some((c) => c.url === url))
+    if (!account) throw new Error("This project has no channel on the stand-in Mastodon")
+    const text = `@${account.handle} ${fields.text}`
+    stack.mastodon.addStrangerPost({ handle: "sam@social.example", text })
+    await runNow(stack, { uid, kind: "replies", targetId: scope })
+  }),
+
+  visits: action(
+    {
+      project: projectPath,
+      count: z.coerce.number().int().min(1).max(200),
+      source: z.enum(SOURCES),
+    },
+    async (stack, { project, count, source }) => {
+      await sendVisits(await readProject(stack, project), source, count)
+      await runNow(stack, { uid: project[0], kind: "figures", targetId: project[1] })
+    },
+  ),
+
+  fault: action({ name: z.string(), fault: z.enum(["none", ...FAULTS]) }, async (stack, fields) => {
+    const fault = fields.fault === "none" ? undefined : fields.fault
+    for (const channel of [stack.mastodon, stack.webhooks]) channel.setFault(fields.name, fault)
+  }),
+
+  model: action({ state: z.enum(["up", "down"]) }, async ({ model }, { state }) => {
+    model.down = state === "down"
+  }),
+}

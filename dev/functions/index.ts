@@ -1,0 +1,3 @@
+import { functions } from "./devFunctions"
+
+module.exports = functions

@@ -1,0 +1,53 @@
+import type { Channel } from "@domain/channel"
+import type { Flag } from "@domain/draft"
+import type { Rhythm } from "@domain/strategy"
+import type { Translations } from "@domain/values"
+
+export function words(en: string, de: string): Translations {
+  return { en, de }
+}
+
+export interface SampleChannel
+  extends Pick<Channel, "type" | "audience">, Omit<Rhythm, "channelId"> {
+  name: Translations
+}
+
+export interface SamplePost {
+  title: Translations
+  text: Translations
+  channel: SampleChannel
+  topic?: Translations
+  /** Makes it a reply. */
+  question?: { handle: string; text: Translations }
+}
+
+export interface SampleDraft extends SamplePost {
+  id: string
+  /** Zero is in a few hours. Any other day's time is its channel's. */
+  inDays: number
+  reason: Translations
+  flags?: Flag[]
+  picture?: { file: string; alt: Translations }
+  task?: { title: Translations; minutes: number }
+}
+
+export interface Business {
+  id: string
+  handle: string
+  name: Translations
+  description: Translations
+  audience: Translations
+  tone: Translations
+  topics: Translations[]
+  facts: Translations[]
+  hashtag: Translations
+  channels: SampleChannel[]
+  /** On an ordinary day. */
+  visitors: number
+  /** Newest first, spread over four weeks. */
+  history: SamplePost[]
+  waiting: SampleDraft[]
+  /** For the week's slots that have no draft yet. */
+  ideas: Translations[]
+  lesson: Translations
+}

@@ -1,0 +1,4 @@
+import { BAKERY } from "./bakery"
+import { BIKE_SHOP } from "./bikeShop"
+
+export const BUSINESSES = [BAKERY, BIKE_SHOP]

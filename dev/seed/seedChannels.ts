@@ -1,0 +1,36 @@
+import type { Channel } from "@domain/channel"
+import { saveToken } from "@functions/channels/credentials"
+import type { Access } from "@functions/channels/driver"
+import { DRIVERS } from "@functions/channels/drivers"
+import type { SampleChannel } from "./business"
+import { channelId, put, type Channels, type Plot } from "./plot"
+
+function openStandIn({ stack, handle, project }: Plot, { type }: SampleChannel): Access {
+  if (type === "manual") return {}
+  if (type === "webhook") return stack.webhooks.addHook({ name: `${handle}_forum` })
+  const { token } = stack.mastodon.addAccount({ handle, displayName: project.name })
+  return { address: stack.mastodon.url, token }
+}
+
+/** Written directly, since `connectChannel` would set the agent to work. */
+export async function seedChannels(plot: Plot): Promise<Channels> {
+  const { stack, batch, uid, business, project } = plot
+  const channels: Channels = new Map()
+  for (const sample of business.channels) {
+    const access = openStandIn(plot, sample)
+    const channel: Channel = {
+      ...(await DRIVERS[sample.type].identify(stack.runtime, access)),
+      id: channelId(business, sample),
+      projectId: project.id,
+      type: sample.type,
+      name: sample.name[project.language],
+      audience: sample.audience,
+      state: "connected",
+      createdAt: project.createdAt,
+    }
+    put(plot, "channels", channel)
+    if (access.token) saveToken(batch, stack.runtime, uid, channel, access.token)
+    channels.set(sample, channel)
+  }
+  return channels
+}

@@ -1,0 +1,63 @@
+import { DAY_MS, dayIn, daysFrom } from "@domain/days"
+import type { Draft } from "@domain/draft"
+import { figuresFor, periodStart, WEEK } from "@domain/figures"
+import { STATS_DAYS, type Stats, type VisitorDay } from "@domain/stats"
+import { registerSite } from "@functions/figures/sites"
+import { put, type Plot } from "./plot"
+
+/** From Sunday on. */
+const BY_WEEKDAY = [0.7, 0.9, 1, 1.1, 1, 1.2, 1.15]
+/** A post's visitors on its own day and the next ones, as shares of an ordinary day's. */
+const POST_ECHO = [0.5, 0.25, 0.1]
+
+function visitorsOn(
+  { business, project }: Plot,
+  date: string,
+  index: number,
+  posts: Draft[],
+): VisitorDay {
+  const growth = 0.6 + (0.5 * index) / STATS_DAYS
+  const wobble = 1 + 0.15 * Math.sin(index * 2.4 + business.visitors)
+  const usual = business.visitors * growth * wobble * (BY_WEEKDAY[new Date(date).getUTCDay()] ?? 1)
+
+  const brought = posts.flatMap(({ id, postedAt = "", text }): [string, number][] => {
+    const age = (Date.parse(date) - Date.parse(dayIn(postedAt, project.timeZone))) / DAY_MS
+    const visitors = Math.round((usual * (POST_ECHO[age] ?? 0) * text.length) / 100)
+    return visitors > 0 ? [[id, visitors]] : []
+  })
+  const sources = {
+    search: Math.round(usual * 0.45),
+    social: brought.reduce((sum, [, visitors]) => sum + visitors, Math.round(usual * 0.15)),
+    direct: Math.round(usual * 0.25),
+    referral: Math.round(usual * 0.1),
+    other: Math.round(usual * 0.03),
+  }
+  const count = Object.values(sources).reduce((sum, visitors) => sum + visitors)
+  return { date, count, sources, posts: Object.fromEntries(brought) }
+}
+
+/** Sample traffic that grows slowly and jumps after each post. The drafts are counted afterwards. */
+export function seedStats(plot: Plot, posted: Draft[]): void {
+  const { stack, batch, uid, project, today } = plot
+  const posts = posted.filter(({ kind }) => kind !== "reply")
+  const days = daysFrom(periodStart(today, STATS_DAYS), STATS_DAYS)
+  const stats: Stats = {
+    id: project.id,
+    projectId: project.id,
+    periodStart: periodStart(today, WEEK),
+    visitorsDaily: days.map((date, index) => visitorsOn(plot, date, index, posts)),
+    sources: [],
+    postsPublished: 0,
+    repliesSent: 0,
+    pendingApprovals: 0,
+    creditedPosts: posts.map(({ id, title, channel, postedAt: at = "" }) => ({
+      id,
+      title,
+      channel,
+      at,
+    })),
+    firstVisitAt: project.createdAt,
+  }
+  registerSite(batch, stack.runtime, uid, project, true)
+  put(plot, "stats", { ...stats, sources: figuresFor([stats], project.id, today, WEEK).sources })
+}

@@ -4,9 +4,9 @@ import { idSchema } from "../values"
 import { done } from "./common"
 
 export const strategyOperations = {
-  /** `changes` holds only the parts that the owner edited. */
+  /** Takes only the parts that the owner edited, since the agent leaves those alone from then on. */
   saveStrategy: {
-    input: z.strictObject({ projectId: idSchema, changes: strategySchema.partial().strict() }),
+    input: z.strictObject({ projectId: idSchema, ...strategySchema.partial().shape }),
     result: done,
   },
 }

@@ -12,7 +12,7 @@ import { memoryRef } from "./memory"
 /** Stores the owner's edits, marks those parts as theirs, and has the plan follow. */
 export const saveStrategy: Handler<"saveStrategy"> = async (runtime, { uid }, input) => {
   const { store, now } = runtime
-  const { projectId, changes } = input
+  const { projectId, ...changes } = input
   await store.db.runTransaction(async (transaction) => {
     const ref = store.doc(uid, "projects", projectId)
     const project = requireRow("projects", await transaction.get(ref))

@@ -34,7 +34,15 @@ const SOUND: { [Name in OperationName]: Required<OperationInput<Name>> } = {
   },
   setProjectActive: { projectId, active: false },
   deleteProject: { projectId },
-  saveStrategy: { projectId, changes: { tone: "Warm" } },
+  saveStrategy: {
+    projectId,
+    audience: "Neighbours",
+    tone: "Warm",
+    topics: ["Bread"],
+    facts: [],
+    hashtags: [],
+    rhythms: [],
+  },
   connectChannel: {
     projectId,
     channelId: "social",
@@ -61,13 +69,21 @@ const PAID_OR_ROLE = { uid: "owner", role: "admin", plan: "premium", allowances:
 
 function spoilings(field: string, sound: unknown) {
   const mistyped = ["text", 7, true].filter((value) => typeof value !== typeof sound)
-  return [...mistyped, 0.5, [sound], { $gt: "" }, OVERSIZED, ...(/id$/i.test(field) ? BAD_IDS : [])]
+  return [
+    ...mistyped,
+    "a\ud800b",
+    0.5,
+    [sound],
+    { $gt: "" },
+    OVERSIZED,
+    ...(/id$/i.test(field) ? BAD_IDS : []),
+  ]
 }
 
 /** The details of a refusal that blames this field, or a part of it. */
 const blaming = (field: string) => ({
   reason: expect.stringMatching(/^(invalid|tooLong)$/),
-  field: expect.stringMatching(field === "changes" ? /./ : `^${field}$`),
+  field: expect.stringMatching(`^${field}(\\.|$)`),
 })
 
 let world: World

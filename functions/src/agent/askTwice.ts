@@ -12,7 +12,7 @@ const NOT_JSON = "It was not one complete JSON object with the fields asked for.
 /** The rest of the work needs a run of its own. */
 export class OutOfTime extends Error {}
 
-export interface AskOptions<Answer> {
+interface AskOptions<Answer> {
   /** An answer from an earlier call, which then counts as the first. */
   firstAnswer?: Answer
   /** When somebody stops waiting for the result. */

@@ -30,7 +30,7 @@ export interface News {
   beforeDay?: string
 }
 
-export type NewsOutcome =
+type NewsOutcome =
   { draft: Draft } | { problem: "noProject" | "paused" | "noChannel" | "unwritable" }
 
 /** Turns what the owner wants people to know into a waiting draft, however many others wait. */

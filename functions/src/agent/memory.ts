@@ -30,6 +30,8 @@ export const memorySchema = z.object({
   signals: z.array(signalSchema).default([]),
   /** Topics and hashtags that the owner added to the strategy, which outweighs earlier removals. */
   endorsements: z.array(z.object({ subject: z.string(), at: instantSchema })).default([]),
+  /** What the owner was last told that the signals teach, by its English text. */
+  lessons: z.array(z.string()).default([]),
   reviewedOn: daySchema.optional(),
   /** How often a topic comes up, where the weekly review changed that from 1. */
   topicWeights: z.array(z.object({ topic: z.string(), weight: z.number() })).default([]),

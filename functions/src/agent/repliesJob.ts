@@ -12,6 +12,7 @@ const MOST_UNSOLICITED = 3
 /** Posts weighed in a day, so that strangers can't use up the account's model calls. */
 const MOST_WEIGHED = { mentions: 30, others: 10 }
 
+/** Reads mentions and hashtags, and drafts a reply wherever the business can help. */
 export const worker = unattended(async (assignment) => {
   const readable = assignment.channels.filter(({ type }) => type === "mastodon")
   if (readable.length === 0) return undefined
@@ -48,9 +49,10 @@ function mayWeigh(assignment: Assignment, { direct }: Candidate): boolean {
 
 async function hasRoomForUnsolicited(assignment: Assignment, drafts: Draft[]): Promise<boolean> {
   const weighed = weighedToday(assignment, false)
+  const unsolicited = drafts.filter(({ id }) => weighed.includes(id)).length
   return (
-    drafts.filter(({ id }) => weighed.includes(id)).length < MOST_UNSOLICITED &&
-    hasTimeForReply(assignment, drafts) &&
+    unsolicited < MOST_UNSOLICITED &&
+    hasTimeForReply(assignment, drafts, unsolicited) &&
     !(await isPileFull(assignment))
   )
 }

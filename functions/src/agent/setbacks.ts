@@ -9,7 +9,7 @@ const SHORTEST_PAUSE_MS = 30 * SECOND_MS
 const LONGEST_PAUSE_MS = HOUR_MS
 
 /** Why the agent can't go on for now. */
-export interface Setback {
+interface Setback {
   cause: "down" | "faulty" | "allowance" | "notConfigured" | "crash"
   why: Translations
 }

@@ -15,16 +15,23 @@ export async function isPileFull({ runtime, uid, project }: Assignment): Promise
   return waiting.length >= MOST_WAITING
 }
 
-/** Whether the owner's day has room for one more reply, and for a customer's question after it. */
-export function hasTimeForReply({ project, today }: Assignment, drafts: Draft[]): boolean {
+/** Whether the owner's day has room for one more unsolicited reply, and for a customer's question. */
+export function hasTimeForReply(
+  { project, today }: Assignment,
+  drafts: Draft[],
+  unsolicited: number,
+): boolean {
   const isToday = (at?: string): boolean =>
     at !== undefined && dayIn(at, project.timeZone) === today
-  let minutes = 2 * TASK_MINUTES.reviewReply
-  for (const { kind, status, channelType, createdAt, scheduledAt } of drafts) {
-    if (isToday(createdAt)) minutes += TASK_MINUTES[kind === "reply" ? "reviewReply" : "reviewPost"]
-    if (channelType === "manual" && status !== "dropped" && isToday(scheduledAt)) {
-      minutes += TASK_MINUTES.postByHand
-    }
-  }
+  const written = drafts.filter(({ createdAt }) => isToday(createdAt))
+  const replies = written.filter(({ kind }) => kind === "reply").length
+  const byHand = drafts.filter(
+    ({ channelType, status, scheduledAt }) =>
+      channelType === "manual" && status !== "dropped" && isToday(scheduledAt),
+  )
+  const minutes =
+    (written.length - replies) * TASK_MINUTES.reviewPost +
+    byHand.length * TASK_MINUTES.postByHand +
+    (unsolicited + 1 + Math.max(replies - unsolicited, 1)) * TASK_MINUTES.reviewReply
   return minutes <= MINUTES_A_DAY
 }

@@ -3,7 +3,7 @@ import type { Assignment } from "../assignment"
 import type { History } from "../history"
 import { wantedTopics } from "../planning/topics"
 import { deferringToOwner, reviseProject } from "../strategy/reviseProject"
-import { lessonsOf, tasteFrom } from "./taste"
+import { lessonsOf } from "./taste"
 
 const FEWEST_TOPICS = 3
 
@@ -13,14 +13,15 @@ export async function learnFromOwner(
   { signals, taste }: History,
 ): Promise<void> {
   const { memory, today } = assignment
-  if (isDeepStrictEqual(signals, memory.signals)) return
-  const known = lessonsOf(tasteFrom(memory.signals, memory.endorsements)).map(({ en }) => en)
-  const lessons = lessonsOf(taste).filter(({ en }) => !known.includes(en))
+  const holding = lessonsOf(taste).map(({ en }) => en)
+  if (isDeepStrictEqual([signals, holding], [memory.signals, memory.lessons])) return
+  const lessons = lessonsOf(taste).filter(({ en }) => !memory.lessons.includes(en))
+  const unlearned = memory.lessons.filter((lesson) => !holding.includes(lesson))
 
   await reviseProject(assignment, (project, batch) => {
-    assignment.remember(batch, { signals })
+    assignment.remember(batch, { signals, lessons: holding })
     for (const lesson of lessons) assignment.tell(batch, `learned ${today} ${lesson.en}`, lesson)
-    if (!project.strategy) return { lessons }
+    if (!project.strategy) return { lessons, unlearned }
 
     const { strategy, agent } = project
     const topics = wantedTopics(strategy, taste)
@@ -32,6 +33,10 @@ export async function learnFromOwner(
     if (lostOne && left.length < FEWEST_TOPICS && !agent.ownerSet.includes("topics")) {
       assignment.remember(batch, { needsTopics: true })
     }
-    return { lessons, strategy: deferringToOwner(project, { ...strategy, topics, hashtags }) }
+    return {
+      lessons,
+      unlearned,
+      strategy: deferringToOwner(project, { ...strategy, topics, hashtags }),
+    }
   })
 }

@@ -26,10 +26,13 @@ export function signalsOfWish({ draftId, wish, createdAt }: RewriteRequest): Sig
   return kindsOfWish(wish).map((subject) => ({ kind: "wish", subject, source, at: createdAt }))
 }
 
-export function signalsOfDraft({ id, status, topic, text, agentText, updatedAt }: Draft): Signal[] {
+export function signalsOfDraft(draft: Draft): Signal[] {
+  const { status, topic, text, agentText, updatedAt } = draft
+  // "Draft again" copies an edit into a new draft of the same plan item.
+  const source = draft.planItemId ?? draft.id
   const signals: Signal[] = []
   const note = (kind: Signal["kind"], subject: string): void => {
-    signals.push({ kind, subject, source: id, at: updatedAt })
+    signals.push({ kind, subject, source, at: updatedAt })
   }
   if (status === "dropped" && topic) note("droppedTopic", topic)
   if (agentText) {

@@ -1,19 +1,19 @@
 /** What a wish may ask for that the agent can check or remember, as owners word it. */
 const WORDINGS = {
   shorter:
-    /short|\bbrief(?:er|ly)\b|concise|trim|tighten|cut (?:it )?down|(?:too|not so) (?:long|wordy)|(?:less|fewer) (?:text|words)|k(?:ü|ue|u)rz|knapp|straff|(?:zu|nicht so) lang|weniger text/,
+    /shorte[rn]|briefer|concise|tighten|\btrim\b|cut (?:it )?down|(?<=^|it |more |very )(?:short|brief)\b|(?:too|not so) (?:long|wordy)|(?:less|fewer) (?:text|words)|k(?:ü|ue|u)rzer|k(?:ü|ue)rzen?\b|knapper|straffe[rn]|(?<=^|bitte |ganz )kurz(?=$| und| halten| bitte)|(?:zu|nicht so) lang|weniger text/,
   longer:
     /(?<!no )longer|more detail|(?:too|not so) short|l(?:ä|ae)nger|ausführlich|(?:zu|nicht so) (?:kurz|knapp)/,
   friendlier:
     /friendl|warmer|nicer|casual|informal|(?:less|too|not so) (?:formal|stiff)|freundlich|herzlich|netter|locker|wärmer|(?:weniger|zu|nicht so) (?:förmlich|formell|steif)/,
   formal:
-    /formal|formell|professi?on[ae]l|polite|serious|(?:less|too|not so) (?:casual|friendly)|f(?:ö|oe|o)rmlich|sachlich|seriös|höflich|siez|(?:weniger|zu|nicht so) locker/,
+    /formal|formell|professi?on[ae]l|polite|serious\b|(?:less|too|not so) (?:casual|friendly)|f(?:ö|oe|o)rmlich|sachlich|seriös|höflich|siez|(?:weniger|zu|nicht so) locker/,
   noHashtags:
-    /(?:no|without|remove|drop|delete|lose|skip|don['’]?t use|ohne|keine?|entferne?|lösche?) (?:\p{L}+ )?hash ?-?tags\b|hash ?-?tags (?:bitte )?(?:weg|raus|entfernen|löschen|streichen)/u,
+    /(?:no|without|remove|drop|delete|lose|skip|don['’]?t use|ohne|keine?|entferne?|lösche?) (?:\p{L}+ )?hash ?-?tag(?:s\b|\W*$)|hash ?-?tags (?:bitte )?(?:weg|raus|entfernen|löschen|streichen)/u,
   question:
     /(?:end|finish|close|ask|add|with)\b.*\bquestion|question at the end|(?:mit|als|eine) (?:\p{L}+ )?frage|frage (?:am|zum|ans) (?:ende|schluss)/u,
   otherLanguage:
-    /translat|übersetz|\b(?:in|auf|into|ins) (?:english|german|french|spanish|italian|dutch|polish|turkish|deutsch|\p{L}+isch)|^(?:english|englisch|german|deutsch)\b/u,
+    /translat|übersetz|\b(?:in|auf|into|ins) (?:english|german|french|spanish|italian|dutch|polish|turkish|deutsch|englisch|französisch|spanisch|italienisch|niederländisch|polnisch|türkisch)|^(?:english|englisch|german|deutsch)\b/u,
 }
 export type WishKind = keyof typeof WORDINGS
 

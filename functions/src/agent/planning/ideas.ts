@@ -40,7 +40,9 @@ export async function stockIdeas(
     const { project, memory } = assignment
     const kept = memory.ideas.filter(({ topic }) => topics.includes(topic))
     const inStock = kept.filter(({ audience }) => audience === place)
-    if (inStock.length >= slots.filter(({ channel }) => channel.audience === place).length) continue
+    const needed = slots.filter(({ channel }) => channel.audience === place).length
+    // One to spare, since a slot can't take its neighbour's topic.
+    if (inStock.length > needed) continue
 
     const used = [...items, ...inStock].flatMap(({ topic }) => topic ?? [])
     const wanted = {

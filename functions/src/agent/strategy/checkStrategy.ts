@@ -1,12 +1,12 @@
 import { STRATEGY_LIMITS, strategySchema, type Strategy } from "@domain/strategy"
 import type { StrategyAnswer } from "../prompts/strategy"
 import type { Verdict } from "../writing/checkText"
-import { unvouchedClaims } from "../writing/claims"
+import { unvouchedClaims } from "../claims/unvouchedClaims"
 import { repairText } from "../writing/repairText"
 import { clip, sameWords } from "../writing/words"
 import type { Proposal } from "./rhythms"
 
-export interface ProposedStrategy extends Omit<Strategy, "rhythms"> {
+interface ProposedStrategy extends Omit<Strategy, "rhythms"> {
   rhythms: Proposal[]
 }
 

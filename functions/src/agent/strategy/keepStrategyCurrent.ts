@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util"
 import { shiftDay } from "@domain/days"
 import type { Project } from "@domain/project"
 import { addTask } from "../../feed/tasks"
+import { requestJob } from "../../jobs/job"
 import { FaultyAnswer } from "../../model/askModel"
 import { stableId } from "../../runtime/keys"
 import type { Writer } from "../../runtime/store"
@@ -18,18 +19,22 @@ function basisOf({ name, description, language, website = "" }: Project): string
   return stableId(name, description, language, website)
 }
 
-/** Writes the strategy at first, and again when the owner describes the business anew. */
+/** Writes the strategy at first, and again when there is something new to write it from. */
 export async function keepStrategyCurrent(assignment: Assignment, taste: Taste): Promise<void> {
   const { project, memory, today } = assignment
   const basis = basisOf(project)
   await matchRhythmsToChannels(assignment)
-  if (!project.strategy || memory.needsTopics || (memory.strategyBasis ?? basis) !== basis) {
-    return writeStrategy(assignment, taste)
-  }
-  if (!memory.strategyBasis) {
+  if (project.strategy && !memory.strategyBasis) {
     await assignment.commit((batch) => assignment.remember(batch, { strategyBasis: basis }))
   }
-  if ((memory.websiteReadOn ?? "") <= shiftDay(today, -7)) await studyWebsite(assignment)
+
+  const isOutdated =
+    !project.strategy || memory.needsTopics || (memory.strategyBasis ?? basis) !== basis
+  const wasUnreadable = project.agent.websiteUnreadable
+  if (!isOutdated && (memory.websiteReadOn ?? "") > shiftDay(today, wasUnreadable ? -1 : -7)) return
+  const websiteText = await studyWebsite(assignment)
+  if (isOutdated || (wasUnreadable && websiteText))
+    await writeStrategy(assignment, taste, websiteText)
 }
 
 async function matchRhythmsToChannels(assignment: Assignment): Promise<void> {
@@ -41,9 +46,12 @@ async function matchRhythmsToChannels(assignment: Assignment): Promise<void> {
   }))
 }
 
-async function writeStrategy(assignment: Assignment, { unwantedTopics }: Taste): Promise<void> {
-  const { project, channels } = assignment
-  const websiteText = await studyWebsite(assignment)
+async function writeStrategy(
+  assignment: Assignment,
+  { unwantedTopics }: Taste,
+  websiteText: string,
+): Promise<void> {
+  const { runtime, uid, project, channels } = assignment
   const sources = [project.description, project.website ?? "", websiteText]
   await assignment.show("writingStrategy")
   const proposed = await askTwice(
@@ -56,6 +64,8 @@ async function writeStrategy(assignment: Assignment, { unwantedTopics }: Taste):
   await reviseProject(assignment, (current, batch) => {
     assignment.remember(batch, { strategyBasis: basisOf(project), needsTopics: false, ideas: [] })
     announce(batch, assignment, current.strategy === undefined)
+    // There are new hashtags to read.
+    requestJob(batch, runtime.store, { uid, kind: "replies", targetId: project.id }, runtime.now())
     const rhythms = rhythmsFor(channels, current.strategy?.rhythms ?? [], proposed.rhythms)
     return { strategy: deferringToOwner(current, { ...proposed, rhythms }) }
   })

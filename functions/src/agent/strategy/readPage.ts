@@ -5,6 +5,7 @@ import { clip } from "../writing/words"
 const DECORATION = /logo|icon|avatar|badge|sprite|spacer|\.svg\b/i
 const SMALLEST_PICTURE = 200
 const LONGEST_ADDRESS = 1000
+const LONGEST_PARAGRAPH = 1500
 
 export interface Page {
   lines: string[]
@@ -58,7 +59,7 @@ export function readPage(html: string, address: string): Page {
   return {
     lines: text
       .split("\n")
-      .map((line) => line.trim())
+      .map((line) => clip(line, LONGEST_PARAGRAPH))
       .filter(Boolean),
     links,
     pictures,

@@ -12,6 +12,8 @@ interface Revision {
   strategy?: Strategy
   /** New ones, which go in front. */
   lessons?: Translations[]
+  /** Those that no longer hold, by their English text. */
+  unlearned?: string[]
 }
 
 /** Revises the project as it is stored right now, so that an edit by the owner is never undone. */
@@ -24,8 +26,10 @@ export async function reviseProject(
   if (!project) return
 
   const batch = assignment.runtime.store.db.batch()
-  const { strategy = project.strategy, lessons: learned = [] } = revise(project, batch)
-  const earlier = project.agent.lessons.filter(({ en }) => !learned.some((one) => one.en === en))
+  const { strategy = project.strategy, ...revision } = revise(project, batch)
+  const { lessons: learned = [], unlearned = [] } = revision
+  const replaced = [...unlearned, ...learned.map(({ en }) => en)]
+  const earlier = project.agent.lessons.filter(({ en }) => !replaced.includes(en))
   const lessons = [...learned, ...earlier].slice(0, MOST_LESSONS)
   batch.update(
     stored.ref,

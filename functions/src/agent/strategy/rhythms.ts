@@ -7,22 +7,13 @@ const USUAL: Record<Channel["audience"], { perWeek: number; most: number; time: 
   community: { perWeek: 1, most: 2, time: "18:00" },
 }
 
-/** Evenly spread weeks, of one to five posts. */
-const WEEKS = [
-  [3],
-  [2],
-  [4],
-  [6],
-  [2, 5],
-  [1, 4],
-  [3, 6],
-  [1, 3, 5],
-  [2, 4, 6],
-  [1, 3, 5, 6],
-  [0, 2, 4, 6],
-  [1, 2, 4, 5, 6],
-  [0, 1, 3, 4, 5],
-]
+/** Two posts by hand and a customer's question make the owner's ten minutes. */
+const MOST_A_DAY = 2
+
+/** Evenly spread weeks of one to five posts, as the digits of their weekdays. */
+const WEEKS = "3 2 4 6 1 5 0 25 14 36 135 246 1356 0246 12456 01345"
+  .split(" ")
+  .map((days) => Array.from(days, Number))
 
 export interface Proposal {
   perWeek?: number
@@ -32,12 +23,13 @@ export interface Proposal {
 /** Takes the days that the other channels use least, which spreads the owner's minutes too. */
 function newRhythm({ id, audience }: Channel, others: Rhythm[], proposal: Proposal): Rhythm {
   const usual = USUAL[audience]
-  const perWeek = Math.min(Math.max(Math.round(proposal.perWeek ?? usual.perWeek), 1), usual.most)
+  const perWeek = Math.min(proposal.perWeek ?? usual.perWeek, usual.most)
   const taken = others.flatMap(({ weekdays }) => weekdays)
   const clashes = (week: number[]): number => taken.filter((day) => week.includes(day)).length
-  const weekdays = WEEKS.filter((week) => week.length === perWeek).reduce((best, week) =>
-    clashes(week) < clashes(best) ? week : best,
-  )
+  const hasRoom = (week: number[]): boolean => week.every((day) => clashes([day]) < MOST_A_DAY)
+  const [weekdays = []] = WEEKS.filter(
+    (week) => week.length === 1 || (week.length <= perWeek && hasRoom(week)),
+  ).sort((a, b) => b.length - a.length || clashes(a) - clashes(b))
   const time = clockSchema.safeParse(proposal.time?.trim().padStart(5, "0")).data ?? usual.time
   return { channelId: id, weekdays, time }
 }

@@ -8,6 +8,7 @@ import { readPage, type Page } from "./readPage"
 const PAGE_TIMEOUT_MS = 6 * SECOND_MS
 const MOST_SUBPAGES = 3
 const MOST_PICTURES = 30
+const LONGEST_TEXT = 6000
 const TELLING_PATH =
   /about|service|product|menu|pric|hours|contact|u(?:e)?ber|leistung|angebot|produkt|sortiment|karte|preis|zeiten|kontakt/i
 
@@ -39,12 +40,27 @@ async function fetchPages(runtime: Runtime, website: string): Promise<Page[]> {
   return [home, ...subpages.filter((page) => page !== undefined)]
 }
 
+/** Every page gets its share of the room, and the menus that they all repeat are said once. */
+function textOf(pages: Page[]): string {
+  const taken = new Set<string>()
+  let room = 0
+  for (const { lines } of pages) {
+    room += LONGEST_TEXT / pages.length
+    for (const line of lines) {
+      if (taken.has(line) || line.length > room) continue
+      taken.add(line)
+      room -= line.length
+    }
+  }
+  return [...taken].join("\n")
+}
+
 /** Remembers the website's pictures and answers with its text. One that can't be read is reported. */
 export async function studyWebsite(assignment: Assignment): Promise<string> {
   const { website, agent } = assignment.project
   if (website) await assignment.show("readingWebsite")
   const pages = website ? await fetchPages(assignment.runtime, website) : []
-  const text = [...new Set(pages.flatMap((page) => page.lines))].join("\n")
+  const text = textOf(pages)
   const pictures = new Map(pages.flatMap((page) => page.pictures).map((one) => [one.url, one]))
   const unreadable = website !== undefined && text === ""
 

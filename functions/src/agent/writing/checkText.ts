@@ -2,7 +2,7 @@ import type { LengthRule } from "@domain/channel"
 import type { Flag } from "@domain/draft"
 import { postLength } from "@domain/postLength"
 import type { Language } from "@domain/values"
-import { unvouchedClaims } from "./claims"
+import { unvouchedClaims } from "../claims/unvouchedClaims"
 import { withoutHashtags } from "./hashtags"
 import { certainLanguage, LANGUAGE_NAMES, proseOf } from "./language"
 import { tagLinks } from "./links"
@@ -10,10 +10,10 @@ import { addressTo } from "./mentions"
 import { repairText, tidySpaces } from "./repairText"
 import { readsTheSame, wordsOf } from "./words"
 
-const WRAPPER = /^[{[]\s*["{]|"\w+"\s*:\s*["[{]|<\|\w+\|>|<\/?\w+_\w+>|\[\/?INST\]/
-const PLACEHOLDER = /\[\p{L}[^\]\n]{2,40}\]|\{+\s?\p{L}[^}\n]{1,40}\}+|<\p{L}[\p{L} ]{2,40}>/u
+const WRAPPER = /^[{[]\s*["{]|"\w+"\s*:\s*(?:["[{]|\w+\s*[,}])|<\|\w+\|>|<\/?\w+_\w+>|\[\/?INST\]/g
+const PLACEHOLDER = /\[\p{L}[^\]\n]{2,40}\]|\{+\s?\p{L}[^}\n]{1,40}\}+|<\p{L}[\p{L} ]{2,40}>/gu
 const NOT_A_POST =
-  /\b(?:as an ai\b|language model, I|als (?:eine? )?(?:KI|Sprachmodell)[ ,]|I (?:cannot|can['’]t) (?:assist|fulfil|comply))/i
+  /\b(?:as an? (?:AI|(?:AI )?(?:language model|assistant)),? I|als (?:KI|Sprachmodell) \w+ ich|I (?:cannot|can['’]t) (?:assist|fulfill?|comply))\b/gi
 
 /** What one draft's text is held to. */
 export interface TextRules {
@@ -45,10 +45,13 @@ export type Verdict<Result> = { accepted: Result } | { fault: string }
 
 function faultInWording(text: string, rules: TextRules): string | undefined {
   const prose = proseOf(text)
+  // An owner may well write "[Werbung]" themselves.
+  const adds = (pattern: RegExp): boolean =>
+    (text.match(pattern) ?? []).some((found) => !rules.vouchers.join().includes(found))
   if (wordsOf(prose).length === 0) return "The text was empty."
-  if (WRAPPER.test(text)) return 'The field "text" held JSON or markup. Put only the words there.'
-  if (PLACEHOLDER.test(text)) return "The text held a placeholder. Leave out what you don't know."
-  if (NOT_A_POST.test(text)) return "The text spoke about you. Write as the business."
+  if (adds(WRAPPER)) return 'The field "text" held JSON or markup. Put only the words there.'
+  if (adds(PLACEHOLDER)) return "The text held a placeholder. Leave out what you don't know."
+  if (adds(NOT_A_POST)) return "The text spoke about you. Write as the business."
 
   const found = certainLanguage(text.replaceAll(rules.businessName, ""))
   if (rules.language && found && found !== rules.language) {

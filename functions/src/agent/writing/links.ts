@@ -1,20 +1,23 @@
 import { parse } from "tldts"
 import { isOnWebsite, LINK_TAG_PARAMETER } from "@domain/linkTag"
+import { LINK } from "@domain/postLength"
 
-/** With a scheme, or a bare domain such as `example.com/menu`, which readers take for a link too. */
-const LINK =
-  /(?:\b[hH][tT]{2}[pP][sS]?:\/\/[^\s<>"„“”]+|(?<![\p{L}\p{N}@._-])(?:[\p{L}\p{N}-]+\.)+[a-z]{2,}(?![\p{L}\p{N}._-]*@|\p{L})(?:[/?][^\s<>"„“”]*)?)(?<![.,;:!?)'’])/gu
+/** Such as `example.com/menu`, which readers take for a link too. */
+const BARE_LINK =
+  /(?<![\p{L}\p{N}@._-])(?:[\p{L}\p{N}-]{1,63}\.){1,6}[a-z]{2,}(?![\p{L}\p{N}._-]{0,64}@|\p{L})(?:[/?][^\s<>"„“”]*)?(?<![.,;:!?)'’])/u
+const ANY_LINK = new RegExp(`${LINK.source}|${BARE_LINK.source}`, LINK.flags)
+/** "Gut.Es schmeckt" lacks a space, and is no Spanish website. */
+const RUN_ON_SENTENCE = /^[^/?]*\.\p{Lu}\p{Ll}+$/u
 
 function urlOf(link: string): URL | undefined {
   const hasScheme = /^https?:/i.test(link)
   const address = hasScheme ? link : `https://${link}`
-  return URL.canParse(address) && (hasScheme || parse(address).isIcann)
-    ? new URL(address)
-    : undefined
+  const isLink = hasScheme || (parse(address).isIcann && !RUN_ON_SENTENCE.test(link))
+  return isLink && URL.canParse(address) ? new URL(address) : undefined
 }
 
 export function replaceLinks(text: string, replace: (link: string, url: URL) => string): string {
-  return text.replace(LINK, (link) => {
+  return text.replace(ANY_LINK, (link) => {
     const url = urlOf(link)
     return url ? replace(link, url) : link
   })

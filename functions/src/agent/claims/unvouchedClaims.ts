@@ -1,6 +1,12 @@
 import type { Flag } from "@domain/draft"
-import { CLAIM_PATTERNS, LOOSE_PATTERNS, type ClaimPattern } from "./claimPatterns"
-import { pageKey, replaceLinks } from "./links"
+import { pageKey, replaceLinks } from "../writing/links"
+import { CONTACTS } from "./contacts"
+import { DATES, LOOSE_DATES } from "./dates"
+import type { ClaimPattern } from "./pattern"
+import { LOOSE_PRICES, PRICES } from "./prices"
+
+/** In order: what one has found, the later ones no longer see. */
+const CLAIM_PATTERNS = [...CONTACTS, ...PRICES, ...DATES]
 
 interface Claim extends Flag {
   keys: string[]
@@ -25,7 +31,7 @@ function claimsIn(text: string, patterns: ClaimPattern[]): Claim[] {
 export function unvouchedClaims(text: string, sources: string[]): Flag[] {
   const vouched = new Set(
     sources
-      .flatMap((source) => claimsIn(source, [...CLAIM_PATTERNS, ...LOOSE_PATTERNS]))
+      .flatMap((source) => claimsIn(source, [...CLAIM_PATTERNS, ...LOOSE_PRICES, ...LOOSE_DATES]))
       .flatMap((claim) => claim.keys),
   )
   const unvouched = claimsIn(text, CLAIM_PATTERNS).filter(

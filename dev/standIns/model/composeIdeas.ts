@@ -24,14 +24,15 @@ function anglesFor(topic: string, brief: IdeasBrief): Angle[] {
 /** The topic's unused ideas: first those whose angle is new too, and that state a fact. */
 function unusedIdeas(topic: string, brief: IdeasBrief, used: string[]): IdeasAnswer["ideas"] {
   const { business, topics } = brief
-  const titleOf = ([title]: Angle, about: string): string =>
-    fill(title, { business, subject: subjectOf(about, brief) })
-  const wear = (angle: Angle): number =>
-    2 * used.filter((title) => topics.some((other) => titleOf(angle, other) === title)).length +
-    Number(used.length < topics.length / 2 && !angle[2].includes("{fact}"))
+  const subjects = [...new Set(topics)].map((other) => subjectOf(other, brief))
+  const subject = subjectOf(topic, brief)
+  const wear = ([title, , text]: Angle): number =>
+    2 *
+      subjects.filter((other) => used.includes(fill(title, { business, subject: other }))).length +
+    Number(used.length < topics.length / 2 && !text.includes("{fact}"))
   return shuffled(anglesFor(topic, brief), business)
     .sort((a, b) => wear(a) - wear(b))
-    .map((angle) => ({ topic, title: titleOf(angle, topic), reason: angle[1] }))
+    .map(([title, reason]) => ({ topic, title: fill(title, { business, subject }), reason }))
     .filter(({ title }) => !used.includes(title))
 }
 

@@ -1,6 +1,7 @@
 import type { NewsBrief } from "@functions/agent/prompts/news"
 import type { PostAnswer, PostBrief } from "@functions/agent/prompts/post"
 import { subjectOf } from "./composeIdeas"
+import { composeRewrite } from "./composeRewrite"
 import { factsOf, isPractical, relevance, sentencesOf } from "./facts"
 import { speaksForItself } from "./introduction"
 import { asSentence, fill, freshPhrase, phrasesIn, shuffled } from "./phrasing"
@@ -21,7 +22,7 @@ function factFor(brief: PostBrief, subject: string | undefined, isOwnAngle: bool
 /** `isRetry` is set when the first text was refused, which for this model means: as a repeat. */
 function proseFor(brief: PostBrief, isRetry: boolean): string {
   const { business, title, topic = "", recentPosts } = brief
-  const { posts, adviceIntros, signOffs } = phrasesIn(brief.language)
+  const { posts, adviceIntros, signOffs, invitations } = phrasesIn(brief.language)
   const subject = subjectOf(topic, brief)
   const seed = `${title} ${isRetry} ${recentPosts.join()}`
   if (brief.place === "community") {
@@ -35,8 +36,12 @@ function proseFor(brief: PostBrief, isRetry: boolean): string {
     ([named]) => !isRetry && fill(named, { business, subject }) === title,
   )
   const fact = factFor(brief, subject, angle !== undefined)
-  if (angle) return fill(angle[2], { business, subject, fact })
-  return `${asSentence(title)} ${fact} ${freshPhrase(signOffs, seed)}`
+  if (!angle && !isRetry && relevance(fact, title) === 0) {
+    return `${asSentence(title)} ${freshPhrase(invitations, seed)}`
+  }
+  if (!angle) return `${asSentence(title)} ${fact} ${freshPhrase(signOffs, seed)}`
+  const canSpareFact = subject && recentPosts[0]?.includes(fact) && angle[2].endsWith(". {fact}")
+  return fill(angle[2], { business, subject, fact: canSpareFact ? "" : fact })
 }
 
 function within(limit: number, prose: string): string {
@@ -45,11 +50,9 @@ function within(limit: number, prose: string): string {
   return within(limit, sentences.slice(0, -1).join(" "))
 }
 
-export function composePost(brief: PostBrief, isRetry: boolean): PostAnswer {
+function withLinkAndHashtags(prose: string, brief: PostBrief): string {
   const { hashtags, website, title, topic, maxCharacters } = brief
-  let text = within(maxCharacters, proseFor(brief, isRetry))
-  if (brief.place === "community") return { text, picture: 0 }
-
+  let text = prose
   const fitting = hashtags.filter((hashtag) => relevance(hashtag, `${topic} ${title}`) > 0)
   const tags = [...new Set([...fitting.slice(0, 1), ...hashtags.slice(0, 1)])].map(
     (tag) => `#${tag}`,
@@ -58,6 +61,17 @@ export function composePost(brief: PostBrief, isRetry: boolean): PostAnswer {
   for (const extra of [link, tags.join(" ")]) {
     if (extra && text.length + extra.length < maxCharacters) text += ` ${extra}`
   }
+  return text
+}
+
+export function composePost(brief: PostBrief, isRetry: boolean): PostAnswer {
+  const { title, topic, ownerRules } = brief
+  const prose = within(brief.maxCharacters, proseFor(brief, isRetry))
+  const plain = brief.place === "community" ? prose : withLinkAndHashtags(prose, brief)
+  const text =
+    ownerRules.length > 0
+      ? composeRewrite({ ...brief, text: plain, wish: ownerRules.join(" ") }).text
+      : plain
   const picture = brief.pictures.find(({ shows }) => relevance(shows, `${topic} ${title}`) > 0)
   return { text, picture: picture?.number ?? 0 }
 }

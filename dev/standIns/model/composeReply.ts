@@ -1,7 +1,7 @@
 import type { ReplyAnswer, ReplyBrief } from "@functions/agent/prompts/reply"
 import { asksSomething, complains } from "@functions/agent/replies/intent"
 import { proseOf } from "@functions/agent/writing/language"
-import { factsOf, factThatAnswers } from "./facts"
+import { factsOf, factThatAnswers, statementsIn } from "./facts"
 import { placeIn } from "./offerings"
 import type { Phrasebook } from "./phrases/phrasebook"
 import { fill, freshPhrase, phrasesIn } from "./phrasing"
@@ -22,7 +22,7 @@ export function composeReply(brief: ReplyBrief): ReplyAnswer {
   const { business, description, strangersPost } = brief
   // Living in the same town is no reason to answer.
   const asked = proseOf(strangersPost).replaceAll(placeIn(description) ?? business, "")
-  const fact = factThatAnswers(asked, factsOf(brief))
+  const fact = factThatAnswers(asked, [...factsOf(brief), ...statementsIn(description)])
   // It can't translate, so a fact serves only in its own language.
   const kind = kindOfReply(brief, brief.language === brief.ownerLanguage ? fact : undefined)
   const reason = phrasesIn(brief.ownerLanguage).replyReasons[kind]

@@ -15,7 +15,7 @@ const requestSchema = z.object({
   response_format: z.object({ json_schema: z.object({ name: z.string() }) }),
 })
 
-export interface ModelRequest {
+interface ModelRequest {
   /** Of the JSON schema that the answer must follow. */
   name: string
   system: string

@@ -35,6 +35,11 @@ export const de: Phrasebook = {
     "Frag einfach, wenn du mehr wissen willst.",
     "Auf die Kleinigkeiten kommt es an.",
   ],
+  invitations: [
+    "Dazu gibt es mehr zu sagen, als in einen Beitrag passt. Was möchtest du zuerst wissen?",
+    "Das ist schneller erklärt, als viele denken. Frag gern hier oder beim nächsten Mal.",
+    "Schon mal darüber nachgedacht? Schick deine Frage, es gibt eine ehrliche Antwort.",
+  ],
   news: "Kurz in eigener Sache: {fact}",
   replies: {
     answer: [
@@ -89,7 +94,7 @@ export const de: Phrasebook = {
       [/\bdu ([^.,:!?]* \p{Ll}+?)e?st(?=[.,:!?])/gu, "Sie $1en"],
       [/\b(Meld|Merk|Stell)e? di(?:ch|r)\b/g, "$1en Sie sich"],
       [
-        /\b(Frag|Komm|Schreib|Schau|Ruf|Sag|Schick|Probier|Bring|Nenn|Fang|Beschreib)(?= )/g,
+        /(?<=^|[.,:!?]\s+|und |oder |dann )(frag|komm|schreib|schau|ruf|sag|schick|probier|bring|nenn|fang|beschreib|such)(?=[ ,])/gi,
         "$1en Sie",
       ],
       [/\bSie di(?:ch|r)\b/g, "Sie sich"],
@@ -98,7 +103,7 @@ export const de: Phrasebook = {
       [/\b[Dd]ein(e[mnrs]?)?\b/g, "Ihr$1"],
     ],
     tooCasual:
-      /\b(?:[Dd]u|euch|[Ee]ue?re?[mnrs]?|ihr|Kommt \p{L}*vorbei|Schaut|Macht nichts|Ab damit|Hab|Dann (?:sag|leite))\b/u,
+      /\b(?:[Dd]u|euch|[Ee]ue?re?[mnrs]?|ihr|Kommt \p{L}*vorbei|Schaut|Macht nichts|Ab damit|Hab|Dann leite|lies)\b/u,
     closers: [
       "Wir freuen uns auf Ihre Nachricht.",
       "Für Fragen stehen wir Ihnen gern zur Verfügung.",

@@ -21,6 +21,11 @@ export const en: Phrasebook = {
     "Ask if you'd like to hear more.",
     "It's the little things that count.",
   ],
+  invitations: [
+    "There's more to say about that than fits in one post. What would you like to know first?",
+    "It's quicker to explain than most people expect. Ask below, or next time you see us.",
+    "Ever wondered about it? Send your question and you'll get a straight answer.",
+  ],
   news: "News from {business}: {fact}",
   replies: {
     answer: [

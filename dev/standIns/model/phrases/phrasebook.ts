@@ -17,6 +17,8 @@ export interface Phrasebook {
   hashtag: string
   adviceIntros: string[]
   signOffs: string[]
+  /** For a title on which the facts say nothing. */
+  invitations: string[]
   news: string
   replies: Record<"answer" | "willAsk" | "apology" | "suggestion", string[]>
   replyReasons: Record<keyof Phrasebook["replies"] | "none", string>

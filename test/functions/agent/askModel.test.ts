@@ -1,0 +1,61 @@
+import express from "express"
+import { z } from "zod"
+import { listen } from "@dev/standIns/listen"
+import { postQuestion } from "@functions/agent/prompts/post"
+import { askModel, FaultyAnswer, ModelDown } from "@functions/model/askModel"
+import { Agency, OWNER } from "./agency"
+
+let agency: Agency
+beforeEach(async () => {
+  agency = await Agency.open()
+})
+afterEach(() => agency.close())
+
+const question = {
+  name: "word",
+  system: "Be brief.",
+  prompt: "Go.",
+  schema: z.object({ text: z.string() }),
+}
+const ask = (fields = {}) => askModel(agency.runtime, OWNER, { ...question, ...fields })
+
+test("the request carries the operator's model and key, and a schema that strict servers accept", async () => {
+  const received = []
+  const server = await listen(
+    express().post("/v1/chat/completions", express.json(), ({ headers, body }, response) => {
+      received.push({ authorization: headers.authorization, ...body })
+      response.status(401).json({ error: { message: "Wrong key" } })
+    }),
+  )
+  Object.assign(agency.settings, {
+    MODEL_URL: `${server.url}/v1/`,
+    MODEL_NAME: "small",
+    MODEL_KEY: "key",
+  })
+  const failure = await ask(postQuestion({ place: "social" })).catch((error) => error)
+  await server.close()
+
+  const schema = { required: ["text", "picture"], additionalProperties: false }
+  expect(failure).toMatchObject({ status: 401 })
+  expect(received).toMatchObject([
+    {
+      authorization: "Bearer key",
+      model: "small",
+      response_format: { type: "json_schema", json_schema: { name: "post", schema } },
+    },
+  ])
+})
+
+test.each(['{"text": "Bro', '{"words": "Brot"}', "<think>So many thoughts", ""])(
+  "%j is a faulty answer",
+  async (answer) => {
+    agency.model.script("word", answer)
+    await expect(ask()).rejects.toBeInstanceOf(FaultyAnswer)
+    expect(agency.model.requests).toHaveLength(1)
+  },
+)
+
+test("a server that never answers is down", async () => {
+  agency.model.script("word", () => new Promise(() => {}))
+  await expect(ask({ timeoutMs: 50 })).rejects.toBeInstanceOf(ModelDown)
+})

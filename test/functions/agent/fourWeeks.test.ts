@@ -1,0 +1,160 @@
+import { dayIn, daysFrom, instantAt } from "@domain/days"
+import { markDueJobs } from "@functions/jobs/markDueJobs"
+import { jobsOf } from "@functions/jobs/job"
+import { runJob } from "@functions/jobs/runJob"
+import { Agency, BAKERY, OWNER, PLUMBER } from "./agency"
+
+jest.mock("firebase-functions/logger")
+
+// The clocks change on the 28th.
+const DAYS = daysFrom("2027-03-08", 28)
+const AWAY = DAYS.slice(9, 16)
+const OUTAGE = DAYS.slice(20, 22)
+/** The first day brings the strategy, and the days after a gap bring what piled up. */
+const UNUSUAL = [DAYS[0], ...AWAY, DAYS[16], DAYS[22]]
+
+let agency: Agency
+const projectIds = []
+const approved = new Map()
+const decisions = []
+const mornings = []
+
+async function at(day, time) {
+  agency.time = instantAt(day, time, PLUMBER.timeZone)
+  await markDueJobs(agency.surroundings)
+  // Every event arrives twice at once, and then a third time.
+  const { docs } = await jobsOf(agency.store).get()
+  for (const job of docs)
+    await Promise.all([runJob(agency.runtime, job), runJob(agency.runtime, job)])
+  await agency.settle()
+}
+
+function strangersPost(day, index) {
+  const say = (name, text) => agency.mastodon.addStrangerPost({ handle: `${name}${index}`, text })
+  agency.time = instantAt(day, "05:00", PLUMBER.timeZone)
+  if (index % 4 === 1) for (const name of "abcd") say(name, "Who services boilers? #Leeds")
+  if (index % 3 === 1) say("anna", "@hartley Do you fit radiators?")
+  if (index % 5 === 2) say("bernd", "@lindner Habt ihr auch Kuchen?")
+}
+
+async function ownerDecides() {
+  for (const { id: draftId, revision, text } of await agency.waiting()) {
+    const decision = ["approve", "edit", "approve", "drop", "approve", "rewrite", "approve"][
+      decisions.length % 7
+    ]
+    decisions.push(decision)
+    if (decision === "drop") await agency.call(OWNER, "dropDraft", { draftId })
+    else if (decision === "rewrite")
+      await agency.call(OWNER, "rewriteDraft", { draftId, revision, wish: "Friendlier" })
+    else {
+      approved.set(draftId, decision === "edit" ? `${text} ✔` : text)
+      await agency.call(OWNER, "approveDraft", { draftId, revision, text: approved.get(draftId) })
+    }
+  }
+  for (const { id, handedOverAt } of await agency.store.list(OWNER, "scheduled", {
+    scope: "all",
+  })) {
+    if (handedOverAt) await agency.call(OWNER, "confirmPosted", { draftId: id })
+  }
+}
+
+beforeAll(async () => {
+  agency = await Agency.open()
+  agency.time = instantAt(DAYS[0], "04:00", PLUMBER.timeZone)
+  projectIds.push(await agency.addProject(PLUMBER), await agency.addProject(BAKERY))
+  await agency.addMastodon(projectIds[0], "hartley")
+  await agency.addMastodon(projectIds[1], "lindner")
+  await agency.addManual(projectIds[1], "Stadtteilforum", "community")
+
+  for (const [index, day] of DAYS.entries()) {
+    agency.model.down = OUTAGE.includes(day)
+    strangersPost(day, index)
+    await at(day, "06:00")
+    if (index % 7 === 3) await agency.run("plan", projectIds[0])
+    if (!AWAY.includes(day)) await ownerDecides()
+    await at(day, "09:00")
+
+    const [projects, plan, tasks, waiting] = await Promise.all([
+      agency.all("projects"),
+      agency.plan(),
+      agency.store.find(OWNER, "tasks", { filters: [["dueDate", "==", day]] }),
+      agency.waiting(),
+    ])
+    for (const project of projects) {
+      const own = (rows) => rows.filter(({ projectId }) => projectId === project.id)
+      mornings.push({ day, project, plan: own(plan), tasks: own(tasks), waiting: own(waiting) })
+    }
+  }
+}, 300_000)
+afterAll(() => agency.close())
+
+const repeated = (values) => values.filter((value, index) => values.indexOf(value) !== index)
+
+test("exactly what was approved is published, once", async () => {
+  const drafts = await agency.all("drafts")
+  const due = drafts.filter(
+    ({ id, channelType, scheduledAt }) =>
+      approved.has(id) && channelType === "mastodon" && new Date(scheduledAt) <= agency.time,
+  )
+  expect(due.length).toBeGreaterThan(30)
+  expect(
+    agency.mastodon
+      .sent()
+      .map(({ text }) => text)
+      .sort(),
+  ).toEqual(due.map(({ id }) => approved.get(id)).sort())
+  expect(drafts.filter(({ id, status }) => status === "posted" && !approved.has(id))).toEqual([])
+})
+
+test("no text, title, slot or source post comes twice, and no topic twice in a row", async () => {
+  const drafts = await agency.all("drafts")
+  expect(repeated(drafts.map(({ text, agentText }) => agentText ?? text))).toEqual([])
+  expect(repeated(drafts.flatMap(({ sourcePost }) => sourcePost?.url ?? []))).toEqual([])
+  for (const { plan } of mornings.slice(-2)) {
+    expect(repeated(plan.map(({ title }) => title))).toEqual([])
+  }
+  for (const { day, plan } of mornings) {
+    const ahead = plan.filter(({ date }) => date > day)
+    expect(repeated(ahead.map(({ channelId, date }) => channelId + date))).toEqual([])
+    expect(ahead.filter(({ topic }, index) => topic === ahead[index - 1]?.topic)).toEqual([])
+  }
+})
+
+test("the plan is seven days long on every day, the outage and the absence included", () => {
+  for (const { day, project, plan } of mornings) {
+    const week = daysFrom(day, 7)
+    const wanted = project.strategy.rhythms.flatMap(({ channelId, weekdays }) =>
+      week
+        .filter((date) => weekdays.includes(new Date(date).getUTCDay()))
+        .map((date) => `${date} ${channelId}`),
+    )
+    expect(wanted.length).toBeGreaterThanOrEqual(4)
+    expect(plan.map(({ at, channelId }) => `${dayIn(at, project.timeZone)} ${channelId}`)).toEqual(
+      expect.arrayContaining(wanted),
+    )
+    expect(plan.filter(({ date }) => date > week[6])).toEqual([])
+  }
+})
+
+test("an ordinary day takes at most ten minutes for each project", () => {
+  const minutes = mornings
+    .filter(({ day }) => !UNUSUAL.includes(day))
+    .map(({ tasks }) => tasks.reduce((sum, task) => sum + task.minutes, 0))
+  expect(Math.max(...minutes)).toBeGreaterThan(5)
+  expect(Math.max(...minutes)).toBeLessThanOrEqual(10)
+})
+
+test("a week away leaves seven drafts at most, besides answers to mentions", () => {
+  const unasked = mornings.map(
+    ({ waiting }) => waiting.filter(({ sourcePost }) => !sourcePost?.text.startsWith("@")).length,
+  )
+  expect(Math.max(...mornings.map(({ waiting }) => waiting.length))).toBeGreaterThanOrEqual(7)
+  expect(Math.max(...unasked)).toBeLessThanOrEqual(7)
+})
+
+test("each project's feed tells of the outage once", async () => {
+  const told = (await agency.all("activity")).filter(({ translations }) =>
+    translations.en.includes("can't be reached"),
+  )
+  expect(told.map(({ projectId }) => projectId).sort()).toEqual([...projectIds].sort())
+})

@@ -1,0 +1,183 @@
+import express from "express"
+import { listen, type Running } from "@dev/standIns/listen"
+import { Agency, OWNER, PLUMBER } from "./agency"
+
+const PROPOSAL = {
+  facts: ["A call-out costs £80."],
+  audience: "Homeowners in Leeds",
+  tone: "Plain",
+  topics: ["Boilers", "Bathrooms", "Radiators"],
+  hashtags: ["#Leeds", "home repair"],
+  postsPerWeek: [3],
+  times: ["8:30"],
+}
+
+let agency: Agency
+let site: Running
+let isRepaired = false
+beforeAll(async () => {
+  const home = `<title>Home</title><script>track()</script><h1>Welcome</h1>
+    <a href="/prices">Prices</a><img src="/logo.png" alt="Our logo"><img src="/plain.png">
+    <img src="boiler.png" alt="A new boiler &amp; its pipes">`
+  site = await listen(
+    express()
+      .get("/", (_, response) => response.send(home))
+      .get("/prices", (_, response) => response.send("<p>A yearly check costs £95 all in.</p>"))
+      .get("/shaky", (_, response) =>
+        response.status(isRepaired ? 200 : 500).send("We also unblock old drains."),
+      )
+      .get("/:name.png", (_, response) => response.type("png").send(Buffer.from("pixels"))),
+  )
+})
+afterAll(() => site.close())
+beforeEach(async () => {
+  agency = await Agency.open()
+})
+afterEach(() => agency.close())
+
+test("the strategy draws on the description and the website, and becomes a task", async () => {
+  const { strategy, agent } = await agency.project(
+    await agency.begin({ ...PLUMBER, website: site.url }),
+  )
+  expect(agency.briefs("strategy")[0].websiteText).toBe(
+    "Welcome\nPrices\nA yearly check costs £95 all in.",
+  )
+  expect(strategy?.facts).toEqual(
+    expect.arrayContaining(["A call-out costs £80.", "A yearly check costs £95 all in."]),
+  )
+  expect(agent).toMatchObject({ step: "idle", websiteUnreadable: false })
+  expect(await agency.all("tasks")).toContainEqual(
+    expect.objectContaining({ targetType: "web", targetId: "strategy", minutes: 5 }),
+  )
+})
+
+test("a described picture is attached where the model picks it, and then rests", async () => {
+  agency.model.script(
+    "post",
+    { text: "A new boiler went in today.", picture: 1 },
+    { text: "Taps drip.", picture: 1 },
+  )
+  await agency.begin({ ...PLUMBER, website: site.url })
+  const [first, second] = await agency.waiting()
+  expect(agency.briefs("post")[0].pictures).toEqual([
+    { number: 1, shows: "A new boiler & its pipes" },
+  ])
+  expect(first).toMatchObject({
+    mediaUrls: [`${site.url}/boiler.png`],
+    media: [{ alt: "A new boiler & its pipes" }],
+  })
+  expect(second.mediaUrls).toEqual([])
+})
+
+test("a website that can't be read is reported once, blocks nothing, and is used when it is back", async () => {
+  const projectId = await agency.begin({ ...PLUMBER, website: `${site.url}/shaky` })
+  expect((await agency.project(projectId)).agent.websiteUnreadable).toBe(true)
+  expect(await agency.waiting()).not.toEqual([])
+  await agency.wakeUp()
+  isRepaired = true
+  await agency.wakeUp()
+  expect(await agency.project(projectId)).toMatchObject({
+    strategy: { facts: expect.arrayContaining(["We also unblock old drains."]) },
+    agent: { websiteUnreadable: false },
+  })
+  expect(await agency.feed(/couldn't read your website/)).toHaveLength(1)
+})
+
+test("the model's strategy is tidied, and a fact that it invented is left out", async () => {
+  agency.model.script("strategy", {
+    ...PROPOSAL,
+    facts: [...PROPOSAL.facts, "A new boiler costs £999.", "Open on Sundays."],
+    topics: ["**Boilers**", "boilers", "Bathrooms"],
+    postsPerWeek: [21],
+  })
+  expect((await agency.project(await agency.begin())).strategy).toMatchObject({
+    facts: PROPOSAL.facts,
+    topics: ["Boilers", "Bathrooms"],
+    hashtags: ["Leeds", "homerepair"],
+    rhythms: [{ weekdays: [1, 2, 4, 5, 6], time: "08:30" }],
+  })
+})
+
+test("the progress shows while the agent works", async () => {
+  const projectId = await agency.addProject()
+  const steps = []
+  const noting = (answer) => async () => {
+    steps.push((await agency.project(projectId)).agent.step)
+    return answer
+  }
+  agency.model.script("strategy", noting(PROPOSAL))
+  agency.model.script("post", noting({ text: "Bleed your radiators." }))
+  await agency.addManual(projectId)
+  await agency.settle()
+  expect(steps).toEqual(["writingStrategy", "writingDrafts"])
+})
+
+test("a new description renews the strategy, but not what the owner sets, even meanwhile", async () => {
+  const projectId = await agency.begin()
+  await agency.call(OWNER, "saveStrategy", { projectId, tone: "Dry" })
+  await agency.call(OWNER, "saveProject", {
+    ...PLUMBER,
+    projectId,
+    description: "We fit heat pumps.",
+  })
+  agency.model.script("strategy", async () => {
+    await agency.call(OWNER, "saveStrategy", { projectId, audience: "Landlords" })
+    return { ...PROPOSAL, topics: ["Heat pumps", "Insulation", "Grants"] }
+  })
+  await agency.wakeUp()
+  expect(await agency.project(projectId)).toMatchObject({
+    strategy: {
+      tone: "Dry",
+      audience: "Landlords",
+      topics: ["Heat pumps", "Insulation", "Grants"],
+    },
+    agent: { ownerSet: ["tone", "audience"] },
+  })
+})
+
+test("saveStrategy moves the undrafted plan, leaves drafts alone and completes the task", async () => {
+  const projectId = await agency.begin()
+  const drafts = await agency.waiting()
+  const changes = {
+    topics: [" Drains ", "Taps", "Showers"],
+    hashtags: [" #Leeds "],
+    rhythms: [{ channelId: drafts[0].channelId, weekdays: [2, 3], time: "16:00" }],
+  }
+  await agency.call(OWNER, "saveStrategy", { projectId, ...changes })
+  await agency.settle()
+
+  expect((await agency.project(projectId)).strategy?.hashtags).toEqual(["Leeds"])
+  expect((await agency.plan()).filter(({ draftId }) => !draftId)).toMatchObject([
+    { date: "2027-01-12", time: "16:00", topic: "Drains" },
+    { date: "2027-01-13", time: "16:00", topic: "Taps" },
+  ])
+  expect(await agency.waiting()).toEqual(drafts)
+  expect((await agency.all("tasks")).find(({ targetId }) => targetId === "strategy")?.done).toBe(
+    true,
+  )
+})
+
+test("saveStrategy names the part at fault and changes nothing", async () => {
+  const projectId = await agency.begin()
+  const before = await agency.project(projectId)
+  const [rhythm] = before.strategy.rhythms
+  for (const [changes, field] of [
+    [{ topics: [] }, "topics"],
+    [{ hashtags: ["two words"] }, "hashtags.0"],
+    [{ rhythms: [{ ...rhythm, channelId: "someone-elses" }] }, "rhythms"],
+    [{ rhythms: [rhythm, rhythm] }, "rhythms"],
+  ]) {
+    await expect(
+      agency.call(OWNER, "saveStrategy", { projectId, ...changes }),
+    ).rejects.toMatchObject({
+      details: { reason: "invalid", field },
+    })
+  }
+  await expect(
+    agency.call(await agency.addOwner("other"), "saveStrategy", {
+      projectId,
+      tone: "Rude",
+    }),
+  ).rejects.toMatchObject({ details: { reason: "notFound" } })
+  expect(await agency.project(projectId)).toEqual(before)
+})

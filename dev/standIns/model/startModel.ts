@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises"
 import express from "express"
 import { z } from "zod"
 import { listen, type Place, type Running } from "../listen"
@@ -29,6 +30,8 @@ interface Controls {
   requests: ModelRequest[]
   /** Answers every request with 503. */
   down: boolean
+  /** A pause before each answer, so that people can see the app wait. */
+  thinkingMs: number
   /** Cuts off every nth answer. */
   faultEvery?: number
   /** The next requests of this name get these answers, in order. */
@@ -84,6 +87,7 @@ export async function startModel(place?: Place): Promise<StandInModel> {
   const controls: Controls = {
     requests: [],
     down: false,
+    thinkingMs: 0,
     script: (name, ...answers) => scripts.set(name, [...(scripts.get(name) ?? []), ...answers]),
   }
 
@@ -97,6 +101,7 @@ export async function startModel(place?: Place): Promise<StandInModel> {
       return response.status(400).json({ error: { message: `No script for ${request.name}` } })
     }
     const answer = typeof scripted === "function" ? await scripted() : scripted
+    await setTimeout(controls.thinkingMs)
     return response.json(completion(answer, count % (controls.faultEvery ?? Infinity) === 0))
   })
 

@@ -19,24 +19,24 @@ function factFor(brief: PostBrief, subject: string | undefined, isOwnAngle: bool
   return shuffled(factsOf(brief), title).sort((a, b) => score(b) - score(a))[0] ?? ""
 }
 
-/** `isRetry` is set when the first text was refused, which for this model means: as a repeat. */
-function proseFor(brief: PostBrief, isRetry: boolean): string {
+/** `wasRepeat` is set when the first text was refused as too like an earlier post. */
+function proseFor(brief: PostBrief, wasRepeat: boolean): string {
   const { business, title, topic = "", recentPosts } = brief
   const { posts, adviceIntros, signOffs, invitations } = phrasesIn(brief.language)
   const subject = subjectOf(topic, brief)
-  const seed = `${title} ${isRetry} ${recentPosts.join()}`
+  const seed = `${title} ${wasRepeat} ${recentPosts.join()}`
   if (brief.place === "community") {
     const advice =
-      (isRetry ? undefined : posts.advice.find(([named]) => named === title)) ??
+      (wasRepeat ? undefined : posts.advice.find(([named]) => named === title)) ??
       shuffled(posts.advice, seed)[0]
     const intros = adviceIntros.filter((intro) => intro.includes("{subject}") === Boolean(subject))
     return fill(`${freshPhrase(intros, seed)}\n\n${advice?.[2]}`, { business, subject })
   }
   const angle = [...posts.onSubject, ...Object.values(posts.evergreen).flat()].find(
-    ([named]) => !isRetry && fill(named, { business, subject }) === title,
+    ([named]) => !wasRepeat && fill(named, { business, subject }) === title,
   )
   const fact = factFor(brief, subject, angle !== undefined)
-  if (!angle && !isRetry && relevance(fact, title) === 0) {
+  if (!angle && !wasRepeat && relevance(fact, title) === 0) {
     return `${asSentence(title)} ${freshPhrase(invitations, seed)}`
   }
   if (!angle) return `${asSentence(title)} ${fact} ${freshPhrase(signOffs, seed)}`
@@ -64,9 +64,9 @@ function withLinkAndHashtags(prose: string, brief: PostBrief): string {
   return text
 }
 
-export function composePost(brief: PostBrief, isRetry: boolean): PostAnswer {
+export function composePost(brief: PostBrief, wasRepeat: boolean): PostAnswer {
   const { title, topic, ownerRules } = brief
-  const prose = within(brief.maxCharacters, proseFor(brief, isRetry))
+  const prose = within(brief.maxCharacters, proseFor(brief, wasRepeat))
   const plain = brief.place === "community" ? prose : withLinkAndHashtags(prose, brief)
   const text =
     ownerRules.length > 0

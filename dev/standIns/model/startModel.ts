@@ -44,11 +44,11 @@ export interface StandInModel extends Running, Controls {
 
 type Composer = (request: ModelRequest) => object
 
-/** The agent's prompts are a brief in JSON, a blank line, the task, and on a retry one more line. */
-function fromBrief<Brief>(compose: (brief: Brief, isRetry: boolean) => object): Composer {
+/** The agent's prompts are a brief in JSON, a blank line, the task, and on a retry the reason. */
+function fromBrief<Brief>(compose: (brief: Brief, wasRepeat: boolean) => object): Composer {
   return ({ prompt }) => {
     const [brief = "", task = ""] = prompt.split("\n\n")
-    return compose(JSON.parse(brief), task.includes("\n"))
+    return compose(JSON.parse(brief), task.includes("repeated"))
   }
 }
 

@@ -297,6 +297,8 @@ export const de: typeof en = {
   },
   push: {
     channel: "Neue Entwürfe",
+    unconfirmed: "Freigabe nicht bestätigt",
+    unconfirmedHint: "Öffne den Entwurf und sieh nach, ob er noch wartet.",
     notApproved: "Nicht freigegeben",
     edited: "Du hast diesen Entwurf bearbeitet. Öffne ihn, um deine Fassung freizugeben.",
     late: "Dieser Entwurf ist überfällig. Öffne ihn, um ihn jetzt zu posten.",

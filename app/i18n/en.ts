@@ -293,6 +293,8 @@ export const en = {
   },
   push: {
     channel: "New drafts",
+    unconfirmed: "Approval not confirmed",
+    unconfirmedHint: "Open the draft to see whether it is still waiting.",
     notApproved: "Not approved",
     edited: "You have edited this draft. Open it to approve your version.",
     late: "This draft is overdue. Open it to post it now.",

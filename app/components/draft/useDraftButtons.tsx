@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react"
+import { useNavigation } from "@react-navigation/native"
+import { useEffect, useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { isLate } from "@domain/approval"
 import { textProblem } from "@domain/postLength"
@@ -31,6 +32,9 @@ export function useDraftButtons(draft: EditedDraft, options?: DecisionOptions): 
   const today = useToday()
   const { carryOut, underWay, gate } = useDecision(draft, options)
   const [question, setQuestion] = useState<Question>()
+  const navigation = useNavigation()
+  // A notification can open another draft underneath, which the question would seem to be about.
+  useEffect(() => navigation.addListener("blur", () => setQuestion(undefined)), [navigation])
 
   const ask = (about: Question["about"]): void => setQuestion({ about, seen: draft })
   const answer = (decision: Decision): void => carryOut(question?.seen ?? draft, decision)

@@ -1,5 +1,4 @@
 import { randomUUID } from "expo-crypto"
-import { runInAction } from "mobx"
 import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -17,12 +16,10 @@ export const NotificationSettings = observer(function NotificationSettings(): Re
 
   async function turn(wanted: boolean): Promise<void> {
     if (!wanted) return notifications.disable()
-    const access = await services.push.register()
     // The wish is kept even if denied, so that allowing it in the system's settings is enough.
-    runInAction(() => {
-      notifications.noteAccess(access)
-      notifications.enable(randomUUID())
-    })
+    notifications.enable(randomUUID())
+    const access = await services.push.register()
+    notifications.noteAccess(access)
     if (denied && access.permission === "denied") await services.system.openSettings()
   }
 

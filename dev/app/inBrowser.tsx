@@ -2,8 +2,9 @@ import { registerRootComponent } from "expo"
 import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useWindowDimensions } from "react-native"
-import { launch } from "@/launch"
+import { launch, type Nodpost } from "@/launch"
 import { Root } from "@/Root"
+import { BareView } from "./BareView"
 import { browserServices } from "./browserServices"
 import { DevPanel } from "./DevPanel"
 import { FakePush } from "./FakePush"
@@ -16,11 +17,12 @@ import { relayPushes } from "./relayPushes"
 const WIDE = 800
 
 const push = new FakePush(pushToken)
-relayPushes(push)
-// A closed app launches too, as one does that a notification wakes: with no screen.
-const launching = launch(browserServices(push))
 
-const Preview = observer(function Preview(): ReactNode {
+const Preview = observer(function Preview({
+  launching,
+}: {
+  launching: Promise<Nodpost>
+}): ReactNode {
   return (
     <>
       {phone.appClosed ? <HomeScreen /> : <Root launching={launching} />}
@@ -30,4 +32,11 @@ const Preview = observer(function Preview(): ReactNode {
   )
 })
 
-registerRootComponent(Preview)
+if (location.search === "?bare") {
+  registerRootComponent(BareView)
+} else {
+  relayPushes(push)
+  // A closed app launches too, as one does that a notification wakes: with no screen.
+  const launching = launch(browserServices(push))
+  registerRootComponent(() => <Preview launching={launching} />)
+}

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, instantAt, later, MINUTE_MS, shiftDay } from "@domain/days"
+import { DAY_MS, dayIn, HOUR_MS, instantAt, later, MINUTE_MS, shiftDay } from "@domain/days"
 import type { Draft } from "@domain/draft"
 import { composeDraft, type NewDraft } from "@functions/drafts/createDraft"
 import type { SamplePost } from "./business"

@@ -37,6 +37,8 @@ export async function startStandIns(
     webhooks: await startWebhookReceiver({ lanHost }),
     websites: await startWebsites({ lanHost }),
   }
+  // Long enough to see "Rewriting" and the typing indicator.
+  standIns.model.thinkingMs = 1500
   const { MODEL_URL, MODEL_NAME, MODEL_KEY } = process.env
   const { TRANSCRIBE_URL, TRANSCRIBE_MODEL, TRANSCRIBE_KEY } = process.env
   const settings = {

@@ -1,0 +1,36 @@
+import { defineConfig } from "@playwright/test"
+import { LOCAL } from "./dev/addresses"
+import { chromiumOptions } from "./scripts/chromium"
+
+export default defineConfig<{ mode: "hosted" | "self" }>({
+  testDir: "test/journeys",
+  testMatch: "*.test.ts",
+  reporter: "list",
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: LOCAL.app,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/Berlin",
+    actionTimeout: 30_000,
+    // The own server's certificate is the dev stack's own.
+    ignoreHTTPSErrors: true,
+    screenshot: "only-on-failure",
+    launchOptions: chromiumOptions(),
+  },
+  projects: [
+    { name: "hosted", use: { mode: "hosted" } },
+    { name: "own server", use: { mode: "self" }, testDir: "test/journeys/bothModes" },
+  ],
+  webServer: {
+    command: "exec node --import tsx dev/run.ts --built",
+    url: `${LOCAL.desk}/mail`,
+    timeout: 600_000,
+    reuseExistingServer: !process.env.CI,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 60_000 },
+  },
+})

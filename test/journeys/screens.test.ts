@@ -1,0 +1,136 @@
+import { LOCAL } from "@dev/addresses"
+import { SITE_PAGES } from "@domain/sitePages"
+import { inspect } from "./support/inspect"
+import { expect, test } from "./support/journey"
+
+/** German on the narrowest phone is the hard case. `ALL_SCREENS` adds the other three. */
+const VARIANTS = [
+  { locale: "de-DE", viewport: { width: 320, height: 640 } },
+  { locale: "en-GB", viewport: { width: 390, height: 844 } },
+  { locale: "de-DE", viewport: { width: 390, height: 844 } },
+  { locale: "en-GB", viewport: { width: 320, height: 640 } },
+].slice(0, process.env.ALL_SCREENS ? undefined : 1)
+
+const REJECTED = {
+  de: "Der Kanal hat den Beitrag abgelehnt.",
+  en: "The channel rejected the post.",
+}
+
+for (const variant of VARIANTS) {
+  test.describe(`${variant.locale} ${variant.viewport.width}`, () => {
+    test.use(variant)
+    test.slow()
+
+    test("the tabs", async ({ phone: app, page, owner }) => {
+      const { signIn, tabs, approvals, chat, common, today, settings } = app.words
+      await app.tab(signIn.self).click()
+      await app.button(signIn.submit).click()
+      await inspect(page, "sign-in-own-server")
+      await app.tab(signIn.hosted).click()
+      await inspect(page, "sign-in")
+      await app.field(signIn.email).fill(owner.email)
+      await app.button(signIn.sendCode).click()
+      await app.field(signIn.code).waitFor()
+      await inspect(page, "sign-in-code")
+      await app.enterCode(owner.email)
+
+      await app.text(today.week).click()
+      await inspect(page, "figures")
+      await app.tab("28").click()
+      await inspect(page, "figures-28")
+      await app.back()
+      await page.getByRole("checkbox").nth(1).click()
+      await inspect(page, "today")
+      await app.button(/^Proje[ck]t: /).click()
+      await inspect(page, "switcher")
+      await app.button(common.close).click()
+      await app.tab(tabs.Approvals).click()
+      await inspect(page, "waiting")
+      await app.tab(approvals.posted).click()
+      await app.cards().first().waitFor()
+      await inspect(page, "posted")
+      await app.tab(tabs.Chat).click()
+      await app.button(chat.questions.week).waitFor()
+      await inspect(page, "chat-empty")
+      await app.button(chat.questions.waiting).click()
+      await app.cards().first().waitFor()
+      await inspect(page, "chat")
+      await app.tab(tabs.Plan).click()
+      await app.text("07:30").first().waitFor()
+      await app.goOffline()
+      await inspect(page, "plan-offline")
+      await app.button(settings.title).click()
+      await inspect(page, "settings-offline")
+    })
+
+    test("a draft in each state", async ({ app, page, store, owner }) => {
+      const { draft, common, approvals } = app.words
+      const now = new Date().toISOString()
+      await app.openDraft("@mara")
+      await inspect(page, "reply")
+      await app.button(draft.rewrite).click()
+      await inspect(page, "wish")
+      await app.button(common.close).click()
+      await app.button(draft.drop).click()
+      await inspect(page, "drop")
+      await app.button(common.close).click()
+      await app.button(draft.approve).click()
+      await app.text(approvals.next).waitFor()
+      await inspect(page, "next-offered")
+      await app.button(/^1 /).click()
+      await app.alert.waitFor({ state: "hidden" })
+      await inspect(page, "scheduled")
+      await app.back()
+
+      await app.openDraft("25 €")
+      await inspect(page, "flagged")
+      const states = [
+        ["rewriting", draft.rewriting, { status: "rewriting" }],
+        ["approved", draft.stop, { status: "approved", delayedSince: now }],
+        ["by-hand", draft.share, { handedOverAt: now, delayedSince: null }],
+        ["was-posted", approvals.view, { status: "posted", postedAt: now, postUrl: LOCAL.desk }],
+        [
+          "failed",
+          draft.draftAgain,
+          { status: "failed", failure: { reason: "rejected", translations: REJECTED } },
+        ],
+      ] as const
+      for (const [name, showing, fields] of states) {
+        await store.doc(owner.uid, "drafts", "tyre-pressure").update(fields)
+        await app.text(showing).waitFor()
+        await inspect(page, name)
+      }
+    })
+
+    test("an empty account", async ({ phone: app, page, store, owner }) => {
+      const { tabs, today, approvals, figures } = app.words
+      const collections = await store.account(owner.uid).listCollections()
+      await Promise.all(collections.map((collection) => store.db.recursiveDelete(collection)))
+      await app.signIn(owner.email)
+      await app.text(today.week).click()
+      await app.text(figures.silent).waitFor()
+      await inspect(page, "figures-empty")
+      await app.back()
+      await app.text(today.empty).waitFor()
+      await inspect(page, "today-empty")
+      await app.tab(tabs.Approvals).click()
+      await inspect(page, "waiting-empty")
+      await app.goOffline()
+      await app.tab(approvals.posted).click()
+      await inspect(page, "never-loaded")
+    })
+
+    test("the site", async ({ phone: site, page, owner }) => {
+      await page.goto(LOCAL.site)
+      await site.field(site.words.signIn.email).waitFor()
+      await inspect(page, "site-sign-up")
+      await site.signIn(owner.email)
+      await site.tab("Strateg").waitFor()
+      for (const name of [...SITE_PAGES, "project/new"]) {
+        await page.goto(`${LOCAL.site}/#/${name}`)
+        await expect(page.getByRole("progressbar")).toHaveCount(0)
+        await inspect(page, `site-${name.replace("/", "-")}`)
+      }
+    })
+  })
+}

@@ -1,0 +1,24 @@
+import { LOCAL } from "@dev/addresses"
+import type { ShownPost } from "@dev/standIns/channels/sentPosts"
+import type { ReceivedMail } from "@dev/standIns/mailbox"
+
+export async function askDesk(action: string, fields: object = {}) {
+  const answer = await fetch(`${LOCAL.desk}/${action}`, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify(fields),
+  })
+  if (!answer.ok) throw new Error(`The desk refused ${action}: ${await answer.text()}`)
+  return answer.json()
+}
+
+export async function mailsTo(email: string) {
+  const mails: ReceivedMail[] = await (await fetch(`${LOCAL.desk}/mail`)).json()
+  return mails.filter(({ to }) => to === email)
+}
+
+/** The texts that reached this owner's stand-in channels, newest first. */
+export async function sentFor({ uid }: { uid: string }) {
+  const posts: ShownPost[] = await (await fetch(`${LOCAL.desk}/sent`)).json()
+  return posts.filter(({ name }) => name.includes(uid.slice(0, 8))).map(({ text }) => text)
+}

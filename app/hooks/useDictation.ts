@@ -31,10 +31,13 @@ export function useDictation(target: Target): Dictation {
   const [, run] = useOneAtATime()
   const [progress, setProgress] = useState<Progress>({ phase: "idle" })
   const letGo = useRef<() => void>(undefined)
+  /** What was said into a field that has closed goes nowhere. */
+  const closed = useRef(false)
 
   useEffect(() => {
+    closed.current = false
     const end = (): void => letGo.current?.()
-    return stopAll(whenAppTurns("background", end), end)
+    return stopAll(whenAppTurns("background", end), end, () => (closed.current = true))
   }, [])
 
   async function dictate(): Promise<Progress> {
@@ -42,12 +45,13 @@ export function useDictation(target: Target): Dictation {
     const onBegin = (): void => setProgress({ phase: "recording" })
     const recording = await record({ recorder, system, released, onBegin })
     if (typeof recording === "string") return { phase: recording }
+    if (closed.current) return { phase: "idle" }
 
     setProgress({ phase: "transcribing" })
     const outcome = await transcribe.run({ ...recording, locale: currentLanguage() })
     const heard = outcome.kind === "ok" ? outcome.value.text.trim() : ""
     if (!heard) return failed(refusalOf(outcome))
-    target.write(target.read().replace(/\S$/, "$& ") + heard)
+    if (!closed.current) target.write(target.read().replace(/\S$/, "$& ") + heard)
     return { phase: "idle" }
   }
 

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import type { ViewStyle } from "react-native"
+import { Platform, type ViewStyle } from "react-native"
 import type { Dictation } from "@/hooks/useDictation"
 import { useOnline } from "@/hooks/useOnline"
 import { colors, radii, spacing } from "@/theme"
@@ -29,13 +29,15 @@ export function MicButton({ dictation }: { dictation: Dictation }): ReactNode {
         dictation.press()
       }}
       onPressOut={dictation.release}
-      // A screen reader can't hold: it clicks with no touch, or activates. Either one toggles.
+      // A screen reader or a keyboard can't hold, so a click that comes with no touch toggles.
       onPress={() => {
         if (!touched.current) toggle()
         touched.current = false
       }}
-      accessibilityActions={[{ name: "activate" }]}
-      onAccessibilityAction={toggle}
+      // VoiceOver's double tap never reaches "activate", and would come as a touch too short.
+      {...(Platform.OS === "ios"
+        ? { onAccessibilityTap: toggle }
+        : { accessibilityActions: [{ name: "activate" }], onAccessibilityAction: toggle })}
       style={[$mic, recording && $recording]}
     />
   )

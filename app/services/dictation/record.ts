@@ -27,27 +27,40 @@ export async function record(take: Take): Promise<Recording | "denied" | "hold">
 
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true })
   try {
-    const usable = await runRecorder(take)
-    const recording = take.recorder.uri && (await take.system.takeRecording(take.recorder.uri))
-    return usable && recording ? recording : "hold"
+    return (await runRecorder(take)) ?? "hold"
   } finally {
     await setAudioModeAsync({ allowsRecording: false })
   }
 }
 
-async function runRecorder({ recorder, released, onBegin }: Take): Promise<boolean> {
-  await recorder.prepareToRecordAsync()
+async function runRecorder(take: Take): Promise<Recording | undefined> {
+  await take.recorder.prepareToRecordAsync()
+  const preparedFile = take.recorder.uri
+  let recording: Recording | undefined
+  const length = await listen(take).finally(async () => {
+    recording = await finish(take, preparedFile)
+  })
+  return length >= SHORTEST_MS ? recording : undefined
+}
+
+async function listen({ recorder, released, onBegin }: Take): Promise<number> {
   recorder.record()
   onBegin()
   const begun = Date.now()
-
   let timer: ReturnType<typeof setTimeout> | undefined
   await Promise.race([released, new Promise((end) => (timer = setTimeout(end, LONGEST_MS)))])
   clearTimeout(timer)
-  const longEnough = Date.now() - begun >= SHORTEST_MS
-  // Android refuses to stop a recording that holds no sound yet. Its file must go all the same.
-  return recorder.stop().then(
-    () => longEnough,
-    () => false,
-  )
+  return Date.now() - begun
+}
+
+async function finish(take: Take, preparedFile: string | null): Promise<Recording | undefined> {
+  const { recorder, system } = take
+  try {
+    await recorder.stop()
+  } catch {
+    // A recorder goes with its screen. It answers nothing after that, and leaves its file behind.
+    if (preparedFile) await system.takeRecording(preparedFile)
+    return undefined
+  }
+  return recorder.uri ? system.takeRecording(recorder.uri) : undefined
 }

@@ -53,8 +53,7 @@ export function launch(services: Services): Promise<Nodpost> {
     const app = await addressedTo(announcement)
     if (!app) return
     if (action === "open") return app.state.round.askToOpen(announcement.draftId)
-    const notice = await approveFromNotification(app.sessions.workspace, announcement)
-    if (notice) await push.show({ ...announcement, ...notice, approvable: false })
+    await approveFromNotification(app.sessions.workspace, announcement, push)
   })
 
   return launching

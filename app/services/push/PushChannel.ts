@@ -21,6 +21,8 @@ export interface PushChannel {
   onAction: (handler: (press: Press) => Promise<void>) => void
   /** Shows a notification, in the place of an earlier one about the same draft. */
   show: (announcement: Announcement) => Promise<void>
+  /** Leaves it with the system to show in a minute, unless the app lives to call it off. */
+  showLater?: (announcement: Announcement) => Promise<{ callOff: () => Promise<void> }>
   /** The system stores these words, so they are set again in each new language. */
   setWords: (words: { approve: string; channel: string }) => Promise<void>
 }

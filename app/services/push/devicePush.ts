@@ -1,15 +1,38 @@
 import * as Notifications from "expo-notifications"
 import { Platform } from "react-native"
-import { announcementData, NOTIFICATION_CATEGORY } from "@domain/push"
+import { announcementData, NOTIFICATION_CATEGORY, type Announcement } from "@domain/push"
 import { APPROVE_ACTION, listenToNotifications, type Handlers } from "./notificationEvents"
 import type { Permission, PushChannel } from "./PushChannel"
 
 const ANDROID_CHANNEL = "drafts"
+const LATER_SECONDS = 60
 
-function permissionOf(status: Notifications.NotificationPermissionsStatus): Permission {
-  if (status.granted) return "granted"
+/** Android can hold the permission as `granted` while notifications are switched off. */
+function isAllowed({ status }: Notifications.NotificationPermissionsStatus): boolean {
+  return status === "granted"
+}
+
+async function permission(): Promise<Permission> {
+  const answer = await Notifications.getPermissionsAsync()
+  if (isAllowed(answer)) return "granted"
   // Android 13 reports "denied" before it has ever asked.
-  return status.canAskAgain ? "undetermined" : "denied"
+  return answer.canAskAgain && !answer.granted ? "undetermined" : "denied"
+}
+
+async function schedule(
+  announcement: Announcement,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: announcement.draftId,
+    content: {
+      title: announcement.heading,
+      body: announcement.text,
+      data: announcementData(announcement),
+      ...(announcement.approvable && { categoryIdentifier: NOTIFICATION_CATEGORY }),
+    },
+    trigger,
+  })
 }
 
 async function deviceToken(): Promise<string> {
@@ -28,9 +51,12 @@ export function devicePush(): PushChannel {
 
   return {
     platform: Platform.OS === "ios" ? "ios" : "android",
-    permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+    permission,
     async register() {
-      const { granted } = await Notifications.requestPermissionsAsync()
+      // On Android even a needless request can pause the app, whose return would register again.
+      const granted =
+        (await permission()) === "granted" ||
+        isAllowed(await Notifications.requestPermissionsAsync())
       return granted
         ? { permission: "granted", token: await deviceToken() }
         : { permission: "denied", token: "" }
@@ -47,17 +73,17 @@ export function devicePush(): PushChannel {
       handlers.press = handler
       replayLastPress()
     },
-    async show(announcement) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: announcement.draftId,
-        content: {
-          title: announcement.heading,
-          body: announcement.text,
-          data: announcementData(announcement),
-          ...(announcement.approvable && { categoryIdentifier: NOTIFICATION_CATEGORY }),
+    show: (announcement) =>
+      schedule(announcement, Platform.OS === "android" ? { channelId: ANDROID_CHANNEL } : null),
+    async showLater(announcement) {
+      const type = Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL
+      await schedule(announcement, { type, seconds: LATER_SECONDS, channelId: ANDROID_CHANNEL })
+      return {
+        async callOff() {
+          await Notifications.cancelScheduledNotificationAsync(announcement.draftId)
+          await Notifications.dismissNotificationAsync(announcement.draftId)
         },
-        trigger: Platform.OS === "android" ? { channelId: ANDROID_CHANNEL } : null,
-      })
+      }
     },
     async setWords({ approve, channel }) {
       if (Platform.OS === "android") {

@@ -34,9 +34,10 @@ export function listenToNotifications(handlers: Handlers): () => void {
     if (!announcement) return
     Notifications.clearLastNotificationResponse()
     const action = response.actionIdentifier === APPROVE_ACTION ? "approve" : "open"
-    // Android leaves a notification standing after a press on its button.
-    const dismissal = Notifications.dismissNotificationAsync(identifier)
-    await Promise.all([dismissal, handlers.press?.({ action, announcement })])
+    // Android leaves a notification standing after a press on its button. It goes first, since a
+    // notice about the press takes the same identifier.
+    await Notifications.dismissNotificationAsync(identifier).catch(console.warn)
+    await handlers.press?.({ action, announcement })
   }
 
   function onPress(response: Notifications.NotificationResponse): Promise<void> {
@@ -69,9 +70,7 @@ export function listenToNotifications(handlers: Handlers): () => void {
 
   if (Platform.OS === "android") {
     defineTask<Notifications.NotificationTaskPayload>(BACKGROUND_TASK, ({ data: payload }) =>
-      "actionIdentifier" in payload
-        ? onPress(payload)
-        : onPush(readAnnouncement(payload.data) ?? announcementIn(payload.data)),
+      "actionIdentifier" in payload ? onPress(payload) : onPush(announcementIn(payload.data)),
     )
     Notifications.registerTaskAsync(BACKGROUND_TASK).catch(console.warn)
   }

@@ -1,13 +1,23 @@
 import type { Draft } from "@domain/draft"
+import { PAGE_SIZE } from "@domain/lists"
 import { announcementFor } from "@domain/push"
 import { currentLanguage } from "@/i18n"
 import { stopAll, type Stop } from "@/utils/stop"
 import { whileWatching } from "@/utils/whileWatching"
 import type { Workspace } from "./workspace"
 
+/** By id, since drafts that are written side by side don't arrive in the order of their times. */
+function arrivals(before: Draft[], now: Draft[]): Draft[] {
+  // An old draft moves up into a full list when another is deleted.
+  const oldest = before[PAGE_SIZE - 1]?.createdAt ?? ""
+  return now.filter(
+    ({ id, createdAt = "" }) => createdAt > oldest && before.every((seen) => seen.id !== id),
+  )
+}
+
 function watchForNewDrafts({ identity, state, server, push }: Workspace): Stop {
   const { lists } = server
-  let newestSeen: string | undefined
+  let seen: Draft[] | undefined
 
   /** Judged by the device's document, as the server judges it, so that just one of them speaks. */
   function serverAnnounces(): boolean {
@@ -29,14 +39,13 @@ function watchForNewDrafts({ identity, state, server, push }: Workspace): Stop {
 
   return stopAll(
     lists.follow("devices", {}),
+    lists.follow("projects", {}),
     lists.follow("newestDrafts", {}, (drafts) => {
-      const since = newestSeen
-      newestSeen = drafts[0]?.createdAt ?? ""
       // The first answer is what was there already.
-      if (since === undefined || serverAnnounces()) return
-      drafts
-        .filter(({ status, createdAt = "" }) => status === "waiting" && createdAt > since)
-        .forEach((draft) => void announce(draft))
+      const arrived = arrivals(seen ?? drafts, drafts)
+      seen = drafts
+      if (serverAnnounces()) return
+      arrived.filter(({ status }) => status === "waiting").forEach((draft) => void announce(draft))
     }),
   )
 }

@@ -4,6 +4,7 @@ import type { DraftStatus } from "@domain/draft"
 import type { Announcement } from "@domain/push"
 import { describeFailure } from "@/i18n/describeFailure"
 import { decide, readDraft } from "../drafts/decide"
+import type { PushChannel } from "../push/PushChannel"
 import { refusalOf } from "../server/outcome"
 import type { Workspace } from "./workspace"
 
@@ -15,8 +16,8 @@ function alreadyHandled(status: DraftStatus): Notice {
   return { heading: t("failure.handled"), text: t(`draft.became.${status}`) }
 }
 
-/** Approves what the notification showed. Answers with a notice if that didn't happen. */
-export async function approveFromNotification(
+/** Answers with a notice if the draft was not approved. */
+async function approve(
   workspace: Workspace | undefined,
   announcement: Announcement,
 ): Promise<Notice | undefined> {
@@ -34,4 +35,24 @@ export async function approveFromNotification(
   const { reason, status } = refusalOf(outcome) ?? {}
   if (reason !== "handled" || !status) return notApproved(describeFailure(outcome))
   return alreadyHandled(status)
+}
+
+/** Approves what the notification showed, or tells the owner why not. */
+export async function approveFromNotification(
+  workspace: Workspace | undefined,
+  announcement: Announcement,
+  push: PushChannel,
+): Promise<void> {
+  const saying = (notice: Notice): Announcement => ({
+    ...announcement,
+    ...notice,
+    approvable: false,
+  })
+  // The system may suspend the app in mid-call, and the owner would take silence for success.
+  const unconfirmed = await push
+    .showLater?.(saying({ heading: t("push.unconfirmed"), text: t("push.unconfirmedHint") }))
+    .catch(console.warn)
+  const notice = await approve(workspace, announcement)
+  await unconfirmed?.callOff()
+  if (notice) await push.show(saying(notice))
 }

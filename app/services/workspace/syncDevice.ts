@@ -1,4 +1,4 @@
-import { autorun } from "mobx"
+import { autorun, reaction } from "mobx"
 import type { NotificationPref } from "@domain/device"
 import { languageFor } from "@/i18n"
 import { whenAppTurns } from "@/utils/foreground"
@@ -36,5 +36,10 @@ export function syncDevice({ state: { notifications, language }, server, push }:
   return stopAll(
     autorun(save),
     whenAppTurns("active", () => void lookAtAccess()),
+    // The system needs the network to issue a token.
+    reaction(
+      () => server.online,
+      (online) => online && void lookAtAccess(),
+    ),
   )
 }

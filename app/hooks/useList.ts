@@ -7,6 +7,7 @@ import {
   type ListParams,
   type ListRow,
 } from "@domain/lists"
+import { ALL_PROJECTS } from "@domain/values"
 import { listKey } from "@/services/lists/ListCache"
 import { useServer } from "./contexts"
 
@@ -30,10 +31,9 @@ export function useList<Name extends ListName>(
     { queryKey, queryFn: skipToken },
     lists.cache.client,
   )
-  return {
-    rows: data ?? lists.cache.shareOfAll(name, queryKey[1]),
-    loadedAt: dataUpdatedAt || undefined,
-  }
+  if (data) return { rows: data, loadedAt: dataUpdatedAt }
+  const rows = lists.cache.shareOfAll(name, queryKey[1])
+  return { rows, loadedAt: rows && lists.cache.loadedAt([name, ALL_PROJECTS]) }
 }
 
 export interface Paged<Row> extends Loaded<Row> {

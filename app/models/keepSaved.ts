@@ -2,7 +2,10 @@ import { applySnapshot, getType, onSnapshot, type IAnyStateTreeNode } from "mobx
 import type { Shelf } from "@/services/storage/Shelf"
 import { stopAll, type Stop } from "@/utils/stop"
 
-/** Loads each store from the shelf under its name, and saves it after every change. */
+/**
+ * Loads each store from the shelf under its name, and saves it after every change.
+ * Stopping leaves the shelf as it is and empties the stores.
+ */
 export async function keepSaved(
   shelf: Shelf,
   stores: Record<string, IAnyStateTreeNode>,
@@ -10,7 +13,8 @@ export async function keepSaved(
   const stops = Object.entries(stores).map(async ([name, store]) => {
     const saved = await shelf.read(name)
     applySnapshot(store, getType(store).is(saved) ? saved : {})
-    return onSnapshot(store, (snapshot) => shelf.write(name, snapshot))
+    const stopSaving = onSnapshot(store, (snapshot) => shelf.write(name, snapshot))
+    return stopAll(stopSaving, () => applySnapshot(store, {}))
   })
   return stopAll(...(await Promise.all(stops)))
 }

@@ -49,17 +49,23 @@ export async function readDraft(server: Server, id: string): Promise<Draft | und
 }
 
 /** The call may have gone through with only its answer lost. The draft itself tells. */
-async function lookAfterLoss(server: Server, seen: Seen, decision: Decision): Promise<Decided> {
+async function lookAfterLoss(
+  server: Server,
+  seen: Seen,
+  decision: Decision,
+): Promise<Decided | undefined> {
   const draft = await readDraft(server, seen.draftId)
   if (draft && tookEffect(draft, seen, decision)) return ok({ goesOutAt: draft.scheduledAt })
-  if (!draft || draft.status === "waiting") return { kind: "unreachable" }
+  if (!draft || draft.status === "waiting") return undefined
   return { kind: "refused", details: { reason: "handled", status: draft.status } }
 }
 
 /** Carries out the owner's decision on a draft, from a screen, a chat card or a notification. */
 export async function decide(server: Server, seen: Seen, decision: Decision): Promise<Decided> {
   let outcome = await send(server, seen, decision)
-  if (outcome.kind === "unreachable") outcome = await lookAfterLoss(server, seen, decision)
+  if (outcome.kind === "unreachable" || outcome.kind === "faulty") {
+    outcome = (await lookAfterLoss(server, seen, decision)) ?? outcome
+  }
   if (outcome.kind !== "ok") return outcome
 
   const { goesOutAt } = outcome.value

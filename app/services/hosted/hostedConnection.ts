@@ -9,7 +9,7 @@ import {
   type DocumentReference,
 } from "firebase/firestore"
 import type { Connection } from "../server/connection"
-import type { Outcome } from "../server/outcome"
+import { afterFailedRenewal, type Outcome } from "../server/outcome"
 import { attempt, callables } from "./attempt"
 import type { Firebase } from "./firebase"
 import { firestoreLists } from "./firestoreLists"
@@ -20,8 +20,9 @@ export function hostedConnection(
 ): Connection {
   const call = callables(() => functions)
   const own = (...path: string[]): DocumentReference => doc(firestore, "users", userId, ...path)
+  let refreshing: Promise<Outcome> | undefined
 
-  /** A 401 gets one silent refresh. A refresh that finds no network fails as unreachable. */
+  /** A 401 gets one silent refresh, which requests that are refused together share. */
   async function signedIn<Value>(request: () => Promise<Outcome<Value>>): Promise<Outcome<Value>> {
     await auth.authStateReady()
     const user = auth.currentUser
@@ -30,8 +31,9 @@ export function hostedConnection(
     // Auth drops a revoked user on its own, and the rules then refuse what they would have taken.
     if (first.kind !== "ok" && !auth.currentUser) return { kind: "expired" }
     if (first.kind !== "expired") return first
-    const refresh = await attempt(() => user.getIdToken(true))
-    return refresh.kind === "ok" ? request() : refresh
+    refreshing ??= attempt(() => user.getIdToken(true)).finally(() => (refreshing = undefined))
+    const refresh = await refreshing
+    return refresh.kind === "ok" ? request() : afterFailedRenewal(refresh)
   }
 
   const write = (work: () => Promise<void>): Promise<Outcome> => signedIn(() => attempt(work))

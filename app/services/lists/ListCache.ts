@@ -22,11 +22,14 @@ export class ListCache {
     },
   })
 
+  loadedAt(key: ListKey): number {
+    return this.client.getQueryState(key)?.dataUpdatedAt ?? 0
+  }
+
   /** The most recently loaded copy of a document, from whichever list has one. */
   find<Name extends CollectionName>(collection: Name, id: string): Row<Name> | undefined {
-    const loadedAt = (key: ListKey): number => this.client.getQueryState(key)?.dataUpdatedAt ?? 0
     return this.listsOf(collection)
-      .sort(([one], [other]) => loadedAt(other) - loadedAt(one))
+      .sort(([one], [other]) => this.loadedAt(other) - this.loadedAt(one))
       .flatMap(([, rows]) => rows)
       .find((row) => row.id === id)
   }
@@ -40,8 +43,7 @@ export class ListCache {
     for (const [key, rows] of this.listsOf(collection)) {
       if (!rows.some((row) => row.id === id)) continue
       const amended = rows.map((row) => (row.id === id ? change(row) : row))
-      const updatedAt = this.client.getQueryState(key)?.dataUpdatedAt
-      this.client.setQueryData(key, amended, { updatedAt })
+      this.client.setQueryData(key, amended, { updatedAt: this.loadedAt(key) })
     }
   }
 

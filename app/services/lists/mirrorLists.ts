@@ -27,7 +27,8 @@ export async function mirrorLists({ client }: ListCache, shelf: Shelf): Promise<
     const { data: list } = savedListSchema.safeParse(saved)
     const rows = list && !isOutdated(list) ? soundRows(list.key[0], list.rows) : undefined
     if (list && rows?.length === list.rows.length) {
-      client.setQueryData(list.key, rows, { updatedAt: list.loadedAt })
+      // After the clock was set back, a saved list would pass for newer than a live one.
+      client.setQueryData(list.key, rows, { updatedAt: Math.min(list.loadedAt, Date.now() - 1) })
     } else {
       void shelf.remove(name)
     }

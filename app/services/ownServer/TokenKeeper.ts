@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { tokensSchema, type Tokens } from "@domain/ownServer"
 import type { Identity } from "../server/connection"
-import { checked, type Outcome } from "../server/outcome"
+import { afterFailedRenewal, checked, type Outcome } from "../server/outcome"
 import type { Vault } from "../storage/vault"
 import type { ApiRequest, Send } from "./http"
 
@@ -9,6 +9,16 @@ const keptSchema = tokensSchema.extend({ serverUrl: z.string() })
 
 export function keepTokens(vault: Vault, serverUrl: string, tokens: Tokens): Promise<void> {
   return vault.write(JSON.stringify({ ...tokens, serverUrl }))
+}
+
+/** Android's keystore can lose its key. The owner then signs in again. */
+async function readTokens(vault: Vault): Promise<z.infer<typeof keptSchema> | undefined> {
+  try {
+    return keptSchema.safeParse(JSON.parse((await vault.read()) ?? "null")).data
+  } catch (error) {
+    console.warn("Could not read the tokens", error)
+    return undefined
+  }
 }
 
 /** Signs one session's requests, and renews its token once when the server answers 401. */
@@ -32,7 +42,7 @@ export class TokenKeeper {
     if (this.tokens?.accessToken === used.accessToken) {
       this.refreshing ??= this.refresh(used).finally(() => (this.refreshing = undefined))
       const renewed = await this.refreshing
-      if (renewed.kind !== "ok") return renewed
+      if (renewed.kind !== "ok") return afterFailedRenewal(renewed)
     }
     return this.send(request, this.tokens?.accessToken)
   }
@@ -49,7 +59,7 @@ export class TokenKeeper {
   /** Tokens in the vault can outlive a reinstall, and go to no server but their own. */
   private async load(): Promise<Tokens | undefined> {
     if (this.tokens) return this.tokens
-    const { data: kept } = keptSchema.safeParse(JSON.parse((await this.vault.read()) ?? "null"))
+    const kept = await readTokens(this.vault)
     const { serverUrl, userId } = this.identity
     if (kept?.serverUrl === serverUrl && kept.userId === userId) this.tokens ??= kept
     return this.tokens

@@ -1,7 +1,7 @@
 import { observable, reaction, runInAction } from "mobx"
 import { SECOND_MS } from "@domain/days"
 import type { OperationResult } from "@domain/operations"
-import { whenAppTurns } from "@/utils/foreground"
+import { isInBackground, whenAppTurns } from "@/utils/foreground"
 import { stopAll, type Stop } from "@/utils/stop"
 import type { ListCache } from "../lists/ListCache"
 import { LiveLists } from "../lists/LiveLists"
@@ -97,6 +97,7 @@ export class Server {
     clearTimeout(this.retry)
     if (this.closed || this.online || !this.reach.hasNetwork) return
     this.retry = setTimeout(async () => {
+      if (isInBackground()) return
       await this.reconnect()
       this.planRetry(Math.min(delay + FIRST_RETRY_MS, SLOWEST_RETRY_MS))
     }, delay)

@@ -22,6 +22,16 @@ export function checked<Value>(schema: z.ZodType<Value>, answer: Outcome): Outco
   return parsed.success ? ok(parsed.data) : { kind: "faulty" }
 }
 
+/**
+ * What a failed renewal of the token means for the request that waited on it. Only a server that
+ * says no ends the session; one that is away, busy or broken signs nobody out and loses no tick.
+ */
+export function afterFailedRenewal(failure: Failure): Failure {
+  const reason = refusalOf(failure)?.reason
+  const saidNo = reason !== undefined && reason !== "tooManyTries" && reason !== "notConfigured"
+  return { kind: saidNo || failure.kind === "expired" ? "expired" : "unreachable" }
+}
+
 export function refusalOf(outcome: Outcome | undefined): RefusalDetails | undefined {
   return outcome?.kind === "refused" ? outcome.details : undefined
 }

@@ -1,17 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
-/** Raise it with any change that older saved data doesn't fit, and migrate in `unwrap`. */
+/** Raise it with any change that older saved data doesn't fit, and migrate in `read`. */
 const FORMAT_VERSION = 1
-
-function unwrap(stored: string | null): unknown {
-  try {
-    const { version, data } = JSON.parse(stored ?? "{}")
-    return version === FORMAT_VERSION ? data : undefined
-  } catch (error) {
-    console.warn("Left out damaged saved data", error)
-    return undefined
-  }
-}
 
 /** A named part of the phone's storage. Each value stands alone, so damage to one spares the rest. */
 export class Shelf {
@@ -21,14 +11,20 @@ export class Shelf {
     return new Shelf(`${this.prefix}${encodeURIComponent(name)}/`)
   }
 
+  /** A value that is damaged, or that the system can't read, counts as missing. */
   async read(name: string): Promise<unknown> {
-    return unwrap(await AsyncStorage.getItem(this.prefix + name))
+    try {
+      const { version, data } = JSON.parse((await AsyncStorage.getItem(this.prefix + name)) ?? "{}")
+      return version === FORMAT_VERSION ? data : undefined
+    } catch (error) {
+      console.warn(`Could not read ${name}`, error)
+      return undefined
+    }
   }
 
   async readAll(): Promise<[name: string, value: unknown][]> {
     const names = (await this.keys()).map((key) => key.slice(this.prefix.length))
-    // A value that the system can't read counts as damaged.
-    return Promise.all(names.map(async (name) => [name, await this.read(name).catch(console.warn)]))
+    return Promise.all(names.map(async (name) => [name, await this.read(name)]))
   }
 
   write(name: string, data: unknown): void {

@@ -27,6 +27,10 @@ function shelfOf({ serverUrl, userId }: Identity): Shelf {
   return new Shelf().within(serverUrl).within(userId)
 }
 
+function isSameOwner(one: Identity, other: Identity): boolean {
+  return one.serverUrl === other.serverUrl && one.userId === other.userId
+}
+
 /** Opens the workspace on sign-in, and closes it when the session expires or the owner leaves. */
 export class Sessions {
   private readonly open = observable.box<OpenWorkspace | undefined>(undefined, { deep: false })
@@ -49,6 +53,12 @@ export class Sessions {
   async enter(identity: Identity): Promise<void> {
     const { state, services } = this
     const { round, ticks, edits, outbox, notifications } = state
+    if (!isSameOwner(state.session.identity ?? identity, identity)) {
+      // The owner whose session expired never signed out, so their drafts are still announced here.
+      round.askToOpen(undefined)
+      await services.push.unregister()
+    }
+
     const shelf = shelfOf(identity)
     const cache = new ListCache()
     const saving = await Promise.all([
@@ -88,8 +98,10 @@ export class Sessions {
   }
 
   private leave(noteWhy: () => void): void {
-    this.open.get()?.close()
     runInAction(() => {
+      this.open.get()?.close()
+      this.state.round.offerNext(false)
+      this.state.toast.clear()
       noteWhy()
       this.open.set(undefined)
     })

@@ -12,6 +12,7 @@ const UNTRANSPILED = [
 module.exports = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  testEnvironment: "<rootDir>/test/app/environment.js",
   testMatch: ["<rootDir>/app/**/*.test.ts?(x)"],
   transform: {
     "\\.m?[jt]sx?$": [
@@ -20,5 +21,5 @@ module.exports = (platform) => ({
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
-  setupFilesAfterEnv: ["<rootDir>/test/app/phone.ts"],
+  setupFilesAfterEnv: ["<rootDir>/test/app/setUp.ts"],
 })

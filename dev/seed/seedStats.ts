@@ -16,7 +16,7 @@ function visitorsOn(
   index: number,
   posts: Draft[],
 ): VisitorDay {
-  const growth = 0.6 + (0.5 * index) / STATS_DAYS
+  const growth = 0.9 + (0.2 * index) / STATS_DAYS
   const wobble = 1 + 0.15 * Math.sin(index * 2.4 + business.visitors)
   const usual = business.visitors * growth * wobble * (BY_WEEKDAY[new Date(date).getUTCDay()] ?? 1)
 

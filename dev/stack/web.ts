@@ -7,7 +7,11 @@ import { ROOT } from "./folders"
 const EXPO = path.join(ROOT, "node_modules/.bin/expo")
 
 /** These keep Expo from calling out. */
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" }
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+}
 
 export interface WebEntry {
   folder: string

@@ -20,7 +20,7 @@ export function Thread({ messages, loadOlder }: ThreadProps): ReactNode {
   function reveal(id: string, height: number): void {
     if (id !== messages[0]?.id || id === revealed.current) return
     revealed.current = id
-    list.current?.scrollToOffset({ offset: Math.max(height + spacing.lg - room.current, 0) })
+    list.current?.scrollToOffset({ offset: Math.max(height + spacing.xl - room.current, 0) })
   }
 
   function opensDay({ sentAt }: ChatMessage, index: number): boolean {

@@ -14,6 +14,8 @@ interface SegmentsProps<Value> {
 
 export function Segments<Value extends string | number>(props: SegmentsProps<Value>): ReactNode {
   const { label, values, chosen, labelOf, onChoose } = props
+  const crowded = values.length > 3
+  const $evenShare: ViewStyle = { minWidth: `${Math.floor(100 / values.length)}%` }
   return (
     <View role="tablist" aria-label={label} style={$track}>
       {values.map((value) => (
@@ -22,13 +24,12 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
           role="tab"
           aria-selected={value === chosen}
           onPress={() => onChoose(value)}
-          style={[
-            $segment,
-            { minWidth: `${Math.floor(100 / values.length)}%` },
-            value === chosen && $chosen,
-          ]}
+          style={[$segment, !crowded && $evenShare, value === chosen && $chosen]}
         >
-          <Text variant="strong" tone={value === chosen ? "plain" : "secondary"}>
+          <Text
+            variant={crowded ? "smallStrong" : "strong"}
+            tone={value === chosen ? "plain" : "secondary"}
+          >
             {labelOf(value)}
           </Text>
         </Touchable>

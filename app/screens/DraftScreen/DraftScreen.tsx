@@ -14,7 +14,7 @@ import { useLinks } from "@/hooks/useLinks"
 import { useProjects } from "@/hooks/useProjects"
 import { StackFrame } from "@/navigators/frames"
 import type { StackRoutes } from "@/navigators/routes"
-import { $page, $wrappingRow, spacing } from "@/theme"
+import { $wrappingRow, spacing } from "@/theme"
 import { DraftFooter } from "./DraftFooter"
 import { DraftNotices } from "./DraftNotices"
 import { DraftText } from "./DraftText"
@@ -35,26 +35,24 @@ function DraftDetail({ stored }: { stored: Draft }): ReactNode {
   }
 
   return (
-    <>
-      <Page>
-        <View style={$wrappingRow}>
-          <StatusTag status={draft.status} />
-          <Caption parts={[project?.name, draft.channel]} />
-        </View>
-        {draft.sourcePost && <OriginalPost post={draft.sourcePost} />}
-        {Boolean(draft.reason) && (
-          <Section title={t(draft.kind === "reply" ? "draft.whyReply" : "draft.whyPost")}>
-            <Text>{draft.reason}</Text>
-          </Section>
-        )}
-        <DraftNotices draft={draft} stored={stored} />
-        <DraftText draft={draft} stored={stored} />
-        <Thumbnails draft={draft} onOpen={openLink} />
-      </Page>
+    <Page>
+      <View style={$wrappingRow}>
+        <StatusTag status={draft.status} />
+        <Caption parts={[project?.name, draft.channel]} />
+      </View>
+      {draft.sourcePost && <OriginalPost post={draft.sourcePost} />}
+      {Boolean(draft.reason) && (
+        <Section title={t(draft.kind === "reply" ? "draft.whyReply" : "draft.whyPost")}>
+          <Text>{draft.reason}</Text>
+        </Section>
+      )}
+      <DraftNotices draft={draft} stored={stored} />
+      <DraftText draft={draft} stored={stored} />
+      <Thumbnails draft={draft} onOpen={openLink} />
       <View style={$footer}>
         <DraftFooter draft={draft} onDone={leave} />
       </View>
-    </>
+    </Page>
   )
 }
 
@@ -70,4 +68,5 @@ export function DraftScreen({ route }: NativeStackScreenProps<StackRoutes, "Draf
   )
 }
 
-const $footer: ViewStyle = { ...$page, flexGrow: 0, gap: spacing.sm, paddingTop: spacing.xs }
+// Not pinned: on a small screen, the way to Approve leads past all that would go out.
+const $footer: ViewStyle = { gap: spacing.sm, marginTop: "auto" }

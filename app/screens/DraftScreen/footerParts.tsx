@@ -40,4 +40,4 @@ export function CopyButton({ text }: { text: string }): ReactNode {
 const $line: ViewStyle = { ...$row, justifyContent: "space-between", minHeight: sizes.touch }
 
 /** One of two buttons in a row, which stack where their words need the room. */
-export const $half: ViewStyle = { flexGrow: 1, minWidth: "48%" }
+export const $half: ViewStyle = { flexGrow: 1, minWidth: "44%" }

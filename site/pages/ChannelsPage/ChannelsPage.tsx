@@ -20,7 +20,7 @@ export function ChannelsPage({ project }: { project: Project }): ReactNode {
       <PageTitle>
         {isFirst ? t("channels.first") : t("channels.title", { name: project.name })}
       </PageTitle>
-      {!isFirst && (
+      {!isFirst && channels.every(({ state }) => state === "connected") && (
         <Notice text={t("channels.done")}>
           <Button label={t("channels.seeStrategy")} onPress={() => goTo("strategy", project.id)} />
         </Notice>

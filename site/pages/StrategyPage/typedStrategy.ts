@@ -8,16 +8,20 @@ export type TypedStrategy = Record<Exclude<keyof Strategy, "rhythms">, string> &
 export function typedStrategy(strategy: Strategy, channelIds: string[]): TypedStrategy {
   return {
     ...strategy,
-    topics: strategy.topics.join("\n"),
-    facts: strategy.facts.join("\n"),
+    topics: bulleted(strategy.topics),
+    facts: bulleted(strategy.facts),
     hashtags: strategy.hashtags.map((hashtag) => `#${hashtag}`).join(" "),
     rhythms: strategy.rhythms.filter(({ channelId }) => channelIds.includes(channelId)),
   }
 }
 
-/** Lists are often pasted with their bullets. */
+/** Bullets tell an entry from a line that only wrapped. The owner may type them or not. */
+function bulleted(entries: string[]): string {
+  return entries.map((entry) => `- ${entry}`).join("\n")
+}
+
 function lines(typed: string): string[] {
-  return typed.split("\n").flatMap((line) => line.replace(/^\s*[-*•]\s/, "").trim() || [])
+  return typed.split("\n").flatMap((line) => line.replace(/^\s*[-*•](\s|$)/, "").trim() || [])
 }
 
 /** "9", "9.30", "0930", "9:30 Uhr" or "5 pm" as `HH:mm`. Anything else stays, to be refused. */

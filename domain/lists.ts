@@ -64,10 +64,11 @@ export const LISTS = {
   task: list("tasks", z.object({ id: idSchema }), ({ id }) => ({ filters: [["id", "==", id]] })),
   plan: list(
     "planItems",
-    scoped.extend({ from: instantSchema, until: instantSchema }),
-    ({ scope, from, until }) => ({
+    paged.extend({ from: instantSchema, until: instantSchema }),
+    ({ scope, from, until, limit }) => ({
       filters: within(scope, ["at", ">=", from], ["at", "<", until]),
       order: ["at", "asc"],
+      limit,
     }),
   ),
   // "all" is a thread of its own, not the merged threads.

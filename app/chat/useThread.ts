@@ -7,7 +7,7 @@ import { useObserved } from "@/hooks/useObserved"
 /** A thread, newest first: what is still on this device, then what the server has. */
 export function useThread(thread: string): Paged<ChatMessage> {
   const { outbox } = useNodpost().state
-  const list = usePagedList("messages", thread)
+  const list = usePagedList("messages", { scope: thread })
   const stored = list.rows
   const unsent = useObserved(() => outbox.messages)
 

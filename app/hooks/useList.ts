@@ -41,18 +41,21 @@ export interface Paged<Row> extends Loaded<Row> {
   loadMore: () => void
 }
 
-export function usePagedList<Name extends "waiting" | "posted" | "messages">(
+export function usePagedList<Name extends "waiting" | "posted" | "plan" | "messages">(
   name: Name,
-  scope: string,
+  params: Omit<ListParams<Name>, "limit"> & { scope: string },
 ): Paged<ListRow<Name>> {
-  const [grown, setGrown] = useState({ scope, limit: PAGE_SIZE })
-  const limit = grown.scope === scope ? grown.limit : PAGE_SIZE
-  const list = useList(name, { scope, limit } as ListParams<Name>)
-  const mayHaveMore = (list.rows?.length ?? 0) >= limit
+  const { scope } = params
+  const [lastGrowth, setGrowth] = useState<{ scope: string; limit: number; from?: number }>()
+  const growth = lastGrowth?.scope === scope ? lastGrowth : undefined
+  const limit = growth?.limit ?? PAGE_SIZE
+  const list = useList(name, { ...params, limit } as ListParams<Name>)
+  const isFull = (list.rows?.length ?? 0) >= limit
+  const isGrowing = growth !== undefined && growth.from === list.loadedAt
 
   function loadMore(): void {
     // Each step reads the list anew. Doubling keeps all the steps within twice the last one.
-    if (mayHaveMore) setGrown({ scope, limit: Math.min(limit * 2, LONGEST_LIST) })
+    if (isFull) setGrowth({ scope, limit: Math.min(limit * 2, LONGEST_LIST), from: list.loadedAt })
   }
-  return { ...list, mayHaveMore, loadMore }
+  return { ...list, mayHaveMore: isFull || isGrowing, loadMore }
 }

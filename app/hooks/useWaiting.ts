@@ -6,7 +6,7 @@ import { useScope } from "./useProjects"
 
 /** The Waiting list, and how many drafts it has in all, loaded or not. */
 export function useWaiting(): Paged<Draft> & { total: number } {
-  const list = usePagedList("waiting", useScope())
+  const list = usePagedList("waiting", { scope: useScope() })
   const counted = useFigures(WEEK).figures?.pendingApprovals ?? 0
   const rows = list.rows?.filter(({ status }) => status === "waiting" || status === "rewriting")
   return { ...list, rows, total: Math.max(rows?.length ?? 0, list.mayHaveMore ? counted : 0) }

@@ -64,6 +64,14 @@ describe("Plan", () => {
     expect(screen.getAllByText("Nichts geplant")).toHaveLength(7)
   })
 
+  test("calls no day free that it has not loaded", async () => {
+    const phone = await openPlan("2027-01-10T12:00Z")
+    await settle(() => phone.setNetwork(false))
+    await settle(() => [jest.setSystemTime(new Date("2027-01-12T12:00Z")), turnApp("active")])
+    expect(screen.getAllByText("Nothing planned")).toHaveLength(5)
+    expect(screen.getAllByText("Not loaded yet")).toHaveLength(2)
+  })
+
   test("has seven whole days when the clocks go forward", async () => {
     await openPlan(
       "2027-03-27T23:30+01:00",

@@ -30,7 +30,7 @@ const PostedCard = memo(function PostedCard({ draft }: { draft: Draft }): ReactN
 
 export function PostedList(): ReactNode {
   const { t } = useTranslation()
-  const { rows, loadMore } = usePagedList("posted", useScope())
+  const { rows, loadMore } = usePagedList("posted", { scope: useScope() })
   return (
     <DraftList
       drafts={rows}

@@ -3,18 +3,21 @@ import { useTranslation } from "react-i18next"
 import { SectionList, View, type TextStyle, type ViewStyle } from "react-native"
 import { NotLoaded, Text } from "@/components"
 import { useToday } from "@/hooks/useClock"
-import { useList } from "@/hooks/useList"
+import { usePagedList } from "@/hooks/useList"
+import { useOnline } from "@/hooks/useOnline"
 import { useScope } from "@/hooks/useProjects"
 import { formatDate } from "@/i18n/format"
 import { TabFrame } from "@/navigators/frames"
 import { $listRow, $page, spacing } from "@/theme"
-import { planDays, planRange } from "./planDays"
+import { lastKnownDay, planDays, planRange } from "./planDays"
 import { PlanRow } from "./PlanRow"
 
 export function PlanScreen(): ReactNode {
   const { t } = useTranslation()
   const today = useToday()
-  const { rows, loadedAt } = useList("plan", { scope: useScope(), ...planRange(today) })
+  const list = usePagedList("plan", { scope: useScope(), ...planRange(today) })
+  const { rows, loadedAt, loadMore } = list
+  const unknown = t(useOnline() ? "common.loading" : "common.notLoaded")
 
   return (
     <TabFrame loadedAt={loadedAt}>
@@ -30,7 +33,9 @@ export function PlanScreen(): ReactNode {
         renderSectionFooter={({ section }) =>
           section.data.length > 0 ? null : (
             <View style={$listRow}>
-              <Text tone="secondary">{t("plan.empty")}</Text>
+              <Text tone="secondary">
+                {section.day > lastKnownDay(list) ? unknown : t("plan.empty")}
+              </Text>
             </View>
           )
         }
@@ -40,7 +45,10 @@ export function PlanScreen(): ReactNode {
           </Text>
         }
         ListEmptyComponent={NotLoaded}
-        initialNumToRender={18}
+        initialNumToRender={16}
+        windowSize={5}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={$list}
       />

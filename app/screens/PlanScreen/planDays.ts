@@ -1,5 +1,6 @@
 import { daysFrom, shiftDay } from "@domain/days"
 import type { PlanItem } from "@domain/planItem"
+import type { Paged } from "@/hooks/useList"
 import { deviceDay, deviceMidnight } from "@/utils/deviceDays"
 
 const PLAN_DAYS = 7
@@ -12,6 +13,14 @@ export interface PlanDay {
 /** From the device's midnight today to the end of the seventh day. */
 export function planRange(today: string): { from: string; until: string } {
   return { from: deviceMidnight(today), until: deviceMidnight(shiftDay(today, PLAN_DAYS)) }
+}
+
+/** The last day that the list can vouch for: it may be cut short, or saved on an earlier day. */
+export function lastKnownDay({ rows, loadedAt = 0, mayHaveMore }: Paged<PlanItem>): string {
+  const last = rows?.at(-1)
+  return mayHaveMore && last
+    ? deviceDay(last.at)
+    : shiftDay(deviceDay(new Date(loadedAt)), PLAN_DAYS - 1)
 }
 
 /** Sorts items into the device's days, which need not be their project's. */

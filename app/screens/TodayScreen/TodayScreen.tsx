@@ -43,6 +43,7 @@ export function TodayScreen(): ReactNode {
         ListEmptyComponent={tasks ? <Placeholder title={t("today.empty")} /> : <NotLoaded />}
         ListFooterComponent={BELOW_THE_TASKS}
         ListFooterComponentStyle={$foot}
+        windowSize={3}
         contentContainerStyle={$list}
       />
     </TabFrame>

@@ -52,7 +52,9 @@ export class ListCache {
     const all = this.client.getQueryData<ListRow<Name>[]>([name, ALL_PROJECTS])
     if (!all || name === "messages") return undefined
     const share = all.filter((row) => "projectId" in row && row.projectId === projectId)
-    return share.length > 0 || all.length < PAGE_SIZE ? share : undefined
+    // Part of a list is its beginning, but part of a plan would show days as free that are not.
+    const partWillDo = share.length > 0 && name !== "plan"
+    return partWillDo || all.length < PAGE_SIZE ? share : undefined
   }
 
   private listsOf<Name extends CollectionName>(collection: Name): [ListKey, Row<Name>[]][] {

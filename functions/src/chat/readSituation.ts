@@ -1,5 +1,6 @@
 import type { AgentActivity } from "@domain/activity"
 import { dayIn, instantAt, shiftDay } from "@domain/days"
+import { LONGEST_LIST } from "@domain/lists"
 import type { Draft } from "@domain/draft"
 import { WEEK } from "@domain/figures"
 import type { ChatMessage } from "@domain/message"
@@ -42,7 +43,7 @@ export async function readSituation(
     store.list(uid, "projects", {}),
     store.list(uid, "waiting", { scope, limit: MOST_DRAFTS }),
     store.list(uid, "openTasks", {}),
-    store.list(uid, "plan", { scope, ...week }),
+    store.list(uid, "plan", { limit: LONGEST_LIST, scope, ...week }),
     store.list(uid, "stats", {}),
     store.list(uid, "activity", { scope, limit: MOST_ACTIVITY }),
     messagesBefore(store, uid, message),

@@ -59,7 +59,7 @@ test("holding the microphone adds the transcript to the field, unsent", async ({
   expect(await store.find(owner.uid, "messages")).toEqual([])
 })
 
-test("older messages load on scroll, under their dates", async ({ app, page, store, owner }) => {
+test("older messages load on scroll, under their dates", async ({ app, store, owner }) => {
   const batch = store.db.batch()
   for (let number = 1; number <= 45; number++) {
     const sentAt = new Date(Date.UTC(2024, 2, 5, 11, number)).toISOString()
@@ -76,11 +76,7 @@ test("older messages load on scroll, under their dates", async ({ app, page, sto
   }
   await batch.commit()
   await app.tab("Chat").click()
-  await app.text("Note 45.").hover()
-  await expect(async () => {
-    await page.mouse.wheel(0, -3000)
-    await expect(app.text("Note 1.")).toBeInViewport({ timeout: 500 })
-  }).toPass({ intervals: [100] })
+  await app.scrollFrom("Note 45.", "Note 1.", -3000)
   await expect(app.text("5 Mar 2024")).toHaveCount(1)
   await expect(app.text("12:01")).toBeVisible()
 })

@@ -1,3 +1,5 @@
+import { HOUR_MS, later } from "@domain/days"
+import { aPlanItem } from "../../support/rows"
 import { expect, test } from "../support/journey"
 
 test("check 3, Task checkbox: ticking the 10-minute task leaves 10 minutes", async ({
@@ -57,6 +59,19 @@ test("check 11, Language: every tab and date turns German", async ({ app }) => {
   await app.tab("Plan").click()
   await expect(app.text("Die nächsten 7 Tage")).toBeVisible()
   await expect(app.text(/^(Heute|Mittwoch|\w+tag) · \d+\. /)).toHaveCount(7)
+})
+
+test("a full week's plan loads to its last day", async ({ app, page, store, owner }) => {
+  const batch = store.db.batch()
+  for (let slot = 1; slot <= 45; slot++) {
+    const at = later(new Date(), slot * 3 * HOUR_MS).toISOString()
+    const item = aPlanItem({ id: `slot${slot}`, title: `Slot ${slot}.`, at })
+    batch.set(store.doc(owner.uid, "planItems", item.id), item)
+  }
+  await batch.commit()
+  await app.tab("Plan").click()
+  await app.scrollFrom("Slot 1.", "Slot 45.", 400)
+  await expect(page.getByText("Loading")).toHaveCount(0)
 })
 
 test("a malformed document is left out and the rest shows", async ({ app, store, owner }) => {

@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test"
+import { expect, type Locator, type Page } from "@playwright/test"
 import { de } from "@/i18n/de"
 import { en } from "@/i18n/en"
 import { LOCAL } from "@dev/addresses"
@@ -89,6 +89,14 @@ export class Phone {
       route.fulfill({ response: await route.fetch() }),
     )
     await context.setOffline(true)
+  }
+
+  async scrollFrom(start: string, goal: string, step: number) {
+    await this.text(start).hover()
+    await expect(async () => {
+      await this.page.mouse.wheel(0, step)
+      await expect(this.text(goal)).toBeInViewport({ timeout: 300 })
+    }).toPass({ intervals: [0] })
   }
 
   back() {

@@ -1,4 +1,5 @@
 import { instantAt, shiftDay } from "@domain/days"
+import { LONGEST_LIST } from "@domain/lists"
 import type { PlanItem } from "@domain/planItem"
 import type { Assignment } from "../assignment"
 
@@ -8,6 +9,7 @@ export function readPlan(assignment: Assignment, from: number, until: number): P
   const startOf = (day: number): string =>
     instantAt(shiftDay(today, day), "00:00", project.timeZone).toISOString()
   return runtime.store.list(uid, "plan", {
+    limit: LONGEST_LIST,
     scope: project.id,
     from: startOf(from),
     until: startOf(until),

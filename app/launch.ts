@@ -1,5 +1,6 @@
 import { t } from "i18next"
 import { autorun } from "mobx"
+import { z } from "zod"
 import type { Announcement } from "@domain/push"
 import { speak } from "@/i18n"
 import { DeviceStateModel, type DeviceState } from "@/models/DeviceState"
@@ -9,6 +10,9 @@ import { Shelf } from "@/services/storage/Shelf"
 import { approveFromNotification } from "@/services/workspace/approveFromNotification"
 import { Sessions } from "@/services/workspace/Sessions"
 import { whenAppTurns } from "@/utils/foreground"
+
+// A compiled parser costs more at start than it saves on lists of twenty rows.
+z.config({ jitless: true })
 
 /** The running app, without its screens. */
 export interface Nodpost {

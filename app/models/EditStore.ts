@@ -23,7 +23,8 @@ export const EditStore = types
       else self.texts.set(draft.id, { text, revision: draft.revision })
     },
     writeWish(draftId: string, wish: string): void {
-      self.wishes.set(draftId, wish)
+      if (wish) self.wishes.set(draftId, wish)
+      else self.wishes.delete(draftId)
     },
     forget(draftId: string): void {
       self.texts.delete(draftId)

@@ -25,7 +25,8 @@ export const Outbox = types
   }))
   .actions((self) => ({
     type(thread: string, text: string): void {
-      self.typed.set(thread, text)
+      if (text) self.typed.set(thread, text)
+      else self.typed.delete(thread)
     },
     post({ id, projectId, text }: Pick<Unsent, "id" | "projectId" | "text">): void {
       self.unsent.put({ id, projectId, text, sentAt: new Date().toISOString(), state: "sending" })

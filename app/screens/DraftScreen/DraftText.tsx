@@ -39,6 +39,8 @@ export function DraftText({ draft, stored }: { draft: EditedDraft; stored: Draft
         value={text}
         onChangeText={(typed) => edits.write(stored, typed)}
         error={problem && t(`failure.${problem}`, { limit })}
+        // Typing would replace the older edit, so the owner first keeps or discards that.
+        readOnly={draft.outdatedEdit !== undefined}
         scrollEnabled={false}
       />
     </View>

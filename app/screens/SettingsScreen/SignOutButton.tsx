@@ -16,8 +16,8 @@ export function SignOutButton(): ReactNode {
   function warnOrSignOut(): void {
     const counts = [
       ["unsentTicks", state.ticks.byTask.size],
-      ["unsentEdits", state.edits.texts.size],
-      ["unsentMessages", state.outbox.unsent.size],
+      ["unsentEdits", state.edits.draftIds.length],
+      ["unsentMessages", state.outbox.unsent.size + state.outbox.typed.size],
     ] as const
     const unsent = counts.flatMap(([kind, count]) =>
       count ? t(`settings.${kind}`, { count }) : [],

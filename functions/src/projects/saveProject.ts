@@ -24,10 +24,13 @@ async function addProject(
   details: Details,
 ): Promise<string> {
   const projects = runtime.store.collection(uid, "projects")
+  const { docs } = await transaction.get(projects)
+  // The same details again are a retry after a lost answer.
+  const fields = Object.entries({ website: undefined, ...details })
+  const same = docs.find((stored) => fields.every(([field, value]) => stored.get(field) === value))
+  if (same) return same.id
   const most = account.allowances.projects
-  if ((await transaction.get(projects.select())).size >= most) {
-    throw allowanceUsedUp("projects", most)
-  }
+  if (docs.length >= most) throw allowanceUsedUp("projects", most)
 
   const ref = projects.doc()
   const project = projectSchema.parse({

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import { siteRef } from "@functions/figures/sites"
 import { jobsOf } from "@functions/jobs/job"
 import { aProject, NOW } from "../../support/rows"
@@ -16,6 +17,7 @@ async function save(fields = {}) {
   const { projectId } = await world.call("owner", "saveProject", { ...details, ...fields })
   return world.store.require("owner", "projects", projectId)
 }
+const saveAnother = () => save({ name: randomUUID() })
 const site = async (siteKey: string) => (await siteRef(world.store, siteKey).get()).data()
 const jobs = async () => (await jobsOf(world.store).get()).docs.map((job) => job.data())
 
@@ -30,7 +32,7 @@ test("a new project is active, and has Stats and a site key of its own", async (
   expect(project).toMatchObject({ ...details, active: true, channelIds: [], createdAt: NOW })
   expect(await world.store.read("owner", "stats", project.id)).toBeDefined()
   expect(await site(project.siteKey)).toMatchObject({ uid: "owner", projectId: project.id })
-  expect((await save()).siteKey).not.toBe(project.siteKey)
+  expect((await saveAnother()).siteKey).not.toBe(project.siteKey)
 })
 
 test.each([
@@ -81,11 +83,18 @@ test("editing keeps the strategy, the channels, the pause and the site key", asy
   expect(await site(before.siteKey)).not.toHaveProperty("website")
 })
 
+test("saving a new project twice, as after a lost answer, makes one", async () => {
+  expect((await save()).id).toBe((await save()).id)
+  expect(await world.store.list("owner", "projects", {})).toHaveLength(1)
+})
+
 test("the allowance holds against racing saves, and a deletion frees a place", async () => {
   await world.store.account("owner").update({ "allowances.projects": 2 })
   const { id: projectId } = await save()
-  expect(await race(3, () => save())).toEqual({ ok: 1, allowance: 2 })
-  await expect(save()).rejects.toMatchObject({ details: { allowance: "projects", limit: 2 } })
+  expect(await race(3, saveAnother)).toEqual({ ok: 1, allowance: 2 })
+  await expect(saveAnother()).rejects.toMatchObject({
+    details: { allowance: "projects", limit: 2 },
+  })
 
   expect(await outcome(save({ projectId }))).toBe("ok")
   await world.call("owner", "deleteProject", { projectId })

@@ -58,7 +58,7 @@ export const worker: Worker = {
 
 async function deliver(assignment: Assignment, { id }: Draft, written: CheckedText): Promise<void> {
   const { runtime, uid } = assignment
-  await moveDraftIfAble(runtime, uid, id, "endRewrite", ({ revision, channel }, batch) => {
+  await moveDraftIfAble(runtime, { uid }, id, "endRewrite", ({ revision, channel }, batch) => {
     assignment.tell(batch, `rewrote ${id} ${revision}`, {
       de: `Einen Entwurf für ${channel} nach deinem Wunsch umgeschrieben`,
       en: `Rewrote a draft for ${channel} as you wished`,
@@ -81,5 +81,5 @@ async function handBack(
     de: `${why.de} Der Text ist unverändert.`,
     en: `${why.en} The text is unchanged.`,
   }
-  await moveDraftIfAble(runtime, uid, targetId, "endRewrite", () => ({ rewriteFailure }))
+  await moveDraftIfAble(runtime, { uid }, targetId, "endRewrite", () => ({ rewriteFailure }))
 }

@@ -4,10 +4,11 @@ import type { Handler } from "../operations/handler"
 import { moveDraft } from "./moveDraft"
 import { ownerEdit } from "./ownerEdit"
 
-export const approveDraft: Handler<"approveDraft"> = async (runtime, { uid }, input) => {
+export const approveDraft: Handler<"approveDraft"> = async (runtime, owner, input) => {
+  const { uid } = owner
   const approvedAt = runtime.now().toISOString()
   let goesOutAt = approvedAt
-  await moveDraft(runtime, uid, input.draftId, "approve", (draft, batch) => {
+  await moveDraft(runtime, owner, input.draftId, "approve", (draft, batch) => {
     const edit = ownerEdit(draft, input)
     if (!input.now) goesOutAt = dueTime({ ...draft, approvedAt }).toISOString()
     const job = { uid, kind: "publish", targetId: draft.id } as const

@@ -54,10 +54,10 @@ export async function endOpenDrafts(
   const drafts = await runtime.store.find(uid, "drafts", shape)
   await Promise.all(
     drafts.map(async ({ id }) => {
-      await moveDraftIfAble(runtime, uid, id, "endRewrite")
+      await moveDraftIfAble(runtime, { uid }, id, "endRewrite")
       // Without its topic, the agent doesn't take this drop for the owner's dislike.
-      await moveDraftIfAble(runtime, uid, id, "drop", () => ({ topic: FieldValue.delete() }))
-      await moveDraftIfAble(runtime, uid, id, "fail", (draft, batch) => {
+      await moveDraftIfAble(runtime, { uid }, id, "drop", () => ({ topic: FieldValue.delete() }))
+      await moveDraftIfAble(runtime, { uid }, id, "fail", (draft, batch) => {
         refuseOnceSending(draft)
         return failed(draft, batch)
       })

@@ -4,7 +4,8 @@ import type { Handler } from "../operations/handler"
 import { moveDraft } from "./moveDraft"
 
 /** The owner may also post ahead of the time, and is then no longer reminded. */
-export const confirmPosted: Handler<"confirmPosted"> = async (runtime, { uid }, { draftId }) => {
+export const confirmPosted: Handler<"confirmPosted"> = async (runtime, owner, { draftId }) => {
+  const { uid } = owner
   const { store, now } = runtime
   const { channelId, channelType } = await store.require(uid, "drafts", draftId)
   if (channelType !== "manual") {
@@ -14,7 +15,7 @@ export const confirmPosted: Handler<"confirmPosted"> = async (runtime, { uid }, 
     })
   }
   const channel = await store.read(uid, "channels", channelId)
-  await moveDraft(runtime, uid, draftId, "post", (_draft, batch) => {
+  await moveDraft(runtime, owner, draftId, "post", (_draft, batch) => {
     batch.delete(jobRef(store, { uid, kind: "publish", targetId: draftId }))
     return { postedAt: now().toISOString(), postUrl: channel?.url }
   })

@@ -1,7 +1,7 @@
 import type { Handler } from "../operations/handler"
 import { moveDraft } from "./moveDraft"
 
-export const dropDraft: Handler<"dropDraft"> = async (runtime, { uid }, { draftId }) => {
-  await moveDraft(runtime, uid, draftId, "drop")
+export const dropDraft: Handler<"dropDraft"> = async (runtime, owner, { draftId }) => {
+  await moveDraft(runtime, owner, draftId, "drop")
   return {}
 }

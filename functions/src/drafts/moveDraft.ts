@@ -2,6 +2,7 @@ import type { DocumentSnapshot, FieldValue, WriteBatch } from "firebase-admin/fi
 import type { Draft } from "@domain/draft"
 import { statusAfter, type DraftMove } from "@domain/draftStates"
 import { Refusal } from "@domain/refusal"
+import type { Owner } from "../operations/handler"
 import { wins } from "../runtime/races"
 import type { Runtime } from "../runtime/runtime"
 import { requireRow } from "../runtime/store"
@@ -30,14 +31,15 @@ export async function changeUntouched(
 /** One read and one write. Whoever loses a race reads again, and is told what became of the draft. */
 export async function moveDraft(
   runtime: Runtime,
-  uid: string,
+  { uid, namedDraft }: Pick<Owner, "uid" | "namedDraft">,
   draftId: string,
   move: DraftMove,
   change: Change = () => ({}),
 ): Promise<void> {
-  const read = await runtime.store.doc(uid, "drafts", draftId).get()
+  const read =
+    namedDraft?.id === draftId ? namedDraft : await runtime.store.doc(uid, "drafts", draftId).get()
   if (await changeUntouched(runtime, read, change, move)) return
-  await moveDraft(runtime, uid, draftId, move, change)
+  await moveDraft(runtime, { uid }, draftId, move, change)
 }
 
 /** For the server's own moves, which have nothing to do if somebody else was quicker. */

@@ -8,11 +8,12 @@ import { addRewriteRequest } from "./rewriteRequests"
 /** An edit that has grown too long is a good reason to ask for a rewrite. */
 const ANY_LENGTH = { limit: Infinity }
 
-export const rewriteDraft: Handler<"rewriteDraft"> = async (runtime, { uid }, input) => {
+export const rewriteDraft: Handler<"rewriteDraft"> = async (runtime, owner, input) => {
+  const { uid } = owner
   const { store } = runtime
   const { draftId, wish } = input
   const now = runtime.now()
-  await moveDraft(runtime, uid, draftId, "rewrite", (draft, batch) => {
+  await moveDraft(runtime, owner, draftId, "rewrite", (draft, batch) => {
     const edit = ownerEdit(draft, input, ANY_LENGTH)
     const { projectId } = draft
     addRewriteRequest(batch, store, uid, { draftId, projectId, wish, createdAt: now.toISOString() })

@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from "firebase-admin/firestore"
 import type { Account } from "@domain/account"
 import type {
   CheckedInput,
@@ -17,6 +18,8 @@ export interface Caller {
 export interface Owner extends Caller {
   uid: string
   account: Account
+  /** The draft that the input names, read along with the account to save a round trip. */
+  namedDraft?: DocumentSnapshot
 }
 
 export type Handler<Name extends OperationName> = (

@@ -92,7 +92,9 @@ describe("rewriteDraft", () => {
     await bakery.write(channel)
     await bakery.ask("rewriteDraft", { ...seen, wish: "shorter" })
     const rewriteFailure = { de: "Nein", en: "No" }
-    await moveDraft(bakery.runtime, OWNER, "bread", "endRewrite", () => ({ rewriteFailure }))
+    await moveDraft(bakery.runtime, { uid: OWNER }, "bread", "endRewrite", () => ({
+      rewriteFailure,
+    }))
     await bakery.ask("rewriteDraft", { ...seen, wish: "warmer" })
     expect((await latestRewriteRequest(bakery.store, OWNER, "bread"))?.wish).toBe("warmer")
     expect((await bakery.draft()).rewriteFailure).toBeUndefined()

@@ -47,7 +47,7 @@ test("tasks, plan and counts follow a draft from waiting to posted", async () =>
 test("a draft is announced when it is new; a rewrite keeps its task open, a drop ends it", async () => {
   await bakery.write(channel, planned)
   for (const move of ["rewrite", "endRewrite"] as const) {
-    await moveDraft(bakery.runtime, OWNER, "bread", move)
+    await moveDraft(bakery.runtime, { uid: OWNER }, "bread", move)
     await bakery.fire("followDraft")
     expect(await bakery.openTasks()).toHaveLength(1)
   }

@@ -73,6 +73,6 @@ export async function startEmulators({ functions, lanHost }: EmulatorOptions = {
     cwd: FOLDER,
     env: { ...CLI_ENVIRONMENT, ...functions?.settings },
     readyOn: /All emulators ready/,
-    show: /^(⚠(?!.*drop support)|>(?!.*"severity":"DEBUG"))/,
+    show: /^(⚠(?!.*(drop support|requested "node" version))|>(?!.*"severity":"DEBUG"))/,
   })
 }

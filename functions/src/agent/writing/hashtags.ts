@@ -1,6 +1,9 @@
 const HASHTAG = /(?<![\p{L}\p{N}/&=])#([\p{N}_]*\p{L}[\p{L}\p{N}_]*)/gu
-/** What may follow a hashtag that merely trails a line: more of them, but no word. */
-const NO_MORE_WORDS = /^(?:[^\p{L}\p{N}\n.!?#]|#[\p{L}\p{N}_]+)*(?:\n|$)/u
+/**
+ * What may follow a hashtag that merely trails a line: more of them, but no word. No character fits
+ * both branches, or a stranger's post could make it backtrack for ever.
+ */
+const NO_MORE_WORDS = /^(?:[^\p{L}\p{N}_\n.!?#]|#[\p{L}\p{N}_]+)*(?:\n|$)/u
 
 export function hashtagsIn(text: string): string[] {
   return Array.from(text.matchAll(HASHTAG), ([hashtag]) => hashtag.slice(1).toLowerCase())

@@ -1,4 +1,5 @@
 import { anyOf, indexIn, patternsOf } from "./pattern"
+import { CLOCK, HOURS, UNTIL } from "./times"
 
 const MONTHS = [
   "jan(?:uary?)?|jänner",
@@ -31,9 +32,6 @@ const MONTH = anyOf(MONTHS)
 const WEEKDAY = anyOf(ANY_WEEKDAYS)
 const DAY = "(3[01]|[12]\\d|0?[1-9])"
 const NTH = `${DAY}(?:\\.|st|nd|rd|th)?`
-const CLOCK = "([012]?\\d(?:[:.][0-5]\\d)?)"
-const HOURS = "\\s?(?:uhr|o['’]clock|[ap]m|[ap]\\.m\\.)"
-const UNTIL = "\\s*(?:[-–]|to|until|till|through|bis zum|bis)\\s*"
 /** "Morgen" is tomorrow, unless it is the morning. */
 const MORGEN = "(?<!(?:guten|jeden|am|heute|früher?n?|de[mnr]|ein|zum|nächsten|für) )morgen(?! für)"
 
@@ -42,12 +40,6 @@ function date(day: string, month?: string, year?: string): string[] {
   if (month) keys.push(`day ${Number(day)} of ${Number(month) || indexIn(MONTHS, month) + 1}`)
   if (year) keys.push(`year ${year.slice(-2)}`)
   return keys
-}
-
-/** On a twelve-hour dial, since "9 to 5" and "9–17 Uhr" say the same. */
-function clock(time: string): string {
-  const [hour, minute = "00"] = time.split(/[:.]/)
-  return `${Number(hour) % 12}:${minute}`
 }
 
 function weekdays(first: string, last = first): string[] {
@@ -77,14 +69,4 @@ export const DATES = patternsOf(
   [`(?!so|do)${WEEKDAY}(?=[.:]? ${CLOCK}(?:${UNTIL}|${HOURS}))`, (day) => weekdays(day)],
   [`tomorrow|${MORGEN}`, () => ["tomorrow"]],
   ["übermorgen", () => ["the day after tomorrow"]],
-
-  [`${CLOCK}(?:${HOURS})?${UNTIL}${CLOCK}${HOURS}`, (_, from, to) => [clock(from), clock(to)]],
-  [`${CLOCK}${HOURS}`, (_, time) => [clock(time)]],
-  ["[012]?\\d:[0-5]\\d", (time) => [clock(time)]],
 )
-
-/** Too vague to flag a draft for, but enough to vouch, as in "open 7–18". */
-export const LOOSE_DATES = patternsOf("date", [
-  `${CLOCK}${UNTIL}${CLOCK}`,
-  (_, from, to) => [clock(from), clock(to)],
-])

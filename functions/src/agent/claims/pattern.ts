@@ -1,10 +1,13 @@
 import type { Flag } from "@domain/draft"
 
-/** Finds one kind of statement. `keys` are the same for every way of writing the same thing. */
+/** The same for every way of writing the same thing. A list holds the readings of an unclear one. */
+export type Key = string | string[]
+
+/** Finds one kind of statement. */
 export interface ClaimPattern {
   type: Flag["type"]
   pattern: RegExp
-  keys: (whole: string, ...groups: string[]) => string[]
+  keys: (whole: string, ...groups: string[]) => Key[]
 }
 
 function wholeWords(source: string): RegExp {

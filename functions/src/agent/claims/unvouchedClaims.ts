@@ -1,15 +1,16 @@
 import type { Flag } from "@domain/draft"
 import { pageKey, replaceLinks } from "../writing/links"
 import { CONTACTS } from "./contacts"
-import { DATES, LOOSE_DATES } from "./dates"
-import type { ClaimPattern } from "./pattern"
+import { DATES } from "./dates"
+import type { ClaimPattern, Key } from "./pattern"
 import { LOOSE_PRICES, PRICES } from "./prices"
+import { LOOSE_TIMES, TIMES } from "./times"
 
 /** In order: what one has found, the later ones no longer see. */
-const CLAIM_PATTERNS = [...CONTACTS, ...PRICES, ...DATES]
+const CLAIM_PATTERNS = [...CONTACTS, ...PRICES, ...DATES, ...TIMES]
 
 interface Claim extends Flag {
-  keys: string[]
+  keys: Key[]
 }
 
 function claimsIn(text: string, patterns: ClaimPattern[]): Claim[] {
@@ -31,11 +32,11 @@ function claimsIn(text: string, patterns: ClaimPattern[]): Claim[] {
 export function unvouchedClaims(text: string, sources: string[]): Flag[] {
   const vouched = new Set(
     sources
-      .flatMap((source) => claimsIn(source, [...CLAIM_PATTERNS, ...LOOSE_PRICES, ...LOOSE_DATES]))
-      .flatMap((claim) => claim.keys),
+      .flatMap((source) => claimsIn(source, [...CLAIM_PATTERNS, ...LOOSE_PRICES, ...LOOSE_TIMES]))
+      .flatMap((claim) => claim.keys.flat()),
   )
   const unvouched = claimsIn(text, CLAIM_PATTERNS).filter(
-    ({ keys }) => !keys.every((key) => vouched.has(key)),
+    ({ keys }) => !keys.every((key) => [key].flat().some((reading) => vouched.has(reading))),
   )
   return [...new Map(unvouched.map(({ type, text }) => [text, { type, text }])).values()]
 }

@@ -11,7 +11,7 @@ import { runtimeFor, type Surroundings } from "./runtime/runtime"
 import type { SecretName } from "./runtime/settings"
 import { TRIGGERS, type Trigger } from "./triggers"
 
-export interface Host extends Surroundings {
+interface Host extends Surroundings {
   /** Which of a function's secrets the platform is to supply. */
   bindSecrets: (names: SecretName[]) => string[]
   /** Sees a trigger's work through. */
@@ -65,10 +65,10 @@ function callable(host: Host, name: OperationName): HttpsFunction {
   })
 }
 
-function triggered(host: Host, { secrets, react, ...source }: Trigger): unknown {
+function triggered(host: Host, { document, secrets, resources, react }: Trigger): unknown {
   const runtime = runtimeFor(host, secrets)
   return onDocumentWritten(
-    { ...options(host, secrets), ...source, retry: true },
+    { ...options(host, secrets), ...resources, document, retry: true },
     ({ data, params }) =>
       data && host.carry(react(runtime, { before: data.before, after: data.after, params })),
   )

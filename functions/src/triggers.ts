@@ -1,4 +1,5 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { GlobalOptions } from "firebase-functions/options"
 import { JOB_TIMEOUT_SECONDS, runJob } from "./jobs/runJob"
 import { JOB_SECRETS } from "./jobs/workers"
 import type { Runtime } from "./runtime/runtime"
@@ -14,7 +15,7 @@ export interface Written<Param extends string = string> {
 export interface Trigger {
   document: string
   secrets: SecretName[]
-  timeoutSeconds?: number
+  resources?: Pick<GlobalOptions, "timeoutSeconds" | "memory" | "concurrency" | "maxInstances">
   react: (runtime: Runtime, written: Written) => Promise<void>
 }
 
@@ -22,7 +23,14 @@ export const TRIGGERS = {
   runJob: {
     document: "jobs/{jobId}",
     secrets: JOB_SECRETS,
-    timeoutSeconds: JOB_TIMEOUT_SECONDS,
+    // By default 80 jobs share an instance. Each may hold copies of an 8 MB picture, and running
+    // out of memory would cut off the others' posts while they are being sent.
+    resources: {
+      timeoutSeconds: JOB_TIMEOUT_SECONDS,
+      memory: "1GiB",
+      concurrency: 16,
+      maxInstances: 50,
+    },
     react: (runtime, { after }) => runJob(runtime, after),
   },
   followDraft: {

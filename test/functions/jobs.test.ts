@@ -1,5 +1,6 @@
 import { later, MINUTE_MS } from "@domain/days"
 import { jobRef, requestJob, type Job } from "@functions/jobs/job"
+import { markDueJobs } from "@functions/jobs/markDueJobs"
 import { CLAIM_MS, MOST_CRASHES, runJob } from "@functions/jobs/runJob"
 import { WORKERS } from "@functions/jobs/workers"
 import { World } from "./support/world"
@@ -45,6 +46,15 @@ test("of ten deliveries of one event, one does the work", async () => {
   expect(worker.run).toHaveBeenCalledTimes(1)
 })
 
+test("an event that arrives only after the schedule's next mark still does the work", async () => {
+  await request()
+  const event = await stored()
+  world.advance(MINUTE_MS)
+  await markDueJobs(world.surroundings)
+  await runJob(world.runtime, event)
+  expect(worker.run).toHaveBeenCalledTimes(1)
+})
+
 test("a run asked for during a run follows it instead of overlapping it", async () => {
   const steps: string[] = []
   worker.run.mockImplementation(async () => void steps.push("second"))
@@ -84,6 +94,18 @@ test("five crashes end a job, and its worker gets to say so", async () => {
   }
   expect(worker.run).toHaveBeenCalledTimes(MOST_CRASHES)
   expect(worker.giveUp).toHaveBeenCalledTimes(1)
+  expect((await stored()).exists).toBe(false)
+})
+
+test("a job is kept until its worker has been able to say that it gave up", async () => {
+  worker.giveUp.mockRejectedValueOnce(new Error("crash"))
+  await request()
+  await jobRef(world.store, job).update({ attempts: MOST_CRASHES })
+  await world.settle()
+  expect(worker.giveUp).toHaveBeenCalledTimes(1)
+  world.advance(MINUTE_MS)
+  await world.settle()
+  expect(worker.giveUp).toHaveBeenCalledTimes(2)
   expect((await stored()).exists).toBe(false)
 })
 

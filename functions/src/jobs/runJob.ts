@@ -28,7 +28,8 @@ export async function runJob(runtime: Runtime, snapshot: DocumentSnapshot): Prom
     wins(ref.update(claim, { lastUpdateTime: snapshot.updateTime })),
     readActiveAccount(runtime.store, uid),
   ])
-  if (!claimed) return
+  // The schedule marks a due job every minute, which would void each event that takes longer.
+  if (!claimed) return runJob(runtime, await ref.get())
 
   try {
     const { worker } = await WORKERS[kind]()

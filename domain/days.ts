@@ -40,6 +40,14 @@ export function shiftDay(day: string, by: number): string {
     .slice(0, 10)
 }
 
+export function dayStart(day: string, timeZone: string): Date {
+  return instantAt(day, "00:00", timeZone)
+}
+
+export function nextMidnight(instant: Date, timeZone: string): Date {
+  return dayStart(shiftDay(dayIn(instant, timeZone), 1), timeZone)
+}
+
 export function daysFrom(firstDay: string, count: number): string[] {
   return Array.from({ length: count }, (_, index) => shiftDay(firstDay, index))
 }

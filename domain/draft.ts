@@ -2,7 +2,7 @@ import { z } from "zod"
 import { channelTypeSchema, lengthRuleSchema, MASTODON_LENGTH } from "./channel"
 import { countSchema, idSchema, instantSchema, translationsSchema } from "./values"
 
-export const draftKindSchema = z.enum(["post", "community", "reply"])
+const draftKindSchema = z.enum(["post", "community", "reply"])
 export type DraftKind = z.infer<typeof draftKindSchema>
 
 export const draftStatusSchema = z.enum([
@@ -15,7 +15,7 @@ export const draftStatusSchema = z.enum([
 ])
 export type DraftStatus = z.infer<typeof draftStatusSchema>
 
-export const sourcePostSchema = z.object({
+const sourcePostSchema = z.object({
   /** Its id on the channel. */
   id: z.string().optional(),
   author: z.string(),
@@ -26,13 +26,13 @@ export const sourcePostSchema = z.object({
 export type SourcePost = z.infer<typeof sourcePostSchema>
 
 /** Something in the text that neither the facts nor the owner vouch for. */
-export const flagSchema = z.object({
+const flagSchema = z.object({
   type: z.enum(["price", "date", "link", "mention"]),
   text: z.string(),
 })
 export type Flag = z.infer<typeof flagSchema>
 
-export const draftFailureSchema = z.object({
+const draftFailureSchema = z.object({
   /** `stopped` when the owner stopped it. */
   reason: z.string(),
   translations: translationsSchema,

@@ -1,7 +1,8 @@
 import { daysFrom, shiftDay } from "./days"
 import type { FigureName } from "./message"
 import { SOURCES, type CreditedPost, type Source, type Stats, type VisitorDay } from "./stats"
-import { ALL_PROJECTS } from "./values"
+import { sum } from "./sum"
+import { isInScope } from "./values"
 
 export const PERIODS = [7, 28] as const
 export type Period = (typeof PERIODS)[number]
@@ -35,7 +36,7 @@ export function periodStart(today: string, length: number): string {
 
 /** The figures of one project, or of all summed, for the period that ends with today. */
 export function figuresFor(stats: Stats[], scope: string, today: string, period: Period): Figures {
-  const projects = stats.filter(({ projectId }) => scope === ALL_PROJECTS || projectId === scope)
+  const projects = stats.filter(({ projectId }) => isInScope(projectId, scope))
   const start = periodStart(today, period)
   const days = daysBetween(projects, start, today)
   const total = visitorsOn(days)
@@ -57,10 +58,6 @@ export function figuresFor(stats: Stats[], scope: string, today: string, period:
 
 export function figureValue(figures: Figures, name: FigureName): number {
   return name === "visitors" ? figures.total : figures[name]
-}
-
-function sum<Item>(items: readonly Item[], valueOf: (item: Item) => number | undefined): number {
-  return items.reduce((total, item) => total + (valueOf(item) ?? 0), 0)
 }
 
 function visitorsOn(days: VisitorDay[]): number {

@@ -81,7 +81,7 @@ export const LISTS = {
 
 export type ListName = keyof typeof LISTS
 export type ListParams<Name extends ListName> = z.output<(typeof LISTS)[Name]["params"]>
-export type ListCollection<Name extends ListName> = (typeof LISTS)[Name]["collection"]
+type ListCollection<Name extends ListName> = (typeof LISTS)[Name]["collection"]
 export type ListRow<Name extends ListName> = Row<ListCollection<Name>>
 
 export function describeList<Name extends ListName>(

@@ -10,7 +10,7 @@ export const FIGURE_NAMES = [
 ] as const
 export type FigureName = (typeof FIGURE_NAMES)[number]
 
-export const cardSchema = z.object({
+const cardSchema = z.object({
   type: z.enum(["draft", "task", "figure"]),
   refId: z.string(),
   title: z.string(),
@@ -19,7 +19,7 @@ export const cardSchema = z.object({
 export type Card = z.infer<typeof cardSchema>
 
 /** How far the agent is with an owner's message. Sending the same id again retries. */
-export const answerProgressSchema = z.object({
+const answerProgressSchema = z.object({
   state: z.enum(["pending", "given", "failed"]),
   /** An answer that is still pending after this counts as failed. */
   dueBy: instantSchema,

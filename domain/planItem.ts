@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { clockIn, dayIn } from "./days"
 import { draftStatusSchema } from "./draft"
 import { clockSchema, daySchema, idSchema, instantSchema } from "./values"
 
@@ -22,3 +23,7 @@ export const planItemSchema = z.object({
   unwrittenOn: daySchema.optional(),
 })
 export type PlanItem = z.infer<typeof planItemSchema>
+
+export function plannedFor(at: string, timeZone: string): Pick<PlanItem, "date" | "time" | "at"> {
+  return { date: dayIn(at, timeZone), time: clockIn(at, timeZone), at }
+}

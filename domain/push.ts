@@ -1,13 +1,13 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme"
 import { z } from "zod"
-import { approvableAtAGlance, PREVIEW_LENGTH } from "./approval"
+import { approvableAtAGlance } from "./approval"
 import type { Draft, DraftKind } from "./draft"
+import { previewOf } from "./preview"
 import { idSchema, instantSchema, type Language, type Translations } from "./values"
 
 /** The category of the notifications that carry the Approve action. */
 export const NOTIFICATION_CATEGORY = "approvableDraft"
 
-export const announcementSchema = z.object({
+const announcementSchema = z.object({
   /** Random, so it tells servers apart as well as users. */
   userId: idSchema,
   draftId: idSchema,
@@ -46,22 +46,16 @@ function bytesInTransit(words: string): number {
   return new TextEncoder().encode(escaped.replace(/[<>&\u2028\u2029]/g, "\\u0000")).length
 }
 
-function preview(text: string, bytes: number): string {
-  const kept: string[] = []
+function previewWithin(text: string, bytes: number): string {
   let room = bytes - bytesInTransit("…")
-  for (const grapheme of splitGraphemes(text)) {
-    room -= bytesInTransit(grapheme)
-    if (room < 0 || kept.length === PREVIEW_LENGTH) return `${kept.join("").trimEnd()}…`
-    kept.push(grapheme)
-  }
-  return text
+  return previewOf(text, (character) => (room -= bytesInTransit(character)) >= 0)
 }
 
 /** What a notification says about a new draft, whether the server or the app raises it. */
 export function announcementFor(draft: Draft, occasion: Occasion): Announcement {
   const { userId, projectName, language, approveInline, now } = occasion
   const heading = [HEADINGS[draft.kind][language], projectName, draft.channel].join(" · ")
-  const text = preview(draft.text, BYTES_FOR_WORDS - bytesInTransit(heading))
+  const text = previewWithin(draft.text, BYTES_FOR_WORDS - bytesInTransit(heading))
   const showsAll = text === draft.text && draft.mediaUrls.length === 0
   return {
     userId,

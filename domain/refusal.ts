@@ -28,9 +28,9 @@ export const REFUSAL_CODES = {
   notConfigured: "failed-precondition",
   mailFailed: "unavailable",
 } as const
-export type RefusalReason = keyof typeof REFUSAL_CODES
+type RefusalReason = keyof typeof REFUSAL_CODES
 
-export const CHANNEL_CAUSES = ["blocked", "unreachable", "notMastodon", "token", "scope"] as const
+const CHANNEL_CAUSES = ["blocked", "unreachable", "notMastodon", "token", "scope"] as const
 
 export const refusalDetailsSchema = z.object({
   reason: z.enum(Object.keys(REFUSAL_CODES) as RefusalReason[]),

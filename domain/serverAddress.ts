@@ -1,6 +1,6 @@
 import { webAddressSchema } from "./webAddress"
 
-export type ServerAddress = { url: string } | { problem: "notAnAddress" | "httpsRequired" }
+type ServerAddress = { url: string } | { problem: "notAnAddress" | "httpsRequired" }
 
 /** An own server's address in one spelling, however it was typed. */
 export function readServerAddress(typed: string): ServerAddress {

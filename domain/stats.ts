@@ -7,7 +7,7 @@ export type Source = (typeof SOURCES)[number]
 /** Twice the longest period, so that it can be compared with the one before. */
 export const STATS_DAYS = 56
 
-export const visitorDaySchema = z.object({
+const visitorDaySchema = z.object({
   date: daySchema,
   count: countSchema,
   sources: z.partialRecord(z.enum(SOURCES), countSchema).default({}),
@@ -16,7 +16,7 @@ export const visitorDaySchema = z.object({
 })
 export type VisitorDay = z.infer<typeof visitorDaySchema>
 
-export const creditedPostSchema = z.object({
+const creditedPostSchema = z.object({
   id: idSchema,
   title: z.string(),
   channel: z.string(),

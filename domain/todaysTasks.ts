@@ -1,3 +1,4 @@
+import { sum } from "./sum"
 import type { Task } from "./task"
 import { isInScope } from "./values"
 
@@ -14,5 +15,5 @@ export function todaysTasks(tasks: Task[], scope: string, today: string, midnigh
 }
 
 export function minutesLeft(tasks: Task[]): number {
-  return tasks.reduce((total, { done, minutes }) => (done ? total : total + minutes), 0)
+  return sum(tasks, ({ done, minutes }) => (done ? 0 : minutes))
 }

@@ -1,0 +1,6 @@
+export function sum<Item>(
+  items: readonly Item[],
+  valueOf: (item: Item) => number | undefined,
+): number {
+  return items.reduce((total, item) => total + (valueOf(item) ?? 0), 0)
+}

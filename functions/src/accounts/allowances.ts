@@ -1,10 +1,12 @@
 import type { Allowances } from "@domain/account"
-import { dayIn, shiftDay } from "@domain/days"
+import { nextMidnight } from "@domain/days"
 import { Refusal } from "@domain/refusal"
 import { readActiveAccount } from "../operations/owner"
 import { stableId } from "../runtime/keys"
 import type { Runtime } from "../runtime/runtime"
-import { countUse } from "./counters"
+import { countUse, takeBackUse } from "./counters"
+
+type DailyAllowance = Exclude<keyof Allowances, "projects">
 
 /** What a new account gets. The operator changes them in its document. */
 export const STARTING_ALLOWANCES: Allowances = {
@@ -22,13 +24,21 @@ export function allowanceUsedUp(allowance: keyof Allowances, limit: number): Ref
 export async function spendAllowance(
   runtime: Runtime,
   uid: string,
-  allowance: Exclude<keyof Allowances, "projects">,
+  allowance: DailyAllowance,
 ): Promise<void> {
   const account = await readActiveAccount(runtime.store, uid)
   const most = account?.allowances[allowance] ?? 0
   await countUse(runtime, stableId(uid, allowance), {
     most,
-    until: new Date(shiftDay(dayIn(runtime.now(), "UTC"), 1)),
+    until: nextMidnight(runtime.now(), "UTC"),
     refusal: allowanceUsedUp(allowance, most),
   })
+}
+
+export function refundAllowance(
+  runtime: Runtime,
+  uid: string,
+  allowance: DailyAllowance,
+): Promise<void> {
+  return takeBackUse(runtime, stableId(uid, allowance))
 }

@@ -1,7 +1,7 @@
 import { later, SECOND_MS } from "@domain/days"
 import { askModel, FaultyAnswer, MODEL_TIMEOUT_MS, type Question } from "../model/askModel"
 import type { Assignment } from "./assignment"
-import { endSetback } from "./setbacks"
+import { endSetback } from "./postpone"
 import type { Verdict } from "./writing/checkText"
 
 /** After this, two slow answers would no longer fit into the five minutes that a job may run. */

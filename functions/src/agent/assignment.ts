@@ -36,7 +36,7 @@ export class Assignment {
   ): Promise<Assignment | undefined> {
     const { store } = runtime
     const [project, channels, memory] = await Promise.all([
-      store.read(uid, "projects", projectId),
+      store.readIntact(uid, "projects", projectId),
       store.list(uid, "channels", { scope: projectId }),
       memoryRef(store, uid, projectId).get(),
     ])

@@ -1,8 +1,9 @@
 import type { Channel } from "@domain/channel"
-import { clockIn, dayIn, daysFrom, instantAt, later } from "@domain/days"
+import { daysFrom, instantAt, later } from "@domain/days"
 import type { Draft } from "@domain/draft"
-import type { PlanItem } from "@domain/planItem"
+import { plannedFor, type PlanItem } from "@domain/planItem"
 import type { Runtime } from "../runtime/runtime"
+import { clip } from "../runtime/text"
 import { askTwice } from "./askTwice"
 import { Assignment } from "./assignment"
 import { readHistory } from "./history"
@@ -13,7 +14,7 @@ import { checkText, type CheckedText } from "./writing/checkText"
 import { repairText } from "./writing/repairText"
 import { rulesFor } from "./writing/rulesFor"
 import { storeDraft } from "./writing/storeDraft"
-import { clip, LONGEST_TITLE } from "./writing/words"
+import { LONGEST_TITLE } from "./writing/words"
 
 const NEWS_TIMES = ["09:00", "12:00", "15:00", "18:00", "20:00"]
 
@@ -103,9 +104,7 @@ function storeNews(
   const item: PlanItem = {
     id,
     projectId: project.id,
-    date: dayIn(at, project.timeZone),
-    time: clockIn(at, project.timeZone),
-    at,
+    ...plannedFor(at, project.timeZone),
     channel: channel.name,
     channelId: channel.id,
     title,

@@ -26,9 +26,7 @@ export async function readHistory({ runtime, uid, project, memory }: Assignment)
     }),
     recentRewriteRequests(runtime.store, uid, project.id, RECENT_WISHES),
   ])
-  // Removing a channel drops its drafts, which says nothing about their topics.
-  const judged = drafts.filter(({ channelId }) => project.channelIds.includes(channelId))
-  const seen = [...judged.flatMap(signalsOfDraft), ...requests.flatMap(signalsOfWish)]
+  const seen = [...drafts.flatMap(signalsOfDraft), ...requests.flatMap(signalsOfWish)]
   const signals = mergeSignals(memory.signals, seen)
   const wishes = requests.map(({ wish }) => wish)
   return { drafts, wishes, signals, taste: tasteFrom(signals, memory.endorsements) }

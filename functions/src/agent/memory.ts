@@ -18,7 +18,8 @@ export type Idea = z.infer<typeof ideaSchema>
 export const memorySchema = z.object({
   /** A hash of what the strategy was written from. */
   strategyBasis: z.string().optional(),
-  needsTopics: z.boolean().default(false),
+  /** Too few topics are left, or the website can be read again. */
+  needsStrategy: z.boolean().default(false),
   pictures: z.array(z.object({ url: z.string(), alt: z.string() })).default([]),
   websiteReadOn: daySchema.optional(),
 

@@ -5,12 +5,12 @@ import type { Translations } from "@domain/values"
 import { moveDraftIfAble } from "../drafts/moveDraft"
 import { latestRewriteRequest } from "../drafts/rewriteRequests"
 import type { Job, Worker } from "../jobs/job"
+import { CRASH, FAULTY, setbackOf } from "../model/setback"
 import type { Runtime } from "../runtime/runtime"
 import { Assignment } from "./assignment"
 import { readHistory } from "./history"
 import { learnFromOwner } from "./learning/learnFromOwner"
 import { LONGEST_REWRITTEN } from "./prompts/rewrite"
-import { CRASH, FAULTY, setbackOf } from "./setbacks"
 import type { CheckedText } from "./writing/checkText"
 import { rewriteText } from "./writing/rewriteText"
 
@@ -26,7 +26,7 @@ const TOO_LONG: Translations = {
 export const worker: Worker = {
   async run(runtime, job) {
     const { store, now } = runtime
-    const draft = await store.read(job.uid, "drafts", job.targetId)
+    const draft = await store.readIntact(job.uid, "drafts", job.targetId)
     if (draft?.status !== "rewriting") return undefined
     const [assignment, request] = await Promise.all([
       Assignment.open(runtime, job.uid, draft.projectId),
@@ -48,6 +48,7 @@ export const worker: Worker = {
         : handBack(runtime, job, FAULTY.why))
     } catch (error) {
       const { cause, why } = setbackOf(error)
+      if (cause === "crash") throw error
       if (cause !== "down" || now() >= deadline) return handBack(runtime, job, why)
       return new Date(Math.min(later(now(), PAUSE_MS).getTime(), deadline.getTime()))
     }

@@ -1,8 +1,9 @@
 import type { Worker } from "../jobs/job"
+import { CRASH, setbackOf } from "../model/setback"
 import { OutOfTime } from "./askTwice"
 import { Assignment } from "./assignment"
 import { nextMorning } from "./planning/morning"
-import { CRASH, postpone, setbackOf } from "./setbacks"
+import { postpone } from "./postpone"
 
 /** A recurring job on a project. It ends when the project is gone, paused or without channels. */
 export function unattended(work: (assignment: Assignment) => Promise<Date | undefined>): Worker {
@@ -13,7 +14,10 @@ export function unattended(work: (assignment: Assignment) => Promise<Date | unde
       try {
         return await work(assignment)
       } catch (error) {
-        return error instanceof OutOfTime ? runtime.now() : postpone(assignment, setbackOf(error))
+        if (error instanceof OutOfTime) return runtime.now()
+        const setback = setbackOf(error)
+        if (setback.cause === "crash") throw error
+        return postpone(assignment, setback)
       }
     },
 

@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { later, SECOND_MS } from "@domain/days"
+import { clip, parseForeignJson } from "../runtime/text"
 import { FetchFailure, guardedFetch, type Fetched, type FetchOptions } from "../web/guardedFetch"
 import type { Outside } from "./driver"
 import { ChannelProblem, type ProblemKind } from "./problem"
@@ -21,7 +22,9 @@ const BY_STATUS: Record<number, ProblemKind> = {
   503: "unavailable",
 }
 
-const explanationSchema = z.object({ error: z.string() })
+const explanationSchema = z
+  .object({ error: z.string() })
+  .transform(({ error }) => clip(error, LONGEST_EXPLANATION))
 
 /** A link from a channel's answer. The app opens these, so anything but http(s) is left out. */
 export const pageUrlSchema = z
@@ -49,13 +52,13 @@ export async function askChannel(
   throw new ChannelProblem(BY_STATUS[status] ?? (refused ? "rejected" : "unclear"), {
     status,
     retryAt: retryTime(answer, outside.now()),
-    words: explanationSchema.safeParse(jsonOf(answer)).data?.error.slice(0, LONGEST_EXPLANATION),
+    words: explanationSchema.safeParse(jsonOf(answer)).data,
   })
 }
 
 function jsonOf({ body }: Fetched): unknown {
   try {
-    return JSON.parse(body.toString())
+    return parseForeignJson(body.toString())
   } catch {
     return undefined
   }

@@ -2,9 +2,9 @@ import { FieldValue, type Transaction } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
 import type { CheckedInput } from "@domain/operations"
 import { Refusal } from "@domain/refusal"
+import { wakeAgent } from "../agent/wakeAgent"
 import { updateUnapprovedDrafts } from "../drafts/channelDrafts"
 import { completeTask, taskId } from "../feed/tasks"
-import { requestJob } from "../jobs/job"
 import type { Handler } from "../operations/handler"
 import type { Runtime } from "../runtime/runtime"
 import { requireRow, rowOf, type Store } from "../runtime/store"
@@ -44,9 +44,7 @@ export const connectChannel: Handler<"connectChannel"> = async (runtime, { uid }
     transaction.set(store.doc(uid, "channels", channel.id), channel)
     transaction.update(project.ref, { channelIds: FieldValue.arrayUnion(channel.id) })
     if (access.token) saveToken(transaction, runtime, uid, channel, access.token)
-    for (const kind of ["plan", "replies"] as const) {
-      requestJob(transaction, store, { uid, kind, targetId: projectId }, now())
-    }
+    wakeAgent(transaction, runtime, uid, projectId)
     return channel.id
   })
   await completeTask(runtime, uid, taskId("reconnect", channelId))

@@ -133,6 +133,14 @@ describe("a Mastodon-API server", () => {
     })
   })
 
+  test("gets no half emoji into a post or an explanation", async () => {
+    answer("/api/v1/timelines/tag/kaffee", [{ ...status, content: "Brot\ud83c" }])
+    expect(await open("mastodon").hashtag("kaffee")).toMatchObject([{ text: "Brot" }])
+    answer("/{*any}", { error: `x${"🍞".repeat(200)}` }, 400)
+    const { details } = await send("mastodon").catch((problem) => problem)
+    expect(details.words.isWellFormed()).toBe(true)
+  })
+
   test("may list boosts and malformed posts, which hide no other", async () => {
     answer("/api/v1/timelines/tag/kaffee", [null, { id: 3 }, { ...status, reblog: status }, status])
     expect(await open("mastodon").hashtag("kaffee")).toMatchObject([

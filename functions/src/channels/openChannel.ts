@@ -1,7 +1,7 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
 import type { Runtime } from "../runtime/runtime"
-import { rowOf } from "../runtime/store"
+import { intactRow } from "../runtime/store"
 import { credentialsOf, tokenIn } from "./credentials"
 import type { ChannelClient } from "./driver"
 import { DRIVERS } from "./drivers"
@@ -35,7 +35,7 @@ export async function readConnection(
     store.doc(uid, "channels", channelId),
     credentialsOf(store, uid).doc(channelId),
   )) as [DocumentSnapshot, DocumentSnapshot]
-  const channel = rowOf("channels", stored)
+  const channel = intactRow("channels", stored)
   if (!channel) return undefined
 
   const noteRefusal = async (error: unknown): Promise<never> => {

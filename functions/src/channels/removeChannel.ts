@@ -13,7 +13,12 @@ export const removeChannel: Handler<"removeChannel"> = async (runtime, { uid }, 
   // The drafts come first, so that a call that broke off can be repeated.
   await endOpenDrafts(runtime, uid, project, channel)
 
-  const slots = await store.find(uid, "planItems", { filters: [["channelId", "==", channelId]] })
+  const slots = await store.find(uid, "planItems", {
+    filters: [
+      ["channelId", "==", channelId],
+      ["status", "==", "planned"],
+    ],
+  })
   const batch = store.db.batch()
   for (const { id, draftId } of slots) if (!draftId) batch.delete(store.doc(uid, "planItems", id))
   batch.delete(store.doc(uid, "channels", channelId))

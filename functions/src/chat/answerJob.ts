@@ -4,6 +4,7 @@ import type { ChatMessage } from "@domain/message"
 import type { Translations } from "@domain/values"
 import type { Worker } from "../jobs/job"
 import { askModel } from "../model/askModel"
+import { CRASH, setbackOf } from "../model/setback"
 import { stableId } from "../runtime/keys"
 import { wins } from "../runtime/races"
 import type { Runtime } from "../runtime/runtime"
@@ -11,7 +12,6 @@ import { rowOf } from "../runtime/store"
 import { bringNews, type Reply } from "./bringNews"
 import { chosenCards } from "./cards"
 import { chatPrompt } from "./chatPrompt"
-import { NO_ANSWER, problemOf } from "./problems"
 import { readSituation } from "./readSituation"
 import { nextSentAt, type OwnerMessage } from "./thread"
 import { writeBriefing } from "./writeBriefing"
@@ -25,16 +25,15 @@ export const worker: Worker = {
     try {
       await deliver(runtime, uid, message, await composeReply(runtime, uid, message))
     } catch (error) {
-      const problem = problemOf(error)
-      if (!problem) throw error
-      logger.warn(`No answer to ${stored.ref.path}`, error)
-      await fail(stored, problem)
+      const { cause, why } = setbackOf(error)
+      if (cause === "crash") logger.error(`No answer to ${stored.ref.path}`, error)
+      await fail(stored, why)
     }
   },
 
   async giveUp({ store }, { uid, targetId }) {
     const stored = await store.doc(uid, "messages", targetId).get()
-    if (unanswered(stored)) await fail(stored, NO_ANSWER)
+    if (unanswered(stored)) await fail(stored, CRASH.why)
   },
 }
 

@@ -1,5 +1,5 @@
 import type { AgentActivity } from "@domain/activity"
-import { dayIn, instantAt, shiftDay } from "@domain/days"
+import { dayIn, dayStart, shiftDay } from "@domain/days"
 import { LONGEST_LIST } from "@domain/lists"
 import type { Draft } from "@domain/draft"
 import { WEEK } from "@domain/figures"
@@ -8,7 +8,7 @@ import type { PlanItem } from "@domain/planItem"
 import type { Project } from "@domain/project"
 import type { Stats } from "@domain/stats"
 import type { Task } from "@domain/task"
-import { ALL_PROJECTS } from "@domain/values"
+import { isInScope } from "@domain/values"
 import type { Runtime } from "../runtime/runtime"
 import { messagesBefore, type OwnerMessage } from "./thread"
 
@@ -37,7 +37,7 @@ export async function readSituation(
   const { projectId: scope, timeZone } = message
   const now = runtime.now()
   const today = dayIn(now, timeZone)
-  const startOf = (day: string): string => instantAt(day, "00:00", timeZone).toISOString()
+  const startOf = (day: string): string => dayStart(day, timeZone).toISOString()
   const week = { from: startOf(today), until: startOf(shiftDay(today, WEEK)) }
   const [projects, waiting, tasks, plan, stats, activity, earlier] = await Promise.all([
     store.list(uid, "projects", {}),
@@ -48,9 +48,8 @@ export async function readSituation(
     store.list(uid, "activity", { scope, limit: MOST_ACTIVITY }),
     messagesBefore(store, uid, message),
   ])
-  const inScope = (projectId: string): boolean => scope === ALL_PROJECTS || projectId === scope
-  const chosenProjects = projects.filter((project) => inScope(project.id))
-  const dueTasks = tasks.filter((task) => inScope(task.projectId) && task.dueDate <= today)
+  const chosenProjects = projects.filter((project) => isInScope(project.id, scope))
+  const dueTasks = tasks.filter((task) => isInScope(task.projectId, scope) && task.dueDate <= today)
   return {
     now,
     projects: byShortId("p", chosenProjects),

@@ -2,7 +2,8 @@ import { clockIn, dayIn, daysFrom, shiftDay } from "@domain/days"
 import { figuresFor, WEEK } from "@domain/figures"
 import type { Card } from "@domain/message"
 import type { Stats } from "@domain/stats"
-import { clip } from "../agent/writing/words"
+import { minutesLeft } from "@domain/todaysTasks"
+import { clip } from "../runtime/text"
 import type { Briefing } from "./briefing"
 import type { Situation } from "./readSituation"
 import type { OwnerMessage } from "./thread"
@@ -29,7 +30,7 @@ export function writeBriefing(situation: Situation, message: OwnerMessage): Brie
     ...describeFigures(situation.stats, message.projectId, today),
     openTasks: {
       count: tasks.size,
-      minutes: [...tasks.values()].reduce((minutes, task) => minutes + task.minutes, 0),
+      minutes: minutesLeft([...tasks.values()]),
     },
     projects: [...projects].map(([id, { name, language, active }]) => ({
       id,

@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util"
-import { clockIn, dayIn } from "@domain/days"
 import type { Draft, DraftStatus } from "@domain/draft"
-import type { PlanItem } from "@domain/planItem"
+import { plannedFor, type PlanItem } from "@domain/planItem"
 import { wins } from "../runtime/races"
 import type { Runtime } from "../runtime/runtime"
 
@@ -28,7 +27,7 @@ export async function mirrorToPlan(runtime: Runtime, uid: string, draft: Draft):
     channelId: draft.channelId,
     draftStatus: status,
     status: PLAN_STATUS[status],
-    ...(at && { at, date: dayIn(at, project.timeZone), time: clockIn(at, project.timeZone) }),
+    ...(at && plannedFor(at, project.timeZone)),
   }
   if (!draft.redraftedAs) await wins(store.doc(uid, "planItems", planItemId).update(mirrored))
 

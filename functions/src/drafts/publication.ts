@@ -6,7 +6,7 @@ import type { Project } from "@domain/project"
 import { readConnection, type Connection } from "../channels/openChannel"
 import type { Job } from "../jobs/job"
 import type { Runtime } from "../runtime/runtime"
-import { rowOf } from "../runtime/store"
+import { intactRow } from "../runtime/store"
 import { changeUntouched, type Change } from "./moveDraft"
 import { Outcomes } from "./outcomes"
 
@@ -31,11 +31,11 @@ export async function readPublication(
   { uid, targetId }: Job,
 ): Promise<Publication | undefined> {
   const read = await runtime.store.doc(uid, "drafts", targetId).get()
-  const draft = rowOf("drafts", read)
+  const draft = intactRow("drafts", read)
   if (draft?.status !== "approved" || draft.handedOverAt) return undefined
 
   const [project, connection] = await Promise.all([
-    runtime.store.read(uid, "projects", draft.projectId),
+    runtime.store.readIntact(uid, "projects", draft.projectId),
     readConnection(runtime, uid, draft.channelId),
   ])
   if (!project) return undefined

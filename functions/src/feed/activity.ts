@@ -5,7 +5,7 @@ import { stableId } from "../runtime/keys"
 import type { Runtime } from "../runtime/runtime"
 import type { Writer } from "../runtime/store"
 
-export interface NewActivity {
+interface NewActivity {
   /** Names the event within its project, so that repeated work reports it once. */
   event: string
   project: Pick<Project, "id" | "language">

@@ -1,4 +1,4 @@
-import { dayIn, instantAt } from "@domain/days"
+import { dayIn, dayStart } from "@domain/days"
 import { periodStart, WEEK } from "@domain/figures"
 import { describeList, LONGEST_LIST } from "@domain/lists"
 import type { Project } from "@domain/project"
@@ -34,7 +34,7 @@ async function readCounts(
 ): Promise<DraftCounts> {
   const drafts = store.collection(uid, "drafts")
   const everything = { scope, limit: LONGEST_LIST }
-  const weekStart = instantAt(periodStart(dayIn(now(), timeZone), WEEK), "00:00", timeZone)
+  const weekStart = dayStart(periodStart(dayIn(now(), timeZone), WEEK), timeZone)
   const [waiting, posted] = await Promise.all([
     store.query(drafts, describeList("waiting", everything)).count().get(),
     store

@@ -1,5 +1,5 @@
 import { FieldValue, type DocumentSnapshot } from "firebase-admin/firestore"
-import { dayIn, HOUR_MS, later } from "@domain/days"
+import { dayIn, HOUR_MS, later, nextMidnight } from "@domain/days"
 import type { Project } from "@domain/project"
 import { addActivity } from "../feed/activity"
 import type { Worker } from "../jobs/job"
@@ -9,7 +9,7 @@ import { requireRow } from "../runtime/store"
 import { addVisits } from "./addVisits"
 import { countDrafts } from "./countDrafts"
 import { creditVisits } from "./creditVisits"
-import { nextMidnight, siteRef, type Site } from "./sites"
+import { siteRef, type Site } from "./sites"
 import { readNewVisits } from "./visits"
 
 /** Keeps a project's Stats current. It runs while visits arrive, and otherwise at midnight. */
@@ -17,7 +17,7 @@ export const worker: Worker = {
   async run(runtime, { uid, targetId }) {
     const { store } = runtime
     const began = runtime.now()
-    const project = await store.read(uid, "projects", targetId)
+    const project = await store.readIntact(uid, "projects", targetId)
     if (!project) return undefined
     const [site, stats] = await store.db.getAll(
       siteRef(store, project.siteKey),
@@ -37,15 +37,15 @@ export const worker: Worker = {
   },
 
   async giveUp(runtime, { uid, targetId }) {
-    const project = await runtime.store.read(uid, "projects", targetId)
+    const project = await runtime.store.readIntact(uid, "projects", targetId)
     if (!project) return undefined
     const batch = runtime.store.db.batch()
     addActivity(batch, runtime, uid, {
       event: `figures stuck ${dayIn(runtime.now(), project.timeZone)}`,
       project,
       summary: {
-        de: "Konnte die Zahlen nicht aktualisieren und versucht es weiter",
-        en: "Could not update the figures and keeps trying",
+        de: "Ich konnte die Zahlen nicht aktualisieren und versuche es weiter.",
+        en: "I couldn't update the figures, and I'll keep trying.",
       },
     })
     await batch.commit()

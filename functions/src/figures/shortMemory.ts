@@ -1,6 +1,6 @@
 import { later } from "@domain/days"
 
-export type Remember<Value> = (key: string, load: () => Promise<Value>) => Promise<Value>
+type Remember<Value> = (key: string, load: () => Promise<Value>) => Promise<Value>
 
 /**
  * Shares one load among all who ask for a key. It forgets everything at once, so made-up keys

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises"
 import { FieldValue, type DocumentReference } from "firebase-admin/firestore"
-import { dayIn, instantAt, SECOND_MS, shiftDay } from "@domain/days"
+import { dayIn, nextMidnight, SECOND_MS } from "@domain/days"
 import { periodStart, WEEK } from "@domain/figures"
 import type { Project } from "@domain/project"
 import { SOURCES, type Stats } from "@domain/stats"
@@ -38,10 +38,6 @@ export interface Site {
 
 export function siteRef(store: Store, siteKey: string): DocumentReference {
   return store.db.collection("sites").doc(siteKey)
-}
-
-export function nextMidnight(now: Date, timeZone: string): Date {
-  return instantAt(shiftDay(dayIn(now, timeZone), 1), "00:00", timeZone)
 }
 
 /** Lets a saved project's website report, and gives a new project its Stats. */

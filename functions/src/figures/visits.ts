@@ -23,7 +23,7 @@ export interface Visit {
   returnOf?: string
 }
 
-export interface PageView extends Pick<Visit, "source" | "tag"> {
+interface PageView extends Pick<Visit, "source" | "tag"> {
   address: string
   userAgent: string
 }

@@ -11,9 +11,10 @@ import {
 } from "ai"
 import type { z } from "zod"
 import { SECOND_MS } from "@domain/days"
-import { spendAllowance } from "../accounts/allowances"
+import { refundAllowance, spendAllowance } from "../accounts/allowances"
 import type { Runtime } from "../runtime/runtime"
 import type { Settings } from "../runtime/settings"
+import { parseForeignJson } from "../runtime/text"
 import { unwrapAnswer } from "./unwrapAnswer"
 
 export const MODEL_TIMEOUT_MS = 75 * SECOND_MS
@@ -66,6 +67,7 @@ export async function askModel<Answer>(
 ): Promise<Answer> {
   const model = configuredModel(runtime.settings)
   await spendAllowance(runtime, uid, "modelCallsPerDay")
+  const abortSignal = AbortSignal.timeout(timeoutMs)
   try {
     const { output } = await generateText({
       model,
@@ -73,13 +75,15 @@ export async function askModel<Answer>(
       prompt,
       output: Output.object({ name, schema }),
       maxRetries: 0,
-      abortSignal: AbortSignal.timeout(timeoutMs),
+      abortSignal,
     })
-    return output
+    return parseForeignJson(JSON.stringify(output)) as Answer
   } catch (error) {
     if (NoObjectGeneratedError.isInstance(error) || NoOutputGeneratedError.isInstance(error)) {
       throw new FaultyAnswer(error.message)
     }
+    // Retries during an outage must not use up the day. A call that timed out kept the model busy.
+    if (!abortSignal.aborted) await refundAllowance(runtime, uid, "modelCallsPerDay")
     throw new ModelDown(error)
   }
 }

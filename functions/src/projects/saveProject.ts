@@ -3,6 +3,7 @@ import { FieldValue, type Transaction } from "firebase-admin/firestore"
 import type { CheckedInput } from "@domain/operations"
 import { projectSchema } from "@domain/project"
 import { allowanceUsedUp } from "../accounts/allowances"
+import { wakeAgent } from "../agent/wakeAgent"
 import { registerSite } from "../figures/sites"
 import type { Handler, Owner } from "../operations/handler"
 import type { Runtime } from "../runtime/runtime"
@@ -57,5 +58,6 @@ async function editProject(
   const project = requireRow("projects", await transaction.get(ref))
   transaction.update(ref, { ...details, website: website ?? FieldValue.delete() })
   registerSite(transaction, runtime, uid, { ...project, ...details, website }, false)
+  wakeAgent(transaction, runtime, uid, projectId)
   return project.id
 }

@@ -15,7 +15,7 @@ const answerSchema = z.object({
   logs: z.array(z.object({ notif_id: z.string(), error: z.string() })).nullish(),
 })
 
-export interface Delivery {
+interface Delivery {
   /** The gateway took nothing, so sending again doubles nothing. */
   away: boolean
   /** The `notif_id` of each push whose token is dead. */

@@ -31,6 +31,16 @@ export function rowOf<Name extends CollectionName>(
   return data
 }
 
+/** For jobs, which must not take a malformed document for a deleted one, and end for good. */
+export function intactRow<Name extends CollectionName>(
+  name: Name,
+  snapshot: DocumentSnapshot,
+): Row<Name> | undefined {
+  const row = rowOf(name, snapshot)
+  if (row || !snapshot.exists) return row
+  throw new Error(`${snapshot.ref.path} is malformed`)
+}
+
 export function requireRow<Name extends CollectionName>(
   name: Name,
   snapshot: DocumentSnapshot,
@@ -75,6 +85,14 @@ export class Store {
     id: string,
   ): Promise<Row<Name> | undefined> {
     return rowOf(name, await this.doc(uid, name, id).get())
+  }
+
+  async readIntact<Name extends CollectionName>(
+    uid: string,
+    name: Name,
+    id: string,
+  ): Promise<Row<Name> | undefined> {
+    return intactRow(name, await this.doc(uid, name, id).get())
   }
 
   async require<Name extends CollectionName>(

@@ -59,3 +59,25 @@ test("a server that never answers is down", async () => {
   agency.model.script("word", () => new Promise(() => {}))
   await expect(ask({ timeoutMs: 50 })).rejects.toBeInstanceOf(ModelDown)
 })
+
+test("only calls that the server worked on count against the allowance", async () => {
+  await agency.store.account(OWNER).update({ "allowances.modelCallsPerDay": 2 })
+  const gone = await listen(express())
+  await gone.close()
+  agency.settings.MODEL_URL = gone.url
+  await expect(ask()).rejects.toBeInstanceOf(ModelDown)
+  Object.assign(agency.settings, agency.model.settings)
+  agency.model.down = true
+  await expect(ask()).rejects.toBeInstanceOf(ModelDown)
+
+  agency.model.down = false
+  agency.model.script("word", "No JSON", () => new Promise(() => {}))
+  await expect(ask()).rejects.toBeInstanceOf(FaultyAnswer)
+  await expect(ask({ timeoutMs: 50 })).rejects.toBeInstanceOf(ModelDown)
+  await expect(ask()).rejects.toMatchObject({ details: { reason: "allowance" } })
+})
+
+test("half an emoji in an answer is left out, and a whole one stays", async () => {
+  agency.model.script("word", String.raw`{"text": "Brot\ud83c \ud83c\udf5e"}`)
+  expect(await ask()).toEqual({ text: "Brot 🍞" })
+})

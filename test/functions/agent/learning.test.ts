@@ -95,9 +95,11 @@ test("drafts that go with a removed channel teach nothing", async () => {
     ...["a", "b"].map((id) => aDraft({ id, projectId, channelId, topic: "Boilers" })),
   )
   await agency.call(OWNER, "removeChannel", { channelId })
-  await sleep(1)
+  const earlier = agency.briefs("post").length
+  await sleep(3)
   expect((await agency.draft("a")).status).toBe("dropped")
   expect(await lessons()).toEqual([])
+  expect(agency.briefs("post")[earlier].rejectedPosts).toEqual([])
 })
 
 test("when drops leave too few topics, the model is asked for others", async () => {

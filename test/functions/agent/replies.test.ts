@@ -127,3 +127,13 @@ test("a question outlasts an outage of the model", async () => {
   expect(await replies()).toHaveLength(1)
   expect((await agency.project(projectId)).agent.step).toBe("idle")
 })
+
+test("a post of a megabyte holds up no other", async () => {
+  stranger("anna", "@hartley Do you fit radiators?")
+  agency.advance(MINUTE_MS)
+  stranger(
+    "wordy",
+    `@hartley Do you service boilers? ${"abcdefghijklmnopqrstuvwxyz ".repeat(40_000)}`,
+  )
+  expect(await replies()).toMatchObject([{ sourcePost: { author: "@anna" } }])
+})

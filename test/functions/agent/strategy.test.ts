@@ -1,6 +1,9 @@
 import express from "express"
 import { listen, type Running } from "@dev/standIns/listen"
+import { clockIn } from "@domain/days"
 import { Agency, OWNER, PLUMBER } from "./agency"
+
+jest.mock("firebase-functions/logger")
 
 const PROPOSAL = {
   facts: ["A call-out costs £80."],
@@ -75,6 +78,9 @@ test("a website that can't be read is reported once, blocks nothing, and is used
   expect(await agency.waiting()).not.toEqual([])
   await agency.wakeUp()
   isRepaired = true
+  agency.model.down = true
+  await agency.wakeUp()
+  agency.model.down = false
   await agency.wakeUp()
   expect(await agency.project(projectId)).toMatchObject({
     strategy: { facts: expect.arrayContaining(["We also unblock old drains."]) },
@@ -124,7 +130,7 @@ test("a new description renews the strategy, but not what the owner sets, even m
     await agency.call(OWNER, "saveStrategy", { projectId, audience: "Landlords" })
     return { ...PROPOSAL, topics: ["Heat pumps", "Insulation", "Grants"] }
   })
-  await agency.wakeUp()
+  await agency.settle()
   expect(await agency.project(projectId)).toMatchObject({
     strategy: {
       tone: "Dry",
@@ -133,6 +139,16 @@ test("a new description renews the strategy, but not what the owner sets, even m
     },
     agent: { ownerSet: ["tone", "audience"] },
   })
+})
+
+test("in another time zone, the undrafted plan keeps its time of day", async () => {
+  const projectId = await agency.begin()
+  const timeZone = "Asia/Tokyo"
+  await agency.call(OWNER, "saveProject", { ...PLUMBER, projectId, timeZone })
+  await agency.run("plan", projectId)
+  const [{ time }] = (await agency.project(projectId)).strategy.rhythms
+  const undrafted = (await agency.plan()).filter(({ draftId }) => !draftId)
+  expect(new Set(undrafted.map(({ at }) => clockIn(at, timeZone)))).toEqual(new Set([time]))
 })
 
 test("saveStrategy moves the undrafted plan, leaves drafts alone and completes the task", async () => {

@@ -2,12 +2,18 @@ import { randomUUID } from "node:crypto"
 import { MINUTE_MS } from "@domain/days"
 import { worker } from "@functions/chat/answerJob"
 import { ANSWER_DUE_MS } from "@functions/chat/sendMessage"
+import { Store } from "@functions/runtime/store"
 import { ChatWorld } from "./chatWorld"
 
 jest.mock("firebase-functions/logger")
 
 const QUESTION = "What is waiting?"
 const jobFor = (targetId: string) => ({ uid: "owner", kind: "answer", targetId }) as const
+
+function crashOnTasks(uid, name, shape) {
+  if (name === "tasks") return Promise.reject(new Error("crash"))
+  return Store.prototype.find.call(world.store, uid, name, shape)
+}
 
 let world: ChatWorld
 beforeEach(async () => {
@@ -72,8 +78,9 @@ test("when the model is down the thread says so, and a retry gets the answer", a
 })
 
 test.each([
-  ["could not answer", () => world.model.script("chat", '{"text": "Three dra')],
-  ["could not answer", () => world.model.script("chat", { text: " " })],
+  ["gave nothing usable", () => world.model.script("chat", '{"text": "Three dra')],
+  ["gave nothing usable", () => world.model.script("chat", { text: " " })],
+  ["went wrong", () => jest.spyOn(world.store, "find").mockImplementation(crashOnTasks)],
   ["MODEL_URL", () => delete world.settings.MODEL_URL],
   ["allowance", () => world.store.account("owner").update("allowances.modelCallsPerDay", 0)],
 ])("a failure ends the wait with its cause: %s", async (cause, arrange) => {

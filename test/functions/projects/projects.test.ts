@@ -83,6 +83,17 @@ test("editing keeps the strategy, the channels, the pause and the site key", asy
   expect(await site(before.siteKey)).not.toHaveProperty("website")
 })
 
+test("an edit has the agent look at the project at once", async () => {
+  await world.put("owner", "projects", aProject())
+  await save({ projectId: "bakery" })
+  expect(await jobs()).toContainEqual({
+    uid: "owner",
+    kind: "plan",
+    targetId: "bakery",
+    dueAt: NOW,
+  })
+})
+
 test("saving a new project twice, as after a lost answer, makes one", async () => {
   expect((await save()).id).toBe((await save()).id)
   expect(await world.store.list("owner", "projects", {})).toHaveLength(1)

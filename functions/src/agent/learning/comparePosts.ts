@@ -1,4 +1,5 @@
 import type { Rhythm } from "@domain/strategy"
+import { sum } from "@domain/sum"
 import type { TopicWeights } from "../planning/topics"
 
 /** Smaller differences between a handful of posts are chance. */
@@ -22,7 +23,7 @@ interface Group {
 }
 
 function mean(posts: PostResult[]): number {
-  return posts.reduce((sum, { points }) => sum + points, 0) / posts.length
+  return sum(posts, ({ points }) => points) / posts.length
 }
 
 function beats(these: PostResult[], those: PostResult[]): boolean {

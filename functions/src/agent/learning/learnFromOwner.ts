@@ -31,7 +31,7 @@ export async function learnFromOwner(
     const lostOne = strategy.topics.some((topic) => taste.unwantedTopics.includes(topic))
     const left = topics.filter((topic) => !taste.unwantedTopics.includes(topic))
     if (lostOne && left.length < FEWEST_TOPICS && !agent.ownerSet.includes("topics")) {
-      assignment.remember(batch, { needsTopics: true })
+      assignment.remember(batch, { needsStrategy: true })
     }
     return {
       lessons,

@@ -1,6 +1,7 @@
 import { clockIn, DAY_MS, later } from "@domain/days"
 import type { Draft } from "@domain/draft"
 import { STATS_DAYS } from "@domain/stats"
+import { sum } from "@domain/sum"
 import { openChannel } from "../../channels/openChannel"
 import { orProblem } from "../../channels/problem"
 import { wins } from "../../runtime/races"
@@ -37,7 +38,7 @@ export async function readResults(assignment: Assignment, posts: Draft[]): Promi
   const days = (await runtime.store.read(uid, "stats", project.id))?.visitorsDaily ?? []
   return Promise.all(
     posts.map(async (post) => {
-      const visitors = days.reduce((sum, day) => sum + (day.posts[post.id] ?? 0), 0)
+      const visitors = sum(days, (day) => day.posts[post.id])
       return {
         channelId: post.channelId,
         topic: post.topic,

@@ -26,15 +26,20 @@ export function signalsOfWish({ draftId, wish, createdAt }: RewriteRequest): Sig
   return kindsOfWish(wish).map((subject) => ({ kind: "wish", subject, source, at: createdAt }))
 }
 
+/** A draft that was dropped along with its channel has lost its topic. */
+export function isRejected(draft: Draft): draft is Draft & { topic: string } {
+  return draft.status === "dropped" && draft.topic !== undefined
+}
+
 export function signalsOfDraft(draft: Draft): Signal[] {
-  const { status, topic, text, agentText, updatedAt } = draft
+  const { text, agentText, updatedAt } = draft
   // "Draft again" copies an edit into a new draft of the same plan item.
   const source = draft.planItemId ?? draft.id
   const signals: Signal[] = []
   const note = (kind: Signal["kind"], subject: string): void => {
     signals.push({ kind, subject, source, at: updatedAt })
   }
-  if (status === "dropped" && topic) note("droppedTopic", topic)
+  if (isRejected(draft)) note("droppedTopic", draft.topic)
   if (agentText) {
     const kept = hashtagsIn(text)
     for (const hashtag of hashtagsIn(agentText)) {

@@ -1,4 +1,4 @@
-import { instantAt, shiftDay } from "@domain/days"
+import { dayStart, shiftDay } from "@domain/days"
 import { LONGEST_LIST } from "@domain/lists"
 import type { PlanItem } from "@domain/planItem"
 import type { Assignment } from "../assignment"
@@ -7,7 +7,7 @@ import type { Assignment } from "../assignment"
 export function readPlan(assignment: Assignment, from: number, until: number): Promise<PlanItem[]> {
   const { runtime, uid, project, today } = assignment
   const startOf = (day: number): string =>
-    instantAt(shiftDay(today, day), "00:00", project.timeZone).toISOString()
+    dayStart(shiftDay(today, day), project.timeZone).toISOString()
   return runtime.store.list(uid, "plan", {
     limit: LONGEST_LIST,
     scope: project.id,

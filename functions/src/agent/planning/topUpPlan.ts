@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util"
+import { instantAt } from "@domain/days"
 import type { PlanItem } from "@domain/planItem"
 import type { Translations } from "@domain/values"
 import type { Assignment } from "../assignment"
@@ -45,6 +46,8 @@ async function clearOutdated(
       list.find(({ channelId }) => channelId === item.channelId),
     )
     if (!rhythm || new Date(item.at) <= runtime.now()) return true
+    // The project has moved to another time zone.
+    if (instantAt(item.date, item.time, project.timeZone).toISOString() !== item.at) return true
     if (item.topic && !topics.includes(item.topic)) return true
     return earlier && !isDeepStrictEqual(earlier, rhythm) && !isOnRhythm(item, rhythm)
   })

@@ -8,6 +8,8 @@ import type { Assignment } from "../assignment"
 import { asksSomething, complains } from "./intent"
 
 const OLDEST_MS = 48 * HOUR_MS
+/** Some servers set no limit, and a draft must hold the whole post. */
+const LONGEST_POST = 10_000
 
 /** A stranger's post that may be worth a reply. */
 export interface Candidate {
@@ -60,6 +62,7 @@ export async function findCandidates(
   return found
     .filter(({ post }) => !post.bot && !post.nobot && !post.private && post.postedAt >= since)
     .filter(({ id, post }) => !settled.has(id) && !ownHandles.includes(post.author))
+    .filter(({ post }) => post.text.length <= LONGEST_POST)
     .filter(({ direct, post }) => direct || asksSomething(post.text))
     .sort((a, b) => urgency(b) - urgency(a) || b.post.postedAt.localeCompare(a.post.postedAt))
     .filter(({ id }, at, all) => all.findIndex((other) => other.id === id) === at)

@@ -1,6 +1,7 @@
 import { shiftDay } from "@domain/days"
 import type { Draft } from "@domain/draft"
 import type { Writer } from "../../runtime/store"
+import { clip } from "../../runtime/text"
 import { askTwice } from "../askTwice"
 import type { Assignment } from "../assignment"
 import type { Taste } from "../learning/taste"
@@ -11,7 +12,7 @@ import { LANGUAGE_NAMES, languageAfter } from "../writing/language"
 import { repairText } from "../writing/repairText"
 import { rulesFor } from "../writing/rulesFor"
 import { storeDraft } from "../writing/storeDraft"
-import { clip, LONGEST_REASON, LONGEST_TITLE } from "../writing/words"
+import { LONGEST_REASON, LONGEST_TITLE } from "../writing/words"
 import type { Candidate } from "./findCandidates"
 
 /** Longer than a post stays young enough to answer. */

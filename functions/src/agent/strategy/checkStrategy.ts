@@ -1,9 +1,10 @@
 import { STRATEGY_LIMITS, strategySchema, type Strategy } from "@domain/strategy"
+import { clip } from "../../runtime/text"
 import type { StrategyAnswer } from "../prompts/strategy"
 import type { Verdict } from "../writing/checkText"
 import { unvouchedClaims } from "../claims/unvouchedClaims"
 import { repairText } from "../writing/repairText"
-import { clip, sameWords } from "../writing/words"
+import { sameWords } from "../writing/words"
 import type { Proposal } from "./rhythms"
 
 interface ProposedStrategy extends Omit<Strategy, "rhythms"> {

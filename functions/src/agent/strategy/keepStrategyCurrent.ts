@@ -28,13 +28,14 @@ export async function keepStrategyCurrent(assignment: Assignment, taste: Taste):
     await assignment.commit((batch) => assignment.remember(batch, { strategyBasis: basis }))
   }
 
-  const isOutdated =
-    !project.strategy || memory.needsTopics || (memory.strategyBasis ?? basis) !== basis
-  const wasUnreadable = project.agent.websiteUnreadable
-  if (!isOutdated && (memory.websiteReadOn ?? "") > shiftDay(today, wasUnreadable ? -1 : -7)) return
+  const isOutdated = (): boolean =>
+    !project.strategy ||
+    assignment.memory.needsStrategy ||
+    (memory.strategyBasis ?? basis) !== basis
+  const readAgainAfter = project.agent.websiteUnreadable ? 1 : 7
+  if (!isOutdated() && (memory.websiteReadOn ?? "") > shiftDay(today, -readAgainAfter)) return
   const websiteText = await studyWebsite(assignment)
-  if (isOutdated || (wasUnreadable && websiteText))
-    await writeStrategy(assignment, taste, websiteText)
+  if (isOutdated()) await writeStrategy(assignment, taste, websiteText)
 }
 
 async function matchRhythmsToChannels(assignment: Assignment): Promise<void> {
@@ -62,7 +63,7 @@ async function writeStrategy(
   if (!proposed) throw new FaultyAnswer("No usable strategy")
 
   await reviseProject(assignment, (current, batch) => {
-    assignment.remember(batch, { strategyBasis: basisOf(project), needsTopics: false, ideas: [] })
+    assignment.remember(batch, { strategyBasis: basisOf(project), needsStrategy: false, ideas: [] })
     announce(batch, assignment, current.strategy === undefined)
     // There are new hashtags to read.
     requestJob(batch, runtime.store, { uid, kind: "replies", targetId: project.id }, runtime.now())

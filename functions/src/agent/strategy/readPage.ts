@@ -1,6 +1,6 @@
 import { convert, type FormatCallback } from "html-to-text"
 import type { PictureLink } from "../../drafts/pictures"
-import { clip } from "../writing/words"
+import { clip } from "../../runtime/text"
 
 const DECORATION = /logo|icon|avatar|badge|sprite|spacer|\.svg\b/i
 const SMALLEST_PICTURE = 200

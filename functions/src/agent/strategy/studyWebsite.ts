@@ -70,6 +70,7 @@ export async function studyWebsite(assignment: Assignment): Promise<string> {
       pictures: [...pictures.values()].slice(0, MOST_PICTURES),
       websiteReadOn: assignment.today,
     })
+    if (text && agent.websiteUnreadable) assignment.remember(batch, { needsStrategy: true })
     if (!unreadable || agent.websiteUnreadable) return
     assignment.tell(batch, `unreadable ${assignment.today}`, {
       de: "Ich konnte deine Website nicht lesen und arbeite mit deiner Beschreibung.",

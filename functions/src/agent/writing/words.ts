@@ -22,10 +22,3 @@ export function readsTheSame(one: string, other: string): boolean {
   const shared = [...ours].filter((phrase) => theirs.has(phrase)).length
   return shared / (ours.size + theirs.size - shared) >= SAME_FROM
 }
-
-/** One line of at most `limit` characters, for titles and reasons. A draft's text is never cut. */
-export function clip(text: string, limit: number): string {
-  const line = text.replace(/\s+/g, " ").trim()
-  if (line.length <= limit) return line
-  return `${line.slice(0, limit - 1).replace(/\s\S*$|\p{Surrogate}$/u, "")}…`
-}

@@ -4,16 +4,17 @@ import type { PlanItem } from "@domain/planItem"
 import { LINK_TAG_PARAMETER } from "@domain/linkTag"
 import { channelFields } from "../../drafts/createDraft"
 import type { PictureLink } from "../../drafts/pictures"
+import { clip } from "../../runtime/text"
 import { askTwice } from "../askTwice"
 import type { Assignment } from "../assignment"
 import type { History } from "../history"
+import { isRejected } from "../learning/signals"
 import { kindsOfWish } from "../learning/wishes"
 import { postQuestion, type PostBrief } from "../prompts/post"
 import { targetLength, voiceOf } from "../prompts/voice"
 import { checkText, type CheckedText, type TextRules } from "./checkText"
 import { proseOf } from "./language"
 import { rulesFor } from "./rulesFor"
-import { clip } from "./words"
 
 /** A picture rests for this many posts after it was used. */
 const PICTURE_REST = 10
@@ -38,11 +39,7 @@ function examplesFrom(posts: Draft[], wishes: string[]): Examples {
       300,
     ),
     earlierWishes: wishes.filter((wish) => kindsOfWish(wish).length === 0).slice(0, 3),
-    rejectedPosts: excerpts(
-      posts.filter(({ status }) => status === "dropped"),
-      2,
-      120,
-    ),
+    rejectedPosts: excerpts(posts.filter(isRejected), 2, 120),
     recentPosts: excerpts(posts, 8, 240),
   }
 }

@@ -1,0 +1,15 @@
+import { requestJob } from "../jobs/job"
+import type { Runtime } from "../runtime/runtime"
+import type { Writer } from "../runtime/store"
+
+/** Has the agent look at a project now. Its jobs then ask for their own next runs. */
+export function wakeAgent(
+  writer: Writer,
+  { store, now }: Runtime,
+  uid: string,
+  projectId: string,
+): void {
+  for (const kind of ["plan", "replies"] as const) {
+    requestJob(writer, store, { uid, kind, targetId: projectId }, now())
+  }
+}

@@ -9,6 +9,7 @@ import {
   wrapLanguageModel,
   type LanguageModel,
 } from "ai"
+import * as logger from "firebase-functions/logger"
 import type { z } from "zod"
 import { SECOND_MS } from "@domain/days"
 import { refundAllowance, spendAllowance } from "../accounts/allowances"
@@ -40,8 +41,17 @@ export class ModelDown extends Error {
   }
 }
 
-/** The model answered, but not with JSON of the schema. */
+/** The server works, but gave no JSON of the schema for this question. */
 export class FaultyAnswer extends Error {}
+
+/** Some scripts take several tokens a character. Waiting that out would hold up all other work. */
+function overflowsContext(error: unknown): error is APICallError {
+  return (
+    APICallError.isInstance(error) &&
+    /context (?:size|length)/i.test(error.message) &&
+    error.statusCode === 400
+  )
+}
 
 function configuredModel(settings: Settings): LanguageModel {
   const provider = createOpenAICompatible({
@@ -80,6 +90,10 @@ export async function askModel<Answer>(
     return parseForeignJson(JSON.stringify(output)) as Answer
   } catch (error) {
     if (NoObjectGeneratedError.isInstance(error) || NoOutputGeneratedError.isInstance(error)) {
+      throw new FaultyAnswer(error.message)
+    }
+    if (overflowsContext(error)) {
+      logger.warn(`The model's context is too small: ${error.message}`)
       throw new FaultyAnswer(error.message)
     }
     // Retries during an outage must not use up the day. A call that timed out kept the model busy.

@@ -5,6 +5,8 @@ import { postQuestion } from "@functions/agent/prompts/post"
 import { askModel, FaultyAnswer, ModelDown } from "@functions/model/askModel"
 import { Agency, OWNER } from "./agency"
 
+jest.mock("firebase-functions/logger")
+
 let agency: Agency
 beforeEach(async () => {
   agency = await Agency.open()
@@ -80,4 +82,15 @@ test("only calls that the server worked on count against the allowance", async (
 test("half an emoji in an answer is left out, and a whole one stays", async () => {
   agency.model.script("word", String.raw`{"text": "Brot\ud83c \ud83c\udf5e"}`)
   expect(await ask()).toEqual({ text: "Brot 🍞" })
+})
+
+test.each([
+  "the request exceeds the available context size, try increasing it",
+  "This model's maximum context length is 4096 tokens.",
+])("a prompt that overflows the context is one fault, not an outage: %s", async (message) => {
+  const server = await listen(
+    express().use((_request, response) => response.status(400).json({ error: { message } })),
+  )
+  agency.settings.MODEL_URL = server.url
+  await expect(ask().finally(server.close)).rejects.toBeInstanceOf(FaultyAnswer)
 })

@@ -1,8 +1,11 @@
+import { setTimeout } from "node:timers/promises"
 import { DocumentReference, WriteBatch } from "firebase-admin/firestore"
 import { HOUR_MS, MINUTE_MS } from "@domain/days"
 import { forgetSite, SITE_REMEMBERED_MS } from "@functions/figures/sites"
 import { aDraft, aProject, NOW } from "../../support/rows"
 import { BROWSER, HOME, WebsiteWorld } from "./website"
+
+jest.mock("node:timers/promises", () => ({ setTimeout: jest.fn() }))
 
 let world: WebsiteWorld
 beforeEach(async () => {
@@ -162,10 +165,12 @@ test("a changed or removed website takes effect within seconds", async () => {
 
 test("forgetting a site leaves nothing, not even a visit that arrived meanwhile", async () => {
   await world.visit()
-  const forgetting = forgetSite(world.runtime, "owner", world.project)
-  while ((await world.site.get()).exists);
-  await world.visit({ visitor: 2 })
-  await forgetting
+  const pause = jest.mocked(setTimeout).mockImplementationOnce(async () => {
+    expect((await world.site.get()).exists).toBe(false)
+    expect(await world.visit({ visitor: 2 })).toBe(204)
+  })
+  await forgetSite(world.runtime, "owner", world.project)
+  expect(pause.mock.lastCall[0]).toBeGreaterThan(SITE_REMEMBERED_MS)
 
   world.advance(SITE_REMEMBERED_MS)
   expect(await world.visit({ visitor: 3 })).toBe(404)

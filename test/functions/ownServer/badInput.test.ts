@@ -64,7 +64,8 @@ const SOUND: { [Name in OperationName]: Required<OperationInput<Name>> } = {
 }
 
 const BAD_IDS = ["", ".", "..", "a/b", "../owner/drafts/waiting", "bakery/x/y", "__name__"]
-const OVERSIZED = "A".repeat(6_000_000)
+const OVERSIZED = "A".repeat(100_000)
+const OVERSIZED_AUDIO = "A".repeat(6_000_000)
 const PAID_OR_ROLE = { uid: "owner", role: "admin", plan: "premium", allowances: { projects: 99 } }
 
 function spoilings(field: string, sound: unknown) {
@@ -75,7 +76,7 @@ function spoilings(field: string, sound: unknown) {
     0.5,
     [sound],
     { $gt: "" },
-    OVERSIZED,
+    field === "audio" ? OVERSIZED_AUDIO : OVERSIZED,
     ...(/id$/i.test(field) ? BAD_IDS : []),
   ]
 }

@@ -9,7 +9,7 @@ import { useNodpost } from "@/hooks/contexts"
 import { useLinks } from "@/hooks/useLinks"
 import { useProjectLabel } from "@/hooks/useProjects"
 import { translated } from "@/i18n"
-import { $fill, $row, colors, radii, sizes, spacing } from "@/theme"
+import { $spreadRow, colors, radii, sizes, spacing } from "@/theme"
 import { Icon } from "./Icon"
 import { Check } from "./icons"
 import { Caption, Text } from "./Text"
@@ -54,7 +54,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNod
         </View>
       </Touchable>
       <Touchable onPress={open} style={$body}>
-        <View style={$fill}>
+        <View style={$what}>
           <Text tone={task.done ? "secondary" : "plain"} style={task.done && $struck}>
             {title}
           </Text>
@@ -82,6 +82,14 @@ const $box: ViewStyle = {
 
 const $ticked: ViewStyle = { borderColor: colors.action, backgroundColor: colors.action }
 
-const $body: ViewStyle = { ...$row, flex: 1, minHeight: sizes.bar, paddingVertical: spacing.sm }
+const $body: ViewStyle = {
+  ...$spreadRow,
+  alignContent: "center",
+  flex: 1,
+  minHeight: sizes.bar,
+  paddingVertical: spacing.sm,
+}
+
+const $what: ViewStyle = { flex: 1, minWidth: "70%" }
 
 const $struck: TextStyle = { textDecorationLine: "line-through" }

@@ -7,10 +7,13 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone
 }
 
+const HEADINGS: TextProps["variant"][] = ["display", "title", "heading"]
+
 export function Text({ variant = "body", tone = "plain", style, ...rest }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      // Headings grow less, as the systems' own do, so that their words stay whole.
+      maxFontSizeMultiplier={HEADINGS.includes(variant) ? 1.5 : 2}
       {...rest}
       style={[typography[variant], { color: tones[tone] }, style]}
     />

@@ -25,8 +25,8 @@ function Buttons({ draft }: { draft: EditedDraft }): ReactNode {
   }
   return (
     <View style={$wrappingRow}>
-      <Button {...drop} />
-      <Button {...rewrite} />
+      <Button {...drop} style={$grow} />
+      <Button {...rewrite} style={$grow} />
       <Button {...(needsFullView ? open : approve)} style={$grow} />
       {sheet}
     </View>

@@ -6,7 +6,7 @@ import { Button, Hint } from "@/components"
 import { Copy, type LucideIcon } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
 import type { EditedDraft } from "@/hooks/useEditedDraft"
-import { $row, sizes } from "@/theme"
+import { $spreadRow, sizes } from "@/theme"
 
 export interface FooterProps {
   draft: EditedDraft
@@ -37,7 +37,7 @@ export function CopyButton({ text }: { text: string }): ReactNode {
   return <Button icon={Copy} label={t("draft.copy")} onPress={copy} style={$half} />
 }
 
-const $line: ViewStyle = { ...$row, justifyContent: "space-between", minHeight: sizes.touch }
+const $line: ViewStyle = { ...$spreadRow, alignContent: "center", minHeight: sizes.touch }
 
 /** One of two buttons in a row, which stack where their words need the room. */
 export const $half: ViewStyle = { flexGrow: 1, minWidth: "44%" }

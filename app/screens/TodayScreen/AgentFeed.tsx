@@ -9,7 +9,7 @@ import { useList } from "@/hooks/useList"
 import { useProjectLabel, useScope } from "@/hooks/useProjects"
 import { translated } from "@/i18n"
 import { formatTimeOrDate } from "@/i18n/format"
-import { $fill, spacing } from "@/theme"
+import { $wrappingRow } from "@/theme"
 
 const LINES = 4
 
@@ -21,7 +21,7 @@ function FeedLine({ activity }: { activity: AgentActivity }): ReactNode {
       <Text variant="small" tone="secondary" style={$when}>
         {formatTimeOrDate(activity.at, today)}
       </Text>
-      <View style={$fill}>
+      <View style={$what}>
         <Text>{translated(activity.translations, activity.summary)}</Text>
         <Caption parts={[project]} />
       </View>
@@ -43,6 +43,8 @@ export function AgentFeed(): ReactNode {
   )
 }
 
-const $line: ViewStyle = { flexDirection: "row", alignItems: "baseline", gap: spacing.sm }
+const $line: ViewStyle = { ...$wrappingRow, alignItems: "baseline", rowGap: 0 }
+
+const $what: ViewStyle = { flex: 1, minWidth: "75%" }
 
 const $when: TextStyle = { minWidth: 52 }

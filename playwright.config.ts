@@ -23,8 +23,15 @@ export default defineConfig<{ mode: "hosted" | "self" }>({
     launchOptions: chromiumOptions(),
   },
   projects: [
-    { name: "hosted", use: { mode: "hosted" } },
-    { name: "own server", use: { mode: "self" }, testDir: "test/journeys/bothModes" },
+    // First, since it would delete the other journeys' accounts.
+    { name: "reset", testMatch: "reset.test.ts" },
+    { name: "hosted", dependencies: ["reset"], testIgnore: "reset.test.ts" },
+    {
+      name: "own server",
+      dependencies: ["reset"],
+      use: { mode: "self" },
+      testDir: "test/journeys/bothModes",
+    },
   ],
   webServer: {
     command: "exec node --import tsx dev/run.ts --built",

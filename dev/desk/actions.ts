@@ -3,14 +3,13 @@ import { z } from "zod"
 import type { Project } from "@domain/project"
 import { SOURCES } from "@domain/stats"
 import { emailSchema, idSchema, languageSchema, timeZoneSchema } from "@domain/values"
-import { findUid } from "@functions/accounts/addresses"
 import { draftNews } from "@functions/agent/draftNews"
 import { requestJob, type Job } from "@functions/jobs/job"
 import { markDueJobs } from "@functions/jobs/markDueJobs"
+import { reseed } from "../seed/reseed"
 import { seedOwner } from "../seed/seedOwner"
 import type { Stack } from "../stack/stack"
 import { FAULTS } from "../standIns/channels/faults"
-import { TEST_LOGIN } from "../testLogin"
 import { sendVisits } from "./sendVisits"
 
 /** Takes a form's or a JSON body's fields. */
@@ -43,16 +42,9 @@ async function runNow({ runtime: { store } }: Stack, job: Job): Promise<void> {
 export const ACTIONS: Record<string, Action> = {
   tick: ({ runtime }) => markDueJobs(runtime),
 
-  reset: action({ language: languageSchema.optional() }, async (stack, { language }) => {
-    const { store } = stack.runtime
-    // Under the same id, so that an app which is signed in stays so.
-    const uid = await findUid(store, TEST_LOGIN.email)
-    const collections = await store.db.listCollections()
-    await Promise.all(collections.map((collection) => store.db.recursiveDelete(collection)))
-    stack.mastodon.reset()
-    stack.webhooks.reset()
-    await seedOwner(stack, { uid, language })
-  }),
+  reset: action({ language: languageSchema.optional() }, (stack, { language }) =>
+    reseed(stack, language),
+  ),
 
   /** One more seeded account, so that each journey has its own. */
   owner: action(

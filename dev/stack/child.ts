@@ -53,7 +53,7 @@ export function startChild(program: string, args: string[], options: ChildOption
   })
 }
 
-export async function stopChildren(): Promise<void> {
+async function stopChildren(): Promise<void> {
   const stops = [...running]
   running.clear()
   await Promise.allSettled(stops.map((stop) => stop()))

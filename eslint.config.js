@@ -15,7 +15,10 @@ module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/lib/", "**/.expo/", "**/.cache/", "test-results/"]),
   expo,
   {
-    settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
+    settings: {
+      "import/ignore": ["node_modules"],
+      "import/resolver": { typescript: { project: "tsconfig.json" } },
+    },
     linterOptions: { reportUnusedDisableDirectives: "error" },
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto"
+import { setTimeout as pause } from "node:timers/promises"
 import { test as base, expect } from "@playwright/test"
 import { EMULATOR_PORTS, LOOPBACK } from "@dev/addresses"
 import { devSurroundings } from "@dev/functions/surroundings"
+import { MINUTE_MS, nextMidnight, SECOND_MS } from "@domain/days"
 import type { Store } from "@functions/runtime/store"
 import { askDesk } from "./desk"
 import { Phone, type Mode } from "./Phone"
@@ -26,7 +28,13 @@ export const test = base.extend<Fixtures, { store: Store }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
   store: [({}, give) => give(devSurroundings({}).store), { scope: "worker" }],
 
-  owner: async ({ timezoneId: timeZone, locale }, give) => {
+  owner: async ({ timezoneId: timeZone, locale }, give, info) => {
+    // The seed is dated from today, so no journey may run across midnight.
+    const untilMidnight = nextMidnight(new Date(), timeZone!).getTime() - Date.now()
+    if (untilMidnight < MINUTE_MS) {
+      info.slow()
+      await pause(untilMidnight + SECOND_MS)
+    }
     const email = newAddress()
     const { uid } = await askDesk("owner", { email, timeZone, language: locale?.slice(0, 2) })
     await give({ uid, email })

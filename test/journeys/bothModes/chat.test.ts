@@ -5,7 +5,7 @@ test("check 8, Chat card: Approve on a card takes the draft out of Waiting", asy
   await app.ask("what is waiting?")
   await expect(app.page.getByRole("progressbar", { name: "The agent is typing" })).toBeVisible()
   await expect(app.cards("pure rye")).toContainText("Everything I find is half wheat")
-  await expect(app.cards("pure rye")).toBeInViewport()
+  await expect(app.text(/^5 drafts/).first()).toBeInViewport()
   await app.button("Approve", app.cards("rear light")).click()
   await expect(app.cards("rear light")).toContainText("Approved")
 

@@ -1,13 +1,14 @@
 import { Refusal } from "@domain/refusal"
 import { jobRef } from "../jobs/job"
 import type { Handler } from "../operations/handler"
-import { moveDraft } from "./moveDraft"
+import { requireRow } from "../runtime/store"
+import { moveDraft, readDraft } from "./moveDraft"
 
 /** The owner may also post ahead of the time, and is then no longer reminded. */
 export const confirmPosted: Handler<"confirmPosted"> = async (runtime, owner, { draftId }) => {
   const { uid } = owner
   const { store, now } = runtime
-  const { channelId, channelType } = await store.require(uid, "drafts", draftId)
+  const { channelId, channelType } = requireRow("drafts", await readDraft(runtime, owner, draftId))
   if (channelType !== "manual") {
     throw new Refusal("Only a manual channel's post is confirmed by hand", {
       reason: "invalid",

@@ -6,17 +6,18 @@ import { Refusal } from "@domain/refusal"
 import type { Handler } from "../operations/handler"
 import { stableId } from "../runtime/keys"
 import { wins } from "../runtime/races"
-import type { Store } from "../runtime/store"
+import { requireRow, type Store } from "../runtime/store"
 import { addDraft, composeDraft, sourcePostOn } from "./createDraft"
 import { completeDraftTasks } from "./draftTasks"
 import type { FailureReason } from "./failures"
-import { alreadyHandled } from "./moveDraft"
+import { alreadyHandled, readDraft } from "./moveDraft"
 import { pictureLinks } from "./pictures"
 
 /** A failed draft has one successor, however often this is called. */
-export const draftAgain: Handler<"draftAgain"> = async (runtime, { uid }, { draftId }) => {
+export const draftAgain: Handler<"draftAgain"> = async (runtime, owner, { draftId }) => {
+  const { uid } = owner
   const { store, now } = runtime
-  const failed = await store.require(uid, "drafts", draftId)
+  const failed = requireRow("drafts", await readDraft(runtime, owner, draftId))
   if (failed.status !== "failed") throw alreadyHandled(failed)
 
   const id = stableId(draftId, "again")

@@ -28,18 +28,28 @@ export async function changeUntouched(
   return wins(batch.update(read.ref, changes, { lastUpdateTime: read.updateTime }).commit())
 }
 
+type Reader = Pick<Owner, "uid" | "namedDraft">
+
+/** Reads nothing where the draft came along with the owner's account. */
+export async function readDraft(
+  { store }: Runtime,
+  { uid, namedDraft }: Reader,
+  draftId: string,
+): Promise<DocumentSnapshot> {
+  return namedDraft?.id === draftId ? namedDraft : store.doc(uid, "drafts", draftId).get()
+}
+
 /** One read and one write. Whoever loses a race reads again, and is told what became of the draft. */
 export async function moveDraft(
   runtime: Runtime,
-  { uid, namedDraft }: Pick<Owner, "uid" | "namedDraft">,
+  reader: Reader,
   draftId: string,
   move: DraftMove,
   change: Change = () => ({}),
 ): Promise<void> {
-  const read =
-    namedDraft?.id === draftId ? namedDraft : await runtime.store.doc(uid, "drafts", draftId).get()
+  const read = await readDraft(runtime, reader, draftId)
   if (await changeUntouched(runtime, read, change, move)) return
-  await moveDraft(runtime, { uid }, draftId, move, change)
+  await moveDraft(runtime, { uid: reader.uid }, draftId, move, change)
 }
 
 /** For the server's own moves, which have nothing to do if somebody else was quicker. */

@@ -94,3 +94,8 @@ export const draftSchema = z.object({
   updatedAt: instantSchema,
 })
 export type Draft = z.infer<typeof draftSchema>
+
+/** The flags whose words are still in the text after an edit. */
+export function standingFlags({ flags, text }: Pick<Draft, "flags" | "text">): Flag[] {
+  return flags.filter((flag) => text.includes(flag.text))
+}

@@ -16,3 +16,10 @@ export type DraftMove = keyof typeof MOVES
 export function statusAfter(status: DraftStatus, move: DraftMove): DraftStatus | undefined {
   return MOVES[move].from === status ? MOVES[move].to : undefined
 }
+
+/** The owner has neither approved nor dropped these. They make up the Waiting list. */
+export const UNDECIDED: DraftStatus[] = ["waiting", "rewriting"]
+
+export function isUndecided(status: string | undefined): boolean {
+  return UNDECIDED.some((undecided) => undecided === status)
+}

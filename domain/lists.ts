@@ -1,5 +1,6 @@
 import { z } from "zod"
 import type { CollectionName, Row } from "./collections"
+import { UNDECIDED } from "./draftStates"
 import type { Filter, QueryShape } from "./query"
 import { ALL_PROJECTS, idSchema, instantSchema } from "./values"
 
@@ -46,7 +47,7 @@ export const LISTS = {
     limit,
   })),
   waiting: list("drafts", paged, ({ scope, limit }) => ({
-    filters: within(scope, ["status", "in", ["waiting", "rewriting"]]),
+    filters: within(scope, ["status", "in", UNDECIDED]),
     order: ["scheduledAt", "asc"],
     limit,
   })),

@@ -2,6 +2,7 @@ import { z } from "zod"
 import { LONGEST_PASSWORD } from "./operations/accounts"
 import { refusalDetailsSchema } from "./refusal"
 import { emailSchema, idSchema } from "./values"
+import { webLinkSchema } from "./webAddress"
 
 export const API_VERSION = 1
 
@@ -9,7 +10,7 @@ export const healthSchema = z.object({
   service: z.literal("nodpost"),
   version: z.literal(API_VERSION),
   /** The set-up site that belongs to this server. */
-  siteUrl: z.url({ protocol: /^https?$/ }).optional(),
+  siteUrl: webLinkSchema.optional(),
 })
 export type Health = z.infer<typeof healthSchema>
 

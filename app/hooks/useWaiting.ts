@@ -1,4 +1,5 @@
 import type { Draft } from "@domain/draft"
+import { isUndecided } from "@domain/draftStates"
 import { WEEK } from "@domain/figures"
 import { useFigures } from "./useFigures"
 import { usePagedList, type Paged } from "./useList"
@@ -8,6 +9,6 @@ import { useScope } from "./useProjects"
 export function useWaiting(): Paged<Draft> & { total: number } {
   const list = usePagedList("waiting", { scope: useScope() })
   const counted = useFigures(WEEK).figures?.pendingApprovals ?? 0
-  const rows = list.rows?.filter(({ status }) => status === "waiting" || status === "rewriting")
+  const rows = list.rows?.filter(({ status }) => isUndecided(status))
   return { ...list, rows, total: Math.max(rows?.length ?? 0, list.mayHaveMore ? counted : 0) }
 }

@@ -1,6 +1,4 @@
-import { z } from "zod"
-
-const webLinkSchema = z.url({ protocol: /^https?$/ })
+import { webLinkSchema } from "@domain/webAddress"
 
 /** Links come from models, strangers and servers. Any other scheme could start another app. */
 export function isWebLink(url: string): boolean {

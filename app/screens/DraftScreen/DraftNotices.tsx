@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import type { Draft } from "@domain/draft"
+import { standingFlags, type Draft } from "@domain/draft"
 import { Button, Hint, Link, Notice, Section, Text } from "@/components"
 import { Info } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
@@ -35,7 +35,7 @@ export function DraftNotices({ draft, stored }: { draft: EditedDraft; stored: Dr
   }
   if (draft.status !== "waiting") return null
 
-  const flags = draft.flags.filter((flag) => draft.text.includes(flag.text))
+  const flags = standingFlags(draft)
   return (
     <>
       {rewriteFailure && <Notice isError text={translated(rewriteFailure)} />}

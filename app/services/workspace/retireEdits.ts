@@ -1,3 +1,4 @@
+import { isUndecided } from "@domain/draftStates"
 import { stopAll, type Stop } from "@/utils/stop"
 import { whileWatching } from "@/utils/whileWatching"
 import type { Workspace } from "./workspace"
@@ -6,7 +7,7 @@ import type { Workspace } from "./workspace"
 export function retireEdits({ state: { edits }, server }: Workspace): Stop {
   const follow = (id: string): Stop =>
     server.lists.follow("draft", { id }, ([draft]) => {
-      if (draft?.status !== "waiting" && draft?.status !== "rewriting") edits.forget(id)
+      if (!isUndecided(draft?.status)) edits.forget(id)
     })
   return whileWatching(() => stopAll(...edits.draftIds.map(follow)))
 }

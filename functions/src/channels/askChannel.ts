@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { later, SECOND_MS } from "@domain/days"
+import { webLinkSchema } from "@domain/webAddress"
 import { clip, parseForeignJson } from "../runtime/text"
 import { FetchFailure, guardedFetch, type Fetched, type FetchOptions } from "../web/guardedFetch"
 import type { Outside } from "./driver"
@@ -27,11 +28,7 @@ const explanationSchema = z
   .transform(({ error }) => clip(error, LONGEST_EXPLANATION))
 
 /** A link from a channel's answer. The app opens these, so anything but http(s) is left out. */
-export const pageUrlSchema = z
-  .url({ protocol: /^https?$/ })
-  .max(2000)
-  .optional()
-  .catch(undefined)
+export const pageUrlSchema = webLinkSchema.max(2000).optional().catch(undefined)
 
 /** One request to a channel. Answers with the JSON of a 2xx, if it holds any. */
 export async function askChannel(

@@ -1,4 +1,5 @@
 import { clockIn, dayIn, daysFrom, shiftDay } from "@domain/days"
+import { isUndecided } from "@domain/draftStates"
 import { figuresFor, WEEK } from "@domain/figures"
 import type { Card } from "@domain/message"
 import type { Stats } from "@domain/stats"
@@ -76,7 +77,7 @@ export function writeBriefing(situation: Situation, message: OwnerMessage): Brie
         status: item.draftStatus ?? item.status,
         reason: remark(item.reason),
       }))
-      .filter(({ status }) => !["waiting", "rewriting", "dropped"].includes(status)),
+      .filter(({ status }) => !isUndecided(status) && status !== "dropped"),
     recentWork: situation.activity.map(({ translations, summary }) =>
       clip(translations?.[locale] ?? summary, LONGEST.remark),
     ),

@@ -1,6 +1,7 @@
 import { FieldValue, type Transaction } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
 import type { DraftStatus } from "@domain/draft"
+import { UNDECIDED } from "@domain/draftStates"
 import type { Project } from "@domain/project"
 import type { QueryShape } from "@domain/query"
 import type { Runtime } from "../runtime/runtime"
@@ -25,7 +26,7 @@ export async function updateUnapprovedDrafts(
   uid: string,
   channel: Channel,
 ): Promise<void> {
-  const shape = draftsOn(channel, ["waiting", "rewriting"])
+  const shape = draftsOn(channel, UNDECIDED)
   const { docs } = await transaction.get(store.query(store.collection(uid, "drafts"), shape))
   for (const stored of docs) {
     const draft = rowOf("drafts", stored)
@@ -50,7 +51,7 @@ export async function endOpenDrafts(
   channel: Channel,
 ): Promise<void> {
   const failed = new Outcomes(runtime, uid, project).failed({ reason: "channelRemoved" })
-  const shape = draftsOn(channel, ["waiting", "rewriting", "approved"])
+  const shape = draftsOn(channel, [...UNDECIDED, "approved"])
   const drafts = await runtime.store.find(uid, "drafts", shape)
   await Promise.all(
     drafts.map(async ({ id }) => {

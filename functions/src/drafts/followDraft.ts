@@ -1,4 +1,5 @@
 import type { Draft } from "@domain/draft"
+import { isUndecided } from "@domain/draftStates"
 import { countDrafts } from "../figures/countDrafts"
 import { announceDraft } from "../push/announceDraft"
 import type { Runtime } from "../runtime/runtime"
@@ -28,7 +29,7 @@ export async function followDraft(
 
 async function completeSettledTasks(runtime: Runtime, uid: string, draft: Draft): Promise<void> {
   const { id, status } = draft
-  if (status === "waiting" || status === "rewriting") return
+  if (isUndecided(status)) return
   // Excepted even where they can't exist yet: the draft may have moved on since it was read.
   const except = status === "approved" ? (["postByHand"] as const) : []
   await completeDraftTasks(runtime, uid, id, [...except, "seeFailure"])

@@ -1,4 +1,4 @@
-import type { Draft } from "@domain/draft"
+import { standingFlags, type Draft } from "@domain/draft"
 import { textProblem } from "@domain/postLength"
 import { Refusal } from "@domain/refusal"
 import type { DraftChanges } from "./moveDraft"
@@ -29,6 +29,6 @@ export function ownerEdit(
     text,
     revision: revision + 1,
     agentText: draft.agentText ?? draft.text,
-    flags: draft.flags.filter((flag) => text.includes(flag.text)),
+    flags: standingFlags({ ...draft, text }),
   }
 }

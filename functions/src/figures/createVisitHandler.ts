@@ -6,6 +6,7 @@ import { z } from "zod"
 import { dayIn } from "@domain/days"
 import { isOnWebsite, linkTagOf } from "@domain/linkTag"
 import { idSchema } from "@domain/values"
+import { webLinkSchema } from "@domain/webAddress"
 import { callerAddress } from "../runtime/callerAddress"
 import type { Runtime } from "../runtime/runtime"
 import { shortMemory } from "./shortMemory"
@@ -19,7 +20,7 @@ const STATUS = { received: 204, malformed: 400, unknownSite: 404, notPost: 405, 
 
 const reportSchema = z.object({
   site: idSchema,
-  url: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url)),
+  url: webLinkSchema.transform((url) => new URL(url)),
   referrer: z.string().nullish(),
 })
 

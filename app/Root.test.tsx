@@ -89,7 +89,7 @@ describe("with no network", () => {
     await restart(phone)
     expect(shows(TASK)).toBe(true)
     await goTo("Approvals")
-    await settle(() => phone.state.round.chooseScope("bakery"))
+    await settle(() => phone.state.review.chooseScope("bakery"))
     expect(shows("Offline · as of 09:00")).toBe(true)
     expect(control("Approve")).toBeDisabled()
 
@@ -109,7 +109,7 @@ test("a tap on a notification opens its draft from a cold start, in any project"
   const phone = await TestPhone.signedIn(({ server }) =>
     server.put("projects", aProject({ id: "bikes" })),
   )
-  phone.state.round.chooseScope("bikes")
+  phone.state.review.chooseScope("bikes")
   await phone.start()
   await phone.push.press("open", anAnnouncement())
   await show(phone)

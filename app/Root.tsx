@@ -1,8 +1,8 @@
 import { hide as hideSplash } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import { observer } from "mobx-react-lite"
-import { useEffect, type ReactNode } from "react"
-import { Foundation } from "@/components/Foundation"
+import { type ReactNode, useEffect } from "react"
+import { AppProviders } from "@/components/AppProviders"
 import { Toast } from "@/components/Toast"
 import { NodpostContext, ServerContext } from "@/hooks/contexts"
 import { useAwaited } from "@/hooks/useAwaited"
@@ -30,9 +30,9 @@ const Screens = observer(function Screens({ app }: { app: Nodpost }): ReactNode 
 export function Root({ launching }: { launching: Promise<Nodpost> }): ReactNode {
   const app = useAwaited(launching)
   return (
-    <Foundation>
+    <AppProviders>
       <StatusBar style="light" />
       {app && <Screens app={app} />}
-    </Foundation>
+    </AppProviders>
   )
 }

@@ -2,14 +2,14 @@ import { t } from "i18next"
 import { autorun } from "mobx"
 import { z } from "zod"
 import type { Announcement } from "@domain/push"
-import { speak } from "@/i18n"
-import { DeviceStateModel, type DeviceState } from "@/models/DeviceState"
-import { keepSaved } from "@/models/keepSaved"
+import { setLanguage } from "@/i18n"
+import { type DeviceState, DeviceStateModel } from "@/models/DeviceState"
 import type { Services } from "@/services/services"
-import { Shelf } from "@/services/storage/Shelf"
+import { persistStores } from "@/services/storage/persistStores"
+import { ScopedStorage } from "@/services/storage/ScopedStorage"
 import { approveFromNotification } from "@/services/workspace/approveFromNotification"
 import { Sessions } from "@/services/workspace/Sessions"
-import { whenAppTurns } from "@/utils/foreground"
+import { onAppState } from "@/utils/foreground"
 
 // A compiled parser costs more at start than it saves on lists of twenty rows.
 z.config({ jitless: true })
@@ -23,15 +23,15 @@ export interface Nodpost {
 
 async function restore(services: Services): Promise<Nodpost> {
   const state = DeviceStateModel.create()
-  await keepSaved(new Shelf(), { session: state.session, language: state.language })
+  await persistStores(new ScopedStorage(), { session: state.session, language: state.language })
 
   function applyLanguage(): void {
-    speak(state.language.locale)
-    void services.push.setWords({ approve: t("draft.approve"), channel: t("push.channel") })
+    setLanguage(state.language.locale)
+    void services.notifier.setLabels({ approve: t("draft.approve"), channel: t("push.channel") })
   }
   autorun(applyLanguage)
   // Android changes the system's language without restarting the app.
-  whenAppTurns("active", applyLanguage)
+  onAppState("active", applyLanguage)
 
   const sessions = new Sessions(services, state)
   await sessions.resume()
@@ -40,7 +40,7 @@ async function restore(services: Services): Promise<Nodpost> {
 
 /** Starts all that needs no screen, so that a notification can be handled with none mounted. */
 export function launch(services: Services): Promise<Nodpost> {
-  const { push } = services
+  const { push, notifier } = services
   const launching = restore(services)
 
   async function addressedTo({ userId }: Announcement): Promise<Nodpost | undefined> {
@@ -50,14 +50,15 @@ export function launch(services: Services): Promise<Nodpost> {
 
   push.onReceive(async (announcement) => {
     const app = await addressedTo(announcement)
-    if (app?.sessions.workspace && app.state.notifications.enabled) await push.show(announcement)
+    if (app?.sessions.workspace && app.state.notifications.enabled)
+      await notifier.show(announcement)
   })
 
   push.onAction(async ({ action, announcement }) => {
     const app = await addressedTo(announcement)
     if (!app) return
-    if (action === "open") return app.state.round.askToOpen(announcement.draftId)
-    await approveFromNotification(app.sessions.workspace, announcement, push)
+    if (action === "open") return app.state.review.askToOpen(announcement.draftId)
+    await approveFromNotification(app.sessions.workspace, announcement, notifier)
   })
 
   return launching

@@ -13,6 +13,8 @@ export const accountSchema = z.object({
   email: z.string(),
   /** Rules, operations and jobs all refuse an account that is closing. */
   status: z.enum(["active", "closing"]),
+  /** The format of its documents. The server upgrades them before it uses them. */
+  format: z.int().min(1).default(1),
   allowances: allowancesSchema,
   createdAt: instantSchema,
 })

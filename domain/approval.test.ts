@@ -1,6 +1,6 @@
 import { aDraft, NOW } from "../test/support/rows"
 import { approvableAtAGlance, dueTime, isLate } from "./approval"
-import { HOUR_MS, later } from "./days"
+import { HOUR_MS, later } from "./utils/days"
 
 const now = new Date(NOW)
 const ago = (milliseconds: number) => later(now, -milliseconds).toISOString()

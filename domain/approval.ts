@@ -1,7 +1,7 @@
 import { countGraphemes } from "unicode-segmenter/grapheme"
-import { HOUR_MS, later } from "./days"
 import type { Draft } from "./draft"
 import { textProblem } from "./postLength"
+import { HOUR_MS, later } from "./utils/days"
 
 /** How much of a text a card or a notification shows. */
 export const PREVIEW_LENGTH = 300

@@ -1,8 +1,61 @@
 import { z } from "zod"
+import { orUnknown } from "./utils/forwardCompatible"
 import { idSchema, instantSchema } from "./values"
 
-export const channelTypeSchema = z.enum(["mastodon", "webhook", "manual"])
+export const channelTypeSchema = z.enum(["manual", "mastodon", "webhook"])
 export type ChannelType = z.infer<typeof channelTypeSchema>
+
+interface ChannelTypeTraits {
+  /** The owner publishes its posts, and confirms that they did. */
+  postedByHand: boolean
+  /** Mentions and hashtags can be read there, so the agent drafts replies. */
+  readsMentions: boolean
+  /** Who makes the token that goes with its address. Without one, nothing is connected. */
+  tokenFrom: "channel" | "nodpost" | undefined
+  /** Its `account` is a handle that the owner recognises. */
+  hasHandle: boolean
+  suggestedName: string
+}
+
+/** What each type of channel can do. */
+export const CHANNEL_TYPES = {
+  manual: {
+    postedByHand: true,
+    readsMentions: false,
+    tokenFrom: undefined,
+    hasHandle: false,
+    suggestedName: "",
+  },
+  mastodon: {
+    postedByHand: false,
+    readsMentions: true,
+    tokenFrom: "channel",
+    hasHandle: true,
+    suggestedName: "Mastodon",
+  },
+  webhook: {
+    postedByHand: false,
+    readsMentions: false,
+    tokenFrom: "nodpost",
+    hasHandle: false,
+    suggestedName: "",
+  },
+  unknown: {
+    postedByHand: false,
+    readsMentions: false,
+    tokenFrom: undefined,
+    hasHandle: false,
+    suggestedName: "",
+  },
+} as const satisfies Record<ChannelType | "unknown", ChannelTypeTraits>
+
+type TypeWithToken = {
+  [Type in ChannelType]: (typeof CHANNEL_TYPES)[Type]["tokenFrom"] extends string ? Type : never
+}[ChannelType]
+
+export function needsToken(type: ChannelType): type is TypeWithToken {
+  return CHANNEL_TYPES[type].tokenFrom !== undefined
+}
 
 /** A community's drafts are of the kind `community`, a social channel's of the kind `post`. */
 export const audienceSchema = z.enum(["social", "community"])
@@ -21,7 +74,7 @@ export const PLAIN_LENGTH: LengthRule = { limit: 5000 }
 export const channelSchema = z.object({
   id: idSchema,
   projectId: idSchema,
-  type: channelTypeSchema,
+  type: orUnknown(channelTypeSchema),
   name: z.string(),
   audience: audienceSchema,
   address: z.string().optional(),

@@ -8,7 +8,7 @@ import { planItemSchema } from "./planItem"
 import { projectSchema } from "./project"
 import { statsSchema } from "./stats"
 import { taskSchema } from "./task"
-import { withoutNulls } from "./withoutNulls"
+import { withoutNulls } from "./utils/withoutNulls"
 
 /** The collections under `users/{uid}` that their owner can read. */
 export const COLLECTIONS = {

@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { channelTypeSchema, lengthRuleSchema, MASTODON_LENGTH } from "./channel"
+import { orUnknown } from "./utils/forwardCompatible"
 import { countSchema, idSchema, instantSchema, translationsSchema } from "./values"
 
 const draftKindSchema = z.enum(["post", "community", "reply"])
@@ -25,10 +26,10 @@ const sourcePostSchema = z.object({
 })
 export type SourcePost = z.infer<typeof sourcePostSchema>
 
-/** Something in the text that neither the facts nor the owner vouch for. */
+/** Something in the text that neither the facts nor the owner's words support. */
 const flagSchema = z.object({
-  type: z.enum(["price", "date", "link", "mention"]),
-  text: z.string(),
+  type: orUnknown(z.enum(["price", "date", "link", "mention"])),
+  text: z.string().default(""),
 })
 export type Flag = z.infer<typeof flagSchema>
 
@@ -52,7 +53,7 @@ export const draftSchema = z.object({
   /** The channel's name. */
   channel: z.string(),
   channelId: idSchema,
-  channelType: channelTypeSchema.default("mastodon"),
+  channelType: orUnknown(channelTypeSchema).default("mastodon"),
   channelAccount: z.string().optional(),
   lengthRule: lengthRuleSchema.default(MASTODON_LENGTH),
 
@@ -95,7 +96,7 @@ export const draftSchema = z.object({
 })
 export type Draft = z.infer<typeof draftSchema>
 
-/** The flags whose words are still in the text after an edit. */
+/** The flags that an edit has not removed. What an unknown one is about can't be told, so it stays. */
 export function standingFlags({ flags, text }: Pick<Draft, "flags" | "text">): Flag[] {
-  return flags.filter((flag) => text.includes(flag.text))
+  return flags.filter((flag) => flag.type === "unknown" || text.includes(flag.text))
 }

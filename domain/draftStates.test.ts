@@ -1,8 +1,8 @@
 import { draftStatusSchema } from "./draft"
-import { statusAfter } from "./draftStates"
+import { DRAFT_MOVES, statusAfter } from "./draftStates"
 
 test("a draft makes these six moves and no other", () => {
-  const moves = ["approve", "rewrite", "drop", "endRewrite", "post", "fail"] as const
+  const moves = Object.keys(DRAFT_MOVES)
   const possible = draftStatusSchema.options.flatMap((from) =>
     moves.flatMap((move) => {
       const to = statusAfter(from, move)

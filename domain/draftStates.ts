@@ -1,7 +1,7 @@
 import type { DraftStatus } from "./draft"
 
 /** Every move that a draft can make. */
-const MOVES = {
+export const DRAFT_MOVES = {
   approve: { from: "waiting", to: "approved" },
   rewrite: { from: "waiting", to: "rewriting" },
   drop: { from: "waiting", to: "dropped" },
@@ -10,11 +10,11 @@ const MOVES = {
   fail: { from: "approved", to: "failed" },
 } as const satisfies Record<string, { from: DraftStatus; to: DraftStatus }>
 
-export type DraftMove = keyof typeof MOVES
+export type DraftMove = keyof typeof DRAFT_MOVES
 
 /** Where the move leads, or undefined if a draft in this status can't make it. */
 export function statusAfter(status: DraftStatus, move: DraftMove): DraftStatus | undefined {
-  return MOVES[move].from === status ? MOVES[move].to : undefined
+  return DRAFT_MOVES[move].from === status ? DRAFT_MOVES[move].to : undefined
 }
 
 /** The owner has neither approved nor dropped these. They make up the Waiting list. */

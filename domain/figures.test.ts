@@ -1,8 +1,8 @@
 import fc from "fast-check"
 import { someStats } from "../test/support/rows"
-import { daysFrom, shiftDay } from "./days"
 import { figuresFor, figureValue, PERIODS } from "./figures"
 import { FIGURE_NAMES } from "./message"
+import { daysFrom, shiftDay } from "./utils/days"
 
 const TODAY = "2027-01-07"
 

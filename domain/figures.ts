@@ -1,7 +1,7 @@
-import { daysFrom, shiftDay } from "./days"
 import type { FigureName } from "./message"
-import { SOURCES, type CreditedPost, type Source, type Stats, type VisitorDay } from "./stats"
-import { sum } from "./sum"
+import { type CreditedPost, type Source, SOURCES, type Stats, type VisitorDay } from "./stats"
+import { daysFrom, shiftDay } from "./utils/days"
+import { sum } from "./utils/sum"
 import { isInScope } from "./values"
 
 export const PERIODS = [7, 28] as const

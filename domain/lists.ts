@@ -1,7 +1,7 @@
 import { z } from "zod"
 import type { CollectionName, Row } from "./collections"
 import { UNDECIDED } from "./draftStates"
-import type { Filter, QueryShape } from "./query"
+import type { Filter, QueryShape } from "./utils/query"
 import { ALL_PROJECTS, idSchema, instantSchema } from "./values"
 
 export const PAGE_SIZE = 20

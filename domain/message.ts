@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { knownEntries } from "./utils/forwardCompatible"
 import { idSchema, instantSchema, languageSchema, translationsSchema } from "./values"
 
 /** A figure card's `refId`. Its number is read from Stats, for the thread's scope and the week. */
@@ -14,7 +15,7 @@ const cardSchema = z.object({
   type: z.enum(["draft", "task", "figure"]),
   refId: z.string(),
   title: z.string(),
-  actions: z.array(z.enum(["approve", "rewrite", "drop", "done", "open"])),
+  actions: knownEntries(z.enum(["approve", "rewrite", "drop", "done", "open"])),
 })
 export type Card = z.infer<typeof cardSchema>
 
@@ -32,7 +33,7 @@ export const messageSchema = z.object({
   projectId: idSchema,
   role: z.enum(["user", "agent"]),
   text: z.string(),
-  cards: z.array(cardSchema),
+  cards: knownEntries(cardSchema),
   sentAt: instantSchema,
   state: z.enum(["sending", "sent", "failed"]),
   /** These three are on the owner's messages only. */

@@ -1,6 +1,6 @@
 import { z } from "zod"
-import { clockIn, dayIn } from "./days"
 import { draftStatusSchema } from "./draft"
+import { clockIn, dayIn } from "./utils/days"
 import { clockSchema, daySchema, idSchema, instantSchema } from "./values"
 
 export const planItemSchema = z.object({

@@ -1,7 +1,12 @@
 import { aDraft, NOW } from "../test/support/rows"
-import { announcementData, announcementFor, readAnnouncement, type Occasion } from "./push"
+import {
+  type AnnouncementContext,
+  announcementData,
+  announcementFor,
+  readAnnouncement,
+} from "./push"
 
-const occasion: Occasion = {
+const context: AnnouncementContext = {
   userId: "owner",
   projectName: "Bakery",
   language: "en",
@@ -9,7 +14,7 @@ const occasion: Occasion = {
   now: new Date(NOW),
 }
 const announce = (fields = {}, changes = {}) =>
-  announcementFor(aDraft(fields), { ...occasion, ...changes })
+  announcementFor(aDraft(fields), { ...context, ...changes })
 
 test.each(["Brot & Butter\n\n„Frisch“ <heute> ", "ü".repeat(300), "🥐".repeat(300)])(
   "a short draft is shown as it is, with Approve (%#)",

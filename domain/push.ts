@@ -20,7 +20,7 @@ const announcementSchema = z.object({
 })
 export type Announcement = z.infer<typeof announcementSchema>
 
-export interface Occasion {
+export interface AnnouncementContext {
   userId: string
   projectName: string
   language: Language
@@ -52,8 +52,8 @@ function previewWithin(text: string, bytes: number): string {
 }
 
 /** What a notification says about a new draft, whether the server or the app raises it. */
-export function announcementFor(draft: Draft, occasion: Occasion): Announcement {
-  const { userId, projectName, language, approveInline, now } = occasion
+export function announcementFor(draft: Draft, context: AnnouncementContext): Announcement {
+  const { userId, projectName, language, approveInline, now } = context
   const heading = [HEADINGS[draft.kind][language], projectName, draft.channel].join(" · ")
   const text = previewWithin(draft.text, BYTES_FOR_WORDS - bytesInTransit(heading))
   const showsAll = text === draft.text && draft.mediaUrls.length === 0

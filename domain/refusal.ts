@@ -2,7 +2,7 @@ import { z } from "zod"
 import { allowancesSchema } from "./account"
 import { draftStatusSchema } from "./draft"
 
-/** Why the server says no, and the callable error code that each reason travels under. */
+/** Why the server refuses a call, and the callable error code that each reason travels under. */
 export const REFUSAL_CODES = {
   /** With `field`. */
   invalid: "invalid-argument",
@@ -43,7 +43,7 @@ export const refusalDetailsSchema = z.object({
 })
 export type RefusalDetails = z.infer<typeof refusalDetailsSchema>
 
-/** An expected no. Clients word it from `details`; the message is for programmers and logs. */
+/** An expected error. Clients describe it from `details`; the message is for programmers and logs. */
 export class Refusal extends Error {
   constructor(
     message: string,

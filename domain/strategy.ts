@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { knownEntries } from "./utils/forwardCompatible"
 import { clockSchema, idSchema, translationsSchema } from "./values"
 
 const phrase = (max: number): z.ZodString => z.string().trim().min(1).max(max)
@@ -40,16 +41,23 @@ export const strategySchema = z.object({
 })
 export type Strategy = z.infer<typeof strategySchema>
 
+const lessonSchema = translationsSchema.extend({
+  /** Names the subject: a new lesson replaces the one with its id. Format 1 has none. */
+  id: z.string().default(""),
+})
+export type Lesson = z.infer<typeof lessonSchema>
+
 /** What the owner can see of the agent's work on a project. */
 export const agentReportSchema = z.object({
   step: z
     .enum(["readingWebsite", "writingStrategy", "writingDrafts", "delayed", "idle"])
+    .catch("idle")
     .default("idle"),
   /** Why the work is delayed. */
   problem: translationsSchema.optional(),
   websiteUnreadable: z.boolean().default(false),
   /** The parts of the strategy that the owner edited, which the agent never changes. */
-  ownerSet: z.array(strategySchema.keyof()).default([]),
-  lessons: z.array(translationsSchema).default([]),
+  ownerSet: knownEntries(strategySchema.keyof()).default([]),
+  lessons: z.array(lessonSchema).default([]),
 })
 export type AgentReport = z.infer<typeof agentReportSchema>

@@ -1,5 +1,5 @@
-import { sum } from "./sum"
 import type { Task } from "./task"
+import { sum } from "./utils/sum"
 import { isInScope } from "./values"
 
 /**

@@ -1,10 +1,10 @@
 import { chromium } from "@playwright/test"
-import { timing } from "@/theme/timing"
 import { LOCAL } from "@dev/addresses"
-import { leave, runMain } from "@dev/stack/child"
+import { exitAfterChildren, runMain } from "@dev/stack/child"
 import { startStack } from "@dev/stack/startStack"
 import { serveBuilt } from "@dev/stack/web"
 import { TEST_LOGIN } from "@dev/testLogin"
+import { timing } from "@/theme/timing"
 import { Phone } from "../test/journeys/support/Phone"
 import { chromiumOptions } from "./chromium"
 
@@ -38,5 +38,5 @@ runMain(async () => {
   await page.setContent(`<main style="${style}">${pictures.join("")}</main>`)
   await page.locator("main").screenshot({ path: "docs/screens.png" })
   await browser.close()
-  leave(0)
+  exitAfterChildren(0)
 })

@@ -1,7 +1,7 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
 import { EMULATOR_ENVIRONMENT } from "@dev/addresses"
-import { leave, runMain } from "@dev/stack/child"
+import { exitAfterChildren, runMain } from "@dev/stack/child"
 import { startEmulators } from "@dev/stack/emulators"
 
 /** Runs the command in the arguments while the Auth and Firestore emulators are up. */
@@ -10,5 +10,5 @@ runMain(async () => {
   await startEmulators()
   const env = { ...process.env, ...EMULATOR_ENVIRONMENT }
   const [exitCode] = await once(spawn(command, args, { stdio: "inherit", env }), "exit")
-  leave(exitCode ?? 1)
+  exitAfterChildren(exitCode ?? 1)
 })

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { SITE_PAGES } from "@domain/sitePages"
 import { Header, Mark, NotLoaded, Page, Screen, Segments, Text } from "@/components"
-import { Foundation } from "@/components/Foundation"
+import { AppProviders } from "@/components/AppProviders"
 import { OfflineBanner } from "@/components/OfflineBanner"
 import { ServerContext } from "@/hooks/contexts"
 import { useAwaited } from "@/hooks/useAwaited"
 import { useProjects } from "@/hooks/useProjects"
-import type { Identity } from "@/services/server/connection"
+import type { Identity } from "@/models/SessionStore"
 import { $form, $page, $row, spacing } from "@/theme"
 import { NeedsProject, ProjectChoice } from "./components/ProjectChoice"
 import { goTo, NEW_PROJECT, useRoute } from "./hooks/useRoute"
@@ -42,9 +42,9 @@ function CurrentPage({ site, identity }: { site: Site; identity: Identity }): Re
 const Pages = observer(function Pages({ site }: { site: Site }): ReactNode {
   const { t } = useTranslation("site")
   const { page, projectId } = useRoute()
-  if (!site.visit) return <SignUp site={site} />
+  if (!site.signedIn) return <SignUp site={site} />
   return (
-    <ServerContext value={site.visit.server}>
+    <ServerContext value={site.signedIn.server}>
       <Header>
         <View style={$brand}>
           <Mark size={24} />
@@ -60,7 +60,7 @@ const Pages = observer(function Pages({ site }: { site: Site }): ReactNode {
           labelOf={(value) => t(`pages.${value}`)}
           onChoose={(value) => goTo(value, projectId)}
         />
-        <CurrentPage site={site} identity={site.visit.identity} />
+        <CurrentPage site={site} identity={site.signedIn.identity} />
       </Page>
     </ServerContext>
   )
@@ -69,9 +69,9 @@ const Pages = observer(function Pages({ site }: { site: Site }): ReactNode {
 export function SiteRoot({ launching }: { launching: Promise<Site> }): ReactNode {
   const site = useAwaited(launching)
   return (
-    <Foundation>
+    <AppProviders>
       <Screen>{site && <Pages site={site} />}</Screen>
-    </Foundation>
+    </AppProviders>
   )
 }
 

@@ -1,18 +1,18 @@
 import "./i18n"
 import { autorun, observable, runInAction } from "mobx"
 import { getSnapshot } from "mobx-state-tree"
-import { currentLanguage, speak } from "@/i18n"
-import { keepSaved } from "@/models/keepSaved"
+import { currentLanguage, setLanguage } from "@/i18n"
 import { LanguageStore } from "@/models/LanguageStore"
-import { SessionStore } from "@/models/SessionStore"
+import { type Identity, SessionStore } from "@/models/SessionStore"
 import type { HostedService } from "@/services/hosted/hostedService"
 import { ListCache } from "@/services/lists/ListCache"
 import { watchNetwork } from "@/services/network/watchNetwork"
-import type { Connection, Identity } from "@/services/server/connection"
+import type { Connection } from "@/services/server/connection"
 import { Server } from "@/services/server/Server"
-import { Shelf } from "@/services/storage/Shelf"
+import { persistStores } from "@/services/storage/persistStores"
+import { ScopedStorage } from "@/services/storage/ScopedStorage"
 
-interface Visit {
+interface SiteSession {
   identity: Identity
   connection: Connection
   server: Server
@@ -24,11 +24,11 @@ export class Site {
   readonly language = LanguageStore.create()
   /** Whether the last session ended because its account was deleted. */
   accountDeleted = false
-  private readonly current = observable.box<Visit | undefined>(undefined, { deep: false })
+  private readonly current = observable.box<SiteSession | undefined>(undefined, { deep: false })
 
   constructor(readonly hosted: HostedService) {}
 
-  get visit(): Visit | undefined {
+  get signedIn(): SiteSession | undefined {
     return this.current.get()
   }
 
@@ -41,8 +41,8 @@ export class Site {
 
   signOut({ accountDeleted = false } = {}): void {
     this.accountDeleted = accountDeleted
-    this.visit?.server.close()
-    void this.visit?.connection.signOut()
+    this.signedIn?.server.close()
+    void this.signedIn?.connection.signOut()
     this.session.end()
     runInAction(() => this.current.set(undefined))
   }
@@ -51,9 +51,9 @@ export class Site {
 export async function launchSite(hosted: HostedService): Promise<Site> {
   const site = new Site(hosted)
   const { session, language } = site
-  await keepSaved(new Shelf(), { session, language })
+  await persistStores(new ScopedStorage(), { session, language })
   autorun(() => {
-    speak(language.locale)
+    setLanguage(language.locale)
     document.documentElement.lang = currentLanguage()
   })
   const { identity } = getSnapshot(session)

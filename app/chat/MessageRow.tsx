@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type TextStyle, type ViewStyle } from "react-native"
+import { type TextStyle, View, type ViewStyle } from "react-native"
 import type { ChatMessage } from "@domain/message"
 import { Caption, Text } from "@/components"
 import { useToday } from "@/hooks/useClock"
@@ -12,18 +12,18 @@ import { Progress } from "./Progress"
 
 interface MessageRowProps {
   message: ChatMessage
-  opensDay: boolean
+  isFirstOfDay: boolean
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
-  const { message, opensDay } = props
+  const { message, isFirstOfDay } = props
   const { t } = useTranslation()
   const today = useToday()
   const time = formatTime(message.sentAt)
 
   return (
     <View style={$stack}>
-      {opensDay && (
+      {isFirstOfDay && (
         <Text variant="small" tone="secondary" style={$day}>
           {formatDay(message.sentAt, today, "fullDate")}
         </Text>

@@ -11,7 +11,7 @@ import { $wrappingRow } from "@/theme"
 import { TypingDots } from "./TypingDots"
 import { useSend } from "./useSend"
 
-function Setback({ message, text }: { message: ChatMessage; text: string }): ReactNode {
+function RetryNotice({ message, text }: { message: ChatMessage; text: string }): ReactNode {
   const { t } = useTranslation()
   const { outbox } = useNodpost().state
   const { retry, busy } = useSend()
@@ -39,8 +39,8 @@ export function Progress({ message }: { message: ChatMessage }): ReactNode {
   const { answer } = message
   const typing = useClock((now) => answer?.state === "pending" && now < new Date(answer.dueBy))
 
-  if (message.state === "failed") return <Setback message={message} text={t("chat.failed")} />
+  if (message.state === "failed") return <RetryNotice message={message} text={t("chat.failed")} />
   if (typing) return <TypingDots />
   if (!answer || answer.state === "given") return null
-  return <Setback message={message} text={translated(answer.problem, t("chat.noAnswer"))} />
+  return <RetryNotice message={message} text={translated(answer.problem, t("chat.noAnswer"))} />
 }

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react"
+import { type ReactNode, useRef } from "react"
 import { FlatList, View, type ViewStyle } from "react-native"
 import type { ChatMessage } from "@domain/message"
 import { $page, spacing } from "@/theme"
@@ -23,7 +23,7 @@ export function Thread({ messages, loadOlder }: ThreadProps): ReactNode {
     list.current?.scrollToOffset({ offset: Math.max(height + spacing.xl - room.current, 0) })
   }
 
-  function opensDay({ sentAt }: ChatMessage, index: number): boolean {
+  function isFirstOfDay({ sentAt }: ChatMessage, index: number): boolean {
     const earlier = messages[index + 1]
     return !earlier || deviceDay(earlier.sentAt) !== deviceDay(sentAt)
   }
@@ -35,7 +35,7 @@ export function Thread({ messages, loadOlder }: ThreadProps): ReactNode {
       data={messages}
       renderItem={({ item, index }) => (
         <View onLayout={({ nativeEvent }) => reveal(item.id, nativeEvent.layout.height)}>
-          <MessageRow message={item} opensDay={opensDay(item, index)} />
+          <MessageRow message={item} isFirstOfDay={isFirstOfDay(item, index)} />
         </View>
       )}
       onLayout={({ nativeEvent }) => (room.current = nativeEvent.layout.height)}

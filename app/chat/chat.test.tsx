@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { Image, Linking } from "react-native"
-import { DAY_MS, later } from "@domain/days"
+import { DAY_MS, later } from "@domain/utils/days"
 import { anAnnouncement } from "../../test/app/announcement"
 import { UNREACHABLE } from "../../test/app/MemoryServer"
 import {
@@ -17,7 +17,14 @@ import {
 import { aDraft, NOW } from "../../test/support/rows"
 
 const COMPOSER = "Ask your agent"
-const CARDS = [{ type: "draft", refId: "dough", title: "Dough", actions: ["approve", "drop"] }]
+const CARDS = [
+  {
+    type: "draft",
+    refId: "dough",
+    title: "Dough",
+    actions: ["approve", "rewrite", "drop", "open"],
+  },
+]
 
 async function openChat(...messages: object[]) {
   const usual = {
@@ -109,4 +116,28 @@ test("a card's question doesn't stay over another draft that a notification open
   await settle(() => push.press("open", anAnnouncement({ draftId: "new" })))
   // A phone shows a Modal even when the screen that holds it is hidden.
   expect(screen.queryAllByText("Drop this draft?", { includeHiddenElements: true })).toHaveLength(0)
+})
+
+test.each([
+  [
+    ["approve", "rewrite", "drop", "open"],
+    ["Approve", "Rewrite", "Drop"],
+  ],
+  [
+    ["approve", "drop"],
+    ["Approve", "Drop"],
+  ],
+  [["open"], ["Open"]],
+])("a card with the actions %j has the buttons %j", async (actions, buttons) => {
+  await openChat({ cards: [{ ...CARDS[0], actions }] })
+  const isShown = (name) => screen.queryByRole("button", { name })
+  expect(["Approve", "Rewrite", "Drop", "Open"].filter(isShown)).toEqual(buttons)
+})
+
+test("a flagged draft's card leads to the full view instead of approving", async () => {
+  const { server } = await openChat({ cards: CARDS })
+  await settle(() => server.put("drafts", { id: "dough", flags: [{ type: "mood", text: "" }] }))
+  expect(shows("Check this post")).toBe(true)
+  expect(screen.queryByRole("button", { name: "Approve" })).toBeNull()
+  expect(control("Open")).toBeEnabled()
 })

@@ -3,7 +3,7 @@ import type { ChatMessage } from "@domain/message"
 import { useNodpost } from "@/hooks/contexts"
 import { useOperation } from "@/hooks/useOperation"
 import { currentLanguage } from "@/i18n"
-import { describeFailure } from "@/i18n/describeFailure"
+import { describeFailure } from "@/services/server/describeFailure"
 import { deviceTimeZone } from "@/utils/deviceDays"
 
 type Outgoing = Pick<ChatMessage, "id" | "projectId" | "text" | "state">
@@ -19,7 +19,7 @@ export function useSend(): Sending {
   const { outbox, toast } = useNodpost().state
   const { run, busy } = useOperation("sendMessage")
 
-  async function deliver({ id, projectId, text, state }: Outgoing): Promise<void> {
+  async function sendMessage({ id, projectId, text, state }: Outgoing): Promise<void> {
     if (state !== "sent") outbox.post({ id, projectId, text })
     const timeZone = deviceTimeZone()
     const outcome = await run({ id, projectId, text, locale: currentLanguage(), timeZone })
@@ -28,8 +28,8 @@ export function useSend(): Sending {
   }
 
   return {
-    send: (projectId, text) => deliver({ id: randomUUID(), projectId, text, state: "sending" }),
-    retry: deliver,
+    send: (projectId, text) => sendMessage({ id: randomUUID(), projectId, text, state: "sending" }),
+    retry: sendMessage,
     busy,
   }
 }

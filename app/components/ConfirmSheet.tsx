@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { useSettled } from "@/hooks/useSettled"
+import { useTapGuard } from "@/hooks/useTapGuard"
 import { Button } from "./Button"
 import { Sheet } from "./Sheet"
 import { Text } from "./Text"
@@ -19,7 +19,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   const { title, text, action, variant = "danger", disabled, onConfirm, onClose } = props
   const { t } = useTranslation()
   // The second tap of a double tap lands where this button has just appeared.
-  const settled = useSettled(title)
+  const settled = useTapGuard(title)
 
   function confirm(): void {
     onClose()

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from "react"
-import { View, type TextInputProps, type TextStyle, type ViewStyle } from "react-native"
+import { type ReactNode, useState } from "react"
+import { type TextInputProps, type TextStyle, View, type ViewStyle } from "react-native"
 import { $shrink, $spreadRow, $stack, colors, radii, sizes } from "@/theme"
 import { Input } from "./Input"
 import { ErrorLine } from "./Notice"
@@ -8,7 +8,7 @@ import { Caption, Text, type TextProps } from "./Text"
 export interface FieldProps extends TextInputProps {
   label: string
   labelVariant?: TextProps["variant"]
-  /** Stands opposite the label: a count, say. */
+  /** Shown opposite the label, such as a count. */
   aside?: string
   hint?: string
   error?: string

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, View, type TextStyle, type ViewStyle } from "react-native"
+import { ActivityIndicator, type TextStyle, View, type ViewStyle } from "react-native"
 import { useOnline } from "@/hooks/useOnline"
 import { colors, spacing } from "@/theme"
 import { Text } from "./Text"
@@ -11,7 +11,7 @@ interface PlaceholderProps {
   children?: ReactNode
 }
 
-/** Stands where content would be, and says what to do next. */
+/** Shown in the place of missing content, and says what to do next. */
 export function Placeholder({ title, hint, children }: PlaceholderProps): ReactNode {
   return (
     <View style={$placeholder}>

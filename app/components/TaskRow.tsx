@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native"
 import { selectionAsync } from "expo-haptics"
 import { memo, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type TextStyle, type ViewStyle } from "react-native"
+import { type TextStyle, View, type ViewStyle } from "react-native"
+import type { Card } from "@domain/message"
 import { SITE_PAGES } from "@domain/sitePages"
 import type { Task } from "@domain/task"
 import { useNodpost } from "@/hooks/contexts"
@@ -15,8 +16,17 @@ import { Check } from "./icons"
 import { Caption, Text } from "./Text"
 import { Touchable } from "./Touchable"
 
+interface TaskRowProps {
+  task: Task
+  /** What a chat card allows. Elsewhere a task can be both ticked and opened. */
+  actions?: Card["actions"]
+}
+
 /** The box only ticks the task. The rest of the row opens what the task is about. */
-export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNode {
+export const TaskRow = memo(function TaskRow({
+  task,
+  actions = ["done", "open"],
+}: TaskRowProps): ReactNode {
   const { t } = useTranslation()
   const { ticks } = useNodpost().state
   const navigation = useNavigation()
@@ -46,6 +56,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNod
         role="checkbox"
         aria-checked={task.done}
         aria-label={title}
+        disabled={!actions.includes("done")}
         onPress={toggle}
         style={$boxTarget}
       >
@@ -53,7 +64,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNod
           {task.done && <Icon glyph={Check} tone="inverted" small />}
         </View>
       </Touchable>
-      <Touchable onPress={open} style={$body}>
+      <Touchable disabled={!actions.includes("open")} onPress={open} style={$body}>
         <View style={$what}>
           <Text tone={task.done ? "secondary" : "plain"} style={task.done && $struck}>
             {title}

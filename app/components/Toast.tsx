@@ -1,5 +1,5 @@
 import { observer } from "mobx-react-lite"
-import { useEffect, type ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useNodpost } from "@/hooks/contexts"
@@ -9,7 +9,7 @@ import { Check, Info } from "./icons"
 import { useAnnouncement } from "./Notice"
 import { Text } from "./Text"
 
-/** Lies over the header, where it hides no button of the round, and lets taps through. */
+/** Lies over the header, where it covers no draft's buttons, and lets taps through. */
 export const Toast = observer(function Toast(): ReactNode {
   const { toast } = useNodpost().state
   const { message } = toast

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from "react"
-import { SECOND_MS } from "@domain/days"
+import { SECOND_MS } from "@domain/utils/days"
 import { deviceDay } from "@/utils/deviceDays"
-import { whenAppTurns } from "@/utils/foreground"
-import { stopAll, type Stop } from "@/utils/stop"
+import { onAppState } from "@/utils/foreground"
+import { type Stop, stopAll } from "@/utils/stop"
 
 const TICK_MS = 5 * SECOND_MS
 
@@ -13,7 +13,7 @@ function subscribe(reader: () => void): Stop {
   if (readers.size === 0) {
     const tick = (): void => readers.forEach((read) => read())
     const timer = setInterval(tick, TICK_MS)
-    stopTicking = stopAll(() => clearInterval(timer), whenAppTurns("active", tick))
+    stopTicking = stopAll(() => clearInterval(timer), onAppState("active", tick))
   }
   readers.add(reader)
   return () => {

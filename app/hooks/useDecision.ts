@@ -1,21 +1,20 @@
+import { useMutation } from "@tanstack/react-query"
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics"
 import { t } from "i18next"
-import { useState } from "react"
-import { describeFailure } from "@/i18n/describeFailure"
 import { describeTiming } from "@/i18n/describeTiming"
-import { decide, type Decision } from "@/services/drafts/decide"
+import { decideDraft, type Decision } from "@/services/drafts/decideDraft"
+import { describeFailure } from "@/services/server/describeFailure"
 import { useNodpost, useServer } from "./contexts"
 import type { EditedDraft } from "./useEditedDraft"
 import { useObserved } from "./useObserved"
-import { useOneAtATime } from "./useOneAtATime"
 import { useOnline } from "./useOnline"
-import { useSettled } from "./useSettled"
+import { useTapGuard } from "./useTapGuard"
 
-export interface Deciding {
-  carryOut: (seen: EditedDraft, decision: Decision) => void
-  underWay: Decision["move"] | undefined
+export interface DraftDecision {
+  decide: (seen: EditedDraft, decision: Decision) => void
+  pendingMove: Decision["move"] | undefined
   /** For each button that decides. */
-  gate: { disabled: boolean; held: boolean }
+  buttonState: { disabled: boolean; held: boolean }
 }
 
 export interface DecisionOptions {
@@ -36,35 +35,41 @@ function confirmation(draft: EditedDraft, decision: Decision): string {
 export function useDecision(
   draft: EditedDraft,
   { place, onDecided }: DecisionOptions = {},
-): Deciding {
-  const { edits, round, toast } = useNodpost().state
+): DraftDecision {
+  const { edits, review, toast } = useNodpost().state
   const server = useServer()
+  const { client } = server.lists.cache
   const online = useOnline()
-  const [busy, run] = useOneAtATime()
-  const [move, setMove] = useState<Decision["move"]>()
-  // Whatever has just appeared, changed or slid under the thumb takes no tap yet.
-  const decisions = useObserved(() => round.decisions)
-  const settled = useSettled([draft.id, draft.revision, place, decisions].join())
+  // A button that has just appeared, changed or moved ignores taps for a moment.
+  const decisions = useObserved(() => review.decisions)
+  const takesTaps = useTapGuard([draft.id, draft.revision, place, decisions].join())
 
-  async function send(seen: EditedDraft, decision: Decision): Promise<void> {
-    setMove(decision.move)
-    const text = seen.edited ? seen.text : undefined
-    const outcome = await decide(
-      server,
-      { draftId: seen.id, revision: seen.revision, text },
-      decision,
-    )
-    round.noteDecision()
-    if (outcome.kind !== "ok") return toast.warn(describeFailure(outcome))
-    edits.forget(seen.id)
-    toast.say(confirmation(seen, decision))
-    void notificationAsync(NotificationFeedbackType.Success)
-    onDecided?.()
-  }
+  const mutationKey = ["decideDraft", draft.id]
+  const { mutate, isPending, variables } = useMutation(
+    {
+      mutationKey,
+      mutationFn: ({ seen, decision }: { seen: EditedDraft; decision: Decision }) => {
+        const text = seen.edited ? seen.text : undefined
+        return decideDraft(server, { draftId: seen.id, revision: seen.revision, text }, decision)
+      },
+      onSuccess(outcome, { seen, decision }) {
+        review.countDecision()
+        if (outcome.kind !== "ok") return toast.warn(describeFailure(outcome))
+        edits.forget(seen.id)
+        toast.say(confirmation(seen, decision))
+        void notificationAsync(NotificationFeedbackType.Success)
+        onDecided?.()
+      },
+    },
+    client,
+  )
 
   return {
-    carryOut: (seen, decision) => run(() => send(seen, decision)),
-    underWay: busy ? move : undefined,
-    gate: { disabled: !online, held: busy || !settled },
+    decide(seen, decision) {
+      // The second of two quick taps comes before `isPending` is rendered.
+      if (client.isMutating({ mutationKey }) === 0) mutate({ seen, decision })
+    },
+    pendingMove: isPending ? variables.decision.move : undefined,
+    buttonState: { disabled: !online, held: isPending || !takesTaps },
   }
 }

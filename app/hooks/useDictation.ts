@@ -3,14 +3,14 @@ import { t } from "i18next"
 import { useEffect, useRef, useState } from "react"
 import type { RefusalDetails } from "@domain/refusal"
 import { currentLanguage } from "@/i18n"
-import { describeFailure } from "@/i18n/describeFailure"
 import { record } from "@/services/dictation/record"
+import { describeFailure } from "@/services/server/describeFailure"
 import { refusalOf } from "@/services/server/outcome"
-import { whenAppTurns } from "@/utils/foreground"
+import { onAppState } from "@/utils/foreground"
 import { stopAll } from "@/utils/stop"
 import { useNodpost } from "./contexts"
-import { useOneAtATime } from "./useOneAtATime"
 import { useOperation } from "./useOperation"
+import { useSingleFlight } from "./useSingleFlight"
 
 type Progress =
   | { phase: "idle" | "recording" | "transcribing" | "hold" | "denied" }
@@ -28,7 +28,7 @@ export function useDictation(target: Target): Dictation {
   const { system } = useNodpost().services
   const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY)
   const transcribe = useOperation("transcribe")
-  const [, run] = useOneAtATime()
+  const [, run] = useSingleFlight()
   const [progress, setProgress] = useState<Progress>({ phase: "idle" })
   const letGo = useRef<() => void>(undefined)
   /** What was said into a field that has closed goes nowhere. */
@@ -37,7 +37,7 @@ export function useDictation(target: Target): Dictation {
   useEffect(() => {
     closed.current = false
     const end = (): void => letGo.current?.()
-    return stopAll(whenAppTurns("background", end), end, () => (closed.current = true))
+    return stopAll(onAppState("background", end), end, () => (closed.current = true))
   }, [])
 
   async function dictate(): Promise<Progress> {

@@ -12,9 +12,9 @@ export function useLinks(): Links {
   const { services, sessions, state } = useNodpost()
 
   function openLink(url: string): void {
-    const complain = (): void => state.toast.warn(t("common.linkFailed"))
-    if (isWebLink(url)) services.system.openLink(url).catch(complain)
-    else complain()
+    const showError = (): void => state.toast.warn(t("common.linkFailed"))
+    if (isWebLink(url)) services.system.openLink(url).catch(showError)
+    else showError()
   }
 
   function openSite(page: SitePage, projectId?: string): void {

@@ -1,11 +1,11 @@
 import { skipToken, useQuery } from "@tanstack/react-query"
 import { useEffect, useState } from "react"
 import {
-  LONGEST_LIST,
-  PAGE_SIZE,
   type ListName,
   type ListParams,
   type ListRow,
+  LONGEST_LIST,
+  PAGE_SIZE,
 } from "@domain/lists"
 import { ALL_PROJECTS } from "@domain/values"
 import { listKey } from "@/services/lists/ListCache"
@@ -32,7 +32,7 @@ export function useList<Name extends ListName>(
     lists.cache.client,
   )
   if (data) return { rows: data, loadedAt: dataUpdatedAt }
-  const rows = lists.cache.shareOfAll(name, queryKey[1])
+  const rows = lists.cache.filterFromAllProjects(name, queryKey[1])
   return { rows, loadedAt: rows && lists.cache.loadedAt([name, ALL_PROJECTS]) }
 }
 

@@ -10,8 +10,8 @@ export function useProjects(): Project[] | undefined {
 
 /** The chosen project's id, or "all", also where the chosen one has been deleted. */
 export function useScope(): string {
-  const { round } = useNodpost().state
-  const chosen = useObserved(() => round.scope)
+  const { review } = useNodpost().state
+  const chosen = useObserved(() => review.scope)
   const deleted = useProjects()?.every(({ id }) => id !== chosen)
   return deleted ? ALL_PROJECTS : chosen
 }

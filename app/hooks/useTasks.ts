@@ -3,11 +3,11 @@ import { todaysTasks } from "@domain/todaysTasks"
 import { deviceMidnight } from "@/utils/deviceDays"
 import { useNodpost } from "./contexts"
 import { useToday } from "./useClock"
-import { useList, type Loaded } from "./useList"
+import { type Loaded, useList } from "./useList"
 import { useObserved } from "./useObserved"
 import { useScope } from "./useProjects"
 
-/** Lays the ticks that the server hasn't answered yet over its tasks. */
+/** Applies the queued ticks to the server's tasks. */
 export function useQueuedTicks(): (task: Task) => Task {
   const { ticks } = useNodpost().state
   const pending = useObserved(() => ticks.pending)

@@ -168,6 +168,7 @@ export const de: typeof en = {
       date: "Datum prüfen",
       link: "Link prüfen",
       mention: "Erwähnung prüfen",
+      unknown: "Beitrag prüfen",
     },
     goesOut: "Geht {{when}} raus",
     dueByHand: "Du postest {{when}} selbst",

@@ -1,5 +1,6 @@
 import { t } from "i18next"
 import { isLate } from "@domain/approval"
+import { CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
 import { deviceDay } from "@/utils/deviceDays"
 import { phraseMoment } from "./format"
@@ -10,5 +11,5 @@ export function describeTiming(draft: Draft, now: Date): string {
   const moment = phraseMoment(scheduledAt, deviceDay(now))
   if (status === "waiting" && isLate(draft, now)) return t("draft.wasDue", { when: moment })
   const when = new Date(scheduledAt) > now ? moment : t("draft.rightAway")
-  return t(channelType === "manual" ? "draft.dueByHand" : "draft.goesOut", { when })
+  return t(CHANNEL_TYPES[channelType].postedByHand ? "draft.dueByHand" : "draft.goesOut", { when })
 }

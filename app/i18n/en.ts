@@ -166,6 +166,7 @@ export const en = {
       date: "Check the date",
       link: "Check the link",
       mention: "Check the mention",
+      unknown: "Check this post",
     },
     goesOut: "Goes out {{when}}",
     dueByHand: "Yours to post {{when}}",

@@ -3,7 +3,7 @@ import "intl-pluralrules"
 import { getLocales } from "expo-localization"
 import i18next from "i18next"
 import { initReactI18next } from "react-i18next"
-import { languageSchema, type Language, type Translations } from "@domain/values"
+import { type Language, languageSchema, type Translations } from "@domain/values"
 import type { Locale } from "@/models/LanguageStore"
 import { de } from "./de"
 import { en } from "./en"
@@ -39,7 +39,7 @@ export function currentLanguage(): Language {
   return i18next.language as Language
 }
 
-export function speak(locale: Locale): void {
+export function setLanguage(locale: Locale): void {
   const language = languageFor(locale)
   if (language !== currentLanguage()) void i18next.changeLanguage(language)
 }

@@ -1,9 +1,9 @@
-import { types, type Instance } from "mobx-state-tree"
+import { type Instance, types } from "mobx-state-tree"
 import { EditStore } from "./EditStore"
 import { LanguageStore } from "./LanguageStore"
 import { NotificationStore } from "./NotificationStore"
 import { Outbox } from "./Outbox"
-import { RoundStore } from "./RoundStore"
+import { ReviewStore } from "./ReviewStore"
 import { SessionStore } from "./SessionStore"
 import { TickQueue } from "./TickQueue"
 import { ToastStore } from "./ToastStore"
@@ -13,7 +13,7 @@ export const DeviceStateModel = types.model("DeviceState", {
   session: types.optional(SessionStore, {}),
   language: types.optional(LanguageStore, {}),
   toast: types.optional(ToastStore, {}),
-  round: types.optional(RoundStore, {}),
+  review: types.optional(ReviewStore, {}),
   ticks: types.optional(TickQueue, {}),
   edits: types.optional(EditStore, {}),
   outbox: types.optional(Outbox, {}),

@@ -1,5 +1,6 @@
 import { types } from "mobx-state-tree"
-import type { Permission } from "@/services/push/PushChannel"
+
+export type Permission = "granted" | "denied" | "undetermined"
 
 export const NotificationStore = types
   .model("Notifications", {
@@ -24,7 +25,7 @@ export const NotificationStore = types
     allowInlineApproval(approveInline: boolean): void {
       self.approveInline = approveInline
     },
-    noteAccess({ permission, token }: { permission: Permission; token: string }): void {
+    setAccess({ permission, token }: { permission: Permission; token: string }): void {
       self.permission = permission
       self.token = token
     },

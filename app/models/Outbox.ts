@@ -14,7 +14,7 @@ const UnsentModel = types.model("Unsent", {
 /** The owner's side of the chat that no list from the server shows yet. */
 export const Outbox = types
   .model("Outbox", {
-    /** What stands in the composer, by thread. */
+    /** The composer's text, by thread. */
     typed: types.map(types.string),
     unsent: types.map(UnsentModel),
   })

@@ -1,5 +1,13 @@
 import { types } from "mobx-state-tree"
-import type { Identity } from "@/services/server/connection"
+
+/** Who is signed in, and where. */
+export interface Identity {
+  mode: "hosted" | "self"
+  serverUrl: string
+  userId: string
+  email: string
+  siteUrl?: string
+}
 
 const IdentityModel = types.model("Identity", {
   mode: types.enumeration(["hosted", "self"]),
@@ -9,7 +17,7 @@ const IdentityModel = types.model("Identity", {
   siteUrl: types.maybe(types.string),
 })
 
-/** Who is signed in. The tokens are with Firebase Auth or in the vault, never here. */
+/** Who is signed in. The tokens are with Firebase Auth or in the token storage, never here. */
 export const SessionStore = types
   .model("Session", {
     /** Outlasts an expired session, so that Sign-in can fill in the address and the e-mail. */

@@ -9,19 +9,19 @@ import { ChevronRight, X } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
 import { $fill, $row, colors, spacing } from "@/theme"
 
-/** Offered, never opened: the owner decides whether the round goes on. */
+/** Offers the next waiting draft without opening it. */
 export const NextDraftOffer = observer(function NextDraftOffer(props: {
   draft?: Draft
 }): ReactNode {
   const { draft } = props
   const { t } = useTranslation()
-  const { round } = useNodpost().state
+  const { review } = useNodpost().state
   const navigation = useNavigation()
-  if (!round.offersNext || !draft) return null
+  if (!review.offersNext || !draft) return null
 
   return (
     <View style={$offer}>
-      <IconButton icon={X} label={t("common.close")} onPress={() => round.offerNext(false)} />
+      <IconButton icon={X} label={t("common.close")} onPress={() => review.offerNext(false)} />
       <Touchable onPress={() => navigation.navigate("Draft", { draftId: draft.id })} style={$open}>
         <View style={$fill}>
           <Text variant="strong">{t("approvals.next")}</Text>

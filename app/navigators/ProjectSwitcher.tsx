@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { ALL_PROJECTS } from "@domain/values"
@@ -10,7 +10,7 @@ import { $fill, $listRow, $row, $shrink, spacing } from "@/theme"
 
 export function ProjectSwitcher(): ReactNode {
   const { t } = useTranslation()
-  const { round } = useNodpost().state
+  const { review } = useNodpost().state
   const scope = useScope()
   const [choosing, setChoosing] = useState(false)
   const choices = [
@@ -21,7 +21,7 @@ export function ProjectSwitcher(): ReactNode {
 
   function choose(id: string): void {
     setChoosing(false)
-    round.chooseScope(id)
+    review.chooseScope(id)
   }
 
   return (

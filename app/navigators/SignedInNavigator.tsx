@@ -1,12 +1,12 @@
 import {
   DarkTheme,
   NavigationContainer,
-  useNavigationContainerRef,
   type Theme,
+  useNavigationContainerRef,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { autorun } from "mobx"
-import { useEffect, useState, type ReactNode } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { enableScreens } from "react-native-screens"
 import { CrashGuard } from "@/components/CrashGuard"
 import { useNodpost } from "@/hooks/contexts"
@@ -26,18 +26,18 @@ const Stack = createNativeStackNavigator<StackRoutes>()
 const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } }
 
 export function SignedInNavigator(): ReactNode {
-  const { round } = useNodpost().state
+  const { review } = useNodpost().state
   const container = useNavigationContainerRef<StackRoutes>()
   const [ready, setReady] = useState(false)
 
   useEffect(
     () =>
       autorun(() => {
-        if (!ready || !round.draftToOpen) return
-        container.navigate("Draft", { draftId: round.draftToOpen })
-        round.askToOpen(undefined)
+        if (!ready || !review.draftToOpen) return
+        container.navigate("Draft", { draftId: review.draftToOpen })
+        review.askToOpen(undefined)
       }),
-    [container, ready, round],
+    [container, ready, review],
   )
 
   return (

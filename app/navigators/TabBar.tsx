@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { Icon, Text, Touchable } from "@/components"
-import { CalendarDays, Inbox, ListChecks, MessageSquare, type LucideIcon } from "@/components/icons"
+import { CalendarDays, Inbox, ListChecks, type LucideIcon, MessageSquare } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
 import { useWaiting } from "@/hooks/useWaiting"
 import { colors, radii, sizes, spacing } from "@/theme"
@@ -22,7 +22,7 @@ const LABEL_GROWTH = 1.2
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation()
-  const { round } = useNodpost().state
+  const { review } = useNodpost().state
   const { rows, total } = useWaiting()
 
   return (
@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               aria-selected={selected}
               aria-label={count ? `${label}, ${t("approvals.waitingCount", { count })}` : label}
               onPress={() => {
-                round.offerNext(false)
+                review.offerNext(false)
                 navigation.navigate(name)
               }}
               style={$tab}

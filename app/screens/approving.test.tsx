@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
-import { HOUR_MS, later } from "@domain/days"
+import { HOUR_MS, later } from "@domain/utils/days"
 import { UNREACHABLE } from "../../test/app/MemoryServer"
 import {
   control,

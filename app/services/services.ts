@@ -1,6 +1,7 @@
 import type { HostedService } from "./hosted/hostedService"
 import type { WatchNetwork } from "./network/watchNetwork"
 import type { OwnServerService } from "./ownServer/ownServerService"
+import type { LocalNotifier } from "./push/LocalNotifier"
 import type { PushChannel } from "./push/PushChannel"
 import type { System } from "./system/system"
 
@@ -9,6 +10,7 @@ export interface Services {
   hosted: HostedService
   ownServer: OwnServerService
   push: PushChannel
+  notifier: LocalNotifier
   system: System
   watchNetwork: WatchNetwork
 }

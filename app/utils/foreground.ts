@@ -5,9 +5,9 @@ export function isInBackground(): boolean {
   return AppState.currentState === "background"
 }
 
-export function whenAppTurns(wanted: "active" | "background", react: () => void): Stop {
+export function onAppState(wanted: "active" | "background", listener: () => void): Stop {
   const subscription = AppState.addEventListener("change", (state) => {
-    if (state === wanted) react()
+    if (state === wanted) listener()
   })
   return () => subscription.remove()
 }

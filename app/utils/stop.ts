@@ -1,4 +1,4 @@
-/** Ends whatever the function that returned it began. */
+/** Undoes a subscription, a timer or the like. */
 export type Stop = () => void
 
 export function stopAll(...stops: Stop[]): Stop {

@@ -1,13 +1,13 @@
 import { observer } from "mobx-react-lite"
-import { useEffect, useState, type ReactNode } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { ScrollView, View, type ViewStyle } from "react-native"
-import { SECOND_MS } from "@domain/days"
+import { SECOND_MS } from "@domain/utils/days"
 import { Button, Caption, Link, Section, Text } from "@/components"
 import type { Nodpost } from "@/launch"
 import { $wrappingRow, spacing } from "@/theme"
 import type { ReceivedMail } from "../standIns/mailbox"
 import { codeIn, TEST_LOGIN } from "../testLogin"
-import { addresses, closeApp, phone, setPhone } from "./pretendPhone"
+import { addresses, closeApp, phone, setPhone } from "./simulatedPhone"
 
 function useLatestCode(): string | undefined {
   const [code, setCode] = useState<string>()

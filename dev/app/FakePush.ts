@@ -1,9 +1,11 @@
 import { observable, runInAction } from "mobx"
 import type { Announcement } from "@domain/push"
-import type { Permission, Press, PushChannel } from "@/services/push/PushChannel"
+import type { Permission } from "@/models/NotificationStore"
+import type { LocalNotifier } from "@/services/push/LocalNotifier"
+import type { Press, PushChannel } from "@/services/push/PushChannel"
 
 /** A phone's notifications, for the browser and for tests. */
-export class FakePush implements PushChannel {
+export class FakePush implements PushChannel, LocalNotifier {
   readonly platform = "android"
   /** By draft. */
   readonly shown = observable.map<string, Announcement>({}, { deep: false })
@@ -16,7 +18,7 @@ export class FakePush implements PushChannel {
   constructor(readonly token: string) {}
 
   /** The "new draft" event. */
-  async deliver(announcement: Announcement): Promise<void> {
+  async receive(announcement: Announcement): Promise<void> {
     await this.receiver?.(announcement)
   }
 
@@ -38,7 +40,7 @@ export class FakePush implements PushChannel {
     return { permission: this.answer, token: this.registered ? this.token : "" }
   }
 
-  async unregister(): Promise<void> {
+  async reset(): Promise<void> {
     this.registered = false
     runInAction(() => this.shown.clear())
   }
@@ -56,5 +58,5 @@ export class FakePush implements PushChannel {
   }
 
   /** The tray takes its words from the app's language. */
-  async setWords(): Promise<void> {}
+  async setLabels(): Promise<void> {}
 }

@@ -1,19 +1,19 @@
 import type { ReactNode } from "react"
 import type { ViewStyle } from "react-native"
 import { Mark, Text, Touchable } from "@/components"
-import { Foundation } from "@/components/Foundation"
+import { AppProviders } from "@/components/AppProviders"
 import { spacing } from "@/theme"
-import { setPhone } from "./pretendPhone"
+import { setPhone } from "./simulatedPhone"
 
 /** What the pretend phone shows while the app is closed. */
 export function HomeScreen(): ReactNode {
   return (
-    <Foundation>
+    <AppProviders>
       <Touchable onPress={() => setPhone("appClosed", false)} style={$icon}>
         <Mark size={56} />
         <Text variant="small">Open Nodpost</Text>
       </Touchable>
-    </Foundation>
+    </AppProviders>
   )
 }
 

@@ -6,7 +6,7 @@ import type { Announcement } from "@domain/push"
 import { Button, Text, Touchable } from "@/components"
 import { $card, $spreadRow, colors, spacing } from "@/theme"
 import type { FakePush } from "./FakePush"
-import { setPhone } from "./pretendPhone"
+import { setPhone } from "./simulatedPhone"
 
 export const NotificationTray = observer(function NotificationTray(props: {
   push: FakePush

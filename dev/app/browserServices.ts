@@ -1,17 +1,18 @@
 import { reaction } from "mobx"
+import type { Identity } from "@/models/SessionStore"
 import { browserPersistence } from "@/services/hosted/persistence"
 import { watchNetwork, type WatchNetwork } from "@/services/network/watchNetwork"
 import { ownServerService } from "@/services/ownServer/ownServerService"
-import type { PushChannel } from "@/services/push/PushChannel"
-import type { Connection, Identity } from "@/services/server/connection"
+import type { Connection } from "@/services/server/connection"
 import type { Services } from "@/services/services"
-import type { Vault } from "@/services/storage/vault"
+import type { TokenStorage } from "@/services/storage/tokenStorage"
 import type { System } from "@/services/system/system"
 import { stopAll } from "@/utils/stop"
 import { emulatedHosted } from "./emulatedHosted"
-import { phone } from "./pretendPhone"
+import type { FakePush } from "./FakePush"
+import { phone } from "./simulatedPhone"
 
-const vault: Vault = {
+const tokenStorage: TokenStorage = {
   read: async () => localStorage.getItem("vault"),
   write: async (value) => localStorage.setItem("vault", value),
   erase: async () => localStorage.removeItem("vault"),
@@ -30,7 +31,7 @@ const system: System = {
   },
 }
 
-const watchPretendNetwork: WatchNetwork = (report) =>
+const watchSimulatedNetwork: WatchNetwork = (report) =>
   stopAll(
     watchNetwork((hasNetwork) => report(hasNetwork && !phone.offline)),
     reaction(
@@ -55,12 +56,13 @@ function cutWhenOffline<Service extends { connect: (identity: Identity) => Conne
   return { ...service, connect }
 }
 
-export function browserServices(push: PushChannel): Services {
+export function browserServices(push: FakePush): Services {
   return {
     hosted: cutWhenOffline(emulatedHosted(location.hostname, browserPersistence())),
-    ownServer: cutWhenOffline(ownServerService(vault)),
+    ownServer: cutWhenOffline(ownServerService(tokenStorage)),
     push,
+    notifier: push,
     system,
-    watchNetwork: watchPretendNetwork,
+    watchNetwork: watchSimulatedNetwork,
   }
 }

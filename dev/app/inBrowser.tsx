@@ -10,8 +10,8 @@ import { DevPanel } from "./DevPanel"
 import { FakePush } from "./FakePush"
 import { HomeScreen } from "./HomeScreen"
 import { NotificationTray } from "./NotificationTray"
-import { phone, pushToken } from "./pretendPhone"
 import { relayPushes } from "./relayPushes"
+import { phone, pushToken } from "./simulatedPhone"
 
 /** From this width on, `public/index.html` keeps the app as narrow as a phone. */
 const WIDE = 800

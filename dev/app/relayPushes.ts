@@ -1,9 +1,9 @@
-import { SECOND_MS } from "@domain/days"
+import { SECOND_MS } from "@domain/utils/days"
 import type { DeliveredPush } from "../standIns/pushGateway"
 import type { FakePush } from "./FakePush"
-import { addresses, phone } from "./pretendPhone"
+import { addresses, phone } from "./simulatedPhone"
 
-/** Plays Google's part: brings what the stand-in gateway was sent to this browser, once each. */
+/** Replaces the push service: forwards what the stand-in gateway was sent to this browser, once each. */
 export function relayPushes(push: FakePush): void {
   async function relay(): Promise<void> {
     if (!push.registered || phone.offline || !navigator.onLine) return
@@ -12,7 +12,7 @@ export function relayPushes(push: FakePush): void {
       const mark = `delivered ${announcement?.draftId}`
       if (token !== push.token || !announcement || localStorage[mark]) continue
       localStorage[mark] = true
-      await push.deliver(announcement)
+      await push.receive(announcement)
     }
   }
   setInterval(() => relay().catch(console.warn), SECOND_MS)

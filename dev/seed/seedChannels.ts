@@ -1,11 +1,11 @@
 import type { Channel } from "@domain/channel"
 import { saveToken } from "@functions/channels/credentials"
-import type { Access } from "@functions/channels/driver"
-import { DRIVERS } from "@functions/channels/drivers"
+import type { Access } from "@functions/channels/driver/driver"
+import { driverFor } from "@functions/channels/drivers"
 import type { SampleChannel } from "./business"
-import { channelId, put, type Channels, type Plot } from "./plot"
+import { channelId, type Channels, put, type SeedContext } from "./seedContext"
 
-function openStandIn({ stack, handle, project }: Plot, { type }: SampleChannel): Access {
+function openStandIn({ stack, handle, project }: SeedContext, { type }: SampleChannel): Access {
   if (type === "manual") return {}
   if (type === "webhook") return stack.webhooks.addHook({ name: `${handle}_forum` })
   const { token } = stack.mastodon.addAccount({ handle, displayName: project.name })
@@ -13,13 +13,13 @@ function openStandIn({ stack, handle, project }: Plot, { type }: SampleChannel):
 }
 
 /** Written directly, since `connectChannel` would set the agent to work. */
-export async function seedChannels(plot: Plot): Promise<Channels> {
-  const { stack, batch, uid, business, project } = plot
+export async function seedChannels(seed: SeedContext): Promise<Channels> {
+  const { stack, batch, uid, business, project } = seed
   const channels: Channels = new Map()
   for (const sample of business.channels) {
-    const access = openStandIn(plot, sample)
+    const access = openStandIn(seed, sample)
     const channel: Channel = {
-      ...(await DRIVERS[sample.type].identify(stack.runtime, access)),
+      ...(await driverFor(sample.type).identify(stack.runtime, access)),
       id: channelId(business, sample),
       projectId: project.id,
       type: sample.type,
@@ -28,7 +28,7 @@ export async function seedChannels(plot: Plot): Promise<Channels> {
       state: "connected",
       createdAt: project.createdAt,
     }
-    put(plot, "channels", channel)
+    put(seed, "channels", channel)
     if (access.token) saveToken(batch, stack.runtime, uid, channel, access.token)
     channels.set(sample, channel)
   }

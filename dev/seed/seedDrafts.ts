@@ -1,19 +1,19 @@
-import { DAY_MS, dayIn, HOUR_MS, instantAt, later, MINUTE_MS, shiftDay } from "@domain/days"
 import type { Draft } from "@domain/draft"
+import { DAY_MS, dayIn, HOUR_MS, instantAt, later, MINUTE_MS, shiftDay } from "@domain/utils/days"
 import { composeDraft, type NewDraft } from "@functions/drafts/createDraft"
 import type { SamplePost } from "./business"
-import { put, type Channels, type Plot } from "./plot"
+import { type Channels, put, type SeedContext } from "./seedContext"
 
 const HISTORY_DAYS = 28
 
-type Particulars = Pick<NewDraft, "id" | "scheduledAt"> & Partial<NewDraft>
+type DraftFields = Pick<NewDraft, "id" | "scheduledAt"> & Partial<NewDraft>
 
 async function draftOf(
-  { stack, project }: Plot,
+  { stack, project }: SeedContext,
   channels: Channels,
   sample: SamplePost,
   written: Date,
-  particulars: Particulars,
+  particulars: DraftFields,
 ): Promise<Draft> {
   const { language } = project
   const { question } = sample
@@ -38,14 +38,14 @@ async function draftOf(
 }
 
 /** Four weeks of posts, each of which can be read on its stand-in channel. */
-export function seedHistory(plot: Plot, channels: Channels): Promise<Draft[]> {
-  const { stack, business, project, handle, today } = plot
+export function seedHistory(seed: SeedContext, channels: Channels): Promise<Draft[]> {
+  const { stack, business, project, handle, today } = seed
   const gap = (HISTORY_DAYS - 1) / (business.history.length - 1)
   const seeded = business.history.map(async (sample, index) => {
     const day = shiftDay(today, -1 - Math.floor(index * gap))
     const postedAt = instantAt(day, sample.channel.time, project.timeZone).toISOString()
     const particulars = { id: `${project.id}-past-${index}`, scheduledAt: postedAt }
-    const draft = await draftOf(plot, channels, sample, later(postedAt, -DAY_MS / 4), particulars)
+    const draft = await draftOf(seed, channels, sample, later(postedAt, -DAY_MS / 4), particulars)
     const { text, sourcePost } = draft
     const reactions = text.length % 17
     const post =
@@ -60,7 +60,7 @@ export function seedHistory(plot: Plot, channels: Channels): Promise<Draft[]> {
       postUrl: post.url,
       remoteId: post.id,
     }
-    put(plot, "drafts", posted)
+    put(seed, "drafts", posted)
     return posted
   })
   return Promise.all(seeded)
@@ -73,13 +73,13 @@ function inAFewHours(timeZone: string): Date {
   return soon < morning ? morning : soon
 }
 
-export function seedWaiting(plot: Plot, channels: Channels): Promise<Draft[]> {
-  const { stack, business, project, today } = plot
+export function seedWaiting(seed: SeedContext, channels: Channels): Promise<Draft[]> {
+  const { stack, business, project, today } = seed
   const { language, timeZone } = project
   const seeded = business.waiting.map(async (sample) => {
     const { id, inDays, channel, flags, picture } = sample
     const written = later(new Date(), -(sample.question ? 25 : 95) * MINUTE_MS)
-    const draft = await draftOf(plot, channels, sample, written, {
+    const draft = await draftOf(seed, channels, sample, written, {
       id,
       planItemId: id,
       scheduledAt: inDays
@@ -91,7 +91,7 @@ export function seedWaiting(plot: Plot, channels: Channels): Promise<Draft[]> {
         { url: `${stack.websites.publicUrl}/pictures/${picture.file}`, alt: picture.alt[language] },
       ],
     })
-    put(plot, "drafts", draft)
+    put(seed, "drafts", draft)
     return draft
   })
   return Promise.all(seeded)

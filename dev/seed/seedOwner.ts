@@ -1,19 +1,19 @@
 import { randomUUID } from "node:crypto"
-import { dayIn, DAY_MS, HOUR_MS, later } from "@domain/days"
-import { projectSchema, type Project } from "@domain/project"
+import { type Project, projectSchema } from "@domain/project"
 import { STATS_DAYS } from "@domain/stats"
+import { DAY_MS, dayIn, HOUR_MS, later } from "@domain/utils/days"
 import type { Language } from "@domain/values"
 import { createAccount } from "@functions/accounts/createAccount"
+import { storePassword } from "@functions/accounts/sessions/passwords"
 import { nextMorning } from "@functions/agent/planning/morning"
 import { countDrafts } from "@functions/figures/countDrafts"
-import { requestJob } from "@functions/jobs/job"
-import { storePassword } from "@functions/ownServer/passwords"
+import { requestJob } from "@functions/platform/jobs/job"
 import type { Stack } from "../stack/stack"
 import { TEST_LOGIN } from "../testLogin"
 import type { Business } from "./business"
 import { BUSINESSES } from "./businesses"
-import { channelId, put, type Plot } from "./plot"
 import { seedChannels } from "./seedChannels"
+import { channelId, put, type SeedContext } from "./seedContext"
 import { seedHistory, seedWaiting } from "./seedDrafts"
 import { seedPlan } from "./seedPlan"
 import { seedStats } from "./seedStats"
@@ -27,7 +27,7 @@ export interface SeedOptions {
   timeZone: string
 }
 
-/** An account with two businesses and four weeks behind them. Answers with its user id. */
+/** An account with two businesses and four weeks behind them. Returns its user id. */
 export async function seedOwner(stack: Stack, wanted: Partial<SeedOptions> = {}): Promise<string> {
   const { email = TEST_LOGIN.email, uid = randomUUID(), language = "en" } = wanted
   const { timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone } = wanted
@@ -60,7 +60,7 @@ function projectOf(stack: Stack, business: Business, { language, timeZone }: See
       hashtags: [business.hashtag[language]],
       rhythms: business.channels.map((each) => ({ ...each, channelId: channelId(business, each) })),
     },
-    agent: { lessons: [business.lesson] },
+    agent: { lessons: [{ id: "sample", ...business.lesson }] },
     createdAt: later(new Date(), -STATS_DAYS * DAY_MS).toISOString(),
   })
 }
@@ -74,16 +74,16 @@ async function seedBusiness(stack: Stack, business: Business, options: SeedOptio
   const handle =
     email === TEST_LOGIN.email ? business.handle : `${business.handle}_${uid.slice(0, 8)}`
   const today = dayIn(now, project.timeZone)
-  const plot: Plot = { stack, batch, uid, business, project, handle, today }
+  const seed: SeedContext = { stack, batch, uid, business, project, handle, today }
 
-  put(plot, "projects", project)
-  const channels = await seedChannels(plot)
-  const posted = await seedHistory(plot, channels)
-  const waiting = await seedWaiting(plot, channels)
-  seedPlan(plot, channels, waiting)
-  seedTasks(plot)
-  seedFeed(plot, posted, waiting)
-  seedStats(plot, posted)
+  put(seed, "projects", project)
+  const channels = await seedChannels(seed)
+  const posted = await seedHistory(seed, channels)
+  const waiting = await seedWaiting(seed, channels)
+  seedPlan(seed, channels, waiting)
+  seedTasks(seed)
+  seedFeed(seed, posted, waiting)
+  seedStats(seed, posted)
   // The agent has done today's work.
   requestJob(batch, store, { uid, kind: "plan", targetId: project.id }, nextMorning(project, now))
   requestJob(batch, store, { uid, kind: "replies", targetId: project.id }, later(now, HOUR_MS))

@@ -1,26 +1,26 @@
-import { clockIn, dayIn, daysFrom, instantAt, shiftDay } from "@domain/days"
 import type { Draft } from "@domain/draft"
 import type { PlanItem } from "@domain/planItem"
+import { clockIn, dayIn, daysFrom, instantAt, shiftDay } from "@domain/utils/days"
 import { words } from "./business"
-import { put, type Channels, type Plot } from "./plot"
+import { type Channels, put, type SeedContext } from "./seedContext"
 
 const NOT_COVERED_YET = words(
   "You have not written about this in the last four weeks.",
   "Darüber hast du in den letzten vier Wochen nicht geschrieben.",
 )
 
-function plan(plot: Plot, item: Omit<PlanItem, "projectId" | "date" | "time">): void {
-  const { id: projectId, timeZone } = plot.project
+function plan(seed: SeedContext, item: Omit<PlanItem, "projectId" | "date" | "time">): void {
+  const { id: projectId, timeZone } = seed.project
   const local = { date: dayIn(item.at, timeZone), time: clockIn(item.at, timeZone) }
-  put(plot, "planItems", { ...item, ...local, projectId })
+  put(seed, "planItems", { ...item, ...local, projectId })
 }
 
 /** The waiting drafts, and ideas for the end of the week, which has no drafts yet. */
-export function seedPlan(plot: Plot, channels: Channels, waiting: Draft[]): void {
-  const { business, project, today } = plot
+export function seedPlan(seed: SeedContext, channels: Channels, waiting: Draft[]): void {
+  const { business, project, today } = seed
   for (const { id, scheduledAt: at = "", channel, channelId, title, topic, reason } of waiting) {
     const drafted = { status: "waiting", draftId: id, draftStatus: "waiting" } as const
-    plan(plot, { id, at, channel, channelId, title, topic, reason, ...drafted })
+    plan(seed, { id, at, channel, channelId, title, topic, reason, ...drafted })
   }
 
   const ideas = [...business.ideas]
@@ -28,7 +28,7 @@ export function seedPlan(plot: Plot, channels: Channels, waiting: Draft[]): void
     for (const [{ weekdays, time }, channel] of channels) {
       const idea = weekdays.includes(new Date(day).getUTCDay()) && ideas.shift()
       if (!idea) continue
-      plan(plot, {
+      plan(seed, {
         id: `${channel.id}-${day}`,
         at: instantAt(day, time, project.timeZone).toISOString(),
         channel: channel.name,

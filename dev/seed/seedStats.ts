@@ -1,17 +1,17 @@
-import { DAY_MS, dayIn, daysFrom } from "@domain/days"
 import type { Draft } from "@domain/draft"
 import { figuresFor, periodStart, WEEK } from "@domain/figures"
-import { STATS_DAYS, type Stats, type VisitorDay } from "@domain/stats"
+import { type Stats, STATS_DAYS, type VisitorDay } from "@domain/stats"
+import { DAY_MS, dayIn, daysFrom } from "@domain/utils/days"
 import { registerSite } from "@functions/figures/sites"
-import { put, type Plot } from "./plot"
+import { put, type SeedContext } from "./seedContext"
 
 /** From Sunday on. */
 const BY_WEEKDAY = [0.7, 0.9, 1, 1.1, 1, 1.2, 1.15]
 /** A post's visitors on its own day and the next ones, as shares of an ordinary day's. */
-const POST_ECHO = [0.5, 0.25, 0.1]
+const VISITORS_AFTER_POST = [0.5, 0.25, 0.1]
 
 function visitorsOn(
-  { business, project }: Plot,
+  { business, project }: SeedContext,
   date: string,
   index: number,
   posts: Draft[],
@@ -22,7 +22,7 @@ function visitorsOn(
 
   const brought = posts.flatMap(({ id, postedAt = "", text }): [string, number][] => {
     const age = (Date.parse(date) - Date.parse(dayIn(postedAt, project.timeZone))) / DAY_MS
-    const visitors = Math.round((usual * (POST_ECHO[age] ?? 0) * text.length) / 100)
+    const visitors = Math.round((usual * (VISITORS_AFTER_POST[age] ?? 0) * text.length) / 100)
     return visitors > 0 ? [[id, visitors]] : []
   })
   const sources = {
@@ -37,15 +37,15 @@ function visitorsOn(
 }
 
 /** Sample traffic that grows slowly and jumps after each post. The drafts are counted afterwards. */
-export function seedStats(plot: Plot, posted: Draft[]): void {
-  const { stack, batch, uid, project, today } = plot
+export function seedStats(seed: SeedContext, posted: Draft[]): void {
+  const { stack, batch, uid, project, today } = seed
   const posts = posted.filter(({ kind }) => kind !== "reply")
   const days = daysFrom(periodStart(today, STATS_DAYS), STATS_DAYS)
   const stats: Stats = {
     id: project.id,
     projectId: project.id,
     periodStart: periodStart(today, WEEK),
-    visitorsDaily: days.map((date, index) => visitorsOn(plot, date, index, posts)),
+    visitorsDaily: days.map((date, index) => visitorsOn(seed, date, index, posts)),
     sources: [],
     postsPublished: 0,
     repliesSent: 0,
@@ -59,5 +59,5 @@ export function seedStats(plot: Plot, posted: Draft[]): void {
     firstVisitAt: project.createdAt,
   }
   registerSite(batch, stack.runtime, uid, project, true)
-  put(plot, "stats", { ...stats, sources: figuresFor([stats], project.id, today, WEEK).sources })
+  put(seed, "stats", { ...stats, sources: figuresFor([stats], project.id, today, WEEK).sources })
 }

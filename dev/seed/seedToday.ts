@@ -3,13 +3,13 @@ import type { Task } from "@domain/task"
 import type { Translations } from "@domain/values"
 import { BAKERY } from "./bakery"
 import { words } from "./business"
-import { put, type Plot } from "./plot"
+import { put, type SeedContext } from "./seedContext"
 
-export function seedTasks(plot: Plot): void {
-  const { business, project, today } = plot
+export function seedTasks(seed: SeedContext): void {
+  const { business, project, today } = seed
   let count = 0
   function add(title: Translations, rest: Pick<Task, "minutes" | "targetType" | "targetId">): void {
-    put(plot, "tasks", {
+    put(seed, "tasks", {
       ...rest,
       id: `${project.id}-${++count}`,
       projectId: project.id,
@@ -28,11 +28,11 @@ export function seedTasks(plot: Plot): void {
   }
 }
 
-export function seedFeed(plot: Plot, posted: Draft[], waiting: Draft[]): void {
-  const { id: projectId, language } = plot.project
+export function seedFeed(seed: SeedContext, posted: Draft[], waiting: Draft[]): void {
+  const { id: projectId, language } = seed.project
   function add({ id, postedAt, updatedAt }: Draft, translations: Translations): void {
     const at = postedAt ?? updatedAt
-    put(plot, "activity", { id, projectId, summary: translations[language], translations, at })
+    put(seed, "activity", { id, projectId, summary: translations[language], translations, at })
   }
 
   for (const draft of posted) {

@@ -60,17 +60,18 @@ async function stopChildren(): Promise<void> {
 }
 
 /** Ends this process, after its children. */
-export function leave(exitCode: number): void {
+export function exitAfterChildren(exitCode: number): void {
   leaving ??= stopChildren().then(() => process.exit(exitCode))
 }
 
 /** Runs a script that starts children, and leaves none behind however it ends. */
 export function runMain(main: () => Promise<void>): void {
-  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => leave(130))
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
+    process.on(signal, () => exitAfterChildren(130))
   // A crash leaves no time to wait, but enough to tell them.
   process.on("exit", () => void stopChildren())
   main().catch((error: unknown) => {
     if (!leaving) console.error(error instanceof SetUpProblem ? error.message : error)
-    leave(1)
+    exitAfterChildren(1)
   })
 }

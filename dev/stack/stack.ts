@@ -1,4 +1,4 @@
-import type { Runtime } from "@functions/runtime/runtime"
+import type { Runtime } from "@functions/platform/runtime"
 import type { StandIns } from "./standIns"
 
 /** The running stand-ins, and a way into the emulators for the seed and the desk. */

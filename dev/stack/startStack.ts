@@ -1,10 +1,10 @@
-import { SECOND_MS } from "@domain/days"
-import { markDueJobs } from "@functions/jobs/markDueJobs"
-import { runtimeFor } from "@functions/runtime/runtime"
-import { SECRET_NAMES } from "@functions/runtime/settings"
+import { SECOND_MS } from "@domain/utils/days"
+import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
+import { runtimeFor } from "@functions/platform/runtime"
+import { SECRET_NAMES } from "@functions/platform/settings"
 import { LOCAL, PORTS } from "../addresses"
 import { startDesk } from "../desk/startDesk"
-import { devSurroundings } from "../functions/surroundings"
+import { devDependencies } from "../functions/dependencies"
 import { seedOwner } from "../seed/seedOwner"
 import type { ReceivedMail } from "../standIns/mailbox"
 import { startEmulators } from "./emulators"
@@ -38,7 +38,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     startOwnServer(lanHost),
   ])
 
-  const stack = { ...standIns, runtime: runtimeFor(devSurroundings(settings), SECRET_NAMES) }
+  const stack = { ...standIns, runtime: runtimeFor(devDependencies(settings), SECRET_NAMES) }
   await Promise.all([
     seedOwner(stack),
     ...FIRST_CALLED.map((name) => fetch(`${LOCAL.functions}/${name}`, { method: "OPTIONS" })),

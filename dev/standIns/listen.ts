@@ -3,7 +3,7 @@ import { createServer, type RequestListener, type Server } from "node:http"
 import type { AddressInfo } from "node:net"
 import { LOOPBACK } from "../addresses"
 
-export interface Place {
+export interface ListenOptions {
   /** Any free one, unless given. */
   port?: number
   /** This computer's address on the local network, where a phone is to reach the server too. */
@@ -18,15 +18,15 @@ export interface Running {
   close: () => Promise<void>
 }
 
-export function bindHost({ lanHost }: Place): string {
+export function bindHost({ lanHost }: ListenOptions): string {
   return lanHost ? "0.0.0.0" : LOOPBACK
 }
 
-export function listen(handler: RequestListener, place: Place = {}): Promise<Running> {
+export function listen(handler: RequestListener, place: ListenOptions = {}): Promise<Running> {
   return open(createServer(handler), "http", place)
 }
 
-export async function open(server: Server, scheme: string, place: Place): Promise<Running> {
+export async function open(server: Server, scheme: string, place: ListenOptions): Promise<Running> {
   await once(server.listen(place.port ?? 0, bindHost(place)), "listening")
   const { port } = server.address() as AddressInfo
   return {

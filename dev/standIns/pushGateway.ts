@@ -1,7 +1,7 @@
 import express from "express"
 import { z } from "zod"
-import { readAnnouncement, type Announcement } from "@domain/push"
-import { listen, type Place, type Running } from "./listen"
+import { type Announcement, readAnnouncement } from "@domain/push"
+import { listen, type ListenOptions, type Running } from "./listen"
 
 const IOS = 1
 const ANDROID = 2
@@ -39,7 +39,7 @@ export interface PushGateway extends Running {
 }
 
 /** Why Apple or Google would not deliver it, in their words. */
-function objection(notification: Notification, isDead: boolean): string | undefined {
+function rejectionReason(notification: Notification, isDead: boolean): string | undefined {
   const { platform, topic, title, message, sound, category, data } = notification
   const aps = platform === IOS ? { alert: { title, body: message }, sound, category } : undefined
   // Go's JSON writer spends six bytes on each of these.
@@ -58,7 +58,7 @@ function announcementIn({ platform, data }: Notification): Announcement | undefi
 }
 
 /** gorush's HTTP API, as it answers with `core.sync: true`. */
-export async function startPushGateway(place?: Place): Promise<PushGateway> {
+export async function startPushGateway(place?: ListenOptions): Promise<PushGateway> {
   const pushes: DeliveredPush[] = []
   const deadTokens = new Set<string>()
 
@@ -73,7 +73,7 @@ export async function startPushGateway(place?: Place): Promise<PushGateway> {
       const platform = notification.platform === IOS ? "ios" : "android"
       for (const token of tokens) {
         counts++
-        const error = objection(notification, deadTokens.has(token))
+        const error = rejectionReason(notification, deadTokens.has(token))
         if (error) {
           const masked = "*".repeat(token.length)
           logs.push({ notif_id, type: "failed-push", platform, token: masked, message, error })

@@ -1,7 +1,7 @@
 import express, { type Request } from "express"
 import { Response } from "undici"
 import type { Translations } from "@domain/values"
-import { listen, type Place, type Running } from "./listen"
+import { listen, type ListenOptions, type Running } from "./listen"
 
 const PATH = "/v1/audio/transcriptions"
 const QUESTION: Translations = { de: "Was wartet auf mich?", en: "What is waiting?" }
@@ -22,7 +22,7 @@ export interface Transcriber extends Running {
 }
 
 /** An OpenAI-compatible transcription server that hears the same question in every recording. */
-export async function startTranscriber(place?: Place): Promise<Transcriber> {
+export async function startTranscriber(place?: ListenOptions): Promise<Transcriber> {
   const app = express()
   const running = await listen(app, place)
   const transcriber: Transcriber = {

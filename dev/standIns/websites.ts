@@ -3,10 +3,10 @@ import express from "express"
 import { LANGUAGES } from "@domain/values"
 import { BUSINESSES } from "../seed/businesses"
 import { html, page } from "./html"
-import { listen, type Place, type Running } from "./listen"
+import { listen, type ListenOptions, type Running } from "./listen"
 
 /** The seeded businesses' own websites, at `/<language>/<business>/`. */
-export function startWebsites(place?: Place): Promise<Running> {
+export function startWebsites(place?: ListenOptions): Promise<Running> {
   const app = express().use("/pictures", express.static(path.join(__dirname, "../seed/pictures")))
   for (const language of LANGUAGES) {
     for (const { id, name, description, facts } of BUSINESSES) {

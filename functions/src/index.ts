@@ -1,8 +1,8 @@
 import { lookup } from "node:dns"
 import { initializeApp } from "firebase-admin/app"
-import { createFunctions } from "./createFunctions"
-import { isPublicHttps } from "./runtime/runtime"
-import { Store } from "./runtime/store"
+import { createFunctions } from "./entry/createFunctions"
+import { isPublicHttps } from "./platform/runtime"
+import { Store } from "./platform/store/store"
 
 /** Secret Manager stores no empty value, so this one stands for a secret that isn't needed. */
 const UNSET = "none"
@@ -16,5 +16,5 @@ module.exports = createFunctions({
   addresses: { permits: isPublicHttps, lookup },
   now: () => new Date(),
   bindSecrets: (names) => names,
-  carry: (work) => work,
+  awaitTrigger: (work) => work,
 })

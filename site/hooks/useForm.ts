@@ -2,17 +2,17 @@ import { t } from "i18next"
 import { useState } from "react"
 import type { z } from "zod"
 import {
-  OPERATIONS,
   type OperationInput,
   type OperationName,
   type OperationResult,
+  OPERATIONS,
 } from "@domain/operations"
 import { parseOrRefuse, Refusal, type RefusalDetails } from "@domain/refusal"
 import type { ButtonProps, FieldProps } from "@/components"
 import { useServer } from "@/hooks/contexts"
-import { useOneAtATime } from "@/hooks/useOneAtATime"
-import { describeFailure } from "@/i18n/describeFailure"
-import { refusalOf, type Failure, type Outcome } from "@/services/server/outcome"
+import { useSingleFlight } from "@/hooks/useSingleFlight"
+import { describeFailure } from "@/services/server/describeFailure"
+import { type Failure, type Outcome, refusalOf } from "@/services/server/outcome"
 
 interface FormOptions<Name extends OperationName, Values> {
   /** What the form shows until it is edited. It may change while the form is open. */
@@ -40,7 +40,7 @@ export function useForm<Name extends OperationName, Values extends object>(
   { stored, inputOf, explain, onDone }: FormOptions<Name, Values>,
 ): Form<Values> {
   const server = useServer()
-  const [busy, run] = useOneAtATime()
+  const [busy, run] = useSingleFlight()
   const [edits, setEdits] = useState<Partial<Values>>({})
   const [outcome, setOutcome] = useState<Outcome>()
   const values = { ...stored, ...edits }

@@ -3,7 +3,7 @@ import { statusAfter } from "@domain/draftStates"
 import { describeList } from "@domain/lists"
 import { OPERATIONS } from "@domain/operations"
 import type { RefusalDetails } from "@domain/refusal"
-import { soundRows, type Connection } from "@/services/server/connection"
+import { type Connection, parseValidRows } from "@/services/server/connection"
 import { ok } from "@/services/server/outcome"
 
 export const UNREACHABLE = { kind: "unreachable" } as const
@@ -100,6 +100,6 @@ export class MemoryServer {
     const rows = this.rows(collection)
       .filter((row) => filters.every(([field, is, value]) => HOLDS[is](row[field], value)))
       .sort((one, other) => String(one[by]).localeCompare(other[by]))
-    return soundRows(name, (direction === "asc" ? rows : rows.reverse()).slice(0, limit))
+    return parseValidRows(name, (direction === "asc" ? rows : rows.reverse()).slice(0, limit))
   }
 }

@@ -1,7 +1,7 @@
 import type { AppStateStatus } from "react-native"
 import { FakePush } from "@dev/app/FakePush"
 import { launch, type Nodpost } from "@/launch"
-import type { Identity } from "@/services/server/connection"
+import type { Identity } from "@/models/SessionStore"
 import { ok } from "@/services/server/outcome"
 import type { Services } from "@/services/services"
 import { aDraft, aProject, aTask } from "../support/rows"
@@ -75,7 +75,15 @@ export class TestPhone {
       queueMicrotask(() => report(this.hasNetwork))
       return () => (this.reportNetwork = undefined)
     }
-    this.app = await launch({ hosted, ownServer, push, system, watchNetwork, ...others?.() })
+    this.app = await launch({
+      hosted,
+      ownServer,
+      push,
+      notifier: push,
+      system,
+      watchNetwork,
+      ...others?.(),
+    })
     await jest.advanceTimersByTimeAsync(0)
   }
 
@@ -85,7 +93,7 @@ export class TestPhone {
   }
 
   async expire() {
-    await this.workspace.server.ask(async () => ({ kind: "expired" }))
+    await this.workspace.server.request(async () => ({ kind: "expired" }))
   }
 
   async setNetwork(hasNetwork: boolean) {

@@ -1,8 +1,8 @@
-import { later, MINUTE_MS } from "@domain/days"
-import { jobRef, requestJob, type Job } from "@functions/jobs/job"
-import { markDueJobs } from "@functions/jobs/markDueJobs"
-import { CLAIM_MS, MOST_CRASHES, runJob } from "@functions/jobs/runJob"
-import { WORKERS } from "@functions/jobs/workers"
+import { later, MINUTE_MS } from "@domain/utils/days"
+import { CLAIM_MS, MOST_CRASHES, runJob } from "@functions/entry/dispatch/runJob"
+import { WORKERS } from "@functions/entry/dispatch/workers"
+import { type Job, jobRef, requestJob } from "@functions/platform/jobs/job"
+import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
 import { World } from "./support/world"
 
 jest.mock("firebase-functions/logger")
@@ -50,7 +50,7 @@ test("an event that arrives only after the schedule's next mark still does the w
   await request()
   const event = await stored()
   world.advance(MINUTE_MS)
-  await markDueJobs(world.surroundings)
+  await markDueJobs(world.dependencies)
   await runJob(world.runtime, event)
   expect(worker.run).toHaveBeenCalledTimes(1)
 })

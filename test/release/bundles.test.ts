@@ -6,7 +6,7 @@ import { EMULATOR_ENVIRONMENT, PROJECT_ID } from "@dev/addresses"
 import { BUSINESSES } from "@dev/seed/businesses"
 import { TEST_LOGIN } from "@dev/testLogin"
 import { OPERATION_NAMES } from "@domain/operations"
-import { SECRET_NAMES } from "@functions/runtime/settings"
+import { SECRET_NAMES } from "@functions/platform/settings"
 import { dependencies } from "../../functions/package.json"
 
 // These tests read what `npm run build` has made.

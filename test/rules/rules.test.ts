@@ -53,7 +53,7 @@ const isAllowed = (attempt: Promise<unknown>) =>
     (error) => (error.code === "permission-denied" ? false : Promise.reject(error)),
   )
 
-/** Tries everything on every path, and answers with what went through. */
+/** Tries everything on every path, and returns what went through. */
 async function allThatWorks(client: Client, uid: string) {
   const worked: Record<string, string[]> = {}
   const tryAll = async (path: string) => {
@@ -123,6 +123,7 @@ test.each(READABLE)("no query reads the %s of all accounts", async (name) => {
 test.each([
   ["users/owner", { role: "admin" }],
   ["users/owner", { plan: "premium" }],
+  ["users/owner", { format: 99 }],
   ["users/owner", { "allowances.projects": 99 }],
   ["users/owner", { "allowances.modelCallsPerDay": 99_999 }],
   ["users/owner", { email: "neighbour@example.com" }],

@@ -1,4 +1,4 @@
-import type { Briefing } from "@functions/chat/briefing"
+import type { Briefing } from "@functions/agent/chat/briefing"
 
 /** The "all" thread of an owner with two projects, on the Thursday of `NOW`. */
 export const aBriefing = (fields: Partial<Briefing> = {}): Briefing => ({

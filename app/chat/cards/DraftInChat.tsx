@@ -10,30 +10,32 @@ import { DraftPreview } from "@/components/draft/DraftPreview"
 import { StatusTag } from "@/components/draft/StatusTag"
 import { useDraftButtons } from "@/components/draft/useDraftButtons"
 import { useDraft } from "@/hooks/useDraft"
-import { useEditedDraft, type EditedDraft } from "@/hooks/useEditedDraft"
+import { type EditedDraft, useEditedDraft } from "@/hooks/useEditedDraft"
 import { $grow, $spreadRow, $wrappingRow } from "@/theme"
-import { Absent } from "./Absent"
+import { CardPlaceholder } from "./CardPlaceholder"
 
-function Buttons({ draft }: { draft: EditedDraft }): ReactNode {
+function Buttons({ draft, actions }: { draft: EditedDraft; actions: Card["actions"] }): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { drop, rewrite, approve, sheet } = useDraftButtons(draft)
   const needsFullView = draft.flags.length > 0 || draft.outdatedEdit !== undefined
+  const offersApprove = actions.includes("approve") && !needsFullView
   const open = {
     label: t("common.open"),
     onPress: () => navigation.navigate("Draft", { draftId: draft.id }),
   }
   return (
     <View style={$wrappingRow}>
-      <Button {...drop} style={$grow} />
-      <Button {...rewrite} style={$grow} />
-      <Button {...(needsFullView ? open : approve)} style={$grow} />
+      {actions.includes("drop") && <Button {...drop} style={$grow} />}
+      {actions.includes("rewrite") && <Button {...rewrite} style={$grow} />}
+      {offersApprove && <Button {...approve} style={$grow} />}
+      {!offersApprove && actions.includes("open") && <Button {...open} style={$grow} />}
       {sheet}
     </View>
   )
 }
 
-function LiveDraft({ stored }: { stored: Draft }): ReactNode {
+function LiveDraft({ stored, card }: { stored: Draft; card: Card }): ReactNode {
   const draft = useEditedDraft(stored)
   const waiting = draft.status === "waiting"
   return (
@@ -44,7 +46,7 @@ function LiveDraft({ stored }: { stored: Draft }): ReactNode {
           {!waiting && <StatusTag status={draft.status} />}
         </View>
       </DraftPreview>
-      {waiting && <Buttons draft={draft} />}
+      {waiting && <Buttons draft={draft} actions={card.actions} />}
     </>
   )
 }
@@ -53,6 +55,6 @@ export function DraftInChat({ card }: { card: Card }): ReactNode {
   const { t } = useTranslation()
   const { rows } = useDraft(card.refId)
   const draft = rows?.[0]
-  if (draft) return <LiveDraft stored={draft} />
-  return <Absent title={card.title} gone={rows && t("draft.gone")} />
+  if (draft) return <LiveDraft stored={draft} card={card} />
+  return <CardPlaceholder title={card.title} gone={rows && t("draft.gone")} />
 }

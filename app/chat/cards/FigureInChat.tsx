@@ -3,12 +3,12 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { WEEK } from "@domain/figures"
-import { FIGURE_NAMES, type Card } from "@domain/message"
+import { type Card, FIGURE_NAMES } from "@domain/message"
 import { Button, Caption, Text } from "@/components"
 import { useFigures } from "@/hooks/useFigures"
 import { formatFigure } from "@/i18n/format"
 import { $fill, $row } from "@/theme"
-import { Absent } from "./Absent"
+import { CardPlaceholder } from "./CardPlaceholder"
 
 export function FigureInChat({ card }: { card: Card }): ReactNode {
   const { t } = useTranslation()
@@ -16,7 +16,7 @@ export function FigureInChat({ card }: { card: Card }): ReactNode {
   const { figures } = useFigures(WEEK)
   const name = FIGURE_NAMES.find((known) => known === card.refId)
   if (!figures || !name)
-    return <Absent title={card.title} gone={figures && t("failure.notFound")} />
+    return <CardPlaceholder title={card.title} gone={figures && t("failure.notFound")} />
 
   const figure = t(`figures.name.${name}`)
   return (
@@ -27,14 +27,16 @@ export function FigureInChat({ card }: { card: Card }): ReactNode {
           parts={[name === "pendingApprovals" ? figure : t("chat.figureOfWeek", { figure })]}
         />
       </View>
-      <Button
-        label={t("common.open")}
-        onPress={() =>
-          name === "visitors"
-            ? navigation.navigate("Figures")
-            : navigation.navigate("Tabs", { screen: "Approvals" })
-        }
-      />
+      {card.actions.includes("open") && (
+        <Button
+          label={t("common.open")}
+          onPress={() =>
+            name === "visitors"
+              ? navigation.navigate("Figures")
+              : navigation.navigate("Tabs", { screen: "Approvals" })
+          }
+        />
+      )}
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react"
+import { type ReactNode, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { Platform, type ViewStyle } from "react-native"
 import type { Dictation } from "@/hooks/useDictation"
@@ -8,7 +8,7 @@ import { IconButton } from "../Button"
 import { Mic } from "../icons"
 
 /** A thumb wanders while its owner talks. */
-const WANDER = 200
+const PRESS_RETENTION = 200
 
 export function MicButton({ dictation }: { dictation: Dictation }): ReactNode {
   const { t } = useTranslation()
@@ -23,7 +23,7 @@ export function MicButton({ dictation }: { dictation: Dictation }): ReactNode {
       label={t(recording ? "dictation.stop" : "dictation.start")}
       tone={recording ? "inverted" : "secondary"}
       disabled={!online && !recording}
-      pressRetentionOffset={WANDER}
+      pressRetentionOffset={PRESS_RETENTION}
       onPressIn={() => {
         touched.current = true
         dictation.press()

@@ -1,12 +1,12 @@
 import { observer } from "mobx-react-lite"
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { LONGEST_WISH, wishSchema } from "@domain/operations/drafts"
 import { useNodpost } from "@/hooks/contexts"
 import { useDictation } from "@/hooks/useDictation"
 import { useOnline } from "@/hooks/useOnline"
-import { useSettled } from "@/hooks/useSettled"
+import { useTapGuard } from "@/hooks/useTapGuard"
 import { $wrappingRow } from "@/theme"
 import { Button } from "../Button"
 import { DictationStatus } from "../dictation/DictationStatus"
@@ -25,7 +25,7 @@ export const WishSheet = observer(function WishSheet(props: WishSheetProps): Rea
   const { draftId, onWish, onClose } = props
   const { t } = useTranslation()
   const { edits } = useNodpost().state
-  const gate = { disabled: !useOnline(), held: !useSettled(draftId) }
+  const gate = { disabled: !useOnline(), held: !useTapGuard(draftId) }
   const [tried, setTried] = useState(false)
   const read = (): string => edits.wishes.get(draftId) ?? ""
   const write = (wish: string): void => edits.writeWish(draftId, wish)

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
-import { useEffect, useState, type ReactNode } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { isLate } from "@domain/approval"
 import { textProblem } from "@domain/postLength"
 import { useToday } from "@/hooks/useClock"
-import { useDecision, type DecisionOptions } from "@/hooks/useDecision"
+import { type DecisionOptions, useDecision } from "@/hooks/useDecision"
 import type { EditedDraft } from "@/hooks/useEditedDraft"
 import { phraseMoment } from "@/i18n/format"
-import type { Decision } from "@/services/drafts/decide"
 import type { ButtonProps } from "../Button"
 import { ConfirmSheet } from "../ConfirmSheet"
 import { WishSheet } from "./WishSheet"
@@ -30,17 +29,17 @@ interface Question {
 export function useDraftButtons(draft: EditedDraft, options?: DecisionOptions): DraftButtons {
   const { t } = useTranslation()
   const today = useToday()
-  const { carryOut, underWay, gate } = useDecision(draft, options)
+  const { decide, pendingMove, buttonState } = useDecision(draft, options)
   const [question, setQuestion] = useState<Question>()
   const navigation = useNavigation()
   // A notification can open another draft underneath, which the question would seem to be about.
   useEffect(() => navigation.addListener("blur", () => setQuestion(undefined)), [navigation])
 
-  const ask = (about: Question["about"]): void => setQuestion({ about, seen: draft })
-  const answer = (decision: Decision): void => carryOut(question?.seen ?? draft, decision)
-  const closing = { disabled: gate.disabled, onClose: () => setQuestion(undefined) }
+  const openSheet = (about: Question["about"]): void => setQuestion({ about, seen: draft })
+  const seen = question?.seen ?? draft
+  const closing = { disabled: buttonState.disabled, onClose: () => setQuestion(undefined) }
   const unfit = textProblem(draft.text, draft.lengthRule) !== undefined
-  const approving = { ...gate, disabled: gate.disabled || unfit }
+  const approving = { ...buttonState, disabled: buttonState.disabled || unfit }
 
   const sheets: Record<Question["about"], () => ReactNode> = {
     late: () => (
@@ -50,14 +49,14 @@ export function useDraftButtons(draft: EditedDraft, options?: DecisionOptions): 
         title={t("draft.askLate")}
         text={t("draft.askLateHint", { when: phraseMoment(draft.scheduledAt ?? today, today) })}
         action={t("draft.postNow")}
-        onConfirm={() => answer({ move: "approve", now: true })}
+        onConfirm={() => decide(seen, { move: "approve", now: true })}
       />
     ),
     wish: () => (
       <WishSheet
         draftId={draft.id}
         onClose={closing.onClose}
-        onWish={(wish) => answer({ move: "rewrite", wish })}
+        onWish={(wish) => decide(seen, { move: "rewrite", wish })}
       />
     ),
     drop: () => (
@@ -66,7 +65,7 @@ export function useDraftButtons(draft: EditedDraft, options?: DecisionOptions): 
         title={t("draft.askDrop")}
         text={t("draft.askDropHint")}
         action={t("draft.drop")}
-        onConfirm={() => answer({ move: "drop" })}
+        onConfirm={() => decide(seen, { move: "drop" })}
       />
     ),
   }
@@ -76,25 +75,26 @@ export function useDraftButtons(draft: EditedDraft, options?: DecisionOptions): 
       ...approving,
       variant: "main",
       label: t("draft.approve"),
-      busy: underWay === "approve",
-      onPress: () => (isLate(draft, new Date()) ? ask("late") : answer({ move: "approve" })),
+      busy: pendingMove === "approve",
+      onPress: () =>
+        isLate(draft, new Date()) ? openSheet("late") : decide(seen, { move: "approve" }),
     },
     postNow: {
       ...approving,
       label: t("draft.postNow"),
-      onPress: () => answer({ move: "approve", now: true }),
+      onPress: () => decide(seen, { move: "approve", now: true }),
     },
     rewrite: {
-      ...gate,
+      ...buttonState,
       label: t("draft.rewrite"),
-      busy: underWay === "rewrite",
-      onPress: () => ask("wish"),
+      busy: pendingMove === "rewrite",
+      onPress: () => openSheet("wish"),
     },
     drop: {
-      ...gate,
+      ...buttonState,
       label: t("draft.drop"),
-      busy: underWay === "drop",
-      onPress: () => ask("drop"),
+      busy: pendingMove === "drop",
+      onPress: () => openSheet("drop"),
     },
     sheet: question && sheets[question.about](),
   }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { standingFlags, type Draft } from "@domain/draft"
+import { type Draft, standingFlags } from "@domain/draft"
 import { Button, Hint, Link, Notice, Section, Text } from "@/components"
 import { Info } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
@@ -58,7 +58,7 @@ export function DraftNotices({ draft, stored }: { draft: EditedDraft; stored: Dr
                 key={text}
                 icon={Info}
                 tone="plain"
-                text={`${t(`draft.check.${type}`)}: ${text}`}
+                text={[t(`draft.check.${type}`), text].filter(Boolean).join(": ")}
               />
             ))}
           </Notice>

@@ -22,14 +22,14 @@ import { OriginalPost } from "./OriginalPost"
 
 function DraftDetail({ stored }: { stored: Draft }): ReactNode {
   const { t } = useTranslation()
-  const { round } = useNodpost().state
+  const { review } = useNodpost().state
   const navigation = useNavigation()
   const { openLink } = useLinks()
   const draft = useEditedDraft(stored)
   const project = useProjects()?.find(({ id }) => id === draft.projectId)
 
   function leave(): void {
-    round.offerNext(true)
+    review.offerNext(true)
     // The owner may have gone back while the call was under way.
     if (navigation.isFocused()) navigation.goBack()
   }

@@ -2,8 +2,8 @@ import type { OperationResult } from "@domain/operations"
 import { useNodpost } from "@/hooks/contexts"
 import { useOnline } from "@/hooks/useOnline"
 import { useOperation } from "@/hooks/useOperation"
-import { useSettled } from "@/hooks/useSettled"
-import { describeFailure } from "@/i18n/describeFailure"
+import { useTapGuard } from "@/hooks/useTapGuard"
+import { describeFailure } from "@/services/server/describeFailure"
 
 type Name = "stopDraft" | "confirmPosted" | "draftAgain"
 
@@ -20,14 +20,14 @@ export function useDraftOperation<Chosen extends Name>(
   draftId: string,
   onDone: (result: OperationResult<Chosen>) => void,
 ): OperationButton {
-  const { round, toast } = useNodpost().state
+  const { review, toast } = useNodpost().state
   const { run, busy } = useOperation<Name>(name)
 
   async function onPress(): Promise<void> {
     const outcome = await run({ draftId })
-    round.noteDecision()
+    review.countDecision()
     if (outcome.kind === "ok") onDone(outcome.value as OperationResult<Chosen>)
     else toast.warn(describeFailure(outcome))
   }
-  return { disabled: !useOnline(), held: !useSettled(draftId), busy, onPress }
+  return { disabled: !useOnline(), held: !useTapGuard(draftId), busy, onPress }
 }

@@ -1,5 +1,5 @@
-import { daysFrom, shiftDay } from "@domain/days"
 import type { PlanItem } from "@domain/planItem"
+import { daysFrom, shiftDay } from "@domain/utils/days"
 import type { Paged } from "@/hooks/useList"
 import { deviceDay, deviceMidnight } from "@/utils/deviceDays"
 
@@ -15,7 +15,7 @@ export function planRange(today: string): { from: string; until: string } {
   return { from: deviceMidnight(today), until: deviceMidnight(shiftDay(today, PLAN_DAYS)) }
 }
 
-/** The last day that the list can vouch for: it may be cut short, or saved on an earlier day. */
+/** The last day that the list is known to cover: it may be cut short, or saved on an earlier day. */
 export function lastKnownDay({ rows, loadedAt = 0, mayHaveMore }: Paged<PlanItem>): string {
   const last = rows?.at(-1)
   return mayHaveMore && last

@@ -14,12 +14,12 @@ export const NotificationSettings = observer(function NotificationSettings(): Re
   const denied = notifications.permission === "denied"
   const on = notifications.enabled && !denied
 
-  async function turn(wanted: boolean): Promise<void> {
+  async function setEnabled(wanted: boolean): Promise<void> {
     if (!wanted) return notifications.disable()
     // The wish is kept even if denied, so that allowing it in the system's settings is enough.
     notifications.enable(randomUUID())
     const access = await services.push.register()
-    notifications.noteAccess(access)
+    notifications.setAccess(access)
     if (denied && access.permission === "denied") await services.system.openSettings()
   }
 
@@ -30,7 +30,7 @@ export const NotificationSettings = observer(function NotificationSettings(): Re
           label={t("settings.notify")}
           note={denied && t("settings.denied")}
           on={on}
-          onChange={turn}
+          onChange={setEnabled}
         />
         <Toggle
           label={t("settings.approveInline")}

@@ -1,15 +1,15 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import type { ViewStyle } from "react-native"
 import { Button, ConfirmSheet } from "@/components"
 import { useNodpost } from "@/hooks/contexts"
-import { useOneAtATime } from "@/hooks/useOneAtATime"
+import { useSingleFlight } from "@/hooks/useSingleFlight"
 import { spacing } from "@/theme"
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation()
   const { sessions, state } = useNodpost()
-  const [busy, run] = useOneAtATime()
+  const [busy, run] = useSingleFlight()
   const [warning, setWarning] = useState<string>()
   const signOut = (): void => run(() => sessions.signOut())
 

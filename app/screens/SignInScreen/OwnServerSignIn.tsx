@@ -1,14 +1,14 @@
 import { t } from "i18next"
-import { useState, type ReactNode } from "react"
-import { readServerAddress } from "@domain/serverAddress"
+import { type ReactNode, useState } from "react"
 import { emailSchema } from "@domain/values"
 import { Button, Field } from "@/components"
+import { EmailField } from "@/components/signIn/EmailField"
+import type { SignInProps } from "@/components/signIn/signInProps"
 import { useNodpost } from "@/hooks/contexts"
-import { useOneAtATime } from "@/hooks/useOneAtATime"
-import { describeFailure } from "@/i18n/describeFailure"
+import { useSingleFlight } from "@/hooks/useSingleFlight"
 import type { SignInFailure } from "@/services/ownServer/ownServerService"
-import { EmailField } from "./EmailField"
-import type { SignInProps } from "./signIn"
+import { describeFailure } from "@/services/server/describeFailure"
+import { readServerAddress } from "@/utils/serverAddress"
 
 type Errors = Partial<Record<"address" | "email" | "password", string>>
 
@@ -27,7 +27,7 @@ function errorsFor(failure: SignInFailure): Errors {
 export function OwnServerSignIn(props: OwnServerSignInProps): ReactNode {
   const { address, onAddress, email, onEmail, onSignedIn } = props
   const { ownServer } = useNodpost().services
-  const [busy, run] = useOneAtATime()
+  const [busy, run] = useSingleFlight()
   const [password, setPassword] = useState("")
   const [errors, setErrors] = useState<Errors>({})
 

@@ -1,15 +1,15 @@
 import { observer } from "mobx-react-lite"
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import type { ViewStyle } from "react-native"
 import { Link, Notice, Page, Screen, Segments } from "@/components"
+import { CodeSignIn } from "@/components/signIn/CodeSignIn"
+import { Welcome } from "@/components/signIn/Welcome"
 import { useNodpost } from "@/hooks/contexts"
 import { useLinks } from "@/hooks/useLinks"
-import type { Identity } from "@/services/server/connection"
+import type { Identity } from "@/models/SessionStore"
 import { $form } from "@/theme"
-import { CodeSignIn } from "./CodeSignIn"
 import { OwnServerSignIn } from "./OwnServerSignIn"
-import { Welcome } from "./Welcome"
 
 const MODES: Identity["mode"][] = ["hosted", "self"]
 

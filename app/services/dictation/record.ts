@@ -1,10 +1,10 @@
 import {
+  type AudioRecorder,
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
-  type AudioRecorder,
 } from "expo-audio"
-import { SECOND_MS } from "@domain/days"
+import { SECOND_MS } from "@domain/utils/days"
 import type { Recording, System } from "../system/system"
 
 const LONGEST_MS = 60 * SECOND_MS

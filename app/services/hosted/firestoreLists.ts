@@ -1,26 +1,26 @@
 import {
   collection,
+  type Firestore,
   getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
   query,
-  where,
-  type Firestore,
   type Query,
   type QuerySnapshot,
+  where,
 } from "firebase/firestore"
-import { SECOND_MS } from "@domain/days"
 import { describeList, type ListName, type ListParams, type ListRow } from "@domain/lists"
-import { soundRows, type Connection } from "../server/connection"
+import { SECOND_MS } from "@domain/utils/days"
+import { type Connection, parseValidRows } from "../server/connection"
 import { ok } from "../server/outcome"
-import { attempt } from "./attempt"
+import { firebaseRequest } from "./firebaseRequest"
 
 /** Snapshots also come from the cache for a moment while a healthy listener catches up. */
 const CACHE_GRACE_MS = 5 * SECOND_MS
 
 function rowsOf<Name extends ListName>(name: Name, { docs }: QuerySnapshot): ListRow<Name>[] {
-  return soundRows(
+  return parseValidRows(
     name,
     docs.map((doc) => ({ ...doc.data(), id: doc.id })),
   )
@@ -42,7 +42,7 @@ export function firestoreLists(
 
   return {
     read: (name, params) =>
-      attempt(async () => rowsOf(name, await getDocsFromServer(queryOf(name, params)))),
+      firebaseRequest(async () => rowsOf(name, await getDocsFromServer(queryOf(name, params)))),
 
     watch(name, params, report) {
       let grace: ReturnType<typeof setTimeout> | undefined

@@ -3,15 +3,15 @@ import {
   deleteDoc,
   disableNetwork,
   doc,
+  type DocumentReference,
   enableNetwork,
   setDoc,
   updateDoc,
-  type DocumentReference,
 } from "firebase/firestore"
 import type { Connection } from "../server/connection"
 import { afterFailedRenewal, type Outcome } from "../server/outcome"
-import { attempt, callables } from "./attempt"
 import type { Firebase } from "./firebase"
+import { callables, firebaseRequest } from "./firebaseRequest"
 import { firestoreLists } from "./firestoreLists"
 
 export function hostedConnection(
@@ -31,12 +31,15 @@ export function hostedConnection(
     // Auth drops a revoked user on its own, and the rules then refuse what they would have taken.
     if (first.kind !== "ok" && !auth.currentUser) return { kind: "expired" }
     if (first.kind !== "expired") return first
-    refreshing ??= attempt(() => user.getIdToken(true)).finally(() => (refreshing = undefined))
+    refreshing ??= firebaseRequest(() => user.getIdToken(true)).finally(
+      () => (refreshing = undefined),
+    )
     const refresh = await refreshing
     return refresh.kind === "ok" ? request() : afterFailedRenewal(refresh)
   }
 
-  const write = (work: () => Promise<void>): Promise<Outcome> => signedIn(() => attempt(work))
+  const write = (work: () => Promise<void>): Promise<Outcome> =>
+    signedIn(() => firebaseRequest(work))
 
   return {
     ...firestoreLists(firestore, userId),
@@ -45,7 +48,7 @@ export function hostedConnection(
       write(() => updateDoc(own("tasks", taskId), { done, doneAt })),
     saveDevice: (deviceId, pref) => write(() => setDoc(own("devices", deviceId), pref)),
     removeDevice: (deviceId) => write(() => deleteDoc(own("devices", deviceId))),
-    async wake() {
+    async reconnect() {
       await disableNetwork(firestore)
       await enableNetwork(firestore)
     },

@@ -1,9 +1,10 @@
 import { signInWithCustomToken } from "firebase/auth"
 import type { OperationInput } from "@domain/operations"
-import type { Connection, Identity } from "../server/connection"
+import type { Identity } from "@/models/SessionStore"
+import type { Connection } from "../server/connection"
 import type { Outcome } from "../server/outcome"
-import { attempt, callables } from "./attempt"
 import type { Firebase } from "./firebase"
+import { callables, firebaseRequest } from "./firebaseRequest"
 import { hostedConnection } from "./hostedConnection"
 
 export interface HostedService {
@@ -26,7 +27,7 @@ export function hostedService(open: () => Firebase, siteUrl?: string): HostedSer
       const verified = await call("verifyCode", { email, code })
       if (verified.kind !== "ok") return verified
       const { auth, functionsUrl } = firebase()
-      return attempt(async () => {
+      return firebaseRequest(async () => {
         const { user } = await signInWithCustomToken(auth, verified.value.token)
         return { mode: "hosted", serverUrl: functionsUrl, userId: user.uid, email }
       })

@@ -1,6 +1,6 @@
 import { QueryClient } from "@tanstack/react-query"
 import type { CollectionName, Row } from "@domain/collections"
-import { LISTS, PAGE_SIZE, type ListName, type ListParams, type ListRow } from "@domain/lists"
+import { type ListName, type ListParams, type ListRow, LISTS, PAGE_SIZE } from "@domain/lists"
 import { ALL_PROJECTS } from "@domain/values"
 
 /** A list's name, and the project or document that it is about. */
@@ -35,7 +35,7 @@ export class ListCache {
   }
 
   /** Shows a change that the server has confirmed, ahead of its listener. */
-  amend<Name extends CollectionName>(
+  updateRow<Name extends CollectionName>(
     collection: Name,
     id: string,
     change: (row: Row<Name>) => Row<Name>,
@@ -48,7 +48,10 @@ export class ListCache {
   }
 
   /** A project's share of the "All projects" list, to show until its own list has loaded. */
-  shareOfAll<Name extends ListName>(name: Name, projectId: string): ListRow<Name>[] | undefined {
+  filterFromAllProjects<Name extends ListName>(
+    name: Name,
+    projectId: string,
+  ): ListRow<Name>[] | undefined {
     const all = this.client.getQueryData<ListRow<Name>[]>([name, ALL_PROJECTS])
     if (!all || name === "messages") return undefined
     const share = all.filter((row) => "projectId" in row && row.projectId === projectId)

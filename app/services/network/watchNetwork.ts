@@ -1,15 +1,15 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network"
-import { whenAppTurns } from "@/utils/foreground"
-import { stopAll, type Stop } from "@/utils/stop"
+import { onAppState } from "@/utils/foreground"
+import { type Stop, stopAll } from "@/utils/stop"
 
 export type WatchNetwork = (report: (hasNetwork: boolean) => void) => Stop
 
 export const watchNetwork: WatchNetwork = (report) => {
   // Not `isInternetReachable`: an own server may be on a network that has no way out.
-  const tell = ({ isConnected }: NetworkState): void => report(isConnected !== false)
-  const look = (): void => void getNetworkStateAsync().then(tell)
-  const subscription = addNetworkStateListener(tell)
-  look()
+  const reportState = ({ isConnected }: NetworkState): void => report(isConnected !== false)
+  const checkNow = (): void => void getNetworkStateAsync().then(reportState)
+  const subscription = addNetworkStateListener(reportState)
+  checkNow()
   // A suspended app misses the changes.
-  return stopAll(() => subscription.remove(), whenAppTurns("active", look))
+  return stopAll(() => subscription.remove(), onAppState("active", checkNow))
 }

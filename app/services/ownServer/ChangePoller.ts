@@ -1,7 +1,7 @@
 import type { CollectionName } from "@domain/collections"
-import { SECOND_MS } from "@domain/days"
 import type { Changes } from "@domain/ownServer"
-import { isInBackground, whenAppTurns } from "@/utils/foreground"
+import { SECOND_MS } from "@domain/utils/days"
+import { isInBackground, onAppState } from "@/utils/foreground"
 import type { Stop } from "@/utils/stop"
 import type { Outcome } from "../server/outcome"
 
@@ -27,9 +27,9 @@ export class ChangePoller {
   constructor(private readonly readChanges: () => Promise<Outcome<Changes>>) {}
 
   watch<Rows>(watcher: Watcher<Rows>): Stop {
-    if (this.watchers.size === 0) this.stopResuming = whenAppTurns("active", () => this.hurry())
+    if (this.watchers.size === 0) this.stopResuming = onAppState("active", () => this.pollSoon())
     this.watchers.set(watcher, undefined)
-    this.hurry()
+    this.pollSoon()
     return () => {
       if (!this.watchers.delete(watcher) || this.watchers.size > 0) return
       clearTimeout(this.timer)
@@ -37,7 +37,7 @@ export class ChangePoller {
     }
   }
 
-  hurry(): void {
+  pollSoon(): void {
     this.pause = 0
     this.planPoll()
   }

@@ -1,6 +1,6 @@
 import { create } from "apisauce"
 import { errorSchema } from "@domain/ownServer"
-import { PATIENCE_MS } from "../server/connection"
+import { TIMEOUT_MS } from "../server/connection"
 import { ok, type Outcome } from "../server/outcome"
 
 export interface ApiRequest {
@@ -13,11 +13,11 @@ export interface ApiRequest {
 
 export type Send = (request: ApiRequest, accessToken?: string) => Promise<Outcome>
 
-/** What a proxy answers while the server behind it is away. */
+/** What a proxy answers while the server behind it is unreachable. */
 const GATEWAY_STATUSES = [502, 503, 504]
 
 export function httpClient(serverUrl: string): Send {
-  const api = create({ baseURL: serverUrl, timeout: PATIENCE_MS })
+  const api = create({ baseURL: serverUrl, timeout: TIMEOUT_MS })
   return async (request, accessToken) => {
     const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {}
     const response = await api.any<unknown>({ ...request, headers })

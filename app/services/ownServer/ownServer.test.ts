@@ -2,7 +2,7 @@ import * as SecureStore from "expo-secure-store"
 import { turnApp } from "../../../test/app/appState"
 import { aTask } from "../../../test/support/rows"
 import { ok } from "../server/outcome"
-import { deviceVault } from "../storage/vault"
+import { secureTokenStorage } from "../storage/tokenStorage"
 import { ownServerService } from "./ownServerService"
 
 const ADDRESS = "https://agent.example.com:8443/nodpost"
@@ -57,7 +57,7 @@ beforeEach(() => {
   }
 })
 
-const service = ownServerService(deviceVault())
+const service = ownServerService(secureTokenStorage())
 const signIn = () => service.signIn(ADDRESS, "owner@example.com", "a long password")
 const asked = () => requests.map(({ url }) => url)
 const drop = (connection) => connection.call("dropDraft", { draftId: "dough" })

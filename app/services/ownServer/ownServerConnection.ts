@@ -1,34 +1,36 @@
 import { z } from "zod"
 import { LISTS } from "@domain/lists"
 import { API_VERSION, changesSchema } from "@domain/ownServer"
-import {
-  checkedResult,
-  patienceFor,
-  soundRows,
-  type Connection,
-  type Identity,
-} from "../server/connection"
-import { checked, ok, type Outcome } from "../server/outcome"
-import type { Vault } from "../storage/vault"
+import type { Identity } from "@/models/SessionStore"
+import { type Connection, parseResult, parseValidRows, timeoutFor } from "../server/connection"
+import { ok, type Outcome, parseOutcome } from "../server/outcome"
+import type { TokenStorage } from "../storage/tokenStorage"
 import { ChangePoller } from "./ChangePoller"
 import type { ApiRequest, Send } from "./http"
-import { TokenKeeper } from "./TokenKeeper"
+import { TokenManager } from "./TokenManager"
 
 const listSchema = z.object({ rows: z.array(z.unknown()) })
 
-export function ownServerConnection(send: Send, vault: Vault, identity: Identity): Connection {
-  const tokens = new TokenKeeper(send, vault, identity)
+export function ownServerConnection(
+  send: Send,
+  tokenStorage: TokenStorage,
+  identity: Identity,
+): Connection {
+  const tokens = new TokenManager(send, tokenStorage, identity)
   const api = (request: ApiRequest): Promise<Outcome> =>
     tokens.sendSigned({ ...request, url: `/v${API_VERSION}/${request.url}` })
   const poller = new ChangePoller(async () =>
-    checked(changesSchema, await api({ method: "GET", url: "changes" })),
+    parseOutcome(changesSchema, await api({ method: "GET", url: "changes" })),
   )
   const write = (request: ApiRequest): Promise<Outcome> =>
-    api(request).finally(() => poller.hurry())
+    api(request).finally(() => poller.pollSoon())
 
   const read: Connection["read"] = async (name, params) => {
-    const list = checked(listSchema, await api({ method: "GET", url: `lists/${name}`, params }))
-    return list.kind === "ok" ? ok(soundRows(name, list.value.rows)) : list
+    const list = parseOutcome(
+      listSchema,
+      await api({ method: "GET", url: `lists/${name}`, params }),
+    )
+    return list.kind === "ok" ? ok(parseValidRows(name, list.value.rows)) : list
   }
 
   return {
@@ -37,9 +39,9 @@ export function ownServerConnection(send: Send, vault: Vault, identity: Identity
       poller.watch({ collection: LISTS[name].collection, read: () => read(name, params), report }),
     async call(name, data) {
       const url = `operations/${name}`
-      return checkedResult(
+      return parseResult(
         name,
-        await write({ method: "POST", url, data, timeout: patienceFor(name) }),
+        await write({ method: "POST", url, data, timeout: timeoutFor(name) }),
       )
     },
     tick: (taskId, data) => write({ method: "PATCH", url: `tasks/${taskId}`, data }),

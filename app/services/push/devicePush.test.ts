@@ -6,6 +6,7 @@ import { anAnnouncement } from "../../../test/app/announcement"
 import { turnApp } from "../../../test/app/appState"
 import { TestPhone } from "../../../test/app/TestPhone"
 import { aDraft } from "../../../test/support/rows"
+import { deviceNotifier } from "./deviceNotifier"
 import { devicePush } from "./devicePush"
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }))
@@ -18,7 +19,8 @@ const pass = (milliseconds = 100) => jest.advanceTimersByTimeAsync(milliseconds)
 
 beforeEach(resetCentre)
 
-const start = (phone, appState = "active") => phone.start(appState, () => ({ push: devicePush() }))
+const start = (phone, appState = "active") =>
+  phone.start(appState, () => ({ push: devicePush(), notifier: deviceNotifier }))
 
 async function notifying() {
   const phone = await TestPhone.signedIn()
@@ -46,7 +48,7 @@ function pressApprove() {
   return pass()
 }
 
-/** Answers whether the system was told to show it. */
+/** Returns whether the system was told to show it. */
 async function pushToOpenApp(announcement) {
   const { handleNotification } = system.setNotificationHandler.mock.lastCall[0]
   const request = { trigger: { type: "push" }, content: parsed(announcement) }
@@ -59,7 +61,7 @@ async function pushToOpenApp(announcement) {
 describe("a press", () => {
   test("that starts the app and is seen in every way makes one call", async () => {
     const phone = await notifying()
-    await phone.app.services.push.show(anAnnouncement())
+    await phone.app.services.notifier.show(anAnnouncement())
     centre.lastResponse = press("approve")
     const starting = start(phone, "background")
     if (onAndroid) void runTask(press("approve", asText(anAnnouncement())))
@@ -92,7 +94,7 @@ describe("a press", () => {
 
     tellListener(press("expo.modules.notifications.actions.DEFAULT", notice, 2))
     await pass()
-    expect(phone.state.round.draftToOpen).toBe("dough")
+    expect(phone.state.review.draftToOpen).toBe("dough")
     expect(phone.server.on.approveDraft).not.toHaveBeenCalled()
   })
 
@@ -153,7 +155,7 @@ describe("permission", () => {
     ["a yes", "granted", true, true, "granted"],
   ])("is read right for %s", async (_name, status, granted, canAskAgain, expected) => {
     centre.permission = { status, granted, canAskAgain }
-    expect(await devicePush().permission()).toBe(expected)
+    expect(await deviceNotifier.permission()).toBe(expected)
   })
 
   test("counts though the system gives no token", async () => {

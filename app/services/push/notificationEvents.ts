@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications"
 import { defineTask } from "expo-task-manager"
 import { Platform } from "react-native"
-import { readAnnouncement, type Announcement } from "@domain/push"
+import { type Announcement, readAnnouncement } from "@domain/push"
 import type { Press } from "./PushChannel"
 
 export const APPROVE_ACTION = "approve"
@@ -22,13 +22,13 @@ function announcementIn(content: {
 
 /**
  * Gathers the system's several ways of telling about a push or a press into one call each.
- * Answers with a function that delivers the press which started the app, if one did.
+ * Returns a function that delivers the press which started the app, if one did.
  */
 export function listenToNotifications(handlers: Handlers): () => void {
   // One press can arrive through the task, the listener and as the last response.
   const presses = new Map<string, Promise<void>>()
 
-  async function deliver(response: Notifications.NotificationResponse): Promise<void> {
+  async function handlePress(response: Notifications.NotificationResponse): Promise<void> {
     const { identifier, content } = response.notification.request
     const announcement = announcementIn(content)
     if (!announcement) return
@@ -43,9 +43,9 @@ export function listenToNotifications(handlers: Handlers): () => void {
   function onPress(response: Notifications.NotificationResponse): Promise<void> {
     const { request, date } = response.notification
     const press = [request.identifier, date, response.actionIdentifier].join()
-    const delivery = presses.get(press) ?? deliver(response)
-    presses.set(press, delivery)
-    return delivery
+    const handling = presses.get(press) ?? handlePress(response)
+    presses.set(press, handling)
+    return handling
   }
 
   async function onPush(announcement: Announcement | undefined): Promise<void> {

@@ -16,7 +16,7 @@ export function ok<Value>(value: Value): Outcome<Value> {
   return { kind: "ok", value }
 }
 
-export function checked<Value>(schema: z.ZodType<Value>, answer: Outcome): Outcome<Value> {
+export function parseOutcome<Value>(schema: z.ZodType<Value>, answer: Outcome): Outcome<Value> {
   if (answer.kind !== "ok") return answer
   const parsed = schema.safeParse(answer.value)
   return parsed.success ? ok(parsed.data) : { kind: "faulty" }
@@ -24,7 +24,7 @@ export function checked<Value>(schema: z.ZodType<Value>, answer: Outcome): Outco
 
 /**
  * What a failed renewal of the token means for the request that waited on it. Only a server that
- * says no ends the session; one that is away, busy or broken signs nobody out and loses no tick.
+ * says no ends the session; one that is unreachable, busy or broken signs nobody out and loses no tick.
  */
 export function afterFailedRenewal(failure: Failure): Failure {
   const reason = refusalOf(failure)?.reason

@@ -1,21 +1,22 @@
 import { observable, runInAction } from "mobx"
 import { getSnapshot } from "mobx-state-tree"
 import type { DeviceState } from "@/models/DeviceState"
-import { keepSaved } from "@/models/keepSaved"
-import { stopAll, type Stop } from "@/utils/stop"
+import type { Identity } from "@/models/SessionStore"
+import { type Stop, stopAll } from "@/utils/stop"
 import { ListCache } from "../lists/ListCache"
-import { mirrorLists } from "../lists/mirrorLists"
-import type { Connection, Identity } from "../server/connection"
+import { persistLists } from "../lists/persistLists"
+import type { Connection } from "../server/connection"
 import { Server } from "../server/Server"
 import type { Services } from "../services"
-import { Shelf } from "../storage/Shelf"
+import { persistStores } from "../storage/persistStores"
+import { ScopedStorage } from "../storage/ScopedStorage"
 import { announceLocally } from "./announceLocally"
-import { retireEdits } from "./retireEdits"
+import { discardObsoleteEdits } from "./discardObsoleteEdits"
 import { sendTicks } from "./sendTicks"
 import { syncDevice } from "./syncDevice"
 import type { Workspace } from "./workspace"
 
-const CHORES = [sendTicks, retireEdits, syncDevice, announceLocally]
+const BACKGROUND_TASKS = [sendTicks, discardObsoleteEdits, syncDevice, announceLocally]
 
 interface OpenWorkspace extends Workspace {
   connection: Connection
@@ -23,8 +24,8 @@ interface OpenWorkspace extends Workspace {
 }
 
 /** What is saved belongs to one user of one server. */
-function shelfOf({ serverUrl, userId }: Identity): Shelf {
-  return new Shelf().within(serverUrl).within(userId)
+function storageOf({ serverUrl, userId }: Identity): ScopedStorage {
+  return new ScopedStorage().within(serverUrl).within(userId)
 }
 
 function isSameOwner(one: Identity, other: Identity): boolean {
@@ -52,27 +53,27 @@ export class Sessions {
 
   async enter(identity: Identity): Promise<void> {
     const { state, services } = this
-    const { round, ticks, edits, outbox, notifications } = state
+    const { review, ticks, edits, outbox, notifications } = state
     if (!isSameOwner(state.session.identity ?? identity, identity)) {
       // The owner whose session expired never signed out, so their drafts are still announced here.
-      round.askToOpen(undefined)
-      await services.push.unregister()
+      review.askToOpen(undefined)
+      await services.notifier.reset()
     }
 
-    const shelf = shelfOf(identity)
+    const storage = storageOf(identity)
     const cache = new ListCache()
     const saving = await Promise.all([
-      keepSaved(shelf, { round, ticks, edits, outbox, notifications }),
-      mirrorLists(cache, shelf.within("lists")),
+      persistStores(storage, { round: review, ticks, edits, outbox, notifications }),
+      persistLists(cache, storage.within("lists")),
     ])
     outbox.failInterrupted()
 
     const service = identity.mode === "hosted" ? services.hosted : services.ownServer
     const connection = service.connect(identity)
     const server = new Server(connection, cache, services.watchNetwork, () => this.expire())
-    const workspace = { identity, state, server, push: services.push }
-    const chores = CHORES.map((begin) => begin(workspace))
-    const close = stopAll(...chores, ...saving, () => server.close())
+    const workspace = { identity, state, server, push: services.push, notifier: services.notifier }
+    const tasks = BACKGROUND_TASKS.map((begin) => begin(workspace))
+    const close = stopAll(...tasks, ...saving, () => server.close())
     runInAction(() => {
       state.session.begin(identity)
       this.open.set({ ...workspace, connection, close })
@@ -86,9 +87,9 @@ export class Sessions {
     if (deviceId && open.server.online) await open.connection.removeDevice(deviceId)
     this.leave(() => this.state.session.end())
     await Promise.all([
-      shelfOf(open.identity).wipe(),
+      storageOf(open.identity).wipe(),
       open.connection.signOut(),
-      open.push.unregister(),
+      open.notifier.reset(),
     ])
   }
 
@@ -97,12 +98,12 @@ export class Sessions {
     this.leave(() => this.state.session.expire())
   }
 
-  private leave(noteWhy: () => void): void {
+  private leave(updateSession: () => void): void {
     runInAction(() => {
       this.open.get()?.close()
-      this.state.round.offerNext(false)
+      this.state.review.offerNext(false)
       this.state.toast.clear()
-      noteWhy()
+      updateSession()
       this.open.set(undefined)
     })
   }

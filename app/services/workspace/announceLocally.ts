@@ -2,8 +2,8 @@ import type { Draft } from "@domain/draft"
 import { PAGE_SIZE } from "@domain/lists"
 import { announcementFor } from "@domain/push"
 import { currentLanguage } from "@/i18n"
-import { stopAll, type Stop } from "@/utils/stop"
-import { whileWatching } from "@/utils/whileWatching"
+import { autorunWithCleanup } from "@/utils/autorunWithCleanup"
+import { type Stop, stopAll } from "@/utils/stop"
 import type { Workspace } from "./workspace"
 
 /** By id, since drafts that are written side by side don't arrive in the order of their times. */
@@ -15,18 +15,18 @@ function arrivals(before: Draft[], now: Draft[]): Draft[] {
   )
 }
 
-function watchForNewDrafts({ identity, state, server, push }: Workspace): Stop {
+function watchForNewDrafts({ identity, state, server, notifier }: Workspace): Stop {
   const { lists } = server
   let seen: Draft[] | undefined
 
-  /** Judged by the device's document, as the server judges it, so that just one of them speaks. */
+  /** Judged by the device's document, as the server judges it, so that only one of them notifies. */
   function serverAnnounces(): boolean {
     const device = lists.cache.find("devices", state.notifications.deviceId ?? "")
     return server.description?.pushes !== false && Boolean(device?.enabled && device.deviceToken)
   }
 
   function announce(draft: Draft): Promise<void> {
-    return push.show(
+    return notifier.show(
       announcementFor(draft, {
         userId: identity.userId,
         projectName: lists.cache.find("projects", draft.projectId)?.name ?? draft.channel,
@@ -52,7 +52,7 @@ function watchForNewDrafts({ identity, state, server, push }: Workspace): Stop {
 
 /** Where no push can come, for lack of a gateway or a token, the running app announces drafts. */
 export function announceLocally(workspace: Workspace): Stop {
-  return whileWatching(() =>
+  return autorunWithCleanup(() =>
     workspace.state.notifications.enabled ? watchForNewDrafts(workspace) : stopAll(),
   )
 }

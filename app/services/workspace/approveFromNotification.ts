@@ -2,9 +2,9 @@ import { t } from "i18next"
 import { isLate } from "@domain/approval"
 import type { DraftStatus } from "@domain/draft"
 import type { Announcement } from "@domain/push"
-import { describeFailure } from "@/i18n/describeFailure"
-import { decide, readDraft } from "../drafts/decide"
-import type { PushChannel } from "../push/PushChannel"
+import { decideDraft, readDraft } from "../drafts/decideDraft"
+import type { LocalNotifier } from "../push/LocalNotifier"
+import { describeFailure } from "../server/describeFailure"
 import { refusalOf } from "../server/outcome"
 import type { Workspace } from "./workspace"
 
@@ -16,7 +16,7 @@ function alreadyHandled(status: DraftStatus): Notice {
   return { heading: t("failure.handled"), text: t(`draft.became.${status}`) }
 }
 
-/** Answers with a notice if the draft was not approved. */
+/** Returns a notice if the draft was not approved. */
 async function approve(
   workspace: Workspace | undefined,
   announcement: Announcement,
@@ -30,7 +30,7 @@ async function approve(
     return status === "waiting" ? notApproved(t("push.late")) : alreadyHandled(status)
   }
 
-  const outcome = await decide(workspace.server, { draftId, revision }, { move: "approve" })
+  const outcome = await decideDraft(workspace.server, { draftId, revision }, { move: "approve" })
   if (outcome.kind === "ok") return undefined
   const { reason, status } = refusalOf(outcome) ?? {}
   if (reason !== "handled" || !status) return notApproved(describeFailure(outcome))
@@ -41,7 +41,7 @@ async function approve(
 export async function approveFromNotification(
   workspace: Workspace | undefined,
   announcement: Announcement,
-  push: PushChannel,
+  notifier: LocalNotifier,
 ): Promise<void> {
   const saying = (notice: Notice): Announcement => ({
     ...announcement,
@@ -49,10 +49,10 @@ export async function approveFromNotification(
     approvable: false,
   })
   // The system may suspend the app in mid-call, and the owner would take silence for success.
-  const unconfirmed = await push
+  const unconfirmed = await notifier
     .showLater?.(saying({ heading: t("push.unconfirmed"), text: t("push.unconfirmedHint") }))
     .catch(console.warn)
   const notice = await approve(workspace, announcement)
-  await unconfirmed?.callOff()
-  if (notice) await push.show(saying(notice))
+  await unconfirmed?.cancel()
+  if (notice) await notifier.show(saying(notice))
 }

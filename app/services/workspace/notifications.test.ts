@@ -1,5 +1,5 @@
-import { HOUR_MS, later } from "@domain/days"
 import { PAGE_SIZE } from "@domain/lists"
+import { HOUR_MS, later } from "@domain/utils/days"
 import { anAnnouncement } from "../../../test/app/announcement"
 import { turnApp } from "../../../test/app/appState"
 import { UNREACHABLE } from "../../../test/app/MemoryServer"
@@ -90,10 +90,10 @@ test("a notification for another user is not shown, opened or approved", async (
   const foreign = anAnnouncement({ userId: "neighbour" })
   await phone.push.press("approve", foreign)
   await phone.push.press("open", foreign)
-  await phone.push.deliver(foreign)
+  await phone.push.receive(foreign)
   expect(shownIds(phone)).toEqual([])
   expect(phone.server.on.approveDraft).not.toHaveBeenCalled()
-  expect(phone.state.round.draftToOpen).toBeUndefined()
+  expect(phone.state.review.draftToOpen).toBeUndefined()
 })
 
 describe("a new draft", () => {
@@ -102,7 +102,7 @@ describe("a new draft", () => {
     phone.server.put("drafts", aDraft({ id: "new" }))
     await soon()
     expect(shownIds(phone)).toEqual([])
-    await phone.push.deliver(anAnnouncement({ draftId: "new" }))
+    await phone.push.receive(anAnnouncement({ draftId: "new" }))
     expect(shownIds(phone)).toEqual(["new"])
   })
 
@@ -144,7 +144,7 @@ describe("a new draft", () => {
   test("stays silent while notifications are off", async () => {
     const phone = await TestPhone.signedIn(noGateway)
     phone.server.put("drafts", aDraft({ id: "new" }))
-    await phone.push.deliver(anAnnouncement())
+    await phone.push.receive(anAnnouncement())
     await soon()
     expect(shownIds(phone)).toEqual([])
   })

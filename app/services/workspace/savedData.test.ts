@@ -1,14 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { autorun } from "mobx"
-import { DAY_MS, later } from "@domain/days"
+import { DAY_MS, later } from "@domain/utils/days"
 import { anAnnouncement } from "../../../test/app/announcement"
+import { MemoryServer } from "../../../test/app/MemoryServer"
 import savedByVersion1 from "../../../test/app/savedByVersion1.json"
 import { OWNER, TestPhone } from "../../../test/app/TestPhone"
-import { MemoryServer } from "../../../test/app/MemoryServer"
 import { aDraft, NOW } from "../../../test/support/rows"
 
-const SHELF = "nodpost/https%3A%2F%2Fhosted.example/owner/"
-const WAITING = `${SHELF}lists/waiting:all`
+const STORAGE_PREFIX = "nodpost/https%3A%2F%2Fhosted.example/owner/"
+const WAITING = `${STORAGE_PREFIX}lists/waiting:all`
 
 const savedDraft = (phone) => phone.workspace.server.lists.cache.find("drafts", "dough")
 
@@ -60,7 +60,7 @@ test.each([
   autorun(() => {
     const { state, workspace, push } = phone
     const lists = workspace?.server.lists.cache.client.getQueriesData({})
-    if (workspace) held.push(JSON.stringify([state, state.round.draftToOpen, lists, push.shown]))
+    if (workspace) held.push(JSON.stringify([state, state.review.draftToOpen, lists, push.shown]))
   })
   phone.server = new MemoryServer()
   await phone.setNetwork(true)
@@ -87,7 +87,7 @@ test("signing out clears the notifications and unregisters the phone", async () 
   const phone = await TestPhone.signedIn()
   phone.state.notifications.enable("this-phone")
   await phone.start()
-  await phone.push.deliver(anAnnouncement())
+  await phone.push.receive(anAnnouncement())
   expect(phone.server.rows("devices")).toHaveLength(1)
 
   await phone.app.sessions.signOut()
@@ -152,7 +152,7 @@ test("what version 1 saved still opens", async () => {
   expect(phone.state.outbox.messages).toMatchObject({ lost: { text: "Hello", state: "failed" } })
   expect(JSON.parse(JSON.stringify(phone.state))).toMatchObject({
     language: { locale: "de" },
-    round: { scope: "bakery" },
+    review: { scope: "bakery" },
     notifications: { deviceId: "this-phone", enabled: true, approveInline: true },
   })
 })

@@ -14,12 +14,12 @@ export function sendTicks({ state: { ticks, toast }, server }: Workspace): Stop 
     const [taskId, tick] = next
 
     sending = true
-    const outcome = await server.ask((connection) => connection.tick(taskId, tick))
+    const outcome = await server.request((connection) => connection.tick(taskId, tick))
     sending = false
     if (stopped || outcome.kind === "unreachable" || outcome.kind === "expired") return
 
     if (outcome.kind === "ok") {
-      server.lists.cache.amend("tasks", taskId, (task) => ({ ...task, ...tick }))
+      server.lists.cache.updateRow("tasks", taskId, (task) => ({ ...task, ...tick }))
     } else {
       toast.warn(t("today.tickRefused"))
     }

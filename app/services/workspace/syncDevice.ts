@@ -1,17 +1,22 @@
 import { autorun, reaction } from "mobx"
 import type { NotificationPref } from "@domain/device"
 import { languageFor } from "@/i18n"
-import { whenAppTurns } from "@/utils/foreground"
-import { stopAll, type Stop } from "@/utils/stop"
+import { onAppState } from "@/utils/foreground"
+import { type Stop, stopAll } from "@/utils/stop"
 import type { Workspace } from "./workspace"
 
 /** Keeps this phone's document on the server in step with its settings, token and language. */
-export function syncDevice({ state: { notifications, language }, server, push }: Workspace): Stop {
+export function syncDevice({
+  state: { notifications, language },
+  server,
+  push,
+  notifier,
+}: Workspace): Stop {
   /** Never asks the owner: that happens when they turn notifications on. */
-  async function lookAtAccess(): Promise<void> {
-    const permission = await push.permission()
-    if (!notifications.enabled) return notifications.noteAccess({ permission, token: "" })
-    notifications.noteAccess(
+  async function refreshPermission(): Promise<void> {
+    const permission = await notifier.permission()
+    if (!notifications.enabled) return notifications.setAccess({ permission, token: "" })
+    notifications.setAccess(
       permission === "granted" ? await push.register() : { permission: "denied", token: "" },
     )
   }
@@ -26,20 +31,22 @@ export function syncDevice({ state: { notifications, language }, server, push }:
       enabled,
       approveInline,
       deviceToken: token,
-      platform: push.platform,
+      platform: notifier.platform,
       language: languageFor(language.locale),
     }
-    saving = saving.then(() => server.ask((connection) => connection.saveDevice(deviceId, pref)))
+    saving = saving.then(() =>
+      server.request((connection) => connection.saveDevice(deviceId, pref)),
+    )
   }
 
-  void lookAtAccess()
+  void refreshPermission()
   return stopAll(
     autorun(save),
-    whenAppTurns("active", () => void lookAtAccess()),
+    onAppState("active", () => void refreshPermission()),
     // The system needs the network to issue a token.
     reaction(
       () => server.online,
-      (online) => online && void lookAtAccess(),
+      (online) => online && void refreshPermission(),
     ),
   )
 }

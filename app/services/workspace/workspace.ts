@@ -1,6 +1,7 @@
 import type { DeviceState } from "@/models/DeviceState"
+import type { Identity } from "@/models/SessionStore"
+import type { LocalNotifier } from "../push/LocalNotifier"
 import type { PushChannel } from "../push/PushChannel"
-import type { Identity } from "../server/connection"
 import type { Server } from "../server/Server"
 
 /** What a signed-in owner works with, whether or not a screen is showing. */
@@ -9,4 +10,5 @@ export interface Workspace {
   state: DeviceState
   server: Server
   push: PushChannel
+  notifier: LocalNotifier
 }

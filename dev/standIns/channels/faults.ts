@@ -1,6 +1,6 @@
 import type { Response } from "express"
 
-interface Misbehaviour {
+interface FaultBehaviour {
   /** Whether it strikes every request, and not only a post. */
   everywhere?: true
   /** Whether the post is kept in spite of the answer. */
@@ -11,7 +11,7 @@ interface Misbehaviour {
 /** What a proxy in front of the server says: a status, and no JSON. */
 const errorPage = (status: number) => (response: Response) => response.sendStatus(status)
 
-const MISBEHAVIOURS = {
+const FAULT_BEHAVIOURS = {
   refusedToken: {
     everywhere: true,
     answer: (response) => response.status(401).json({ error: "The access token is invalid" }),
@@ -32,10 +32,10 @@ const MISBEHAVIOURS = {
   storesThen503: { stores: true, answer: errorPage(503) },
   storesThenCutsOff: { stores: true, answer: (response) => response.destroy() },
   storesThenGarbles: { stores: true, answer: (response) => response.send("<h1>OK</h1>") },
-} satisfies Record<string, Misbehaviour>
+} satisfies Record<string, FaultBehaviour>
 
-export type Fault = keyof typeof MISBEHAVIOURS
-export const FAULTS = Object.keys(MISBEHAVIOURS) as Fault[]
+export type Fault = keyof typeof FAULT_BEHAVIOURS
+export const FAULTS = Object.keys(FAULT_BEHAVIOURS) as Fault[]
 
 /** How a stand-in is told to misbehave. `name` is an account's handle or a hook's name. */
 export interface FaultControls {
@@ -62,17 +62,17 @@ export class Faults {
 
   /** Answers any request with the lasting fault, if there is one that strikes them all. */
   intercept(name: string, response: Response): boolean {
-    const misbehaviour = this.describe(this.lasting.get(name))
-    if (misbehaviour?.everywhere) this.strike(name, response, misbehaviour)
-    return misbehaviour?.everywhere ?? false
+    const behaviour = this.describe(this.lasting.get(name))
+    if (behaviour?.everywhere) this.applyFault(name, response, behaviour)
+    return behaviour?.everywhere ?? false
   }
 
   /** Answers a post. `store` keeps it, and gives what a working server would say. */
   answerPost(name: string, response: Response, store: () => object): void {
-    const misbehaviour = this.describe(this.upcoming.get(name)?.shift() ?? this.lasting.get(name))
-    if (!misbehaviour) return void response.json(store())
-    if (misbehaviour.stores) store()
-    this.strike(name, response, misbehaviour)
+    const behaviour = this.describe(this.upcoming.get(name)?.shift() ?? this.lasting.get(name))
+    if (!behaviour) return void response.json(store())
+    if (behaviour.stores) store()
+    this.applyFault(name, response, behaviour)
   }
 
   reset(): void {
@@ -81,11 +81,11 @@ export class Faults {
     for (const response of this.hanging.keys()) response.destroy()
   }
 
-  private describe(fault: Fault | undefined): Misbehaviour | undefined {
-    return fault && MISBEHAVIOURS[fault]
+  private describe(fault: Fault | undefined): FaultBehaviour | undefined {
+    return fault && FAULT_BEHAVIOURS[fault]
   }
 
-  private strike(name: string, response: Response, { answer }: Misbehaviour): void {
+  private applyFault(name: string, response: Response, { answer }: FaultBehaviour): void {
     this.hanging.set(response, name)
     response.on("close", () => this.hanging.delete(response))
     answer(response)

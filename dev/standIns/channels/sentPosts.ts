@@ -20,7 +20,7 @@ type Listener = (post: ShownPost) => void
 export interface ChannelStandIn extends Running, FaultControls {
   /** The posts that arrived through the API, newest first. */
   sent: () => ShownPost[]
-  /** Answers with the function that ends the listening. */
+  /** Returns the function that ends the listening. */
   onPost: (listener: Listener) => () => void
   /** Forgets all accounts or hooks, posts and faults. Listeners stay. */
   reset: () => void

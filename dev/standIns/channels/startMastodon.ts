@@ -1,6 +1,6 @@
 import express from "express"
 import { MASTODON_LENGTH } from "@domain/channel"
-import { listen, type Place } from "../listen"
+import { listen, type ListenOptions } from "../listen"
 import { Faults } from "./faults"
 import { mastodonApi } from "./mastodonApi"
 import { mastodonPages } from "./mastodonPages"
@@ -11,7 +11,7 @@ import {
   type StandInAccount,
   type StandInPost,
 } from "./network"
-import { SentPosts, type ChannelStandIn } from "./sentPosts"
+import { type ChannelStandIn, SentPosts } from "./sentPosts"
 
 export interface MastodonStandIn extends ChannelStandIn {
   /** An account that can be connected as a channel. */
@@ -31,7 +31,7 @@ interface Options {
 }
 
 export async function startMastodon(
-  place?: Place,
+  place?: ListenOptions,
   { lengthLimit = MASTODON_LENGTH.limit, now = () => new Date() }: Options = {},
 ): Promise<MastodonStandIn> {
   const app = express()

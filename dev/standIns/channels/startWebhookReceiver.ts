@@ -2,9 +2,9 @@ import { createHmac, randomBytes, randomUUID } from "node:crypto"
 import express, { type Request } from "express"
 import { z } from "zod"
 import { html, page } from "../html"
-import { listen, type Place } from "../listen"
+import { listen, type ListenOptions } from "../listen"
 import { Faults } from "./faults"
-import { postCard, SentPosts, type ChannelStandIn, type ShownPost } from "./sentPosts"
+import { type ChannelStandIn, postCard, SentPosts, type ShownPost } from "./sentPosts"
 
 export interface Hook {
   name: string
@@ -37,7 +37,7 @@ const eventSchema = z.discriminatedUnion("type", [
 ])
 
 /** An owner's automation. It posts a repeated `webhook-id` again, unless its own 503 asked for that. */
-export async function startWebhookReceiver(place?: Place): Promise<WebhookStandIn> {
+export async function startWebhookReceiver(place?: ListenOptions): Promise<WebhookStandIn> {
   const app = express()
   const running = await listen(app, place)
   const hooks = new Map<string, Hook>()

@@ -1,10 +1,9 @@
 import type { ReplyAnswer, ReplyBrief } from "@functions/agent/prompts/reply"
-import { asksSomething, complains } from "@functions/agent/replies/intent"
-import { proseOf } from "@functions/agent/writing/language"
 import { factsOf, factThatAnswers, statementsIn } from "./facts"
 import { placeIn } from "./offerings"
 import type { Phrasebook } from "./phrases/phrasebook"
 import { fill, freshPhrase, phrasesIn } from "./phrasing"
+import { dropWords, seemsAnnoyed, seemsToAsk } from "./reading"
 
 const PRAISE = /thank|love|great|delicious|best|danke|lecker|super|toll|klasse/i
 
@@ -13,15 +12,18 @@ function kindOfReply(
   fact?: string,
 ): keyof Phrasebook["replyReasons"] {
   if (foundBy === "hashtag") return fact ? "suggestion" : "none"
-  if (complains(strangersPost)) return "apology"
-  if (PRAISE.test(strangersPost) && !asksSomething(strangersPost)) return "none"
+  if (seemsAnnoyed(strangersPost)) return "apology"
+  if (PRAISE.test(strangersPost) && !seemsToAsk(strangersPost)) return "none"
   return fact ? "answer" : "willAsk"
 }
 
 export function composeReply(brief: ReplyBrief): ReplyAnswer {
   const { business, description, strangersPost } = brief
   // Living in the same town is no reason to answer.
-  const asked = proseOf(strangersPost).replaceAll(placeIn(description) ?? business, "")
+  const asked = dropWords(strangersPost, "@", "#", "http").replaceAll(
+    placeIn(description) ?? business,
+    "",
+  )
   const fact = factThatAnswers(asked, [...factsOf(brief), ...statementsIn(description)])
   // It can't translate, so a fact serves only in its own language.
   const kind = kindOfReply(brief, brief.language === brief.ownerLanguage ? fact : undefined)

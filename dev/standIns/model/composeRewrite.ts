@@ -1,9 +1,7 @@
-import { kindsOfWish, type WishKind } from "@functions/agent/learning/wishes"
 import type { RewriteBrief } from "@functions/agent/prompts/rewrite"
-import { withoutHashtags } from "@functions/agent/writing/hashtags"
-import { tidySpaces } from "@functions/agent/writing/repairText"
 import { factsOf, factThatAnswers, relevance, sentencesOf } from "./facts"
 import { asSentence, capitalised, freshPhrase, phrasesIn } from "./phrasing"
+import { dropWords, singleSpaced, type Wish, wishesIn } from "./reading"
 
 /** A reply's leading mentions, the sentences, and the links and hashtags that trail them. */
 const PARTS = /^((?:@\S+\s+)*)([\s\S]*?)((?:(?<!:)\s+(?:#|https?:)\S+)*)$/
@@ -53,7 +51,7 @@ const otherwise: Change = (prose, brief) => {
   return `${signOffs.reduce((rest, signOff) => rest.replace(signOff, ""), prose)} ${asSentence(added)}`
 }
 
-const CHANGES: Record<WishKind, Change> = {
+const CHANGES: Record<Wish, Change> = {
   shorter,
   longer: (prose, brief) =>
     `${prose} ${factsOf(brief).find((fact) => !prose.includes(fact)) ?? ""}`,
@@ -73,22 +71,20 @@ const CHANGES: Record<WishKind, Change> = {
       .map((sentence) => asSentence(sentence).replace(/(?<=\p{L}{4}[.?] )\p{Ll}/gu, capitalised))
     return [...kept, freshPhrase(closers, prose)].join(" ")
   },
-  noHashtags: (prose) => withoutHashtags(prose),
+  noHashtags: (prose) => dropWords(prose, "#"),
   question: (prose, { language }) =>
     `${prose}\n\n${freshPhrase(phrasesIn(language).questions, prose)}`,
-  otherLanguage: otherwise,
 }
 
 export function composeRewrite(brief: RewriteBrief): { text: string } {
-  const wished = kindsOfWish(brief.wish)
+  const wished = wishesIn(brief.wish)
   const [, mentions = "", original = "", trailing = ""] = brief.text.trim().match(PARTS) ?? []
   const endsOnQuestion = wished.includes("question")
-  const tail =
-    endsOnQuestion || wished.includes("noHashtags") ? withoutHashtags(trailing) : trailing
+  const tail = endsOnQuestion || wished.includes("noHashtags") ? dropWords(trailing, "#") : trailing
 
   const rewritten = (source: string, changes: Change[]): string => {
     const [start, end] = endsOnQuestion ? [source + tail, ""] : [source, tail]
-    const text = tidySpaces(
+    const text = singleSpaced(
       mentions + changes.reduce((prose, change) => change(prose, brief), start) + end,
     )
     const overflows = text.length > Math.max(brief.maxCharacters, brief.text.length)
@@ -100,5 +96,5 @@ export function composeRewrite(brief: RewriteBrief): { text: string } {
     original,
     wished.map((kind) => CHANGES[kind]),
   )
-  return { text: text === tidySpaces(brief.text) ? rewritten(original, [otherwise]) : text }
+  return { text: text === singleSpaced(brief.text) ? rewritten(original, [otherwise]) : text }
 }

@@ -1,9 +1,9 @@
 import type { StrategyAnswer, StrategyBrief } from "@functions/agent/prompts/strategy"
-import { wordsOf } from "@functions/agent/writing/words"
 import { isPractical, sentencesOf, statementsIn } from "./facts"
 import { asIntroduction } from "./introduction"
 import { offeringsIn, placeIn } from "./offerings"
 import { capitalised, phrasesIn } from "./phrasing"
+import { lowerCaseWords } from "./reading"
 
 const SMALL_PRINT = /cookie|©|privacy|datenschutz|impressum|javascript|rights reserved/i
 const BARE_LIST = /^(?!Open|Closed|Geöffnet)[\p{L}-]+(?: [\p{L}-]+)?, \D* [au]nd \D*$/u
@@ -11,7 +11,7 @@ const PEOPLE =
   /\b(?:families|beginners|homeowners|landlords|students|commuters|freelancers|couples|parents|Familien|Anfänger|Hausbesitzer|Studierende|Pendler|Selbstständige|Paare|Eltern)\b/
 
 function hashtagOf(phrase: string): string {
-  return wordsOf(phrase).map(capitalised).join("")
+  return lowerCaseWords(phrase).map(capitalised).join("")
 }
 
 export function composeStrategy(brief: StrategyBrief): StrategyAnswer {
@@ -19,7 +19,7 @@ export function composeStrategy(brief: StrategyBrief): StrategyAnswer {
   const phrases = phrasesIn(language)
   const fromWebsite = sentencesOf(brief.websiteText).filter(
     (line) =>
-      wordsOf(line).length >= 4 &&
+      lowerCaseWords(line).length >= 4 &&
       (line.endsWith(".") || isPractical(line)) &&
       !SMALL_PRINT.test(line),
   )

@@ -74,15 +74,15 @@ describe.each(BUSINESSES)("in %s for %s", (language, business, description, topi
   test("six weeks of posts pass the agent's check, unflagged and without a repeat", () => {
     expect(posts).toHaveLength(30)
     for (const [index, text] of posts.entries()) {
-      const verdict = checkText(text, {
+      const result = checkText(text, {
         businessName: business,
         language: language === "German" ? "de" : "en",
         lengthRule: MASTODON_LENGTH,
-        vouchers: [description],
+        trustedSources: [description],
         isUnwantedHashtag: () => false,
         earlierTexts: posts.slice(index + 1),
       })
-      expect(verdict).toEqual({ accepted: { text, flags: [] } })
+      expect(result).toEqual({ accepted: { text, flags: [] } })
     }
   })
 

@@ -1,6 +1,6 @@
 import type { Voice } from "@functions/agent/prompts/voice"
-import { wordsOf } from "@functions/agent/writing/words"
 import { asSentence } from "./phrasing"
+import { lowerCaseWords } from "./reading"
 
 const ABBREVIATION = String.raw`(?:^|[\s.])(?:\p{L}|Dr|St|Str|Nr|ca|bzw|inkl|Mrs?|(?:[AaIi]m|de[mnr]|[Vv]om|zum|[Aa]b|tag,) \d\d?)\.`
 const SENTENCE_END = new RegExp(
@@ -52,9 +52,9 @@ export function isPractical(fact: string): boolean {
   return PRACTICAL.some(([, told]) => told.test(fact))
 }
 
-/** How many of the text's telling words the fact holds, also inside German compounds. */
+/** How many of the text's keywords the fact holds, also inside German compounds. */
 export function relevance(fact: string, text: string): number {
-  const stems = wordsOf(text)
+  const stems = lowerCaseWords(text)
     .filter((word) => word.length > 3 && !FILLER.has(word))
     .map((word) => word.replace(/(?<=.{4})(?:ing|e[nrsd]|[esty])$/, ""))
   return [...new Set(stems)].filter((stem) => fact.toLowerCase().includes(stem)).length

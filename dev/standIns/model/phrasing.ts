@@ -1,4 +1,4 @@
-import { stableId } from "@functions/runtime/keys"
+import { createHash } from "node:crypto"
 import { de } from "./phrases/de"
 import { en } from "./phrases/en"
 import type { Phrasebook } from "./phrases/phrasebook"
@@ -32,7 +32,10 @@ export function fill(
 
 /** Looks random, but the same seed always gives the same order. */
 export function shuffled<Item>(items: Item[], seed: string): Item[] {
-  const rank = (item: Item): string => stableId(seed, JSON.stringify(item))
+  const rank = (item: Item): string =>
+    createHash("sha256")
+      .update(JSON.stringify([seed, JSON.stringify(item)]))
+      .digest("hex")
   return [...items].sort((a, b) => rank(a).localeCompare(rank(b)))
 }
 

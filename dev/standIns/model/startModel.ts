@@ -1,7 +1,7 @@
 import { setTimeout } from "node:timers/promises"
 import express from "express"
 import { z } from "zod"
-import { listen, type Place, type Running } from "../listen"
+import { listen, type ListenOptions, type Running } from "../listen"
 import { composeChatAnswer } from "./chat/composeChatAnswer"
 import { composeIdeas } from "./composeIdeas"
 import { composeNews, composePost } from "./composePost"
@@ -82,7 +82,7 @@ function completion(answer: string | object, isCutOff: boolean): object {
 }
 
 /** An OpenAI-compatible chat server that composes its answers from phrases and the prompt's facts. */
-export async function startModel(place?: Place): Promise<StandInModel> {
+export async function startModel(place?: ListenOptions): Promise<StandInModel> {
   const scripts = new Map<string, ScriptedAnswer[]>()
   const controls: Controls = {
     requests: [],

@@ -1,33 +1,40 @@
 import { randomInt } from "node:crypto"
-import { Timestamp, type DocumentReference } from "firebase-admin/firestore"
-import { DAY_MS, later, MINUTE_MS } from "@domain/days"
+import { type DocumentReference, Timestamp } from "firebase-admin/firestore"
+import { z } from "zod"
 import { CODE_LENGTH } from "@domain/operations/accounts"
 import { Refusal } from "@domain/refusal"
-import type { Runtime } from "../runtime/runtime"
-import { keyedHash } from "./keyedHash"
-import { revise } from "./revise"
+import { DAY_MS, later, MINUTE_MS } from "@domain/utils/days"
+import { countSchema, instantSchema } from "@domain/values"
+import { keyedHash } from "@functions/platform/hashing"
+import type { Runtime } from "@functions/platform/runtime"
+import { privateCollection, timestampSchema } from "@functions/platform/store/privateCollection"
+import { updateAtomically } from "@functions/platform/store/updateAtomically"
 
 export const CODE_MINUTES = 10
 const TRIES_PER_CODE = 5
 const WRONG_TRIES_PER_DAY = 20
 
-interface IssuedCode {
-  hash: string
-  validUntil: string
-  triesLeft: number
-  signUp: boolean
-}
+const issuedCodeSchema = z.object({
+  hash: z.string(),
+  validUntil: instantSchema,
+  triesLeft: countSchema,
+  signUp: z.boolean(),
+})
+type IssuedCode = z.infer<typeof issuedCodeSchema>
 
 /** One document for each address, so that one write judges a try and counts it. */
-interface CodeRecord {
+const codeRecordSchema = z.object({
   /** Null once it is used. */
-  code: IssuedCode | null
-  wrongTriesAt: string[]
-  expiresAt: Timestamp
-}
+  code: issuedCodeSchema.nullable(),
+  wrongTriesAt: z.array(instantSchema).default([]),
+  expiresAt: timestampSchema,
+})
+type CodeRecord = z.infer<typeof codeRecordSchema>
 
-function recordRef({ store, settings }: Runtime, email: string): DocumentReference {
-  return store.db.collection("codes").doc(keyedHash(settings, "code address", email))
+function recordRef({ store, settings }: Runtime, email: string): DocumentReference<CodeRecord> {
+  return privateCollection(store.db, "codes", codeRecordSchema).doc(
+    keyedHash(settings, "code address", email),
+  )
 }
 
 function hashOf({ settings }: Runtime, email: string, code: string): string {
@@ -72,7 +79,7 @@ export async function redeemCode(
   const now = runtime.now().toISOString()
   const aDayAgo = later(now, -DAY_MS).toISOString()
 
-  const tried = await revise<CodeRecord>(recordRef(runtime, email), (stored) => {
+  const tried = await updateAtomically<CodeRecord>(recordRef(runtime, email), (stored) => {
     const { code } = stored
     const wrongTriesAt = stored.wrongTriesAt?.filter((at) => at > aDayAgo) ?? []
     if (wrongTriesAt.length >= WRONG_TRIES_PER_DAY) {

@@ -1,4 +1,4 @@
-import type { Settings } from "../runtime/settings"
+import type { Settings } from "@functions/platform/settings"
 
 /** SIGN_UP is "all" or a list of addresses. Without it, nobody can sign up. */
 export function maySignUp(settings: Settings, email: string): boolean {

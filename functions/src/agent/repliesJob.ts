@@ -1,58 +1,59 @@
-import { later, MINUTE_MS } from "@domain/days"
+import { CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
-import type { Assignment } from "./assignment"
-import { readHistory } from "./history"
-import { findCandidates, type Candidate } from "./replies/findCandidates"
-import { weighPost } from "./replies/weighPost"
-import { unattended } from "./unattended"
-import { hasTimeForReply, isPileFull } from "./workload"
+import { later, MINUTE_MS } from "@domain/utils/days"
+import { readHistory } from "./learning/history"
+import { hasTimeForReply, hasTooManyWaiting } from "./planning/workload"
+import { recurringWorker } from "./recurringWorker"
+import { evaluateCandidate } from "./replies/evaluateCandidate"
+import { type Candidate, findCandidates } from "./replies/findCandidates"
+import type { AgentRun } from "./run/AgentRun"
 
 const INTERVAL_MS = 15 * MINUTE_MS
 const MOST_UNSOLICITED = 3
-/** Posts weighed in a day, so that strangers can't use up the account's model calls. */
-const MOST_WEIGHED = { mentions: 30, others: 10 }
+/** Posts evaluated in a day, so that strangers can't use up the account's model calls. */
+const MOST_EVALUATED = { mentions: 30, others: 10 }
 
 /** Reads mentions and hashtags, and drafts a reply wherever the business can help. */
-export const worker = unattended(async (assignment) => {
-  const readable = assignment.channels.filter(({ type }) => type === "mastodon")
+export const worker = recurringWorker(async (run) => {
+  const readable = run.channels.filter(({ type }) => CHANNEL_TYPES[type].readsMentions)
   if (readable.length === 0) return undefined
   const candidates = await findCandidates(
-    assignment,
+    run,
     readable.filter(({ state }) => state === "connected"),
   )
-  const affordable = candidates.filter((candidate) => mayWeigh(assignment, candidate))
-  if (affordable.length > 0) await weighAll(assignment, affordable)
-  return later(assignment.runtime.now(), INTERVAL_MS)
+  const affordable = candidates.filter((candidate) => isWithinDailyLimit(run, candidate))
+  if (affordable.length > 0) await evaluateCandidates(run, affordable)
+  return later(run.runtime.now(), INTERVAL_MS)
 })
 
-async function weighAll(assignment: Assignment, candidates: Candidate[]): Promise<void> {
-  const { drafts, taste } = await readHistory(assignment)
+async function evaluateCandidates(run: AgentRun, candidates: Candidate[]): Promise<void> {
+  const { drafts, preferences } = await readHistory(run)
   for (const candidate of candidates) {
     if (drafts.some(({ sourcePost }) => sourcePost?.url === candidate.post.url)) continue
-    if (!mayWeigh(assignment, candidate)) continue
-    if (!candidate.direct && !(await hasRoomForUnsolicited(assignment, drafts))) return
-    if (!(await assignment.isStillUnderWay())) return
-    const draft = await weighPost(assignment, taste, candidate)
+    if (!isWithinDailyLimit(run, candidate)) continue
+    if (!candidate.direct && !(await hasRoomForUnsolicited(run, drafts))) return
+    if (!(await run.isStillActive())) return
+    const draft = await evaluateCandidate(run, preferences, candidate)
     if (draft) drafts.unshift(draft)
   }
 }
 
-function weighedToday({ memory, today }: Assignment, direct: boolean): string[] {
+function evaluatedToday({ memory, today }: AgentRun, direct: boolean): string[] {
   return memory.weighed
     .filter((one) => one.day === today && one.direct === direct)
     .map(({ id }) => id)
 }
 
-function mayWeigh(assignment: Assignment, { direct }: Candidate): boolean {
-  return weighedToday(assignment, direct).length < MOST_WEIGHED[direct ? "mentions" : "others"]
+function isWithinDailyLimit(run: AgentRun, { direct }: Candidate): boolean {
+  return evaluatedToday(run, direct).length < MOST_EVALUATED[direct ? "mentions" : "others"]
 }
 
-async function hasRoomForUnsolicited(assignment: Assignment, drafts: Draft[]): Promise<boolean> {
-  const weighed = weighedToday(assignment, false)
+async function hasRoomForUnsolicited(run: AgentRun, drafts: Draft[]): Promise<boolean> {
+  const weighed = evaluatedToday(run, false)
   const unsolicited = drafts.filter(({ id }) => weighed.includes(id)).length
   return (
     unsolicited < MOST_UNSOLICITED &&
-    hasTimeForReply(assignment, drafts, unsolicited) &&
-    !(await isPileFull(assignment))
+    hasTimeForReply(run, drafts, unsolicited) &&
+    !(await hasTooManyWaiting(run))
   )
 }

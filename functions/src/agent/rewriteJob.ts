@@ -1,26 +1,24 @@
 import { FieldValue } from "firebase-admin/firestore"
-import { later, MINUTE_MS, SECOND_MS } from "@domain/days"
 import type { Draft } from "@domain/draft"
+import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
 import type { Translations } from "@domain/values"
-import { moveDraftIfAble } from "../drafts/moveDraft"
-import { latestRewriteRequest } from "../drafts/rewriteRequests"
-import type { Job, Worker } from "../jobs/job"
-import { CRASH, FAULTY, setbackOf } from "../model/setback"
-import type { Runtime } from "../runtime/runtime"
-import { Assignment } from "./assignment"
-import { readHistory } from "./history"
+import { tryMoveDraft } from "@functions/drafts/moveDraft"
+import { latestRewriteRequest } from "@functions/drafts/rewriteRequests"
+import type { Job, Worker } from "@functions/platform/jobs/job"
+import type { Runtime } from "@functions/platform/runtime"
+import { translate } from "@functions/platform/texts"
+import { readHistory } from "./learning/history"
 import { learnFromOwner } from "./learning/learnFromOwner"
 import { LONGEST_REWRITTEN } from "./prompts/rewrite"
+import { agentFailureOf, CRASH, FAULTY } from "./run/agentFailure"
+import { AgentRun } from "./run/AgentRun"
 import type { CheckedText } from "./writing/checkText"
 import { rewriteText } from "./writing/rewriteText"
 
-const PATIENCE_MS = 2 * MINUTE_MS
+const TIMEOUT_MS = 2 * MINUTE_MS
 const PAUSE_MS = 20 * SECOND_MS
 
-const TOO_LONG: Translations = {
-  de: "Der Text ist zu lang, um ihn umzuschreiben.",
-  en: "The text is too long to rewrite.",
-}
+const TOO_LONG = translate((t) => t.writing.tooLongToRewrite)
 
 /** Ends every rewrite: with a new text, or with the earlier one and the reason. */
 export const worker: Worker = {
@@ -28,42 +26,43 @@ export const worker: Worker = {
     const { store, now } = runtime
     const draft = await store.readIntact(job.uid, "drafts", job.targetId)
     if (draft?.status !== "rewriting") return undefined
-    const [assignment, request] = await Promise.all([
-      Assignment.open(runtime, job.uid, draft.projectId),
+    const [run, request] = await Promise.all([
+      AgentRun.open(runtime, job.uid, draft.projectId),
       latestRewriteRequest(store, job.uid, draft.id),
     ])
-    if (!assignment || !request) return handBack(runtime, job, CRASH.why)
+    if (!run || !request) return failRewrite(runtime, job, CRASH.why)
     if (JSON.stringify(draft.text).length > LONGEST_REWRITTEN)
-      return handBack(runtime, job, TOO_LONG)
+      return failRewrite(runtime, job, TOO_LONG)
 
     // The new text will replace the owner's edit, so this is the last chance to learn from it.
-    const history = await readHistory(assignment)
-    await learnFromOwner(assignment, history)
+    const history = await readHistory(run)
+    await learnFromOwner(run, history)
 
-    const deadline = later(request.createdAt, PATIENCE_MS)
+    const deadline = later(request.createdAt, TIMEOUT_MS)
     try {
-      const written = await rewriteText(assignment, history.taste, draft, { ...request, deadline })
+      const written = await rewriteText(run, history.preferences, draft, { ...request, deadline })
       return await (written
-        ? deliver(assignment, draft, written)
-        : handBack(runtime, job, FAULTY.why))
+        ? storeRewrite(run, draft, written)
+        : failRewrite(runtime, job, FAULTY.why))
     } catch (error) {
-      const { cause, why } = setbackOf(error)
+      const { cause, why } = agentFailureOf(error)
       if (cause === "crash") throw error
-      if (cause !== "down" || now() >= deadline) return handBack(runtime, job, why)
+      if (cause !== "down" || now() >= deadline) return failRewrite(runtime, job, why)
       return new Date(Math.min(later(now(), PAUSE_MS).getTime(), deadline.getTime()))
     }
   },
 
-  giveUp: (runtime, job) => handBack(runtime, job, CRASH.why),
+  giveUp: (runtime, job) => failRewrite(runtime, job, CRASH.why),
 }
 
-async function deliver(assignment: Assignment, { id }: Draft, written: CheckedText): Promise<void> {
-  const { runtime, uid } = assignment
-  await moveDraftIfAble(runtime, { uid }, id, "endRewrite", ({ revision, channel }, batch) => {
-    assignment.tell(batch, `rewrote ${id} ${revision}`, {
-      de: `Einen Entwurf für ${channel} nach deinem Wunsch umgeschrieben`,
-      en: `Rewrote a draft for ${channel} as you wished`,
-    })
+async function storeRewrite(run: AgentRun, { id }: Draft, written: CheckedText): Promise<void> {
+  const { runtime, uid } = run
+  await tryMoveDraft(runtime, { uid }, id, "endRewrite", ({ revision, channel }, batch) => {
+    run.logActivity(
+      batch,
+      `rewrote ${id} ${revision}`,
+      translate((t) => t.writing.rewritten(channel)),
+    )
     return {
       ...written,
       revision: revision + 1,
@@ -73,14 +72,11 @@ async function deliver(assignment: Assignment, { id }: Draft, written: CheckedTe
   })
 }
 
-async function handBack(
+async function failRewrite(
   runtime: Runtime,
   { uid, targetId }: Job,
   why: Translations,
 ): Promise<void> {
-  const rewriteFailure = {
-    de: `${why.de} Der Text ist unverändert.`,
-    en: `${why.en} The text is unchanged.`,
-  }
-  await moveDraftIfAble(runtime, { uid }, targetId, "endRewrite", () => ({ rewriteFailure }))
+  const rewriteFailure = translate((t, language) => `${why[language]} ${t.writing.unchanged}`)
+  await tryMoveDraft(runtime, { uid }, targetId, "endRewrite", () => ({ rewriteFailure }))
 }

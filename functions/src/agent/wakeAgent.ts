@@ -1,6 +1,6 @@
-import { requestJob } from "../jobs/job"
-import type { Runtime } from "../runtime/runtime"
-import type { Writer } from "../runtime/store"
+import { requestJob } from "@functions/platform/jobs/job"
+import type { Runtime } from "@functions/platform/runtime"
+import type { Writer } from "@functions/platform/store/store"
 
 /** Has the agent look at a project now. Its jobs then ask for their own next runs. */
 export function wakeAgent(

@@ -1,24 +1,28 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto"
 import type { CollectionReference, DocumentSnapshot } from "firebase-admin/firestore"
+import { z } from "zod"
 import type { Channel } from "@domain/channel"
-import { keyFor } from "../runtime/keys"
-import type { Runtime } from "../runtime/runtime"
-import type { Store, Writer } from "../runtime/store"
+import { idSchema } from "@domain/values"
+import { keyFor } from "@functions/platform/hashing"
+import type { Runtime } from "@functions/platform/runtime"
+import { privateCollection } from "@functions/platform/store/privateCollection"
+import type { Store, Writer } from "@functions/platform/store/store"
 
 const CIPHER = "aes-256-gcm"
 const PURPOSE = "channel credentials"
 
-interface Credentials {
+const credentialsSchema = z.object({
   /** So that a project's deletion finds them. */
-  projectId: string
-  nonce: Buffer
-  sealed: Buffer
-  tag: Buffer
-}
+  projectId: idSchema,
+  nonce: z.instanceof(Buffer),
+  sealed: z.instanceof(Buffer),
+  tag: z.instanceof(Buffer),
+})
+export type Credentials = z.infer<typeof credentialsSchema>
 
 /** One document for each channel that has a token, under the channel's id. No client can read it. */
-export function credentialsOf(store: Store, uid: string): CollectionReference {
-  return store.account(uid).collection("credentials")
+export function credentialsOf(store: Store, uid: string): CollectionReference<Credentials> {
+  return privateCollection(store.account(uid), "credentials", credentialsSchema)
 }
 
 export function saveToken(
@@ -39,9 +43,13 @@ export function saveToken(
 }
 
 /** The token, unless there is none or it was sealed with another server secret. */
-export function tokenIn({ settings }: Runtime, stored: DocumentSnapshot): string | undefined {
-  if (!stored.exists) return undefined
-  const { nonce, sealed, tag } = stored.data() as Credentials
+export function decryptToken(
+  { settings }: Runtime,
+  stored: DocumentSnapshot<Credentials>,
+): string | undefined {
+  const credentials = stored.data()
+  if (!credentials) return undefined
+  const { nonce, sealed, tag } = credentials
   const decipher = createDecipheriv(CIPHER, keyFor(settings, PURPOSE), nonce)
   decipher.setAAD(Buffer.from(stored.ref.path)).setAuthTag(tag)
   try {

@@ -2,13 +2,13 @@ import express, { type Express } from "express"
 import { Webhook } from "standardwebhooks"
 import { listen, type Running } from "@dev/standIns/listen"
 import type { ChannelType } from "@domain/channel"
-import { later, MINUTE_MS } from "@domain/days"
-import type { OutgoingPost, Outside } from "./driver"
+import { later, MINUTE_MS } from "@domain/utils/days"
+import type { ChannelDependencies, OutgoingPost } from "./driver/driver"
 import { DRIVERS } from "./drivers"
 
 // How real servers differ from the stand-ins, each played by a few routes.
 const now = new Date()
-const outside: Outside = {
+const dependencies: ChannelDependencies = {
   now: () => now,
   addresses: { permits: ({ range }) => range === "loopback", lookup: jest.fn() },
 }
@@ -32,9 +32,13 @@ afterEach(() => server.close())
 const answer = (path: string, body: unknown, status = 200) =>
   app.all(path, (_request, response) => response.status(status).json(body))
 const identify = (type: ChannelType, path = "") =>
-  DRIVERS[type].identify(outside, { address: server.url + path, token })
+  DRIVERS[type].identify(dependencies, { address: server.url + path, token })
 const open = (type: ChannelType) =>
-  DRIVERS[type].open(outside, { address: server.url, account: "", lengthRule: { limit: 9 } }, token)
+  DRIVERS[type].open(
+    dependencies,
+    { address: server.url, account: "", lengthRule: { limit: 9 } },
+    token,
+  )
 const send = async (type: ChannelType, sent = post) => (await open(type).prepare(sent))!()
 
 describe("a webhook", () => {

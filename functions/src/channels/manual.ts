@@ -1,5 +1,5 @@
 import { PLAIN_LENGTH } from "@domain/channel"
-import { NOTHING_TO_READ, type ChannelDriver } from "./driver"
+import { type ChannelDriver, NOTHING_TO_READ } from "./driver/driver"
 
 /** The owner posts by hand, as whoever they like. The address is only a link, and never fetched. */
 export const manual: ChannelDriver = {

@@ -1,12 +1,12 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
-import type { Runtime } from "../runtime/runtime"
-import { intactRow } from "../runtime/store"
-import { credentialsOf, tokenIn } from "./credentials"
-import type { ChannelClient } from "./driver"
-import { DRIVERS } from "./drivers"
-import { ChannelProblem } from "./problem"
-import { askToReconnect } from "./reconnectTask"
+import type { Runtime } from "@functions/platform/runtime"
+import { intactRow } from "@functions/platform/store/store"
+import { type Credentials, credentialsOf, decryptToken } from "./credentials"
+import type { ChannelClient } from "./driver/driver"
+import { ChannelProblem } from "./driver/problem"
+import { driverFor } from "./drivers"
+import { addReconnectTask } from "./reconnectTask"
 
 /** A channel's client. When its token is refused, the owner is asked to reconnect it. */
 export async function openChannel(
@@ -34,17 +34,17 @@ export async function readConnection(
   const [stored, credentials] = (await store.db.getAll(
     store.doc(uid, "channels", channelId),
     credentialsOf(store, uid).doc(channelId),
-  )) as [DocumentSnapshot, DocumentSnapshot]
+  )) as [DocumentSnapshot, DocumentSnapshot<Credentials>]
   const channel = intactRow("channels", stored)
   if (!channel) return undefined
 
   const noteRefusal = async (error: unknown): Promise<never> => {
     if (error instanceof ChannelProblem && error.kind === "token") {
-      await askToReconnect(runtime, uid, stored)
+      await addReconnectTask(runtime, uid, stored)
     }
     throw error
   }
-  const bare = DRIVERS[channel.type].open(runtime, channel, tokenIn(runtime, credentials))
+  const bare = driverFor(channel.type).open(runtime, channel, decryptToken(runtime, credentials))
   const client: ChannelClient = {
     async prepare(post) {
       const send = await bare.prepare(post).catch(noteRefusal)

@@ -1,13 +1,14 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
 import type { SitePage } from "@domain/sitePages"
-import { addTask, completeTask, taskId } from "../feed/tasks"
-import { wins } from "../runtime/races"
-import type { Runtime } from "../runtime/runtime"
-import { requireRow } from "../runtime/store"
+import { addTask, completeTask, taskId } from "@functions/feed/tasks"
+import type { Runtime } from "@functions/platform/runtime"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import { requireRow } from "@functions/platform/store/store"
+import { translate } from "@functions/platform/texts"
 
 /** Marks the channel as refused and makes its one task, unless it was reconnected meanwhile. */
-export async function askToReconnect(
+export async function addReconnectTask(
   runtime: Runtime,
   uid: string,
   stored: DocumentSnapshot,
@@ -23,20 +24,20 @@ export async function askToReconnect(
     kind: "reconnect",
     subjectId: id,
     project,
-    title: { de: `${name} neu verbinden`, en: `Reconnect ${name}` },
+    title: translate((t) => t.channels.reconnectTask(name)),
     targetType: "web",
     targetId: "channels" satisfies SitePage,
   })
-  await wins(batch.commit())
+  await tryConditionalWrite(batch.commit())
 }
 
 /** For a channel that takes its token again, so that the owner has nothing left to do. */
-export async function withdrawReconnect(
+export async function clearReconnectTask(
   runtime: Runtime,
   uid: string,
   { id, state }: Channel,
 ): Promise<void> {
   if (state !== "refused") return
   await completeTask(runtime, uid, taskId("reconnect", id))
-  await wins(runtime.store.doc(uid, "channels", id).update({ state: "connected" }))
+  await tryConditionalWrite(runtime.store.doc(uid, "channels", id).update({ state: "connected" }))
 }

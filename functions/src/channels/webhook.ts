@@ -3,17 +3,17 @@ import { Webhook } from "standardwebhooks"
 import { z } from "zod"
 import { PLAIN_LENGTH } from "@domain/channel"
 import { Refusal } from "@domain/refusal"
-import { stableId } from "../runtime/keys"
-import { askChannel, pageUrlSchema } from "./askChannel"
-import { causeOf, channelRefused, requireAccess } from "./connectRefusals"
+import { stableId } from "@functions/platform/hashing"
+import { causeOf, channelRefused, requireAccess } from "./driver/connectRefusals"
 import {
-  NOTHING_TO_READ,
   type Access,
+  type ChannelDependencies,
   type ChannelDriver,
+  NOTHING_TO_READ,
   type OutgoingPost,
-  type Outside,
-} from "./driver"
-import { ChannelProblem, orProblem } from "./problem"
+} from "./driver/driver"
+import { catchChannelProblem, ChannelProblem } from "./driver/problem"
+import { pageUrlSchema, requestChannel } from "./driver/requestChannel"
 
 /** Standard Webhooks asks for at least 24 bytes. */
 const keySchema = z.base64().min(32)
@@ -26,7 +26,7 @@ interface WebhookEvent {
 }
 
 export const webhook: ChannelDriver = {
-  async identify(outside, typed) {
+  async identify(dependencies, typed) {
     const access = requireAccess(typed)
     if (!keySchema.safeParse(access.token.replace(/^whsec_/, "")).success) {
       throw new Refusal("token: A signing secret is whsec_ and at least 24 bytes in base64", {
@@ -35,7 +35,7 @@ export const webhook: ChannelDriver = {
       })
     }
     const test: WebhookEvent = { id: randomUUID(), type: "channel.test", data: {} }
-    const page = await orProblem(deliver(outside, access, test))
+    const page = await catchChannelProblem(postWebhookEvent(dependencies, access, test))
     if (page instanceof ChannelProblem) throw channelRefused(causeOf(page))
 
     const { address } = access
@@ -45,11 +45,13 @@ export const webhook: ChannelDriver = {
     return { address, account, url: page ?? origin, lengthRule: PLAIN_LENGTH }
   },
 
-  open: (outside, { address }, token) => ({
+  open: (dependencies, { address }, token) => ({
     ...NOTHING_TO_READ,
     async prepare(post) {
       if (!address || !token) throw new ChannelProblem("token")
-      return async () => ({ postUrl: await deliver(outside, { address, token }, eventFor(post)) })
+      return async () => ({
+        postUrl: await postWebhookEvent(dependencies, { address, token }, eventFor(post)),
+      })
     },
   }),
 }
@@ -63,13 +65,13 @@ function eventFor({ id, kind, text, language, pictures, sourcePost }: OutgoingPo
   }
 }
 
-/** Answers with the page that the receiver names, if it names one. */
-async function deliver(
-  outside: Outside,
+/** Returns the page that the receiver names, if it names one. */
+async function postWebhookEvent(
+  dependencies: ChannelDependencies,
   { address, token }: Required<Access>,
   { id, type, data }: WebhookEvent,
 ): Promise<string | undefined> {
-  const now = outside.now()
+  const now = dependencies.now()
   const body = JSON.stringify({ type, timestamp: now.toISOString(), data })
   const headers = {
     "content-type": "application/json",
@@ -77,6 +79,6 @@ async function deliver(
     "webhook-timestamp": String(Math.floor(now.getTime() / 1000)),
     "webhook-signature": new Webhook(token).sign(id, now, body),
   }
-  const answer = await askChannel(outside, address, { method: "POST", headers, body })
+  const answer = await requestChannel(dependencies, address, { method: "POST", headers, body })
   return answerSchema.parse(answer).url
 }

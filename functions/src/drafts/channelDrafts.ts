@@ -1,16 +1,13 @@
-import { FieldValue, type Transaction } from "firebase-admin/firestore"
+import type { Transaction } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
 import type { DraftStatus } from "@domain/draft"
 import { UNDECIDED } from "@domain/draftStates"
-import type { Project } from "@domain/project"
-import type { QueryShape } from "@domain/query"
-import type { Runtime } from "../runtime/runtime"
-import { rowOf } from "../runtime/store"
+import type { QueryShape } from "@domain/utils/query"
+import type { Runtime } from "@functions/platform/runtime"
+import { rowOf } from "@functions/platform/store/store"
 import { channelFields, sourcePostOn } from "./createDraft"
-import { moveDraftIfAble, refuseOnceSending } from "./moveDraft"
-import { Outcomes } from "./outcomes"
 
-function draftsOn({ id }: Channel, statuses: DraftStatus[]): QueryShape {
+export function draftsOn({ id }: Channel, statuses: DraftStatus[]): QueryShape {
   return {
     filters: [
       ["channelId", "==", id],
@@ -38,30 +35,4 @@ export async function updateUnapprovedDrafts(
       updatedAt: now().toISOString(),
     })
   }
-}
-
-/**
- * For a channel that is being removed: drops the unapproved drafts and fails the approved ones.
- * One that is being sent is left to its job, which alone can tell whether it went out.
- */
-export async function endOpenDrafts(
-  runtime: Runtime,
-  uid: string,
-  project: Project,
-  channel: Channel,
-): Promise<void> {
-  const failed = new Outcomes(runtime, uid, project).failed({ reason: "channelRemoved" })
-  const shape = draftsOn(channel, [...UNDECIDED, "approved"])
-  const drafts = await runtime.store.find(uid, "drafts", shape)
-  await Promise.all(
-    drafts.map(async ({ id }) => {
-      await moveDraftIfAble(runtime, { uid }, id, "endRewrite")
-      // Without its topic, the agent doesn't take this drop for the owner's dislike.
-      await moveDraftIfAble(runtime, { uid }, id, "drop", () => ({ topic: FieldValue.delete() }))
-      await moveDraftIfAble(runtime, { uid }, id, "fail", (draft, batch) => {
-        refuseOnceSending(draft)
-        return failed(draft, batch)
-      })
-    }),
-  )
 }

@@ -1,11 +1,11 @@
 import type { WriteBatch } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
-import { draftSchema, type Draft } from "@domain/draft"
+import { type Draft, draftSchema } from "@domain/draft"
 import type { Project } from "@domain/project"
-import type { Runtime } from "../runtime/runtime"
-import { addDraftTask } from "./draftTasks"
-import { loadAvailablePictures, type PictureLink } from "./pictures"
-import { lineAbout } from "./wording"
+import { loadAvailablePictures, type PictureLink } from "@functions/pictures/loadPictures"
+import type { Runtime } from "@functions/platform/runtime"
+import { describeDraftEvent } from "./describeDraft"
+import { addDraftTask } from "./mirrors/draftTasks"
 
 export interface NewDraft
   extends
@@ -77,6 +77,6 @@ export function addDraft(
   addDraftTask(batch, runtime, uid, draft, {
     kind: draft.kind === "reply" ? "reviewReply" : "reviewPost",
     project,
-    title: lineAbout(draft, "review"),
+    title: describeDraftEvent(draft, "review"),
   })
 }

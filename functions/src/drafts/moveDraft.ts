@@ -1,11 +1,10 @@
 import type { DocumentSnapshot, FieldValue, WriteBatch } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
-import { statusAfter, type DraftMove } from "@domain/draftStates"
+import { type DraftMove, statusAfter } from "@domain/draftStates"
 import { Refusal } from "@domain/refusal"
-import type { Owner } from "../operations/handler"
-import { wins } from "../runtime/races"
-import type { Runtime } from "../runtime/runtime"
-import { requireRow } from "../runtime/store"
+import type { Runtime } from "@functions/platform/runtime"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import { requireRow } from "@functions/platform/store/store"
 
 export type DraftChanges = { [Field in Exclude<keyof Draft, "status">]?: Draft[Field] | FieldValue }
 
@@ -13,7 +12,7 @@ export type DraftChanges = { [Field in Exclude<keyof Draft, "status">]?: Draft[F
 export type Change = (draft: Draft, batch: WriteBatch) => DraftChanges
 
 /** Changes a draft, and with `move` its status, unless it was written since it was read. */
-export async function changeUntouched(
+export async function tryChangeDraft(
   { store, now }: Runtime,
   read: DocumentSnapshot,
   change: Change,
@@ -25,10 +24,16 @@ export async function changeUntouched(
 
   const batch = store.db.batch()
   const changes = { ...change(draft, batch), status, updatedAt: now().toISOString() }
-  return wins(batch.update(read.ref, changes, { lastUpdateTime: read.updateTime }).commit())
+  return tryConditionalWrite(
+    batch.update(read.ref, changes, { lastUpdateTime: read.updateTime }).commit(),
+  )
 }
 
-type Reader = Pick<Owner, "uid" | "namedDraft">
+/** An operation's owner, or just the user id where the server moves a draft itself. */
+interface Reader {
+  uid: string
+  namedDraft?: DocumentSnapshot
+}
 
 /** Reads nothing where the draft came along with the owner's account. */
 export async function readDraft(
@@ -48,12 +53,12 @@ export async function moveDraft(
   change: Change = () => ({}),
 ): Promise<void> {
   const read = await readDraft(runtime, reader, draftId)
-  if (await changeUntouched(runtime, read, change, move)) return
+  if (await tryChangeDraft(runtime, read, change, move)) return
   await moveDraft(runtime, { uid: reader.uid }, draftId, move, change)
 }
 
 /** For the server's own moves, which have nothing to do if somebody else was quicker. */
-export async function moveDraftIfAble(...move: Parameters<typeof moveDraft>): Promise<boolean> {
+export async function tryMoveDraft(...move: Parameters<typeof moveDraft>): Promise<boolean> {
   try {
     await moveDraft(...move)
     return true

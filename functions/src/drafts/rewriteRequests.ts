@@ -1,17 +1,21 @@
 import type { CollectionReference } from "firebase-admin/firestore"
-import type { QueryShape } from "@domain/query"
-import type { Store, Writer } from "../runtime/store"
+import { z } from "zod"
+import type { QueryShape } from "@domain/utils/query"
+import { idSchema, instantSchema } from "@domain/values"
+import { privateCollection } from "@functions/platform/store/privateCollection"
+import type { Store, Writer } from "@functions/platform/store/store"
 
-export interface RewriteRequest {
-  draftId: string
-  projectId: string
-  wish: string
-  createdAt: string
-}
+const rewriteRequestSchema = z.object({
+  draftId: idSchema,
+  projectId: idSchema,
+  wish: z.string(),
+  createdAt: instantSchema,
+})
+export type RewriteRequest = z.infer<typeof rewriteRequestSchema>
 
 /** No client can read these. They outlast their rewrite, since the agent learns from them. */
-function rewriteRequestsOf(store: Store, uid: string): CollectionReference {
-  return store.account(uid).collection("rewriteRequests")
+function rewriteRequestsOf(store: Store, uid: string): CollectionReference<RewriteRequest> {
+  return privateCollection(store.account(uid), "rewriteRequests", rewriteRequestSchema)
 }
 
 export function addRewriteRequest(
@@ -32,7 +36,7 @@ export async function latestRewriteRequest(
   const shape: QueryShape = { filters: [["draftId", "==", draftId]] }
   const { docs } = await store.query(rewriteRequestsOf(store, uid), shape).get()
   const [latest] = docs.sort((a, b) => b.createTime.toMillis() - a.createTime.toMillis())
-  return latest?.data() as RewriteRequest | undefined
+  return latest?.data()
 }
 
 /** A project's latest requests, newest first. */
@@ -49,5 +53,5 @@ export async function recentRewriteRequests(
       limit,
     })
     .get()
-  return docs.map((request) => request.data() as RewriteRequest)
+  return docs.map((request) => request.data())
 }

@@ -1,9 +1,9 @@
 import type { AgentActivity } from "@domain/activity"
 import type { Project } from "@domain/project"
 import type { Translations } from "@domain/values"
-import { stableId } from "../runtime/keys"
-import type { Runtime } from "../runtime/runtime"
-import type { Writer } from "../runtime/store"
+import { stableId } from "@functions/platform/hashing"
+import type { Runtime } from "@functions/platform/runtime"
+import type { Writer } from "@functions/platform/store/store"
 
 interface NewActivity {
   /** Names the event within its project, so that repeated work reports it once. */

@@ -1,10 +1,10 @@
-import { dayIn } from "@domain/days"
 import type { Project } from "@domain/project"
-import { TASK_MINUTES, type Task, type TaskKind } from "@domain/task"
+import { type Task, TASK_MINUTES, type TaskKind } from "@domain/task"
+import { dayIn } from "@domain/utils/days"
 import type { Translations } from "@domain/values"
-import { wins } from "../runtime/races"
-import type { Runtime } from "../runtime/runtime"
-import type { Writer } from "../runtime/store"
+import type { Runtime } from "@functions/platform/runtime"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import type { Writer } from "@functions/platform/store/store"
 
 export interface NewTask extends Pick<Task, "targetType" | "targetId"> {
   kind: TaskKind
@@ -47,5 +47,5 @@ export async function completeTask(
 ): Promise<void> {
   const task = await store.doc(uid, "tasks", id).get()
   if (task.get("done") !== false) return
-  await wins(task.ref.update({ done: true, doneAt: now().toISOString() }))
+  await tryConditionalWrite(task.ref.update({ done: true, doneAt: now().toISOString() }))
 }

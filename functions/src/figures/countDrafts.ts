@@ -1,10 +1,10 @@
-import { dayIn, dayStart } from "@domain/days"
 import { periodStart, WEEK } from "@domain/figures"
 import { describeList, LONGEST_LIST } from "@domain/lists"
 import type { Project } from "@domain/project"
 import type { Stats } from "@domain/stats"
-import { wins } from "../runtime/races"
-import type { Runtime } from "../runtime/runtime"
+import { dayIn, dayStart } from "@domain/utils/days"
+import type { Runtime } from "@functions/platform/runtime"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 
 type DraftCounts = Pick<Stats, "postsPublished" | "repliesSent" | "pendingApprovals">
 
@@ -22,7 +22,7 @@ export async function countDrafts(runtime: Runtime, uid: string, projectId: stri
 
   const counts = await readCounts(runtime, uid, project)
   if (Object.entries(counts).every(([field, count]) => stats.get(field) === count)) return
-  await wins(stats.ref.update(counts, { lastUpdateTime: stats.updateTime }))
+  await tryConditionalWrite(stats.ref.update(counts, { lastUpdateTime: stats.updateTime }))
   await countDrafts(runtime, uid, projectId)
 }
 

@@ -1,7 +1,7 @@
 import type { Draft, DraftStatus } from "@domain/draft"
 import type { Project } from "@domain/project"
 import type { CreditedPost } from "@domain/stats"
-import type { Store } from "../runtime/store"
+import type { Store } from "@functions/platform/store/store"
 import { isReload, type Visit } from "./visits"
 
 /** Firestore's limit for `in`. */

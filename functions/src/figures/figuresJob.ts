@@ -1,15 +1,16 @@
-import { FieldValue, type DocumentSnapshot } from "firebase-admin/firestore"
-import { dayIn, HOUR_MS, later, nextMidnight } from "@domain/days"
+import { type DocumentSnapshot, FieldValue } from "firebase-admin/firestore"
 import type { Project } from "@domain/project"
-import { addActivity } from "../feed/activity"
-import type { Worker } from "../jobs/job"
-import { wins } from "../runtime/races"
-import type { Runtime } from "../runtime/runtime"
-import { requireRow } from "../runtime/store"
+import { dayIn, HOUR_MS, later, nextMidnight } from "@domain/utils/days"
+import { addActivity } from "@functions/feed/activity"
+import type { Worker } from "@functions/platform/jobs/job"
+import type { Runtime } from "@functions/platform/runtime"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import { requireRow } from "@functions/platform/store/store"
+import { translate } from "@functions/platform/texts"
 import { addVisits } from "./addVisits"
 import { countDrafts } from "./countDrafts"
 import { creditVisits } from "./creditVisits"
-import { siteRef, type Site } from "./sites"
+import { type Site, siteRef } from "./sites"
 import { readNewVisits } from "./visits"
 
 /** Keeps a project's Stats current. It runs while visits arrive, and otherwise at midnight. */
@@ -19,11 +20,11 @@ export const worker: Worker = {
     const began = runtime.now()
     const project = await store.readIntact(uid, "projects", targetId)
     if (!project) return undefined
-    const [site, stats] = await store.db.getAll(
-      siteRef(store, project.siteKey),
-      store.doc(uid, "stats", project.id),
-    )
-    if (!site?.exists || !stats?.exists) return undefined
+    const [site, stats] = await Promise.all([
+      siteRef(store, project.siteKey).get(),
+      store.doc(uid, "stats", project.id).get(),
+    ])
+    if (!site.exists || !stats.exists) return undefined
 
     const undisturbed =
       (await deleteOldSalt(site, dayIn(began, project.timeZone))) &&
@@ -32,7 +33,7 @@ export const worker: Worker = {
     await countDrafts(runtime, uid, project.id)
 
     const midnight = nextMidnight(began, project.timeZone)
-    const watchEnd = new Date((site.data() as Site).watchedUntil ?? began)
+    const watchEnd = new Date(site.data()?.watchedUntil ?? began)
     return watchEnd > began && watchEnd < midnight ? watchEnd : midnight
   },
 
@@ -43,10 +44,7 @@ export const worker: Worker = {
     addActivity(batch, runtime, uid, {
       event: `figures stuck ${dayIn(runtime.now(), project.timeZone)}`,
       project,
-      summary: {
-        de: "Ich konnte die Zahlen nicht aktualisieren und versuche es weiter.",
-        en: "I couldn't update the figures, and I'll keep trying.",
-      },
+      summary: translate((t) => t.figures.updateFailed),
     })
     await batch.commit()
     return later(runtime.now(), HOUR_MS)
@@ -54,10 +52,12 @@ export const worker: Worker = {
 }
 
 /** Without its salt, nobody can tell whose a day's hashes were. False if the site just changed. */
-async function deleteOldSalt(site: DocumentSnapshot, today: string): Promise<boolean> {
-  const { salt } = site.data() as Site
+async function deleteOldSalt(site: DocumentSnapshot<Site>, today: string): Promise<boolean> {
+  const salt = site.data()?.salt
   if (!salt || salt.day >= today) return true
-  return wins(site.ref.update({ salt: FieldValue.delete() }, { lastUpdateTime: site.updateTime }))
+  return tryConditionalWrite(
+    site.ref.update({ salt: FieldValue.delete() }, { lastUpdateTime: site.updateTime }),
+  )
 }
 
 /** Stats and the bookmark move together. False if someone else wrote Stats meanwhile. */
@@ -65,15 +65,15 @@ async function countVisits(
   runtime: Runtime,
   uid: string,
   project: Project,
-  site: DocumentSnapshot,
+  site: DocumentSnapshot<Site>,
   stats: DocumentSnapshot,
 ): Promise<boolean> {
   const { store, now } = runtime
-  const { visits, bookmark } = await readNewVisits(runtime, site.id, (site.data() as Site).bookmark)
+  const { visits, bookmark } = await readNewVisits(runtime, site.id, site.data()?.bookmark)
   const credited = await creditVisits(store, uid, project, visits)
   const counted = addVisits(requireRow("stats", stats), credited, dayIn(now(), project.timeZone))
   const batch = store.db.batch()
   batch.update(stats.ref, counted, { lastUpdateTime: stats.updateTime })
   batch.update(site.ref, { bookmark })
-  return wins(batch.commit())
+  return tryConditionalWrite(batch.commit())
 }

@@ -1,43 +1,46 @@
 import { setTimeout as pause } from "node:timers/promises"
-import { FieldValue, type DocumentReference } from "firebase-admin/firestore"
-import { dayIn, nextMidnight, SECOND_MS } from "@domain/days"
+import { type DocumentReference, FieldValue } from "firebase-admin/firestore"
+import { z } from "zod"
 import { periodStart, WEEK } from "@domain/figures"
 import type { Project } from "@domain/project"
 import { SOURCES, type Stats } from "@domain/stats"
-import { requestJob } from "../jobs/job"
-import type { Runtime } from "../runtime/runtime"
-import type { Store, Writer } from "../runtime/store"
+import { dayIn, nextMidnight, SECOND_MS } from "@domain/utils/days"
+import { daySchema, idSchema, instantSchema } from "@domain/values"
+import { requestJob } from "@functions/platform/jobs/job"
+import type { Runtime } from "@functions/platform/runtime"
+import { privateCollection } from "@functions/platform/store/privateCollection"
+import type { Store, Writer } from "@functions/platform/store/store"
 
 /** How long an instance of the visit function goes on without reading a site again. */
-export const SITE_REMEMBERED_MS = 5 * SECOND_MS
+export const SITE_CACHE_MS = 5 * SECOND_MS
 
-export interface Salt {
-  day: string
-  value: string
-}
+const saltSchema = z.object({ day: daySchema, value: z.string() })
+export type Salt = z.infer<typeof saltSchema>
 
 /** How far the visits have been added to Stats. */
-export interface Bookmark {
+const bookmarkSchema = z.object({
   /** When they were last read. */
-  readAt: string
+  readAt: instantSchema,
   /** Firestore's own creation time of the newest one, as sortable text. */
-  newest: string
-}
+  newest: z.string(),
+})
+export type Bookmark = z.infer<typeof bookmarkSchema>
 
-/** A project's website, under its public key. No client can read it. */
-export interface Site {
-  uid: string
-  projectId: string
-  timeZone: string
-  website?: string
-  salt?: Salt
+/** A project's website, under its public key. */
+const siteSchema = z.object({
+  uid: idSchema,
+  projectId: idSchema,
+  timeZone: z.string(),
+  website: z.string().optional(),
+  salt: saltSchema.optional(),
   /** The figures job is going to count whatever arrives before this. */
-  watchedUntil?: string
-  bookmark?: Bookmark
-}
+  watchedUntil: instantSchema.optional(),
+  bookmark: bookmarkSchema.optional(),
+})
+export type Site = z.infer<typeof siteSchema>
 
-export function siteRef(store: Store, siteKey: string): DocumentReference {
-  return store.db.collection("sites").doc(siteKey)
+export function siteRef(store: Store, siteKey: string): DocumentReference<Site> {
+  return privateCollection(store.db, "sites", siteSchema).doc(siteKey)
 }
 
 /** Lets a saved project's website report, and gives a new project its Stats. */
@@ -70,15 +73,15 @@ export function registerSite(
 }
 
 /** Erases a project's key, salt, visits and Stats. Safe to repeat. */
-export async function forgetSite(
+export async function deleteSite(
   { store, now }: Runtime,
   uid: string,
   project: Pick<Project, "id" | "siteKey">,
 ): Promise<void> {
   const ref = siteRef(store, project.siteKey)
-  const site = (await ref.get()).data() as Site | undefined
+  const site = (await ref.get()).data()
   await Promise.all([ref.delete(), store.doc(uid, "stats", project.id).delete()])
   // Instances that remember a busy site go on writing its visits for a moment.
-  if ((site?.watchedUntil ?? "") > now().toISOString()) await pause(SITE_REMEMBERED_MS + SECOND_MS)
+  if ((site?.watchedUntil ?? "") > now().toISOString()) await pause(SITE_CACHE_MS + SECOND_MS)
   await store.db.recursiveDelete(ref)
 }

@@ -1,11 +1,18 @@
 import { createHmac } from "node:crypto"
-import type { CollectionReference, QueryDocumentSnapshot } from "firebase-admin/firestore"
-import { DAY_MS, later, SECOND_MS } from "@domain/days"
-import type { Source } from "@domain/stats"
-import { wins } from "../runtime/races"
-import type { Runtime } from "../runtime/runtime"
-import type { Store } from "../runtime/store"
-import { siteRef, type Bookmark, type Salt } from "./sites"
+import {
+  type CollectionReference,
+  type QueryDocumentSnapshot,
+  Timestamp,
+} from "firebase-admin/firestore"
+import { z } from "zod"
+import { SOURCES } from "@domain/stats"
+import { DAY_MS, later, SECOND_MS } from "@domain/utils/days"
+import { daySchema, instantSchema } from "@domain/values"
+import type { Runtime } from "@functions/platform/runtime"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import { privateCollection, timestampSchema } from "@functions/platform/store/privateCollection"
+import type { Store } from "@functions/platform/store/store"
+import { type Bookmark, type Salt, siteRef } from "./sites"
 
 /** Long enough for the figures job to catch up after an outage. */
 const KEPT_MS = 7 * DAY_MS
@@ -13,23 +20,26 @@ const KEPT_MS = 7 * DAY_MS
 const SLOWEST_WRITE_MS = 70 * SECOND_MS
 
 /** A visitor's first page of a day, or their later return through a post's link. */
-export interface Visit {
-  at: string
-  day: string
-  source: Source
+const visitSchema = z.object({
+  at: instantSchema,
+  day: daySchema,
+  source: z.enum(SOURCES),
   /** As the page gave it; the figures job finds out whether a post has it. */
-  tag?: string
+  tag: z.string().optional(),
   /** On a return: the id of the first visit. */
-  returnOf?: string
-}
+  returnOf: z.string().optional(),
+  expiresAt: timestampSchema,
+})
+type StoredVisit = z.infer<typeof visitSchema>
+export type Visit = Omit<StoredVisit, "expiresAt">
 
 interface PageView extends Pick<Visit, "source" | "tag"> {
   address: string
   userAgent: string
 }
 
-function visitsOf(store: Store, siteKey: string): CollectionReference {
-  return siteRef(store, siteKey).collection("visits")
+function visitsOf(store: Store, siteKey: string): CollectionReference<StoredVisit> {
+  return privateCollection(siteRef(store, siteKey), "visits", visitSchema)
 }
 
 /** The id is the visitor's hash, so Firestore itself turns away their second page of the day. */
@@ -42,8 +52,8 @@ export async function recordVisit(
   const visitor = createHmac("sha256", salt.value).update(`${address}\n${userAgent}`).digest("hex")
   const visit: Visit = { at: now().toISOString(), day: salt.day, source, tag }
   const create = (id: string, fields: Visit): Promise<boolean> => {
-    const expiresAt = later(visit.at, KEPT_MS)
-    return wins(
+    const expiresAt = Timestamp.fromDate(later(visit.at, KEPT_MS))
+    return tryConditionalWrite(
       visitsOf(store, siteKey)
         .doc(id)
         .create({ ...fields, expiresAt }),
@@ -67,9 +77,9 @@ export async function readNewVisits(
   const since = previous ? later(previous.readAt, -SLOWEST_WRITE_MS).toISOString() : ""
   const stored = store.query(visitsOf(store, siteKey), { filters: [["at", ">=", since]] }).stream()
   const visits: Visit[] = []
-  for await (const visit of stored as unknown as AsyncIterable<QueryDocumentSnapshot>) {
+  for await (const visit of stored as unknown as AsyncIterable<QueryDocumentSnapshot<Visit>>) {
     const created = visit.createTime.valueOf()
-    if (created > seen) visits.push(visit.data() as Visit)
+    if (created > seen) visits.push(visit.data())
     if (created > bookmark.newest) bookmark.newest = created
   }
   return { visits, bookmark }

@@ -1,12 +1,14 @@
 import { Timestamp } from "firebase-admin/firestore"
-import { DAY_MS, later } from "@domain/days"
+import { z } from "zod"
 import type { Draft } from "@domain/draft"
 import { announcementFor } from "@domain/push"
-import { stableId } from "../runtime/keys"
-import { wins } from "../runtime/races"
-import type { Runtime } from "../runtime/runtime"
-import { rowOf } from "../runtime/store"
-import { deliver } from "./gateway"
+import { DAY_MS, later } from "@domain/utils/days"
+import { stableId } from "@functions/platform/hashing"
+import type { Runtime } from "@functions/platform/runtime"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import { privateCollection, timestampSchema } from "@functions/platform/store/privateCollection"
+import { rowOf } from "@functions/platform/store/store"
+import { sendPushes } from "./gateway"
 import { pushFor } from "./pushFor"
 import { removeToken } from "./removeToken"
 
@@ -15,9 +17,12 @@ const MOST_DEVICES = 100
 /** Longer than a trigger is retried. */
 const REMEMBERED_MS = 8 * DAY_MS
 
+/** Whoever creates this document sends the pushes. */
+const claimSchema = z.object({ expiresAt: timestampSchema })
+
 /**
  * Tells the owner's phones of a new draft, once however often it is called. It throws only while
- * the gateway is away, so that the calling trigger is retried.
+ * the gateway is unreachable, so that the calling trigger is retried.
  */
 export async function announceDraft(runtime: Runtime, uid: string, draft: Draft): Promise<void> {
   const { store, settings, now } = runtime
@@ -45,12 +50,14 @@ export async function announceDraft(runtime: Runtime, uid: string, draft: Draft)
   })
   if (pushes.length === 0) return
 
-  const claim = store.db.collection("announcements").doc(stableId(uid, draft.id))
+  const claim = privateCollection(store.db, "announcements", claimSchema).doc(
+    stableId(uid, draft.id),
+  )
   const expiresAt = Timestamp.fromDate(later(now(), REMEMBERED_MS))
-  if (!(await wins(claim.create({ expiresAt })))) return
+  if (!(await tryConditionalWrite(claim.create({ expiresAt })))) return
 
-  const { away, dead } = await deliver(gatewayUrl, pushes)
-  if (away) {
+  const { unavailable, dead } = await sendPushes(gatewayUrl, pushes)
+  if (unavailable) {
     await claim.delete()
     throw new Error(`The push gateway is away, so draft ${draft.id} is not announced yet`)
   }

@@ -1,6 +1,6 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
-import type { Runtime } from "../runtime/runtime"
-import { rowOf } from "../runtime/store"
+import type { Runtime } from "@functions/platform/runtime"
+import { rowOf } from "@functions/platform/store/store"
 import { removeToken } from "./removeToken"
 
 /**

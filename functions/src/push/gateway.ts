@@ -1,14 +1,14 @@
 import * as logger from "firebase-functions/logger"
 import { z } from "zod"
-import { SECOND_MS } from "@domain/days"
+import { SECOND_MS } from "@domain/utils/days"
 import type { Push } from "./pushFor"
 
 const TIMEOUT_MS = 15 * SECOND_MS
 /** Apple's and Google's words for a token that will never work again. */
 const DEAD_TOKEN = /Unregistered|ExpiredToken|NotRegistered|Requested entity was not found/i
 /** With these, nothing reached the gateway. After any other failure, the pushes may be out. */
-const AWAY_STATUSES = [429, 502, 503]
-const AWAY_CODES: unknown[] = ["ECONNREFUSED", "EAI_AGAIN", "UND_ERR_CONNECT_TIMEOUT"]
+const UNAVAILABLE_STATUSES = [429, 502, 503]
+const UNAVAILABLE_CODES: unknown[] = ["ECONNREFUSED", "EAI_AGAIN", "UND_ERR_CONNECT_TIMEOUT"]
 
 /** gorush answers "ok" whatever happens, and lists the failures only if it runs with `core.sync`. */
 const answerSchema = z.object({
@@ -17,7 +17,7 @@ const answerSchema = z.object({
 
 interface Delivery {
   /** The gateway took nothing, so sending again doubles nothing. */
-  away: boolean
+  unavailable: boolean
   /** The `notif_id` of each push whose token is dead. */
   dead: string[]
 }
@@ -37,21 +37,21 @@ function post(gatewayUrl: string, notifications: Push[]): Promise<Response> {
   })
 }
 
-export async function deliver(gatewayUrl: string, pushes: Push[]): Promise<Delivery> {
+export async function sendPushes(gatewayUrl: string, pushes: Push[]): Promise<Delivery> {
   try {
     const response = await post(gatewayUrl, pushes)
     const answer = await response.text()
     if (!response.ok) {
       logger.error(`The gateway at PUSH_URL answered ${response.status}`)
-      return { away: AWAY_STATUSES.includes(response.status), dead: [] }
+      return { unavailable: UNAVAILABLE_STATUSES.includes(response.status), dead: [] }
     }
     const failures = answerSchema.parse(JSON.parse(answer)).logs ?? []
     if (failures.length > 0) logger.warn("Some pushes failed", { failures })
     const dead = failures.filter(({ error }) => DEAD_TOKEN.test(error))
-    return { away: false, dead: dead.map((failure) => failure.notif_id) }
+    return { unavailable: false, dead: dead.map((failure) => failure.notif_id) }
   } catch (error) {
     logger.error(`The gateway at PUSH_URL failed: ${String(error)}`)
     const { cause } = error as { cause?: NodeJS.ErrnoException }
-    return { away: AWAY_CODES.includes(cause?.code), dead: [] }
+    return { unavailable: UNAVAILABLE_CODES.includes(cause?.code), dead: [] }
   }
 }

@@ -1,7 +1,7 @@
 import * as logger from "firebase-functions/logger"
 import type { Device } from "@domain/device"
-import { announcementData, NOTIFICATION_CATEGORY, type Announcement } from "@domain/push"
-import type { Settings } from "../runtime/settings"
+import { type Announcement, announcementData, NOTIFICATION_CATEGORY } from "@domain/push"
+import type { Settings } from "@functions/platform/settings"
 
 const PLATFORM_NUMBERS = { ios: 1, android: 2 }
 

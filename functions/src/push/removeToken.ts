@@ -1,7 +1,7 @@
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore"
-import { wins } from "../runtime/races"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 
 /** Keeps the phone's choices, and keeps a token that it has registered since this snapshot. */
 export async function removeToken({ ref, updateTime }: QueryDocumentSnapshot): Promise<void> {
-  await wins(ref.update({ deviceToken: "" }, { lastUpdateTime: updateTime }))
+  await tryConditionalWrite(ref.update({ deviceToken: "" }, { lastUpdateTime: updateTime }))
 }

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Section, Text } from "@/components"
+import { CodeField } from "@/components/signIn/CodeField"
 import { currentLanguage } from "@/i18n"
-import { CodeField } from "@/screens/SignInScreen/CodeField"
 import { Submit } from "../../components/Submit"
 import { useForm } from "../../hooks/useForm"
 

@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Notice, Page, Text } from "@/components"
-import { LanguageChoice } from "@/screens/SettingsScreen/LanguageChoice"
-import { CodeSignIn } from "@/screens/SignInScreen/CodeSignIn"
-import { Welcome } from "@/screens/SignInScreen/Welcome"
+import { LanguageChoice } from "@/components/LanguageChoice"
+import { CodeSignIn } from "@/components/signIn/CodeSignIn"
+import { Welcome } from "@/components/signIn/Welcome"
 import { $form } from "@/theme"
 import type { Site } from "../../launchSite"
 

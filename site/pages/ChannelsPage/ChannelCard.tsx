@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import type { Channel } from "@domain/channel"
+import { type Channel, CHANNEL_TYPES } from "@domain/channel"
 import { Button, Caption, Sheet, Tag, Text } from "@/components"
 import { $card, $shrink, $spreadRow, $wrappingRow } from "@/theme"
 import { hostOf } from "@/utils/links"
@@ -15,7 +15,7 @@ export function ChannelCard({ channel }: { channel: Channel }): ReactNode {
   const [reconnecting, setReconnecting] = useState(false)
   const removal = useForm("removeChannel", { stored: {}, inputOf: () => ({ channelId: id }) })
   const close = (): void => setReconnecting(false)
-  const place = type === "mastodon" ? channel.account : hostOf(channel.address ?? "")
+  const place = CHANNEL_TYPES[type].hasHandle ? channel.account : hostOf(channel.address ?? "")
 
   return (
     <View role="article" style={$card}>
@@ -25,9 +25,19 @@ export function ChannelCard({ channel }: { channel: Channel }): ReactNode {
         </Text>
         <Tag label={t(`channels.state.${state}`)} filled={state === "refused"} />
       </View>
-      <Caption parts={[t(`channels.types.${type}`), t(`channels.audiences.${audience}`), place]} />
+      <Caption
+        parts={[
+          type !== "unknown" && t(`channels.types.${type}`),
+          t(`channels.audiences.${audience}`),
+          place,
+        ]}
+      />
       <View style={$wrappingRow}>
-        <Button label={t("channels.reconnect")} onPress={() => setReconnecting(true)} />
+        <Button
+          label={t("channels.reconnect")}
+          disabled={type === "unknown"}
+          onPress={() => setReconnecting(true)}
+        />
         <ConfirmedSubmit
           submit={removal.submit}
           label={t("channels.remove")}
@@ -35,7 +45,7 @@ export function ChannelCard({ channel }: { channel: Channel }): ReactNode {
           consequence={t("channels.askRemoveHint")}
         />
       </View>
-      {reconnecting && (
+      {reconnecting && type !== "unknown" && (
         <Sheet title={name} onClose={close}>
           <Text tone="secondary">{t("channels.reconnectHint")}</Text>
           <ChannelForm projectId={projectId} type={type} channel={channel} onDone={close} />

@@ -1,6 +1,12 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { audienceSchema, type Channel, type ChannelType } from "@domain/channel"
+import {
+  audienceSchema,
+  type Channel,
+  CHANNEL_TYPES,
+  type ChannelType,
+  needsToken,
+} from "@domain/channel"
 import type { RefusalDetails } from "@domain/refusal"
 import { Field, Text } from "@/components"
 import { Choice } from "../../components/Choice"
@@ -21,18 +27,19 @@ function newSigningSecret(): string {
 
 export function ChannelForm({ projectId, type, channel, onDone }: ChannelFormProps): ReactNode {
   const { t } = useTranslation("site")
-  const [offeredToken] = useState(type === "webhook" && !channel ? newSigningSecret : "")
+  const { tokenFrom, suggestedName } = CHANNEL_TYPES[type]
+  const [offeredToken] = useState(tokenFrom === "nodpost" && !channel ? newSigningSecret : "")
 
   function explain({ reason, cause, field, limit }: RefusalDetails): string | undefined {
     if (cause) return t(`channels.cause.${cause}`)
     if (field === "channels") return t("channels.tooMany", { limit })
-    if (reason !== "invalid" || type === "manual") return undefined
+    if (reason !== "invalid" || !needsToken(type)) return undefined
     return field === "token" ? t(`channels.badToken.${type}`) : t("form.notAnAddress")
   }
 
   const form = useForm("connectChannel", {
     stored: {
-      name: channel?.name ?? (type === "mastodon" ? "Mastodon" : ""),
+      name: channel?.name ?? suggestedName,
       audience: channel?.audience ?? "social",
       address: channel?.address ?? "",
       token: offeredToken,
@@ -42,7 +49,7 @@ export function ChannelForm({ projectId, type, channel, onDone }: ChannelFormPro
       projectId,
       channelId: channel?.id,
       type,
-      address: type === "manual" ? channel?.address : address,
+      address: needsToken(type) ? address : channel?.address,
       token: token.trim() || undefined,
     }),
     explain,
@@ -57,7 +64,7 @@ export function ChannelForm({ projectId, type, channel, onDone }: ChannelFormPro
         placeholder={t(`channels.nameExample.${type}`)}
         {...form.field("name")}
       />
-      {type !== "manual" && (
+      {needsToken(type) && (
         <>
           <Field
             verbatim

@@ -1,10 +1,8 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import type { ChannelType } from "@domain/channel"
+import { type ChannelType, channelTypeSchema } from "@domain/channel"
 import { Choice } from "../../components/Choice"
 import { ChannelForm } from "./ChannelForm"
-
-const TYPES: ChannelType[] = ["manual", "mastodon", "webhook"]
 
 export function NewChannel(props: { projectId: string; onDone: () => void }): ReactNode {
   const { t } = useTranslation("site")
@@ -13,7 +11,7 @@ export function NewChannel(props: { projectId: string; onDone: () => void }): Re
     <>
       <Choice
         label={t("channels.type")}
-        values={TYPES}
+        values={channelTypeSchema.options}
         chosen={type}
         labelOf={(value) => t(`channels.types.${value}`)}
         onChoose={setType}

@@ -1,15 +1,15 @@
 import { setStringAsync } from "expo-clipboard"
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { Project } from "@domain/project"
-import { visitorSnippet } from "@domain/visitorSnippet"
 import { Button, Hint, Section, Text } from "@/components"
 import { Check, Clock, Copy } from "@/components/icons"
 import { useList } from "@/hooks/useList"
 import { formatDate } from "@/i18n/format"
 import { $card } from "@/theme"
 import { hostOf } from "@/utils/links"
+import { visitorSnippet } from "../../utils/visitorSnippet"
 
 export function VisitorCounting({
   project,

@@ -1,4 +1,4 @@
-import { spendAllowance } from "@functions/accounts/allowances"
+import { spendAllowance } from "@functions/platform/limits/allowances"
 import { World } from "../support/world"
 import { outcome, race } from "./support"
 

@@ -1,15 +1,15 @@
 import { getAuth } from "firebase-admin/auth"
 import { Timestamp } from "firebase-admin/firestore"
-import { startMailbox, type Mailbox } from "@dev/standIns/mailbox"
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/days"
+import { type Mailbox, startMailbox } from "@dev/standIns/mailbox"
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/utils/days"
+import { readChanges } from "@functions/accounts/changeVersions"
 import { createAccount } from "@functions/accounts/createAccount"
-import { SECOND_PASS_AFTER_MS } from "@functions/accounts/erasing"
+import { SECOND_PASS_AFTER_MS } from "@functions/accounts/deletion/deletion"
+import { storePassword } from "@functions/accounts/sessions/passwords"
 import { saveToken } from "@functions/channels/credentials"
+import { MOST_CRASHES } from "@functions/entry/dispatch/runJob"
 import { registerSite } from "@functions/figures/sites"
 import { recordVisit } from "@functions/figures/visits"
-import { MOST_CRASHES } from "@functions/jobs/runJob"
-import { readChanges } from "@functions/ownServer/changes"
-import { storePassword } from "@functions/ownServer/passwords"
 import { fieldOverrides } from "../../../firestore.indexes.json"
 import { aChannel, aDraft, aPlanItem, aProject, aTask, NOW } from "../../support/rows"
 import { everything, MailWorld, outcome } from "./support"
@@ -115,11 +115,11 @@ describe("deleting an account", () => {
 
   test("shuts it before anything is removed", async () => {
     const caller = { uid: "owner", address: "127.0.0.1" }
-    await readChanges(world.store, caller)
+    await readChanges(world.runtime, caller)
     await deleteAccount()
     expect(await world.store.find("owner", "projects")).toHaveLength(2)
     expect(await outcome(world.call("owner", "describeServer"))).toBe("noAccount")
-    expect(await outcome(readChanges(world.store, caller))).toBe("noAccount")
+    expect(await outcome(readChanges(world.runtime, caller))).toBe("noAccount")
     expect(await world.requestCode(OWNER)).toBeUndefined()
   })
 

@@ -1,11 +1,11 @@
 import { createHash } from "node:crypto"
 import { getAuth } from "firebase-admin/auth"
-import { startMailbox, type Mailbox } from "@dev/standIns/mailbox"
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/days"
-import { STARTING_ALLOWANCES } from "@functions/accounts/allowances"
+import { type Mailbox, startMailbox } from "@dev/standIns/mailbox"
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/utils/days"
 import { createAccount } from "@functions/accounts/createAccount"
-import { LIMITS } from "@functions/accounts/limits"
-import { perform } from "@functions/operations/perform"
+import { runOperation } from "@functions/entry/dispatch/runOperation"
+import { STARTING_ALLOWANCES } from "@functions/platform/limits/allowances"
+import { RATE_LIMITS } from "@functions/platform/limits/rateLimits"
 import { everything, MailWorld, outcome, race } from "./support"
 
 jest.mock("firebase-functions/logger")
@@ -18,7 +18,7 @@ let world: MailWorld
 const otherThan = (code?: string) => (code === "000000" ? "000001" : "000000")
 const accounts = async () => (await world.store.db.collection("users").get()).size
 const requestFrom = (address: string, email: string) =>
-  outcome(perform(world.surroundings, "requestCode", { address }, { email }))
+  outcome(runOperation(world.dependencies, "requestCode", { address }, { email }))
 
 beforeAll(async () => {
   mailbox = await startMailbox()
@@ -139,8 +139,8 @@ describe.each([OWNER, UNKNOWN])("the address %s", (email) => {
   })
 
   test("gets only so many mails an hour and a day, from any number of callers", async () => {
-    jest.replaceProperty(LIMITS.mailsToAddress, "most", 3)
-    jest.replaceProperty(LIMITS.dailyMailsToAddress, "most", 5)
+    jest.replaceProperty(RATE_LIMITS.mailsToAddress, "most", 3)
+    jest.replaceProperty(RATE_LIMITS.dailyMailsToAddress, "most", 5)
     const burst = () => Promise.all([1, 2, 3, 4, 5].map((n) => requestFrom(`192.0.2.${n}`, email)))
     expect(await burst()).toContain("tooManyTries")
     expect(mailbox.mails).toHaveLength(3)
@@ -164,7 +164,7 @@ test.each([
   ["192.0.2.1", "::ffff:192.0.2.1", "192.0.2.2"],
   ["2001:db8:0:1::1", "2001:db8:0:1:ffff::2", "2001:db8:0:2::1"],
 ])("the caller %s shares a limit with %s, but not with %s", async (caller, alias, neighbour) => {
-  jest.replaceProperty(LIMITS.mailsByCaller, "most", 1)
+  jest.replaceProperty(RATE_LIMITS.mailsByCaller, "most", 1)
   expect(await requestFrom(caller, "a@example.com")).toBe("ok")
   expect(await requestFrom(alias, "b@example.com")).toBe("tooManyTries")
   expect(await requestFrom(neighbour, "b@example.com")).toBe("ok")

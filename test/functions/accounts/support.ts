@@ -16,13 +16,13 @@ export class MailWorld extends World {
     })
   }
 
-  /** Answers with the code in the mail, if it holds one. */
+  /** Returns the code in the mail, if it holds one. */
   async requestCode(email: string, options = {}) {
     await this.call(undefined, "requestCode", { email, ...options })
     return this.mailbox.mails[0]!.text.match(/\b\d{6}\b/)?.[0]
   }
 
-  /** Answers with the user that the token is for. */
+  /** Returns the user that the token is for. */
   async verifyCode(email: string, code?: string) {
     return decodeJwt<{ uid: string }>(
       (await this.call(undefined, "verifyCode", { email, code })).token,

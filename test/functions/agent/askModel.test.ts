@@ -2,16 +2,16 @@ import express from "express"
 import { z } from "zod"
 import { listen } from "@dev/standIns/listen"
 import { postQuestion } from "@functions/agent/prompts/post"
-import { askModel, FaultyAnswer, ModelDown } from "@functions/model/askModel"
-import { Agency, OWNER } from "./agency"
+import { askModel, FaultyAnswer, ModelDown } from "@functions/platform/model/askModel"
+import { AgentWorld, OWNER } from "./agentWorld"
 
 jest.mock("firebase-functions/logger")
 
-let agency: Agency
+let world: AgentWorld
 beforeEach(async () => {
-  agency = await Agency.open()
+  world = await AgentWorld.open()
 })
-afterEach(() => agency.close())
+afterEach(() => world.close())
 
 const question = {
   name: "word",
@@ -19,7 +19,7 @@ const question = {
   prompt: "Go.",
   schema: z.object({ text: z.string() }),
 }
-const ask = (fields = {}) => askModel(agency.runtime, OWNER, { ...question, ...fields })
+const ask = (fields = {}) => askModel(world.runtime, OWNER, { ...question, ...fields })
 
 test("the request carries the operator's model and key, and a schema that strict servers accept", async () => {
   const received = []
@@ -29,7 +29,7 @@ test("the request carries the operator's model and key, and a schema that strict
       response.status(401).json({ error: { message: "Wrong key" } })
     }),
   )
-  Object.assign(agency.settings, {
+  Object.assign(world.settings, {
     MODEL_URL: `${server.url}/v1/`,
     MODEL_NAME: "small",
     MODEL_KEY: "key",
@@ -51,36 +51,36 @@ test("the request carries the operator's model and key, and a schema that strict
 test.each(['{"text": "Bro', '{"words": "Brot"}', "<think>So many thoughts", ""])(
   "%j is a faulty answer",
   async (answer) => {
-    agency.model.script("word", answer)
+    world.model.script("word", answer)
     await expect(ask()).rejects.toBeInstanceOf(FaultyAnswer)
-    expect(agency.model.requests).toHaveLength(1)
+    expect(world.model.requests).toHaveLength(1)
   },
 )
 
 test("a server that never answers is down", async () => {
-  agency.model.script("word", () => new Promise(() => {}))
+  world.model.script("word", () => new Promise(() => {}))
   await expect(ask({ timeoutMs: 50 })).rejects.toBeInstanceOf(ModelDown)
 })
 
 test("only calls that the server worked on count against the allowance", async () => {
-  await agency.store.account(OWNER).update({ "allowances.modelCallsPerDay": 2 })
+  await world.store.account(OWNER).update({ "allowances.modelCallsPerDay": 2 })
   const gone = await listen(express())
   await gone.close()
-  agency.settings.MODEL_URL = gone.url
+  world.settings.MODEL_URL = gone.url
   await expect(ask()).rejects.toBeInstanceOf(ModelDown)
-  Object.assign(agency.settings, agency.model.settings)
-  agency.model.down = true
+  Object.assign(world.settings, world.model.settings)
+  world.model.down = true
   await expect(ask()).rejects.toBeInstanceOf(ModelDown)
 
-  agency.model.down = false
-  agency.model.script("word", "No JSON", () => new Promise(() => {}))
+  world.model.down = false
+  world.model.script("word", "No JSON", () => new Promise(() => {}))
   await expect(ask()).rejects.toBeInstanceOf(FaultyAnswer)
   await expect(ask({ timeoutMs: 50 })).rejects.toBeInstanceOf(ModelDown)
   await expect(ask()).rejects.toMatchObject({ details: { reason: "allowance" } })
 })
 
 test("half an emoji in an answer is left out, and a whole one stays", async () => {
-  agency.model.script("word", String.raw`{"text": "Brot\ud83c \ud83c\udf5e"}`)
+  world.model.script("word", String.raw`{"text": "Brot\ud83c \ud83c\udf5e"}`)
   expect(await ask()).toEqual({ text: "Brot 🍞" })
 })
 
@@ -91,6 +91,6 @@ test.each([
   const server = await listen(
     express().use((_request, response) => response.status(400).json({ error: { message } })),
   )
-  agency.settings.MODEL_URL = server.url
+  world.settings.MODEL_URL = server.url
   await expect(ask().finally(server.close)).rejects.toBeInstanceOf(FaultyAnswer)
 })

@@ -1,18 +1,18 @@
-import { Agency } from "./agency"
+import { AgentWorld } from "./agentWorld"
 import { callsPerRewrite, longestPrompts } from "./workloads"
 
-let agency: Agency
+let world: AgentWorld
 beforeEach(async () => {
-  agency = await Agency.open()
+  world = await AgentWorld.open()
 })
-afterEach(() => agency.close())
+afterEach(() => world.close())
 
 test("a clean rewrite takes one call", async () => {
-  expect(await callsPerRewrite(agency)).toBe(1)
+  expect(await callsPerRewrite(world)).toBe(1)
 })
 
 test("every kind of prompt stays under 9,000 characters", async () => {
-  const longest = await longestPrompts(agency)
+  const longest = await longestPrompts(world)
   expect(Object.keys(longest).sort()).toEqual([
     "ideas",
     "news",

@@ -1,8 +1,8 @@
-import { dayIn, daysFrom, instantAt } from "@domain/days"
-import { markDueJobs } from "@functions/jobs/markDueJobs"
-import { jobsOf } from "@functions/jobs/job"
-import { runJob } from "@functions/jobs/runJob"
-import { Agency, BAKERY, OWNER, PLUMBER } from "./agency"
+import { dayIn, daysFrom, instantAt } from "@domain/utils/days"
+import { runJob } from "@functions/entry/dispatch/runJob"
+import { jobsOf } from "@functions/platform/jobs/job"
+import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
+import { AgentWorld, BAKERY, OWNER, PLUMBER } from "./agentWorld"
 
 jest.mock("firebase-functions/logger")
 
@@ -13,72 +13,72 @@ const OUTAGE = DAYS.slice(20, 22)
 /** The first day brings the strategy, and the days after a gap bring what piled up. */
 const UNUSUAL = [DAYS[0], ...AWAY, DAYS[16], DAYS[22]]
 
-let agency: Agency
+let world: AgentWorld
 const projectIds = []
 const approved = new Map()
 const decisions = []
 const mornings = []
 
 async function at(day, time) {
-  agency.time = instantAt(day, time, PLUMBER.timeZone)
-  await markDueJobs(agency.surroundings)
+  world.time = instantAt(day, time, PLUMBER.timeZone)
+  await markDueJobs(world.dependencies)
   // Every event arrives twice at once, and then a third time.
-  const { docs } = await jobsOf(agency.store).get()
+  const { docs } = await jobsOf(world.store).get()
   for (const job of docs)
-    await Promise.all([runJob(agency.runtime, job), runJob(agency.runtime, job)])
-  await agency.settle()
+    await Promise.all([runJob(world.runtime, job), runJob(world.runtime, job)])
+  await world.settle()
 }
 
 function strangersPost(day, index) {
-  const say = (name, text) => agency.mastodon.addStrangerPost({ handle: `${name}${index}`, text })
-  agency.time = instantAt(day, "05:00", PLUMBER.timeZone)
+  const say = (name, text) => world.mastodon.addStrangerPost({ handle: `${name}${index}`, text })
+  world.time = instantAt(day, "05:00", PLUMBER.timeZone)
   if (index % 4 === 1) for (const name of "abcd") say(name, "Who services boilers? #Leeds")
   if (index % 3 === 1) say("anna", "@hartley Do you fit radiators?")
   if (index % 5 === 2) say("bernd", "@lindner Habt ihr auch Kuchen?")
 }
 
 async function ownerDecides() {
-  for (const { id: draftId, revision, text } of await agency.waiting()) {
+  for (const { id: draftId, revision, text } of await world.waiting()) {
     const decision = ["approve", "edit", "approve", "drop", "approve", "rewrite", "approve"][
       decisions.length % 7
     ]
     decisions.push(decision)
-    if (decision === "drop") await agency.call(OWNER, "dropDraft", { draftId })
+    if (decision === "drop") await world.call(OWNER, "dropDraft", { draftId })
     else if (decision === "rewrite")
-      await agency.call(OWNER, "rewriteDraft", { draftId, revision, wish: "Friendlier" })
+      await world.call(OWNER, "rewriteDraft", { draftId, revision, wish: "Friendlier" })
     else {
       approved.set(draftId, decision === "edit" ? `${text} ✔` : text)
-      await agency.call(OWNER, "approveDraft", { draftId, revision, text: approved.get(draftId) })
+      await world.call(OWNER, "approveDraft", { draftId, revision, text: approved.get(draftId) })
     }
   }
-  for (const { id, handedOverAt } of await agency.store.list(OWNER, "scheduled", {
+  for (const { id, handedOverAt } of await world.store.list(OWNER, "scheduled", {
     scope: "all",
   })) {
-    if (handedOverAt) await agency.call(OWNER, "confirmPosted", { draftId: id })
+    if (handedOverAt) await world.call(OWNER, "confirmPosted", { draftId: id })
   }
 }
 
 beforeAll(async () => {
-  agency = await Agency.open()
-  agency.time = instantAt(DAYS[0], "04:00", PLUMBER.timeZone)
-  projectIds.push(await agency.addProject(PLUMBER), await agency.addProject(BAKERY))
-  await agency.addMastodon(projectIds[0], "hartley")
-  await agency.addMastodon(projectIds[1], "lindner")
-  await agency.addManual(projectIds[1], "Stadtteilforum", "community")
+  world = await AgentWorld.open()
+  world.time = instantAt(DAYS[0], "04:00", PLUMBER.timeZone)
+  projectIds.push(await world.addProject(PLUMBER), await world.addProject(BAKERY))
+  await world.addMastodon(projectIds[0], "hartley")
+  await world.addMastodon(projectIds[1], "lindner")
+  await world.addManual(projectIds[1], "Stadtteilforum", "community")
 
   for (const [index, day] of DAYS.entries()) {
-    agency.model.down = OUTAGE.includes(day)
+    world.model.down = OUTAGE.includes(day)
     strangersPost(day, index)
     await at(day, "06:00")
-    if (index % 7 === 3) await agency.run("plan", projectIds[0])
+    if (index % 7 === 3) await world.run("plan", projectIds[0])
     if (!AWAY.includes(day)) await ownerDecides()
     await at(day, "09:00")
 
     const [projects, plan, tasks, waiting] = await Promise.all([
-      agency.all("projects"),
-      agency.plan(),
-      agency.store.find(OWNER, "tasks", { filters: [["dueDate", "==", day]] }),
-      agency.waiting(),
+      world.all("projects"),
+      world.plan(),
+      world.store.find(OWNER, "tasks", { filters: [["dueDate", "==", day]] }),
+      world.waiting(),
     ])
     for (const project of projects) {
       const own = (rows) => rows.filter(({ projectId }) => projectId === project.id)
@@ -86,19 +86,19 @@ beforeAll(async () => {
     }
   }
 }, 300_000)
-afterAll(() => agency.close())
+afterAll(() => world.close())
 
 const repeated = (values) => values.filter((value, index) => values.indexOf(value) !== index)
 
 test("exactly what was approved is published, once", async () => {
-  const drafts = await agency.all("drafts")
+  const drafts = await world.all("drafts")
   const due = drafts.filter(
     ({ id, channelType, scheduledAt }) =>
-      approved.has(id) && channelType === "mastodon" && new Date(scheduledAt) <= agency.time,
+      approved.has(id) && channelType === "mastodon" && new Date(scheduledAt) <= world.time,
   )
   expect(due.length).toBeGreaterThan(30)
   expect(
-    agency.mastodon
+    world.mastodon
       .sent()
       .map(({ text }) => text)
       .sort(),
@@ -107,7 +107,7 @@ test("exactly what was approved is published, once", async () => {
 })
 
 test("no text, title, slot or source post comes twice, and no topic twice in a row", async () => {
-  const drafts = await agency.all("drafts")
+  const drafts = await world.all("drafts")
   expect(repeated(drafts.map(({ text, agentText }) => agentText ?? text))).toEqual([])
   expect(repeated(drafts.flatMap(({ sourcePost }) => sourcePost?.url ?? []))).toEqual([])
   for (const { plan } of mornings.slice(-2)) {
@@ -153,7 +153,7 @@ test("a week away leaves seven drafts at most, besides answers to mentions", () 
 })
 
 test("each project's feed tells of the outage once", async () => {
-  const told = (await agency.all("activity")).filter(({ translations }) =>
+  const told = (await world.all("activity")).filter(({ translations }) =>
     translations.en.includes("can't be reached"),
   )
   expect(told.map(({ projectId }) => projectId).sort()).toEqual([...projectIds].sort())

@@ -1,36 +1,37 @@
-import { SECOND_MS } from "@domain/days"
+import { SECOND_MS } from "@domain/utils/days"
 import { aChannel, aDraft, aProject } from "../../support/rows"
-import { Agency, OWNER } from "./agency"
+import { AgentWorld, OWNER } from "./agentWorld"
 
 jest.mock("firebase-functions/logger")
 
 const GERMAN = "Unser Teig ruht die ganze Nacht. Das schmeckt man bei jedem Bissen. #Leipzig"
 
-let agency: Agency
+let world: AgentWorld
 beforeEach(async () => {
-  agency = await Agency.open()
-  await agency.put(
+  world = await AgentWorld.open()
+  await world.put(
     OWNER,
     "projects",
     aProject({ language: "de", website: "https://lindner.example/" }),
   )
-  await agency.put(OWNER, "channels", aChannel())
+  await world.put(OWNER, "channels", aChannel())
 })
-afterEach(() => agency.close())
+afterEach(() => world.close())
 
 async function rewrite(input, fields = {}, ...answers) {
-  await agency.put(OWNER, "drafts", aDraft({ text: GERMAN, ...fields }))
-  agency.model.script("rewrite", ...answers.map((text) => ({ text })))
-  await agency.call(OWNER, "rewriteDraft", { draftId: "dough", revision: 1, ...input })
-  await agency.settle()
-  return agency.draft("dough")
+  await world.put(OWNER, "drafts", aDraft({ text: GERMAN, ...fields }))
+  world.model.script("rewrite", ...answers.map((text) => ({ text })))
+  await world.call(OWNER, "rewriteDraft", { draftId: "dough", revision: 1, ...input })
+  await world.settle()
+  return world.draft("dough")
 }
 
 test("a rewrite comes back waiting, with a new text and revision", async () => {
-  expect(await rewrite({ wish: "shorter" })).toMatchObject({
+  const text = "Unser Teig ruht die ganze Nacht. #Leipzig"
+  expect(await rewrite({ wish: "shorter" }, {}, text)).toMatchObject({
     status: "waiting",
     revision: 2,
-    text: "Unser Teig ruht die ganze Nacht. #Leipzig",
+    text,
   })
 })
 
@@ -41,7 +42,7 @@ test("it starts from the owner's edit, and the edit and the wish vouch for what 
     { text: "Die Torte kostet 20 €.", flags: [{ type: "price", text: "20 €" }] },
     "Mit Mehl von @muehle: Brot am 3.5. für 4,50 Euro, Torte für 20 €, Kaffee für 2 €.",
   )
-  expect(agency.briefs("rewrite")).toMatchObject([{ text }])
+  expect(world.briefs("rewrite")).toMatchObject([{ text }])
   expect(draft.flags.map((flag) => flag.text)).toEqual(["20 €", "2 €"])
   expect(draft.agentText).toBeUndefined()
 })
@@ -54,7 +55,7 @@ test.each([
   expect((await rewrite({ wish: "shorter" }, {}, first, "Teig braucht Ruhe.")).text).toBe(
     "Teig braucht Ruhe.",
   )
-  expect(agency.model.requests[1].prompt).toMatch(reason)
+  expect(world.model.requests[1].prompt).toMatch(reason)
 })
 
 test("a wish for another language gets it", async () => {
@@ -67,7 +68,7 @@ test("a reply keeps its mention, and a link its tag", async () => {
     author: "@anna@town.example",
     text: "Brot?",
     url: "https://town.example/1",
-    postedAt: agency.time.toISOString(),
+    postedAt: world.time.toISOString(),
   }
   const draft = await rewrite(
     { wish: "Ohne Hashtags" },
@@ -95,22 +96,22 @@ test("a text that the model couldn't see whole is handed back uncut", async () =
     text,
     rewriteFailure: { en: expect.stringContaining("too long") },
   })
-  expect(agency.model.requests).toEqual([])
+  expect(world.model.requests).toEqual([])
 })
 
 describe("while the model is down", () => {
   const after = async (seconds) => {
-    agency.advance(seconds * SECOND_MS)
-    await agency.settle()
-    return agency.draft("dough")
+    world.advance(seconds * SECOND_MS)
+    await world.settle()
+    return world.draft("dough")
   }
   beforeEach(async () => {
-    agency.model.down = true
+    world.model.down = true
     await rewrite({ wish: "Freundlicher", text: "Mein eigener Text." })
   })
 
   test("a short outage only delays the rewrite", async () => {
-    agency.model.down = false
+    world.model.down = false
     expect(await after(30)).toMatchObject({ status: "waiting", revision: 3 })
   })
 

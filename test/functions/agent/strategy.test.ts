@@ -1,7 +1,7 @@
 import express from "express"
 import { listen, type Running } from "@dev/standIns/listen"
-import { clockIn } from "@domain/days"
-import { Agency, OWNER, PLUMBER } from "./agency"
+import { clockIn } from "@domain/utils/days"
+import { AgentWorld, OWNER, PLUMBER } from "./agentWorld"
 
 jest.mock("firebase-functions/logger")
 
@@ -15,7 +15,7 @@ const PROPOSAL = {
   times: ["8:30"],
 }
 
-let agency: Agency
+let world: AgentWorld
 let site: Running
 let isRepaired = false
 beforeAll(async () => {
@@ -34,35 +34,39 @@ beforeAll(async () => {
 })
 afterAll(() => site.close())
 beforeEach(async () => {
-  agency = await Agency.open()
+  world = await AgentWorld.open()
 })
-afterEach(() => agency.close())
+afterEach(() => world.close())
 
 test("the strategy draws on the description and the website, and becomes a task", async () => {
-  const { strategy, agent } = await agency.project(
-    await agency.begin({ ...PLUMBER, website: site.url }),
+  world.model.script("strategy", {
+    ...PROPOSAL,
+    facts: [...PROPOSAL.facts, "A yearly check costs £95 all in."],
+  })
+  const { strategy, agent } = await world.project(
+    await world.begin({ ...PLUMBER, website: site.url }),
   )
-  expect(agency.briefs("strategy")[0].websiteText).toBe(
+  expect(world.briefs("strategy")[0].websiteText).toBe(
     "Welcome\nPrices\nA yearly check costs £95 all in.",
   )
   expect(strategy?.facts).toEqual(
     expect.arrayContaining(["A call-out costs £80.", "A yearly check costs £95 all in."]),
   )
   expect(agent).toMatchObject({ step: "idle", websiteUnreadable: false })
-  expect(await agency.all("tasks")).toContainEqual(
+  expect(await world.all("tasks")).toContainEqual(
     expect.objectContaining({ targetType: "web", targetId: "strategy", minutes: 5 }),
   )
 })
 
 test("a described picture is attached where the model picks it, and then rests", async () => {
-  agency.model.script(
+  world.model.script(
     "post",
     { text: "A new boiler went in today.", picture: 1 },
     { text: "Taps drip.", picture: 1 },
   )
-  await agency.begin({ ...PLUMBER, website: site.url })
-  const [first, second] = await agency.waiting()
-  expect(agency.briefs("post")[0].pictures).toEqual([
+  await world.begin({ ...PLUMBER, website: site.url })
+  const [first, second] = await world.waiting()
+  expect(world.briefs("post")[0].pictures).toEqual([
     { number: 1, shows: "A new boiler & its pipes" },
   ])
   expect(first).toMatchObject({
@@ -73,30 +77,32 @@ test("a described picture is attached where the model picks it, and then rests",
 })
 
 test("a website that can't be read is reported once, blocks nothing, and is used when it is back", async () => {
-  const projectId = await agency.begin({ ...PLUMBER, website: `${site.url}/shaky` })
-  expect((await agency.project(projectId)).agent.websiteUnreadable).toBe(true)
-  expect(await agency.waiting()).not.toEqual([])
-  await agency.wakeUp()
+  const projectId = await world.begin({ ...PLUMBER, website: `${site.url}/shaky` })
+  expect((await world.project(projectId)).agent.websiteUnreadable).toBe(true)
+  expect(await world.waiting()).not.toEqual([])
+  await world.wakeUp()
   isRepaired = true
-  agency.model.down = true
-  await agency.wakeUp()
-  agency.model.down = false
-  await agency.wakeUp()
-  expect(await agency.project(projectId)).toMatchObject({
+  world.model.down = true
+  await world.wakeUp()
+  world.model.down = false
+  world.model.script("strategy", { ...PROPOSAL, facts: ["We also unblock old drains."] })
+  await world.wakeUp()
+  expect(world.briefs("strategy").at(-1).websiteText).toBe("We also unblock old drains.")
+  expect(await world.project(projectId)).toMatchObject({
     strategy: { facts: expect.arrayContaining(["We also unblock old drains."]) },
     agent: { websiteUnreadable: false },
   })
-  expect(await agency.feed(/couldn't read your website/)).toHaveLength(1)
+  expect(await world.feed(/couldn't read your website/)).toHaveLength(1)
 })
 
 test("the model's strategy is tidied, and a fact that it invented is left out", async () => {
-  agency.model.script("strategy", {
+  world.model.script("strategy", {
     ...PROPOSAL,
     facts: [...PROPOSAL.facts, "A new boiler costs £999.", "Open on Sundays."],
     topics: ["**Boilers**", "boilers", "Bathrooms"],
     postsPerWeek: [21],
   })
-  expect((await agency.project(await agency.begin())).strategy).toMatchObject({
+  expect((await world.project(await world.begin())).strategy).toMatchObject({
     facts: PROPOSAL.facts,
     topics: ["Boilers", "Bathrooms"],
     hashtags: ["Leeds", "homerepair"],
@@ -105,33 +111,33 @@ test("the model's strategy is tidied, and a fact that it invented is left out", 
 })
 
 test("the progress shows while the agent works", async () => {
-  const projectId = await agency.addProject()
+  const projectId = await world.addProject()
   const steps = []
   const noting = (answer) => async () => {
-    steps.push((await agency.project(projectId)).agent.step)
+    steps.push((await world.project(projectId)).agent.step)
     return answer
   }
-  agency.model.script("strategy", noting(PROPOSAL))
-  agency.model.script("post", noting({ text: "Bleed your radiators." }))
-  await agency.addManual(projectId)
-  await agency.settle()
+  world.model.script("strategy", noting(PROPOSAL))
+  world.model.script("post", noting({ text: "Bleed your radiators." }))
+  await world.addManual(projectId)
+  await world.settle()
   expect(steps).toEqual(["writingStrategy", "writingDrafts"])
 })
 
 test("a new description renews the strategy, but not what the owner sets, even meanwhile", async () => {
-  const projectId = await agency.begin()
-  await agency.call(OWNER, "saveStrategy", { projectId, tone: "Dry" })
-  await agency.call(OWNER, "saveProject", {
+  const projectId = await world.begin()
+  await world.call(OWNER, "saveStrategy", { projectId, tone: "Dry" })
+  await world.call(OWNER, "saveProject", {
     ...PLUMBER,
     projectId,
     description: "We fit heat pumps.",
   })
-  agency.model.script("strategy", async () => {
-    await agency.call(OWNER, "saveStrategy", { projectId, audience: "Landlords" })
+  world.model.script("strategy", async () => {
+    await world.call(OWNER, "saveStrategy", { projectId, audience: "Landlords" })
     return { ...PROPOSAL, topics: ["Heat pumps", "Insulation", "Grants"] }
   })
-  await agency.settle()
-  expect(await agency.project(projectId)).toMatchObject({
+  await world.settle()
+  expect(await world.project(projectId)).toMatchObject({
     strategy: {
       tone: "Dry",
       audience: "Landlords",
@@ -142,40 +148,40 @@ test("a new description renews the strategy, but not what the owner sets, even m
 })
 
 test("in another time zone, the undrafted plan keeps its time of day", async () => {
-  const projectId = await agency.begin()
+  const projectId = await world.begin()
   const timeZone = "Asia/Tokyo"
-  await agency.call(OWNER, "saveProject", { ...PLUMBER, projectId, timeZone })
-  await agency.run("plan", projectId)
-  const [{ time }] = (await agency.project(projectId)).strategy.rhythms
-  const undrafted = (await agency.plan()).filter(({ draftId }) => !draftId)
+  await world.call(OWNER, "saveProject", { ...PLUMBER, projectId, timeZone })
+  await world.run("plan", projectId)
+  const [{ time }] = (await world.project(projectId)).strategy.rhythms
+  const undrafted = (await world.plan()).filter(({ draftId }) => !draftId)
   expect(new Set(undrafted.map(({ at }) => clockIn(at, timeZone)))).toEqual(new Set([time]))
 })
 
 test("saveStrategy moves the undrafted plan, leaves drafts alone and completes the task", async () => {
-  const projectId = await agency.begin()
-  const drafts = await agency.waiting()
+  const projectId = await world.begin()
+  const drafts = await world.waiting()
   const changes = {
     topics: [" Drains ", "Taps", "Showers"],
     hashtags: [" #Leeds "],
     rhythms: [{ channelId: drafts[0].channelId, weekdays: [2, 3], time: "16:00" }],
   }
-  await agency.call(OWNER, "saveStrategy", { projectId, ...changes })
-  await agency.settle()
+  await world.call(OWNER, "saveStrategy", { projectId, ...changes })
+  await world.settle()
 
-  expect((await agency.project(projectId)).strategy?.hashtags).toEqual(["Leeds"])
-  expect((await agency.plan()).filter(({ draftId }) => !draftId)).toMatchObject([
+  expect((await world.project(projectId)).strategy?.hashtags).toEqual(["Leeds"])
+  expect((await world.plan()).filter(({ draftId }) => !draftId)).toMatchObject([
     { date: "2027-01-12", time: "16:00", topic: "Drains" },
     { date: "2027-01-13", time: "16:00", topic: "Taps" },
   ])
-  expect(await agency.waiting()).toEqual(drafts)
-  expect((await agency.all("tasks")).find(({ targetId }) => targetId === "strategy")?.done).toBe(
+  expect(await world.waiting()).toEqual(drafts)
+  expect((await world.all("tasks")).find(({ targetId }) => targetId === "strategy")?.done).toBe(
     true,
   )
 })
 
 test("saveStrategy names the part at fault and changes nothing", async () => {
-  const projectId = await agency.begin()
-  const before = await agency.project(projectId)
+  const projectId = await world.begin()
+  const before = await world.project(projectId)
   const [rhythm] = before.strategy.rhythms
   for (const [changes, field] of [
     [{ topics: [] }, "topics"],
@@ -184,16 +190,16 @@ test("saveStrategy names the part at fault and changes nothing", async () => {
     [{ rhythms: [rhythm, rhythm] }, "rhythms"],
   ]) {
     await expect(
-      agency.call(OWNER, "saveStrategy", { projectId, ...changes }),
+      world.call(OWNER, "saveStrategy", { projectId, ...changes }),
     ).rejects.toMatchObject({
       details: { reason: "invalid", field },
     })
   }
   await expect(
-    agency.call(await agency.addOwner("other"), "saveStrategy", {
+    world.call(await world.addOwner("other"), "saveStrategy", {
       projectId,
       tone: "Rude",
     }),
   ).rejects.toMatchObject({ details: { reason: "notFound" } })
-  expect(await agency.project(projectId)).toEqual(before)
+  expect(await world.project(projectId)).toEqual(before)
 })

@@ -1,5 +1,5 @@
-import { DAY_MS } from "@domain/days"
 import { LONGEST_MESSAGE } from "@domain/operations/chat"
+import { DAY_MS } from "@domain/utils/days"
 import { aDraft, aPlanItem, aProject, aTask, NOW, someStats } from "../../support/rows"
 import { ChatWorld } from "./chatWorld"
 
@@ -23,6 +23,8 @@ describe("the briefing", () => {
     await world.put("owner", "drafts", aDraft(), soup, aDraft({ id: "gone", status: "dropped" }))
     await world.put("stranger", "drafts", aDraft({ id: "foreign" }))
     await world.put("owner", "tasks", aTask({ projectId: "catering", title: "Soup task" }))
+    const everything = { text: "These wait.", cards: ["d1", "d2", "d3", "d4"] }
+    world.model.script("chat", everything, everything)
     expect((await world.ask("what is waiting?")).cards).toEqual([
       {
         type: "draft",
@@ -52,8 +54,14 @@ describe("the briefing", () => {
     await world.put("owner", "tasks", aTask({ translations }))
     await world.put("owner", "planItems", aPlanItem({ reason: "People ask about it." }))
 
+    world.model.script(
+      "chat",
+      { text: "Gut.", cards: ["visitors"] },
+      { text: "Das.", cards: ["t1"] },
+      { text: "Because." },
+    )
     const week = await world.ask("Wie läuft die Woche?", { locale: "de" })
-    expect(week.text).toContain("118 Besucher, 18 % mehr")
+    expect(world.lastBriefing().week).toMatchObject({ visitors: 118, percentChange: 18 })
     expect(week.cards[0]).toEqual({
       type: "figure",
       refId: "visitors",
@@ -63,7 +71,8 @@ describe("the briefing", () => {
     expect((await world.ask("Was muss ich tun?", { locale: "de" })).cards).toMatchObject([
       { type: "task", refId: "reviewPost-dough", title: translations.de },
     ])
-    expect((await world.ask("Why the dough post?")).text).toContain("People ask about it.")
+    await world.ask("Why the dough post?")
+    expect(world.lastBriefing().plan).toMatchObject([{ reason: "People ask about it." }])
     expect(world.lastBriefing().earlierMessages).toHaveLength(4)
   })
 
@@ -155,16 +164,23 @@ describe("the model", () => {
 
 describe("news", () => {
   const NEWS = "we are closed on Monday, tell people"
+  const CLOSED = {
+    text: "Here.",
+    newsTitle: "Closed",
+    newsText: "We are closed on Monday.",
+    newsDay: "2027-01-11",
+  }
 
   test.each([NOW, "2027-01-10T21:30:00.000Z"])(
     "at %s yields a waiting draft, due before that day",
     async (now) => {
       world.time = new Date(now)
+      world.model.script("chat", CLOSED)
       const answer = await world.ask(NEWS)
       const [draft] = await drafts()
       expect(draft).toMatchObject({
         status: "waiting",
-        text: expect.stringContaining("closed on Monday"),
+        text: CLOSED.newsText,
         flags: [],
       })
       expect(draft.scheduledAt! >= now && draft.scheduledAt! < "2027-01-10T23:00").toBe(true)
@@ -174,12 +190,13 @@ describe("news", () => {
   )
 
   test('in the "all" thread waits for the project, and comes in its language', async () => {
+    const newsText = "Wir haben am Montag geschlossen."
+    world.model.script("chat", CLOSED, { ...CLOSED, newsProject: "p2", newsText })
     expect((await world.ask(NEWS, { projectId: "all" })).text).toContain("Which project")
     expect(await drafts()).toEqual([])
     await world.ask("catering", { projectId: "all" })
-    expect(await drafts()).toMatchObject([
-      { projectId: "catering", text: expect.stringContaining("am Montag geschlossen"), flags: [] },
-    ])
+    expect(world.lastBriefing().projects[1]).toMatchObject({ id: "p2", language: "de" })
+    expect(await drafts()).toMatchObject([{ projectId: "catering", text: newsText, flags: [] }])
   })
 
   test("is flagged for what the model added, not for what the owner said earlier", async () => {
@@ -205,6 +222,7 @@ describe("news", () => {
     ["no channel", () => world.store.doc("owner", "channels", "social").delete()],
   ])("says why there is no draft: %s", async (reason, arrange) => {
     await arrange()
+    world.model.script("chat", CLOSED)
     expect(await world.ask(NEWS)).toMatchObject({
       text: expect.stringContaining(reason),
       cards: [],

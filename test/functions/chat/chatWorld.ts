@@ -22,7 +22,7 @@ export class ChatWorld extends World {
     return this
   }
 
-  /** Answers with the message's id. */
+  /** Returns the message's id. */
   async send(text: string, fields = {}) {
     const usual = { id: randomUUID(), projectId: "bakery", locale: "en", timeZone: "Europe/Berlin" }
     const message = { ...usual, text, ...fields }
@@ -30,7 +30,7 @@ export class ChatWorld extends World {
     return message.id
   }
 
-  /** Sends a message, lets the agent work, and answers with the thread's last message. */
+  /** Sends a message, lets the agent work, and returns the thread's last message. */
   async ask(text: string, fields: Record<string, string> = {}) {
     await this.send(text, fields)
     await this.settle()

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto"
-import { MINUTE_MS } from "@domain/days"
-import { worker } from "@functions/chat/answerJob"
-import { ANSWER_DUE_MS } from "@functions/chat/sendMessage"
-import { Store } from "@functions/runtime/store"
+import { MINUTE_MS } from "@domain/utils/days"
+import { worker } from "@functions/agent/chat/answerJob"
+import { ANSWER_DUE_MS } from "@functions/operations/sendMessage"
+import { Store } from "@functions/platform/store/store"
 import { ChatWorld } from "./chatWorld"
 
 jest.mock("firebase-functions/logger")

@@ -1,9 +1,9 @@
 import { Query } from "firebase-admin/firestore"
-import { DAY_MS, daysFrom, HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/days"
 import { STATS_DAYS } from "@domain/stats"
+import { DAY_MS, daysFrom, HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
 import { countDrafts } from "@functions/figures/countDrafts"
 import { worker } from "@functions/figures/figuresJob"
-import { jobRef, type Job } from "@functions/jobs/job"
+import { type Job, jobRef } from "@functions/platform/jobs/job"
 import { aDraft, NOW, someStats } from "../../support/rows"
 import { WebsiteWorld } from "./website"
 
@@ -49,7 +49,9 @@ describe("the figures job", () => {
   test("counts a visit whose write landed behind newer ones", async () => {
     await world.visit()
     await world.statsAfter(30 * SECOND_MS)
-    await world.site.collection("visits").add({ at: NOW, day: "2027-01-07", source: "search" })
+    await world.site
+      .collection("visits")
+      .add({ at: NOW, day: "2027-01-07", source: "search", expiresAt: world.time })
     expect((await world.statsAfter(MINUTE_MS)).visitorsDaily).toMatchObject([{ count: 2 }])
   })
 

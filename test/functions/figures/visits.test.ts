@@ -1,7 +1,7 @@
 import { setTimeout } from "node:timers/promises"
 import { DocumentReference, WriteBatch } from "firebase-admin/firestore"
-import { HOUR_MS, MINUTE_MS } from "@domain/days"
-import { forgetSite, SITE_REMEMBERED_MS } from "@functions/figures/sites"
+import { HOUR_MS, MINUTE_MS } from "@domain/utils/days"
+import { deleteSite, SITE_CACHE_MS } from "@functions/figures/sites"
 import { aDraft, aProject, NOW } from "../../support/rows"
 import { BROWSER, HOME, WebsiteWorld } from "./website"
 
@@ -154,11 +154,11 @@ describe("a tagged link", () => {
 test("a changed or removed website takes effect within seconds", async () => {
   await world.visit()
   await world.save({ ...world.project, website: "https://www.brot.example/" })
-  world.advance(SITE_REMEMBERED_MS)
+  world.advance(SITE_CACHE_MS)
   await world.visit({ visitor: 2 })
   await world.visit({ visitor: 3, url: "https://brot.example/" })
   await world.save({ ...world.project, website: undefined })
-  world.advance(SITE_REMEMBERED_MS)
+  world.advance(SITE_CACHE_MS)
   await world.visit({ visitor: 4, url: "https://brot.example/" })
   expect(await counted()).toMatchObject([{ count: 2 }])
 })
@@ -169,10 +169,10 @@ test("forgetting a site leaves nothing, not even a visit that arrived meanwhile"
     expect((await world.site.get()).exists).toBe(false)
     expect(await world.visit({ visitor: 2 })).toBe(204)
   })
-  await forgetSite(world.runtime, "owner", world.project)
-  expect(pause.mock.lastCall[0]).toBeGreaterThan(SITE_REMEMBERED_MS)
+  await deleteSite(world.runtime, "owner", world.project)
+  expect(pause.mock.lastCall[0]).toBeGreaterThan(SITE_CACHE_MS)
 
-  world.advance(SITE_REMEMBERED_MS)
+  world.advance(SITE_CACHE_MS)
   expect(await world.visit({ visitor: 3 })).toBe(404)
   await world.settle()
   expect(await world.storedVisits()).toEqual([])

@@ -1,4 +1,4 @@
-import { createVisitHandler } from "@functions/figures/createVisitHandler"
+import { createVisitHandler } from "@functions/entry/createVisitHandler"
 import { registerSite, siteRef } from "@functions/figures/sites"
 import { aProject } from "../../support/rows"
 import { World } from "../support/world"
@@ -26,7 +26,7 @@ export class WebsiteWorld extends World {
     await batch.commit()
   }
 
-  /** Answers with the HTTP status. */
+  /** Returns the HTTP status. */
   async visit({ visitor = 1, instance = 0, headers = {}, request = {}, ...report }: any = {}) {
     const body = { site: this.project.siteKey, url: HOME, referrer: "", ...report }
     const response = { status: jest.fn(), set: jest.fn().mockReturnThis(), end: jest.fn() }

@@ -1,12 +1,12 @@
 import { DocumentReference, Query } from "firebase-admin/firestore"
-import { LISTS, type ListName } from "@domain/lists"
+import { type ListName, LISTS } from "@domain/lists"
 import { changesSchema, errorSchema, healthSchema } from "@domain/ownServer"
-import { noteChange } from "@functions/ownServer/changes"
+import { noteChange } from "@functions/accounts/changeVersions"
 import { aPref, BAD_PREFS, BAD_TICKS, GOOD_PREFS, GOOD_TICKS } from "../../rules/writes"
 import { aChannel, aDraft, aPlanItem, aProject, aTask, NOW, someStats } from "../../support/rows"
 import { everything } from "../accounts/support"
 import { World } from "../support/world"
-import { PASSWORD, startApi, type Api } from "./support"
+import { type Api, PASSWORD, startApi } from "./support"
 
 jest.mock("firebase-functions/logger")
 

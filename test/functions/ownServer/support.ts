@@ -3,10 +3,10 @@ import { Pool } from "undici"
 import { listen } from "@dev/standIns/listen"
 import { tokensSchema } from "@domain/ownServer"
 import { createAccount } from "@functions/accounts/createAccount"
-import { signAccessToken } from "@functions/ownServer/accessTokens"
-import { createApi } from "@functions/ownServer/createApi"
-import { readPassword } from "@functions/ownServer/passwords"
-import { openSession, sessionOf } from "@functions/ownServer/sessions"
+import { signAccessToken } from "@functions/accounts/sessions/accessTokens"
+import { readPassword } from "@functions/accounts/sessions/passwords"
+import { openSession, sessionOf } from "@functions/accounts/sessions/sessions"
+import { createApi } from "@functions/entry/ownServer/createApi"
 import type { World } from "../support/world"
 
 export const PASSWORD = "rye rests overnight"
@@ -24,7 +24,7 @@ export async function startApi(world: World) {
   world.settings.OWN_SERVER = "on"
   const limit = "32mb"
   const parsers = [express.json({ limit }), express.raw({ limit, type: "*/*" })]
-  const server = await listen(express().use(parsers, createApi(world.surroundings)))
+  const server = await listen(express().use(parsers, createApi(world.dependencies)))
   // Unlike fetch, it sends a path with ".." as it is.
   const pool = new Pool(server.url)
 

@@ -1,10 +1,10 @@
 import { getAuth } from "firebase-admin/auth"
 import { decodeJwt, SignJWT, UnsecuredJWT } from "jose"
-import { DAY_MS, MINUTE_MS } from "@domain/days"
-import { LIMITS } from "@functions/accounts/limits"
+import { DAY_MS, MINUTE_MS } from "@domain/utils/days"
+import { RATE_LIMITS } from "@functions/platform/limits/rateLimits"
 import { everything } from "../accounts/support"
 import { World } from "../support/world"
-import { PASSWORD, startApi, type Api } from "./support"
+import { type Api, PASSWORD, startApi } from "./support"
 
 const OWNER = "owner@example.com"
 let world: World
@@ -53,16 +53,16 @@ test.each([
   [OWNER, "200"],
   ["nobody@example.com", "401 wrongPassword"],
 ])("wrong tries for %s are limited for a while, also when they race", async (email, afterwards) => {
-  jest.replaceProperty(LIMITS.passwordsForAddress, "most", 2)
+  jest.replaceProperty(RATE_LIMITS.passwordsForAddress, "most", 2)
   const tries = await Promise.all([1, 2, 3, 4, 5].map((n) => tryPassword(email, `guess ${n}`)))
   expect(tries.filter(({ outcome }) => outcome === "401 wrongPassword")).toHaveLength(2)
   expect((await tryPassword(email, PASSWORD)).outcome).toBe("429 tooManyTries")
-  world.advance(LIMITS.passwordsForAddress.span)
+  world.advance(RATE_LIMITS.passwordsForAddress.span)
   expect((await tryPassword(email, PASSWORD)).outcome).toBe(afterwards)
 })
 
 test("a caller's limit counts only wrong tries, and a forged address doesn't lift it", async () => {
-  jest.replaceProperty(LIMITS.passwordsByCaller, "most", 1)
+  jest.replaceProperty(RATE_LIMITS.passwordsByCaller, "most", 1)
   const from = async (forwarded: string, email: string) =>
     (await tryPassword(email, PASSWORD, { "x-forwarded-for": forwarded })).outcome
   expect(await from("192.0.2.1", OWNER)).toBe("200")

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { siteRef } from "@functions/figures/sites"
-import { jobsOf } from "@functions/jobs/job"
+import { jobsOf } from "@functions/platform/jobs/job"
 import { aProject, NOW } from "../../support/rows"
 import { outcome, race } from "../accounts/support"
 import { World } from "../support/world"

@@ -1,4 +1,4 @@
-import { startMastodon, type MastodonStandIn } from "@dev/standIns/channels/startMastodon"
+import { type MastodonStandIn, startMastodon } from "@dev/standIns/channels/startMastodon"
 import {
   startWebhookReceiver,
   type WebhookStandIn,
@@ -7,7 +7,7 @@ import { listen, type Running } from "@dev/standIns/listen"
 import type { Channel, ChannelType } from "@domain/channel"
 import type { OperationName } from "@domain/operations"
 import { addDraft, composeDraft, type NewDraft } from "@functions/drafts/createDraft"
-import { jobRef, jobsOf } from "@functions/jobs/job"
+import { jobRef, jobsOf } from "@functions/platform/jobs/job"
 import { aProject, someStats } from "../../support/rows"
 import { World } from "../support/world"
 

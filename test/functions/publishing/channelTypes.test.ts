@@ -1,5 +1,5 @@
-import { channelTypeSchema, type Channel } from "@domain/channel"
-import { DAY_MS, HOUR_MS, later, MINUTE_MS } from "@domain/days"
+import { type Channel, channelTypeSchema } from "@domain/channel"
+import { DAY_MS, HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
 import { openChannel } from "@functions/channels/openChannel"
 import { NOW } from "../../support/rows"
 import { Bakery, expectRefusal, LINDNER, OWNER, SENDING_TYPES } from "./bakery"

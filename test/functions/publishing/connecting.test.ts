@@ -1,7 +1,7 @@
 import * as logger from "firebase-functions/logger"
-import { HOUR_MS, later, MINUTE_MS } from "@domain/days"
+import { HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
 import { credentialsOf } from "@functions/channels/credentials"
-import { isPublicHttps } from "@functions/runtime/runtime"
+import { isPublicHttps } from "@functions/platform/runtime"
 import { aChannel, aPlanItem, NOW } from "../../support/rows"
 import { Bakery, expectRefusal, LINDNER, OWNER, SENDING_TYPES } from "./bakery"
 
@@ -46,7 +46,7 @@ test.each(SENDING_TYPES)("a %s that fails names the cause, and nothing is stored
   await refused({ projectId: "unknown" }, { reason: "notFound" })
   bakery[type].setFault(LINDNER, "outage")
   await refused({}, { reason: "channelRefused", field: "address", cause: "unreachable" })
-  bakery.surroundings.addresses = { ...bakery.surroundings.addresses, permits: isPublicHttps }
+  bakery.dependencies.addresses = { ...bakery.dependencies.addresses, permits: isPublicHttps }
   await refused({}, { field: "address", cause: "blocked" })
 
   expect(await channels()).toEqual([])
@@ -68,6 +68,11 @@ test("a reconnect keeps the type, and takes no stored token to a new address", a
   await expectRefusal(bakery.connect("mastodon", moved), { reason: "invalid", field: "token" })
   await expectRefusal(bakery.connect("manual", moved), { reason: "invalid", field: "type" })
   expect(await channels()).toEqual([channel])
+})
+
+test("a reconnect may leave out both the address and the token", async () => {
+  const channel = await bakery.connect("mastodon")
+  expect(await bakery.connect("mastodon", { channelId: channel.id })).toEqual(channel)
 })
 
 test("a project has at most twenty channels", async () => {

@@ -1,29 +1,31 @@
-import { MINUTE_MS } from "@domain/days"
-import { jobRef } from "@functions/jobs/job"
-import { CLAIM_MS, MOST_CRASHES, runJob } from "@functions/jobs/runJob"
+import { HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
+import { CLAIM_MS, MOST_CRASHES, runJob } from "@functions/entry/dispatch/runJob"
+import { jobRef } from "@functions/platform/jobs/job"
+import { worker } from "@functions/publishing/publishJob"
 import { Bakery, LINDNER, OWNER, SENDING_TYPES } from "./bakery"
-import { Mishaps, type Mishap } from "./mishaps"
+import { type WriteFault, WriteFaults } from "./writeFaults"
 
 jest.mock("firebase-functions/logger")
 
 /** A run first writes its claim, then these. */
 const [SENDING_BEGAN, ANSWER] = [2, 3]
+const JOB = { uid: OWNER, kind: "publish", targetId: "bread" } as const
 const TEXT = "Fresh bread today."
 
 let bakery: Bakery
-let mishaps: Mishaps
+let writeFaults: WriteFaults
 beforeEach(async () => {
   bakery = await Bakery.open()
-  mishaps = new Mishaps()
+  writeFaults = new WriteFaults()
 })
 afterEach(() => {
-  mishaps.end()
+  writeFaults.end()
   return bakery.close()
 })
 
-async function work(mishap?: Mishap, targetId = "bread") {
+async function work(writeFault?: WriteFault, targetId = "bread") {
   const job = await jobRef(bakery.store, { uid: OWNER, kind: "publish", targetId }).get()
-  await mishaps.run(mishap, () => runJob(bakery.runtime, job))
+  await writeFaults.run(writeFault, () => runJob(bakery.runtime, job))
 }
 
 test.each(SENDING_TYPES)(
@@ -65,7 +67,7 @@ test("Stop wins against a run that is about to send", async () => {
   await bakery.approve(await bakery.connect("mastodon"))
   await work({ kind: "stalls", write: SENDING_BEGAN, landed: false })
   await bakery.ask("stopDraft", { draftId: "bread" })
-  await mishaps.resumeStalled()
+  await writeFaults.resumeStalled()
   expect(bakery.sentTexts()).toEqual([])
 })
 
@@ -73,7 +75,7 @@ test("a run that outlives its claim doesn't send after its successor", async () 
   await bakery.approve(await bakery.connect("webhook"))
   await work({ kind: "stalls", write: SENDING_BEGAN, landed: false })
   await bakery.wait(CLAIM_MS)
-  await mishaps.resumeStalled()
+  await writeFaults.resumeStalled()
   expect(bakery.sentTexts()).toEqual([TEXT])
 })
 
@@ -100,4 +102,25 @@ test("nothing goes out, and nothing is written, for a project that was deleted",
   expect(bakery.sentTexts()).toEqual([])
   expect(await bakery.feed()).toEqual([])
   expect(await bakery.jobs()).toEqual([])
+})
+
+test("a job that runs early sends nothing before the approved time", async () => {
+  const scheduledAt = later(bakery.time, HOUR_MS)
+  await bakery.approve(await bakery.connect("mastodon"), { scheduledAt })
+  expect(await worker.run(bakery.runtime, JOB)).toEqual(scheduledAt)
+  expect(bakery.sentTexts()).toEqual([])
+})
+
+test("a job that gives up after sending began doesn't report the post as unsent", async () => {
+  await bakery.approve(await bakery.connect("webhook"))
+  await work({ kind: "dies", write: ANSWER, landed: false })
+  await worker.giveUp(bakery.runtime, JOB)
+  expect((await bakery.draft()).failure?.reason).toBe("unconfirmed")
+})
+
+test("a job that runs again hands no post over a second time", async () => {
+  await bakery.publish(await bakery.connect("manual"))
+  await bakery.store.doc(OWNER, "tasks", "postByHand-bread").update({ done: true })
+  await worker.run(bakery.runtime, JOB)
+  expect(await bakery.openTasks()).toEqual([])
 })

@@ -1,5 +1,5 @@
 import type { Channel } from "@domain/channel"
-import { DAY_MS, HOUR_MS, later } from "@domain/days"
+import { DAY_MS, HOUR_MS, later } from "@domain/utils/days"
 import { moveDraft } from "@functions/drafts/moveDraft"
 import { latestRewriteRequest } from "@functions/drafts/rewriteRequests"
 import { NOW } from "../../support/rows"

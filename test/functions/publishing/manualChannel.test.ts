@@ -1,5 +1,5 @@
 import type { Channel } from "@domain/channel"
-import { DAY_MS, HOUR_MS, later } from "@domain/days"
+import { DAY_MS, HOUR_MS, later } from "@domain/utils/days"
 import { NOW } from "../../support/rows"
 import { Bakery, expectRefusal } from "./bakery"
 

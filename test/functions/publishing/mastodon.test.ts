@@ -1,5 +1,5 @@
 import type { Channel } from "@domain/channel"
-import { HOUR_MS, later, MINUTE_MS } from "@domain/days"
+import { HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
 import { openChannel } from "@functions/channels/openChannel"
 import { NOW } from "../../support/rows"
 import { Bakery, LINDNER, OWNER } from "./bakery"

@@ -2,16 +2,16 @@ import fc from "fast-check"
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import * as logger from "firebase-functions/logger"
 import { FAULTS } from "@dev/standIns/channels/faults"
-import { channelTypeSchema, type Channel, type ChannelType } from "@domain/channel"
-import { DAY_MS, HOUR_MS, later, MINUTE_MS } from "@domain/days"
+import { type Channel, type ChannelType, channelTypeSchema } from "@domain/channel"
 import type { Draft } from "@domain/draft"
 import { Refusal } from "@domain/refusal"
-import { worker } from "@functions/drafts/publishJob"
-import { jobsOf, type Job } from "@functions/jobs/job"
-import { markDueJobs } from "@functions/jobs/markDueJobs"
-import { CLAIM_MS, runJob } from "@functions/jobs/runJob"
+import { DAY_MS, HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
+import { CLAIM_MS, runJob } from "@functions/entry/dispatch/runJob"
+import { type Job, jobsOf } from "@functions/platform/jobs/job"
+import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
+import { worker } from "@functions/publishing/publishJob"
 import { Bakery, LINDNER, OWNER, SENDING_TYPES } from "./bakery"
-import { MISHAP_KINDS, Mishaps, WriteFailed } from "./mishaps"
+import { WRITE_FAULT_KINDS, WriteFailed, WriteFaults } from "./writeFaults"
 
 jest.mock("firebase-functions/logger")
 
@@ -30,9 +30,9 @@ const aPlan = fc.record({
 const aWorker = fc.record({
   /** `repeated` gets an old event again. `unclaimed` works although another holds the claim. */
   start: fc.constantFrom("triggered", "triggered", "repeated", "unclaimed"),
-  mishap: sometimes(
+  writeFault: sometimes(
     fc.record({
-      kind: fc.constantFrom(...MISHAP_KINDS),
+      kind: fc.constantFrom(...WRITE_FAULT_KINDS),
       write: fc.integer({ min: 1, max: 4 }),
       landed: fc.boolean(),
     }),
@@ -54,14 +54,14 @@ const aStory = fc.record({
 type Story = typeof aStory extends fc.Arbitrary<infer Value> ? Value : never
 
 let bakery: Bakery
-let mishaps: Mishaps
+let writeFaults: WriteFaults
 let cutHanging: NodeJS.Timeout
 const channels = {} as Record<ChannelType, Channel>
 const endings: Record<string, number> = {}
 
 beforeAll(async () => {
   bakery = await Bakery.open()
-  mishaps = new Mishaps()
+  writeFaults = new WriteFaults()
   for (const type of channelTypeSchema.options) channels[type] = await bakery.connect(type)
   // Ends a hanging request as our time limit would, only sooner.
   cutHanging = setInterval(() => {
@@ -70,7 +70,7 @@ beforeAll(async () => {
 })
 afterAll(() => {
   clearInterval(cutHanging)
-  mishaps.end()
+  writeFaults.end()
   return bakery.close()
 })
 
@@ -92,11 +92,11 @@ async function review({ type, decision, dueIn }: Story["plans"][number]) {
 
 async function play(round: Story["rounds"][number], draftIds: string[], old: DocumentSnapshot[]) {
   for (const type of SENDING_TYPES) bakery[type].setFault(LINDNER, round.lastingFault)
-  await markDueJobs(bakery.surroundings)
+  await markDueJobs(bakery.dependencies)
   const { docs: events } = await jobsOf(bakery.store).get()
-  const runs = round.workers.flatMap(({ start, mishap }) =>
+  const runs = round.workers.flatMap(({ start, writeFault }) =>
     (start === "repeated" ? [...old, ...events] : events).map((event) =>
-      mishaps.run(mishap, () =>
+      writeFaults.run(writeFault, () =>
         start === "unclaimed"
           ? worker.run(bakery.runtime, event.data() as Job)
           : runJob(bakery.runtime, event),
@@ -107,7 +107,7 @@ async function play(round: Story["rounds"][number], draftIds: string[], old: Doc
   await Promise.all([
     ...runs,
     draftId && unlessRefused(bakery.ask("stopDraft", { draftId })),
-    round.resumes && mishaps.resumeStalled(),
+    round.resumes && writeFaults.resumeStalled(),
   ])
   old.push(...events)
   bakery.advance(round.pause)
@@ -116,7 +116,7 @@ async function play(round: Story["rounds"][number], draftIds: string[], old: Doc
 /** Everything works again, and the owner posts what was handed to them. */
 async function calmDown() {
   for (const type of SENDING_TYPES) bakery[type].setFault(LINDNER)
-  await Promise.all([mishaps.resumeStalled(), bakery.settle()])
+  await Promise.all([writeFaults.resumeStalled(), bakery.settle()])
   for (let turn = 0; turn < 10 && (await bakery.jobs()).length; turn++) await bakery.wait(HOUR_MS)
   for (const { id, handedOverAt } of await bakery.store.find(OWNER, "drafts")) {
     if (handedOverAt) await unlessRefused(bakery.ask("confirmPosted", { draftId: id }))

@@ -1,4 +1,4 @@
-import type { QueryShape } from "@domain/query"
+import type { QueryShape } from "@domain/utils/query"
 import { indexes } from "../../../firestore.indexes.json"
 
 /**

@@ -1,14 +1,20 @@
 import { randomUUID } from "node:crypto"
 import { deleteApp, initializeApp } from "firebase-admin/app"
-import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { CollectionReference, DocumentSnapshot } from "firebase-admin/firestore"
 import type { CollectionName } from "@domain/collections"
 import type { OperationName } from "@domain/operations"
-import { markDueJobs } from "@functions/jobs/markDueJobs"
-import { perform } from "@functions/operations/perform"
-import { runtimeFor, type AddressPolicy, type Surroundings } from "@functions/runtime/runtime"
-import { SECRET_NAMES, type SettingName } from "@functions/runtime/settings"
-import { Store } from "@functions/runtime/store"
-import { TRIGGERS } from "@functions/triggers"
+import type { QueryShape } from "@domain/utils/query"
+import { runOperation } from "@functions/entry/dispatch/runOperation"
+import { TRIGGERS } from "@functions/entry/triggers"
+import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
+import { CURRENT_FORMAT } from "@functions/platform/migrations/upgradeAccount"
+import {
+  type AddressPolicy,
+  runtimeFor,
+  type ServerDependencies,
+} from "@functions/platform/runtime"
+import { SECRET_NAMES, type SettingName } from "@functions/platform/settings"
+import { Store } from "@functions/platform/store/store"
 import { anAccount, NOW } from "../../support/rows"
 import { missingIndex } from "./indexes"
 
@@ -22,7 +28,7 @@ const LOOPBACK_ONLY: AddressPolicy = {
 }
 
 class IndexCheckingStore extends Store {
-  override query(...[collection, shape]: Parameters<Store["query"]>) {
+  override query<Fields>(collection: CollectionReference<Fields>, shape: QueryShape) {
     const missing = missingIndex(collection.id, shape)
     if (missing) throw new Error(`firestore.indexes.json lacks ${missing}`)
     return super.query(collection, shape)
@@ -38,14 +44,14 @@ export class World {
   readonly store = new IndexCheckingStore(this.app)
   settings: Partial<Record<SettingName, string>> = { SERVER_SECRET: randomUUID() }
   time = new Date(NOW)
-  readonly surroundings: Surroundings = {
+  readonly dependencies: ServerDependencies = {
     app: this.app,
     store: this.store,
     readSetting: (name) => this.settings[name],
     addresses: LOOPBACK_ONLY,
     now: () => this.time,
   }
-  readonly runtime = runtimeFor(this.surroundings, SECRET_NAMES)
+  readonly runtime = runtimeFor(this.dependencies, SECRET_NAMES)
   private readonly delivered = new Map<string, DocumentSnapshot>()
 
   advance(milliseconds: number) {
@@ -55,7 +61,7 @@ export class World {
   async addOwner(uid = "owner", fields = {}) {
     await this.store
       .account(uid)
-      .set(anAccount({ id: uid, email: `${uid}@example.com`, ...fields }))
+      .set(anAccount({ id: uid, format: CURRENT_FORMAT, email: `${uid}@example.com`, ...fields }))
     return uid
   }
 
@@ -66,12 +72,12 @@ export class World {
   }
 
   call<Name extends OperationName>(uid: string | undefined, name: Name, input: unknown = {}) {
-    return perform(this.surroundings, name, { uid, address: "127.0.0.1" }, input)
+    return runOperation(this.dependencies, name, { uid, address: "127.0.0.1" }, input)
   }
 
-  /** Fires a trigger for each document written since it last fired; answers how many there were. */
+  /** Fires a trigger for each document written since it last fired; returns how many there were. */
   async fire(name: Exclude<TriggerName, "noteChange">) {
-    const { document, secrets, react } = TRIGGERS[name]
+    const { document, secrets, handle } = TRIGGERS[name]
     const pattern = document.split("/")
     const { docs } = await this.store.db.collectionGroup(pattern.at(-2)!).get()
     const written = docs.filter(
@@ -86,14 +92,14 @@ export class World {
           part[0] === "{" ? [[part.slice(1, -1), segments[at]!]] : [],
         ),
       )
-      await react(runtimeFor(this.surroundings, secrets), { before, after, params })
+      await handle(runtimeFor(this.dependencies, secrets), { before, after, params })
     }
     return written.length
   }
 
   /** Runs the schedule once, then the job and draft triggers until nothing changes any more. */
   async settle() {
-    await markDueJobs(this.surroundings)
+    await markDueJobs(this.dependencies)
     for (let round = 0; round < 50; round++) {
       if ((await this.fire("followDraft")) + (await this.fire("runJob")) === 0) return
     }

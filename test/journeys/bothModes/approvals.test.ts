@@ -1,4 +1,4 @@
-import { clockIn, HOUR_MS, later } from "@domain/days"
+import { clockIn, HOUR_MS, later } from "@domain/utils/days"
 import { askDesk, sentFor } from "../support/desk"
 import { expect, test } from "../support/journey"
 

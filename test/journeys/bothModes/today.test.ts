@@ -1,4 +1,4 @@
-import { HOUR_MS, later } from "@domain/days"
+import { HOUR_MS, later } from "@domain/utils/days"
 import { aPlanItem } from "../../support/rows"
 import { expect, test } from "../support/journey"
 

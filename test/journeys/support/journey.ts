@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto"
 import { setTimeout as pause } from "node:timers/promises"
-import { test as base, expect } from "@playwright/test"
+import { expect, test as base } from "@playwright/test"
 import { EMULATOR_PORTS, LOOPBACK } from "@dev/addresses"
-import { devSurroundings } from "@dev/functions/surroundings"
-import { MINUTE_MS, nextMidnight, SECOND_MS } from "@domain/days"
-import type { Store } from "@functions/runtime/store"
+import { devDependencies } from "@dev/functions/dependencies"
+import { MINUTE_MS, nextMidnight, SECOND_MS } from "@domain/utils/days"
+import type { Store } from "@functions/platform/store/store"
 import { askDesk } from "./desk"
-import { Phone, type Mode } from "./Phone"
+import { type Mode, Phone } from "./Phone"
 
 export { expect }
 
@@ -26,7 +26,7 @@ export const test = base.extend<Fixtures, { store: Store }>({
   mode: ["hosted", { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
-  store: [({}, give) => give(devSurroundings({}).store), { scope: "worker" }],
+  store: [({}, give) => give(devDependencies({}).store), { scope: "worker" }],
 
   owner: async ({ timezoneId: timeZone, locale }, give, info) => {
     // The seed is dated from today, so no journey may run across midnight.

@@ -1,5 +1,5 @@
 import type { Language } from "@domain/values"
-import { chatPrompt } from "@functions/chat/chatPrompt"
+import { chatPrompt } from "@functions/agent/chat/chatPrompt"
 import { aBriefing } from "../../../../test/support/briefing"
 import { composeChatAnswer } from "./composeChatAnswer"
 

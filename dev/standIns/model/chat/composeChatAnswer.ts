@@ -1,6 +1,6 @@
 import type { Translations } from "@domain/values"
-import type { ChatAnswer } from "@functions/chat/chatPrompt"
-import { readConversation, type Answer, type Conversation } from "./conversation"
+import type { ChatAnswer } from "@functions/agent/chat/chatPrompt"
+import { type Answer, type Conversation, readConversation } from "./conversation"
 import {
   aboutBestPost,
   aboutCauses,
@@ -10,7 +10,7 @@ import {
   aboutWeek,
 } from "./figureAnswers"
 import { answerNews } from "./newsAnswer"
-import { topicOf, type Topic } from "./topics"
+import { type Topic, topicOf } from "./topics"
 import { sentences } from "./wording"
 import {
   aboutPlan,
@@ -19,7 +19,7 @@ import {
   aboutStrategy,
   aboutTasks,
   aboutWaiting,
-  leaveDecision,
+  referToCard,
   showNamedDraft,
 } from "./workAnswers"
 
@@ -46,7 +46,7 @@ const ANSWERS: Record<Topic, (chat: Conversation) => Answer | undefined> = {
   suggestions: aboutReasons,
   recentWork: aboutRecentWork,
   strategy: aboutStrategy,
-  decide: leaveDecision,
+  decide: referToCard,
   setUp: saying({
     de: "Das kann ich hier nicht. Konto, Projekte, Kanäle und Strategie änderst du im Web; der Link steht in den Einstellungen.",
     en: "I can't do that here. You change your account, projects, channels and strategy on the web; the link is in Settings.",
@@ -60,7 +60,7 @@ const ANSWERS: Record<Topic, (chat: Conversation) => Answer | undefined> = {
   unknown: showNamedDraft,
 }
 
-const admitLimits = saying(
+const fallbackAnswer = saying(
   {
     de: "Das kann ich als geskriptetes Testmodell nicht beantworten.",
     en: "As a scripted stand-in, I can't answer that.",
@@ -71,7 +71,7 @@ const admitLimits = saying(
 /** Answers a chat prompt by keywords, from nothing but the briefing in it. */
 export function composeChatAnswer(request: { system: string; prompt: string }): ChatAnswer {
   const chat = readConversation(request.system, request.prompt)
-  const answer = answerNews(chat) ?? ANSWERS[topicOf(chat.message)](chat) ?? admitLimits(chat)
+  const answer = answerNews(chat) ?? ANSWERS[topicOf(chat.message)](chat) ?? fallbackAnswer(chat)
   const { text, cards = [], newsProject = "", newsTitle = "", newsText = "", newsDay = "" } = answer
   return { text, cards, newsProject, newsTitle, newsText, newsDay }
 }

@@ -1,6 +1,6 @@
 import type { Language } from "@domain/values"
-import type { Briefing } from "@functions/chat/briefing"
-import type { ChatAnswer } from "@functions/chat/chatPrompt"
+import type { Briefing } from "@functions/agent/chat/briefing"
+import type { ChatAnswer } from "@functions/agent/chat/chatPrompt"
 
 /** All that the stand-in knows: what a real model would read in the prompt. */
 export interface Conversation {
@@ -52,7 +52,7 @@ function keyWords(text: string): string[] {
 }
 
 /** The entries that share the most words with a message; none if none shares any. */
-export function meantBy<Entry>(
+export function matchingEntries<Entry>(
   message: string,
   entries: Entry[],
   describe: (entry: Entry) => string,
@@ -73,6 +73,6 @@ const ORDINALS = [
 ]
 
 /** The entry that "the second one" means. */
-export function countedOff<Entry>(message: string, entries: Entry[]): Entry | undefined {
+export function pickByOrdinal<Entry>(message: string, entries: Entry[]): Entry | undefined {
   return entries[ORDINALS.findIndex((ordinal) => ordinal.test(plain(message)))]
 }

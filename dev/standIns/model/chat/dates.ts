@@ -1,7 +1,7 @@
-import { daysFrom } from "@domain/days"
-import { LANGUAGES, type Language } from "@domain/values"
-import type { Briefing } from "@functions/chat/briefing"
-import { plain, type Conversation } from "./conversation"
+import { daysFrom } from "@domain/utils/days"
+import { type Language, LANGUAGES } from "@domain/values"
+import type { Briefing } from "@functions/agent/chat/briefing"
+import { type Conversation, plain } from "./conversation"
 
 const DAYS_AHEAD: [RegExp, number][] = [
   [/\b(day after tomorrow|ue?bermorgen)\b/, 2],

@@ -1,13 +1,14 @@
-import type { Briefing } from "@functions/chat/briefing"
-import { MOST_CARDS } from "@functions/chat/cards"
-import { countedOff, meantBy, type Conversation } from "./conversation"
+import type { Briefing } from "@functions/agent/chat/briefing"
+import { type Conversation, matchingEntries, pickByOrdinal } from "./conversation"
 import { dayOf, daysNamedIn } from "./dates"
+
+const CARDS_SHOWN = 5
 
 /** A waiting draft, which has an id, or an item of the plan. */
 type Entry = Partial<Briefing["waiting"][number]> & { title: string; channel: string }
 
 export function idsOf(entries: { id?: string }[]): string[] {
-  return entries.flatMap((entry) => entry.id ?? []).slice(0, MOST_CARDS)
+  return entries.flatMap((entry) => entry.id ?? []).slice(0, CARDS_SHOWN)
 }
 
 export function onNamedDays({ message, briefing }: Conversation, entries: Entry[]): Entry[] {
@@ -26,18 +27,18 @@ export function calledByName<Named extends Entry>(
 ): Named[] {
   const label = ({ title, channel, replyTo }: Entry): string =>
     `${title} ${channel} ${replyTo ? `replying replies antworten ${replyTo.author}` : ""}`
-  return meantBy(message, entries, label)
+  return matchingEntries(message, entries, label)
 }
 
 /** What the message points at: by its place among the last cards, its name, its day or its text. */
 export function namedEntries(chat: Conversation): Entry[] {
   const entries = entriesOf(chat)
-  const nth = countedOff(chat.message, justShown(chat))
+  const nth = pickByOrdinal(chat.message, justShown(chat))
   const guesses = [
     nth ? [nth] : [],
     calledByName(chat, entries),
     onNamedDays(chat, entries),
-    meantBy(chat.message, entries, (entry) => entry.text ?? ""),
+    matchingEntries(chat.message, entries, (entry) => entry.text ?? ""),
   ]
   return guesses.find((guess) => guess.length > 0) ?? []
 }

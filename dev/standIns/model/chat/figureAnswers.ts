@@ -1,9 +1,9 @@
-import { SOURCES, type Source } from "@domain/stats"
+import { type Source, SOURCES } from "@domain/stats"
 import type { Translations } from "@domain/values"
-import { plain, words, type Answer, type Conversation } from "./conversation"
+import { type Answer, type Conversation, plain, words } from "./conversation"
 import { counted, listed, sentences } from "./wording"
 
-const BY_WAY_OF: Record<Source, Translations> = {
+const SOURCE_PHRASES: Record<Source, Translations> = {
   search: { de: "über die Suche", en: "from search" },
   social: { de: "aus sozialen Netzwerken", en: "from social networks" },
   direct: { de: "direkt", en: "directly" },
@@ -85,7 +85,7 @@ export function aboutSources(chat: Conversation): Answer {
   const shares = SOURCES.map((name) => ({ name, count: briefing.week.sources?.[name] ?? 0 }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count)
-    .map(({ name, count }) => `${count.toLocaleString(language)} ${BY_WAY_OF[name][language]}`)
+    .map(({ name, count }) => `${count.toLocaleString(language)} ${SOURCE_PHRASES[name][language]}`)
   const ways = shares.length > 0 && {
     de: `So kamen sie: ${listed(shares, language)}.`,
     en: `This is how they came: ${listed(shares, language)}.`,

@@ -1,8 +1,15 @@
 import type { Translations } from "@domain/values"
-import type { Briefing } from "@functions/chat/briefing"
-import { countedOff, meantBy, plain, words, type Answer, type Conversation } from "./conversation"
+import type { Briefing } from "@functions/agent/chat/briefing"
+import {
+  type Answer,
+  type Conversation,
+  matchingEntries,
+  pickByOrdinal,
+  plain,
+  words,
+} from "./conversation"
 import { daysNamedIn } from "./dates"
-import { newsIn, readNews, type News } from "./readNews"
+import { type News, newsIn, readNews } from "./readNews"
 import { isQuestion, topicOf } from "./topics"
 import { listed, sentences } from "./wording"
 import { writeNews } from "./writeNews"
@@ -81,7 +88,7 @@ function newsSoFar(
     return { news: newsIn(message), project: project ?? namedProject(before.text, projects) }
   }
   if (before && wasAsked(WHICH_PROJECT) && !news && !isQuestion(message)) {
-    const chosen = project ?? countedOff(message, projects)
+    const chosen = project ?? pickByOrdinal(message, projects)
     const earlier = newsSoFar(before.text, older, projects)
     const staysOnIt = chosen || meansSeveral(message) || topicOf(message) === "unknown"
     return earlier && staysOnIt ? { news: earlier.news, project: chosen } : undefined
@@ -95,12 +102,13 @@ function withoutAddress(message: string, project: Project | undefined): string {
   if (!project) return message
   return message.replace(
     /\b(?:for|für) (?:the |die |das |den )?[\p{L}&' -]{3,40}?(?=[:,]| that| about| über)/iu,
-    (address) => (meantBy(address, [project], ({ name }) => name).length > 0 ? "" : address),
+    (address) =>
+      matchingEntries(address, [project], ({ name }) => name).length > 0 ? "" : address,
   )
 }
 
 function namedProject(message: string, projects: Project[]): Project | undefined {
   const inFull = projects.filter(({ name }) => plain(message).includes(plain(name)))
-  const guesses = [projects, inFull, meantBy(message, projects, ({ name }) => name)]
+  const guesses = [projects, inFull, matchingEntries(message, projects, ({ name }) => name)]
   return guesses.find((guess) => guess.length === 1)?.[0]
 }

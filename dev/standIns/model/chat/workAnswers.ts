@@ -1,4 +1,4 @@
-import { plain, words, type Answer, type Conversation } from "./conversation"
+import { type Answer, type Conversation, plain, words } from "./conversation"
 import { dayOf, daysNamedIn, spoken } from "./dates"
 import { calledByName, entriesOf, idsOf, justShown, namedEntries, onNamedDays } from "./entries"
 import { counted, sentences, withBullets } from "./wording"
@@ -133,7 +133,7 @@ export function aboutStrategy(chat: Conversation): Answer {
   return { text: paragraphs.join("\n\n") || none[language] }
 }
 
-export function leaveDecision(chat: Conversation): Answer {
+export function referToCard(chat: Conversation): Answer {
   const meansAll = words`all|everything|alles?`.test(plain(chat.message))
   const choices = [namedEntries(chat), meansAll ? [] : justShown(chat), chat.briefing.waiting]
   const cards = choices.map(idsOf).find((ids) => ids.length > 0)

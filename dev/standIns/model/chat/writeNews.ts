@@ -1,5 +1,5 @@
 import type { Language, Translations } from "@domain/values"
-import type { Briefing } from "@functions/chat/briefing"
+import type { Briefing } from "@functions/agent/chat/briefing"
 import { plain, words } from "./conversation"
 import { dayOf, daysNamedIn, monthOf, weekdayOf } from "./dates"
 import type { News } from "./readNews"

@@ -1,6 +1,6 @@
 import type { Rhythm } from "@domain/strategy"
-import { sum } from "@domain/sum"
-import type { TopicWeights } from "../planning/topics"
+import { sum } from "@domain/utils/sum"
+import type { TopicWeights } from "../run/memory"
 
 /** Smaller differences between a handful of posts are chance. */
 const CLEARLY_MORE = 1.5

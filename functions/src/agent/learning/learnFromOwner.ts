@@ -1,42 +1,42 @@
 import { isDeepStrictEqual } from "node:util"
-import type { Assignment } from "../assignment"
-import type { History } from "../history"
-import { wantedTopics } from "../planning/topics"
-import { deferringToOwner, reviseProject } from "../strategy/reviseProject"
-import { lessonsOf } from "./taste"
+import type { AgentRun } from "../run/AgentRun"
+import { reviseProject, withOwnerEdits } from "../run/reviseProject"
+import type { History } from "./history"
+import { lessonsOf } from "./lessons"
+import { wantedTopics } from "./preferences"
 
 const FEWEST_TOPICS = 3
 
 /** Keeps what the latest edits, wishes and drops show, and tells the owner what follows from it. */
 export async function learnFromOwner(
-  assignment: Assignment,
-  { signals, taste }: History,
+  run: AgentRun,
+  { signals, preferences }: History,
 ): Promise<void> {
-  const { memory, today } = assignment
-  const holding = lessonsOf(taste).map(({ en }) => en)
+  const { memory, today } = run
+  const holding = lessonsOf(preferences).map(({ id }) => id)
   if (isDeepStrictEqual([signals, holding], [memory.signals, memory.lessons])) return
-  const lessons = lessonsOf(taste).filter(({ en }) => !memory.lessons.includes(en))
+  const lessons = lessonsOf(preferences).filter(({ id }) => !memory.lessons.includes(id))
   const unlearned = memory.lessons.filter((lesson) => !holding.includes(lesson))
 
-  await reviseProject(assignment, (project, batch) => {
-    assignment.remember(batch, { signals, lessons: holding })
-    for (const lesson of lessons) assignment.tell(batch, `learned ${today} ${lesson.en}`, lesson)
+  await reviseProject(run, (project, batch) => {
+    run.updateMemory(batch, { signals, lessons: holding })
+    for (const lesson of lessons) run.logActivity(batch, `learned ${today} ${lesson.id}`, lesson)
     if (!project.strategy) return { lessons, unlearned }
 
     const { strategy, agent } = project
-    const topics = wantedTopics(strategy, taste)
+    const topics = wantedTopics(strategy, preferences)
     const hashtags = strategy.hashtags.filter(
-      (tag) => !taste.unwantedHashtags.includes(tag.toLowerCase()),
+      (tag) => !preferences.unwantedHashtags.includes(tag.toLowerCase()),
     )
-    const lostOne = strategy.topics.some((topic) => taste.unwantedTopics.includes(topic))
-    const left = topics.filter((topic) => !taste.unwantedTopics.includes(topic))
+    const lostOne = strategy.topics.some((topic) => preferences.unwantedTopics.includes(topic))
+    const left = topics.filter((topic) => !preferences.unwantedTopics.includes(topic))
     if (lostOne && left.length < FEWEST_TOPICS && !agent.ownerSet.includes("topics")) {
-      assignment.remember(batch, { needsStrategy: true })
+      run.updateMemory(batch, { needsStrategy: true })
     }
     return {
       lessons,
       unlearned,
-      strategy: deferringToOwner(project, { ...strategy, topics, hashtags }),
+      strategy: withOwnerEdits(project, { ...strategy, topics, hashtags }),
     }
   })
 }

@@ -1,29 +1,26 @@
-import { shiftDay } from "@domain/days"
+import { shiftDay } from "@domain/utils/days"
 import type { Translations } from "@domain/values"
-import { addTask } from "../../feed/tasks"
-import type { Writer } from "../../runtime/store"
-import type { Assignment } from "../assignment"
-import type { TopicWeights } from "../planning/topics"
-import { reviseProject } from "../strategy/reviseProject"
-import { shiftTime, weighTopics, type TimeShift } from "./comparePosts"
+import { addTask } from "@functions/feed/tasks"
+import type { Writer } from "@functions/platform/store/store"
+import { translate } from "@functions/platform/texts"
+import type { AgentRun } from "../run/AgentRun"
+import type { TopicWeights } from "../run/memory"
+import { reviseProject } from "../run/reviseProject"
+import { shiftTime, weighTopics } from "./comparePosts"
+import { timeLesson, topicLesson } from "./lessons"
 import { readResults, recentPosts } from "./readResults"
 
 const FEWEST_POSTS = 6
 
-const NO_CHANGE: Translations = {
-  de: "Es gibt keinen Grund, etwas zu ändern.",
-  en: "There is no reason to change anything.",
-}
-
 /** Once a week, compares the posts by visitors and reactions, and shifts topics and times. */
-export async function reviewWeek(assignment: Assignment): Promise<void> {
-  const { memory, channels, today } = assignment
+export async function reviewWeek(run: AgentRun): Promise<void> {
+  const { memory, channels, today } = run
   if ((memory.reviewedOn ?? "") > shiftDay(today, -7)) return
-  const posts = await recentPosts(assignment)
+  const posts = await recentPosts(run)
   if (posts.length < FEWEST_POSTS) return
-  const results = await readResults(assignment, posts)
+  const results = await readResults(run, posts)
 
-  await reviseProject(assignment, ({ strategy, agent }, batch) => {
+  await reviseProject(run, ({ strategy, agent }, batch) => {
     if (!strategy) return {}
     const topicWeights = weighTopics(results, strategy.topics)
     const earlier = memory.topicWeights.filter(({ topic }) => strategy.topics.includes(topic))
@@ -35,8 +32,8 @@ export async function reviewWeek(assignment: Assignment): Promise<void> {
       lessons.push(timeLesson(channel.name, shift))
       return { ...rhythm, time: shift.time }
     })
-    assignment.remember(batch, { reviewedOn: today, topicWeights })
-    announce(batch, assignment, posts.length, lessons)
+    run.updateMemory(batch, { reviewedOn: today, topicWeights })
+    reportReview(batch, run, posts.length, lessons)
     return { strategy: { ...strategy, rhythms }, lessons }
   })
 }
@@ -54,48 +51,13 @@ function changedWeights(earlier: TopicWeights, current: TopicWeights): TopicWeig
   ]
 }
 
-function topicLesson({ topic, weight }: TopicWeights[number]): Translations {
-  if (weight === 1) {
-    return {
-      de: `„${topic}“ liegt wieder im Mittelfeld und kommt so oft dran wie die anderen Themen.`,
-      en: `“${topic}” is back to average, so it comes up as often as the other topics.`,
-    }
-  }
-  return weight > 1
-    ? {
-        de: `„${topic}“ kam am besten an und kommt jetzt öfter dran.`,
-        en: `“${topic}” did best, so it now comes up more often.`,
-      }
-    : {
-        de: `„${topic}“ kam am wenigsten an und kommt jetzt seltener dran.`,
-        en: `“${topic}” did worst, so it now comes up less often.`,
-      }
-}
-
-function timeLesson(channel: string, { time, isTrial }: TimeShift): Translations {
-  return isTrial
-    ? {
-        de: `Auf ${channel} probiere ich zum Vergleich ${time} Uhr aus.`,
-        en: `On ${channel} I'm trying ${time} for comparison.`,
-      }
-    : {
-        de: `Auf ${channel} liefen Beiträge um ${time} Uhr besser, also plane ich jetzt für diese Zeit.`,
-        en: `On ${channel}, posts at ${time} did better, so I now plan for that time.`,
-      }
-}
-
-function announce(
-  writer: Writer,
-  assignment: Assignment,
-  count: number,
-  changes: Translations[],
-): void {
-  const { runtime, uid, project, today } = assignment
-  const said = changes.length > 0 ? changes : [NO_CHANGE]
-  assignment.tell(writer, `reviewed ${today}`, {
-    de: `${count} Beiträge nach Besuchern und Reaktionen verglichen. ${said.map(({ de }) => de).join(" ")}`,
-    en: `Compared ${count} posts by visitors and reactions. ${said.map(({ en }) => en).join(" ")}`,
+function reportReview(writer: Writer, run: AgentRun, count: number, changes: Translations[]): void {
+  const { runtime, uid, project, today } = run
+  const summary = translate(({ learning }, language) => {
+    const outcome = changes.map((change) => change[language]).join(" ") || learning.noChange
+    return `${learning.compared(count)} ${outcome}`
   })
+  run.logActivity(writer, `reviewed ${today}`, summary)
   if (changes.length === 0) return
   addTask(writer, runtime, uid, {
     kind: "lookOverPlan",

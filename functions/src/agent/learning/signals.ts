@@ -1,25 +1,13 @@
-import { z } from "zod"
 import type { Draft } from "@domain/draft"
-import { instantSchema } from "@domain/values"
-import type { RewriteRequest } from "../../drafts/rewriteRequests"
-import { hashtagsIn } from "../writing/hashtags"
+import type { RewriteRequest } from "@functions/drafts/rewriteRequests"
+import { hashtagsIn } from "@functions/drafts/text/hashtags"
+import type { Signal } from "../run/memory"
 import { kindsOfWish } from "./wishes"
 
 /** An edit that keeps at most this share of the text counts as a wish for shorter ones. */
 const CUT_TO = 0.75
 /** Enough for every threshold, and it keeps the memory small over years. */
 const KEPT_PER_SUBJECT = 12
-
-/** One thing that the owner did which says something about their taste. */
-export const signalSchema = z.object({
-  kind: z.enum(["wish", "deletedHashtag", "droppedTopic"]),
-  /** The kind of wish, the hashtag in lower case, or the topic. */
-  subject: z.string(),
-  /** The draft or request that shows it, so that it counts once. */
-  source: z.string(),
-  at: instantSchema,
-})
-export type Signal = z.infer<typeof signalSchema>
 
 export function signalsOfWish({ draftId, wish, createdAt }: RewriteRequest): Signal[] {
   const source = `${draftId} ${createdAt}`

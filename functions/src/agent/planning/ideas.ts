@@ -1,13 +1,13 @@
 import type { PlanItem } from "@domain/planItem"
 import type { Language } from "@domain/values"
-import { clip } from "../../runtime/text"
-import { askTwice } from "../askTwice"
-import type { Assignment } from "../assignment"
-import type { Idea } from "../memory"
-import { ideasQuestion, type IdeasAnswer, type IdeasBrief } from "../prompts/ideas"
-import type { Verdict } from "../writing/checkText"
-import { repairText } from "../writing/repairText"
-import { LONGEST_REASON, LONGEST_TITLE, sameWords } from "../writing/words"
+import { repairText } from "@functions/drafts/text/repairText"
+import { LONGEST_REASON, LONGEST_TITLE, sameWords } from "@functions/drafts/text/words"
+import { clip } from "@functions/platform/text"
+import { TEXTS } from "@functions/platform/texts"
+import { type IdeasAnswer, type IdeasBrief, ideasQuestion } from "../prompts/ideas"
+import type { AgentRun } from "../run/AgentRun"
+import { askWithRetry, type CheckResult } from "../run/askWithRetry"
+import type { Idea } from "../run/memory"
 import type { Slot } from "./slots"
 import { nextTopics } from "./topics"
 
@@ -15,7 +15,10 @@ const IDEAS_PER_CALL = 12
 
 type Wanted = Pick<IdeasBrief, "place" | "topics" | "usedTitles">
 
-function checkIdeas(answer: IdeasAnswer, { place, topics, usedTitles }: Wanted): Verdict<Idea[]> {
+function checkIdeas(
+  answer: IdeasAnswer,
+  { place, topics, usedTitles }: Wanted,
+): CheckResult<Idea[]> {
   const ideas: Idea[] = []
   for (const [at, given] of answer.ideas.slice(0, topics.length).entries()) {
     // Small models reword the topic, but keep to the order.
@@ -31,14 +34,14 @@ function checkIdeas(answer: IdeasAnswer, { place, topics, usedTitles }: Wanted):
 }
 
 /** Asks for a dozen more ideas wherever the remembered ones won't fill the slots. */
-export async function stockIdeas(
-  assignment: Assignment,
+export async function refillIdeas(
+  run: AgentRun,
   slots: Slot[],
   topics: string[],
   items: PlanItem[],
 ): Promise<void> {
   for (const place of new Set(slots.map(({ channel }) => channel.audience))) {
-    const { project, memory } = assignment
+    const { project, memory } = run
     const kept = memory.ideas.filter(({ topic }) => topics.includes(topic))
     const inStock = kept.filter(({ audience }) => audience === place)
     const needed = slots.filter(({ channel }) => channel.audience === place).length
@@ -51,20 +54,16 @@ export async function stockIdeas(
       usedTitles: [...items, ...kept].map(({ title }) => title).reverse(),
       topics: nextTopics(IDEAS_PER_CALL, topics, used, memory.topicWeights),
     }
-    await assignment.show("writingDrafts")
-    const added = await askTwice(assignment, ideasQuestion(project, wanted), (answer) =>
+    await run.reportProgress("writingDrafts")
+    const added = await askWithRetry(run, ideasQuestion(project, wanted), (answer) =>
       checkIdeas(answer, wanted),
     )
     const ideas = [...kept, ...(added ?? [])]
-    await assignment.commit((batch) => assignment.remember(batch, { ideas }))
+    await run.commit((batch) => run.updateMemory(batch, { ideas }))
   }
 }
 
-/** Holds a slot by its topic alone, when the model gave no idea for it. */
-export function bareIdea(audience: Idea["audience"], topic: string, language: Language): Idea {
-  const reason = {
-    de: `Von den Themen deiner Strategie ist „${topic}“ als Nächstes an der Reihe.`,
-    en: `Of your strategy's topics, “${topic}” is next in turn.`,
-  }
-  return { audience, topic, title: topic, reason: reason[language] }
+/** Fills a slot with only a topic, when the model gave no idea for it. */
+export function fallbackIdea(audience: Idea["audience"], topic: string, language: Language): Idea {
+  return { audience, topic, title: topic, reason: TEXTS[language].planning.nextInTurn(topic) }
 }

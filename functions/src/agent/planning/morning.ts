@@ -1,5 +1,5 @@
-import { dayIn, instantAt, shiftDay } from "@domain/days"
 import type { Project } from "@domain/project"
+import { dayIn, instantAt, shiftDay } from "@domain/utils/days"
 
 const MORNING = "06:00"
 

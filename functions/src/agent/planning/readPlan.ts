@@ -1,11 +1,11 @@
-import { dayStart, shiftDay } from "@domain/days"
 import { LONGEST_LIST } from "@domain/lists"
 import type { PlanItem } from "@domain/planItem"
-import type { Assignment } from "../assignment"
+import { dayStart, shiftDay } from "@domain/utils/days"
+import type { AgentRun } from "../run/AgentRun"
 
 /** The items from the start of one day to the start of another, both counted from today. */
-export function readPlan(assignment: Assignment, from: number, until: number): Promise<PlanItem[]> {
-  const { runtime, uid, project, today } = assignment
+export function readPlan(run: AgentRun, from: number, until: number): Promise<PlanItem[]> {
+  const { runtime, uid, project, today } = run
   const startOf = (day: number): string =>
     dayStart(shiftDay(today, day), project.timeZone).toISOString()
   return runtime.store.list(uid, "plan", {

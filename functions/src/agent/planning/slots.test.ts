@@ -1,5 +1,5 @@
 import { assert, constantFrom, date, property, subarray } from "fast-check"
-import { dayIn, shiftDay } from "@domain/days"
+import { dayIn, shiftDay } from "@domain/utils/days"
 import { aChannel, aProject } from "../../../../test/support/rows"
 import { DRAFTED_DAYS, openSlots } from "./slots"
 

@@ -1,9 +1,9 @@
 import type { Channel } from "@domain/channel"
-import { dayIn, daysFrom, HOUR_MS, instantAt, later } from "@domain/days"
 import type { PlanItem } from "@domain/planItem"
 import type { Project } from "@domain/project"
 import type { Rhythm } from "@domain/strategy"
-import { stableId } from "../../runtime/keys"
+import { dayIn, daysFrom, HOUR_MS, instantAt, later } from "@domain/utils/days"
+import { stableId } from "@functions/platform/hashing"
 
 /** Both include today. */
 export const PLANNED_DAYS = 7

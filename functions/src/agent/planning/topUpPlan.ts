@@ -1,45 +1,46 @@
 import { isDeepStrictEqual } from "node:util"
-import { instantAt } from "@domain/days"
 import type { PlanItem } from "@domain/planItem"
+import { instantAt } from "@domain/utils/days"
 import type { Translations } from "@domain/values"
-import type { Assignment } from "../assignment"
-import type { Taste } from "../learning/taste"
-import type { Idea } from "../memory"
-import { bareIdea, stockIdeas } from "./ideas"
+import { translate } from "@functions/platform/texts"
+import { type Preferences, wantedTopics } from "../learning/preferences"
+import type { AgentRun } from "../run/AgentRun"
+import type { Idea } from "../run/memory"
+import { fallbackIdea, refillIdeas } from "./ideas"
 import { lacksDraft, readPlan } from "./readPlan"
 import { isOnRhythm, openSlots, PLANNED_DAYS, type Slot } from "./slots"
-import { byTurn, wantedTopics } from "./topics"
+import { sortByLongestUnused } from "./topics"
 
 /** No title comes back within this many days. */
 const REMEMBERED_DAYS = 42
 
 /** Fills the coming week's open slots. Items that have a draft are never touched. */
-export async function topUpPlan(assignment: Assignment, taste: Taste): Promise<void> {
-  const { runtime, project, channels } = assignment
+export async function topUpPlan(run: AgentRun, preferences: Preferences): Promise<void> {
+  const { runtime, project, channels } = run
   if (!project.strategy) return
-  const topics = wantedTopics(project.strategy, taste)
+  const topics = wantedTopics(project.strategy, preferences)
   const items = await clearOutdated(
-    assignment,
-    await readPlan(assignment, -REMEMBERED_DAYS, PLANNED_DAYS),
+    run,
+    await readPlan(run, -REMEMBERED_DAYS, PLANNED_DAYS),
     topics,
   )
   const slots = openSlots(project, channels, items, runtime.now())
   if (slots.length === 0) return
   try {
-    await stockIdeas(assignment, slots, topics, items)
+    await refillIdeas(run, slots, topics, items)
   } finally {
     // The plan is seven days long even while the model is down.
-    await fill(assignment, slots, topics, items)
+    await fillSlots(run, slots, topics, items)
   }
 }
 
 /** Removes what no longer fits the clock or the strategy, and keeps its ideas for later slots. */
 async function clearOutdated(
-  assignment: Assignment,
+  run: AgentRun,
   items: PlanItem[],
   topics: string[],
 ): Promise<PlanItem[]> {
-  const { runtime, uid, project, channels, memory } = assignment
+  const { runtime, uid, project, channels, memory } = run
   const rhythms = project.strategy?.rhythms ?? []
   const outdated = items.filter(lacksDraft).filter((item) => {
     const [rhythm, earlier] = [rhythms, memory.plannedRhythms].map((list) =>
@@ -57,16 +58,16 @@ async function clearOutdated(
     const audience = channels.find(({ id }) => id === channelId)?.audience
     return audience && topic && reason && title !== topic ? { audience, topic, title, reason } : []
   })
-  await assignment.commit((batch) => {
+  await run.commit((batch) => {
     for (const { id } of outdated) batch.delete(runtime.store.doc(uid, "planItems", id))
-    assignment.remember(batch, { plannedRhythms: rhythms, ideas: [...freed, ...memory.ideas] })
+    run.updateMemory(batch, { plannedRhythms: rhythms, ideas: [...freed, ...memory.ideas] })
   })
   return items.filter((item) => !outdated.includes(item))
 }
 
 /** The topic whose turn it is, apart from those of the posts just before and after. */
 function ideaFor(
-  { project, memory }: Assignment,
+  { project, memory }: AgentRun,
   slot: Slot,
   topics: string[],
   plan: PlanItem[],
@@ -76,26 +77,26 @@ function ideaFor(
   const ordered = plan.filter(({ topic }) => topic).sort((a, b) => a.at.localeCompare(b.at))
   const before = ordered.filter(({ at }) => at <= slot.at).flatMap(({ topic }) => topic ?? [])
   const neighbours = [before.at(-1), ordered[before.length]?.topic]
-  const inTurn = byTurn(topics, before, memory.topicWeights)
+  const inTurn = sortByLongestUnused(topics, before, memory.topicWeights)
   const fresh = inTurn.filter((topic) => !neighbours.includes(topic))
   const eligible = fresh.length > 0 ? fresh : inTurn
   const [stocked] = eligible.flatMap((topic) =>
     stock.filter((idea) => idea.audience === audience && idea.topic === topic),
   )
-  return stocked ?? bareIdea(audience, eligible[0] ?? project.name, project.language)
+  return stocked ?? fallbackIdea(audience, eligible[0] ?? project.name, project.language)
 }
 
-async function fill(
-  assignment: Assignment,
+async function fillSlots(
+  run: AgentRun,
   slots: Slot[],
   topics: string[],
   items: PlanItem[],
 ): Promise<void> {
-  const { runtime, uid, project, memory } = assignment
+  const { runtime, uid, project, memory } = run
   const added: PlanItem[] = []
   let ideas = memory.ideas
   for (const slot of slots) {
-    const idea = ideaFor(assignment, slot, topics, [...items, ...added], ideas)
+    const idea = ideaFor(run, slot, topics, [...items, ...added], ideas)
     const { topic, title, reason } = idea
     ideas = ideas.filter((other) => other !== idea)
     added.push({
@@ -109,15 +110,15 @@ async function fill(
       status: "planned",
     })
   }
-  await assignment.commit((batch) => {
+  await run.commit((batch) => {
     for (const item of added) batch.create(runtime.store.doc(uid, "planItems", item.id), item)
-    assignment.remember(batch, { ideas })
-    assignment.tell(batch, `planned ${added.map(({ id }) => id).join()}`, planned(added.length))
+    run.updateMemory(batch, { ideas })
+    run.logActivity(batch, `planned ${added.map(({ id }) => id).join()}`, planned(added.length))
   })
 }
 
 function planned(count: number): Translations {
-  return count === 1
-    ? { de: "Einen weiteren Beitrag eingeplant", en: "Planned one more post" }
-    : { de: `${count} Beiträge eingeplant`, en: `Planned ${count} posts` }
+  return translate(({ planning }) =>
+    count === 1 ? planning.plannedOne : planning.plannedMany(count),
+  )
 }

@@ -1,17 +1,11 @@
-import type { Strategy } from "@domain/strategy"
-import type { Taste } from "../learning/taste"
-import type { Memory } from "../memory"
-
-export type TopicWeights = Memory["topicWeights"]
-
-/** Should the owner have dropped every topic that they set, their list still stands. */
-export function wantedTopics({ topics }: Strategy, { unwantedTopics }: Taste): string[] {
-  const wanted = topics.filter((topic) => !unwantedTopics.includes(topic))
-  return wanted.length > 0 ? wanted : topics
-}
+import type { TopicWeights } from "../run/memory"
 
 /** The topics by how long each has waited for its turn, times its weight. `used` is oldest first. */
-export function byTurn(topics: string[], used: string[], weights: TopicWeights): string[] {
+export function sortByLongestUnused(
+  topics: string[],
+  used: string[],
+  weights: TopicWeights,
+): string[] {
   const waited = (topic: string): number => {
     const weight = weights.find((weighted) => weighted.topic === topic)?.weight ?? 1
     const last = used.includes(topic) ? used.lastIndexOf(topic) : -topics.length
@@ -28,7 +22,7 @@ export function nextTopics(
 ): string[] {
   const next: string[] = []
   for (let turn = 0; turn < count; turn++) {
-    next.push(...byTurn(topics, [...used, ...next], weights).slice(0, 1))
+    next.push(...sortByLongestUnused(topics, [...used, ...next], weights).slice(0, 1))
   }
   return next
 }

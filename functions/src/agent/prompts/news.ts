@@ -1,7 +1,7 @@
 import { z } from "zod"
-import type { Question } from "../../model/askModel"
+import type { Question } from "@functions/platform/model/askModel"
 import { question } from "./question"
-import { lengthInWords, WRITING_RULES, type Voice } from "./voice"
+import { lengthInWords, type Voice, WRITING_RULES } from "./voice"
 
 export interface NewsBrief extends Voice {
   maxCharacters: number

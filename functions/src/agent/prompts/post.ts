@@ -1,8 +1,8 @@
 import { z } from "zod"
 import type { Channel } from "@domain/channel"
-import type { Question } from "../../model/askModel"
+import type { Question } from "@functions/platform/model/askModel"
 import { question } from "./question"
-import { lengthInWords, WRITING_RULES, type Voice } from "./voice"
+import { lengthInWords, type Voice, WRITING_RULES } from "./voice"
 
 const answerSchema = z.object({ text: z.string(), picture: z.number().catch(0) })
 export type PostAnswer = z.infer<typeof answerSchema>

@@ -1,5 +1,5 @@
 import type { z } from "zod"
-import type { Question } from "../../model/askModel"
+import type { Question } from "@functions/platform/model/askModel"
 
 /** With a second request's reason this stays under 9,000, which a 4,000-token context holds. */
 const LONGEST_QUESTION = 8500
@@ -24,7 +24,7 @@ function shortened(material: string | readonly unknown[]): Material {
 }
 
 /** Shortens the longest field, again and again. Lists lose their end, so put the best first. */
-function fitted(brief: Record<string, Material>, keepWhole: unknown[], room: number): string {
+function fitBrief(brief: Record<string, Material>, keepWhole: unknown[], room: number): string {
   const json = JSON.stringify(brief, undefined, 1)
   const [longest] = Object.entries(brief)
     .flatMap(([field, value]) =>
@@ -34,7 +34,7 @@ function fitted(brief: Record<string, Material>, keepWhole: unknown[], room: num
     )
     .sort((a, b) => b.size - a.size)
   if (json.length <= room || !longest) return json
-  return fitted({ ...brief, [longest.field]: shortened(longest.value) }, keepWhole, room)
+  return fitBrief({ ...brief, [longest.field]: shortened(longest.value) }, keepWhole, room)
 }
 
 export function question<Brief extends Partial<Record<keyof Brief, Material>>, Answer>({
@@ -46,5 +46,5 @@ export function question<Brief extends Partial<Record<keyof Brief, Material>>, A
 }: Request<Brief, Answer>): Question<Answer> {
   const system = instructions.join("\n")
   const room = LONGEST_QUESTION - system.length - task.length
-  return { ...answer, system, prompt: `${fitted(brief, keepWhole, room)}\n\n${task}` }
+  return { ...answer, system, prompt: `${fitBrief(brief, keepWhole, room)}\n\n${task}` }
 }

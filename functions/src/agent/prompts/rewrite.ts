@@ -1,7 +1,7 @@
 import { z } from "zod"
-import type { Question } from "../../model/askModel"
+import type { Question } from "@functions/platform/model/askModel"
 import { question } from "./question"
-import { lengthInWords, WRITING_RULES, type Voice } from "./voice"
+import { lengthInWords, type Voice, WRITING_RULES } from "./voice"
 
 /** The model must see the whole text, and have room left to write it again. */
 export const LONGEST_REWRITTEN = 5200

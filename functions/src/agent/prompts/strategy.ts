@@ -1,8 +1,8 @@
 import { z } from "zod"
 import type { Channel } from "@domain/channel"
 import type { Project } from "@domain/project"
-import type { Question } from "../../model/askModel"
-import { LANGUAGE_NAMES } from "../writing/language"
+import { LANGUAGE_NAMES } from "@functions/drafts/text/language"
+import type { Question } from "@functions/platform/model/askModel"
 import { question } from "./question"
 
 const answerSchema = z.object({

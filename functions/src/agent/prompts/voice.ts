@@ -2,8 +2,8 @@ import type { LengthRule } from "@domain/channel"
 import type { DraftKind } from "@domain/draft"
 import type { Project } from "@domain/project"
 import type { Language } from "@domain/values"
-import type { Habit, Taste } from "../learning/taste"
-import { LANGUAGE_NAMES } from "../writing/language"
+import { LANGUAGE_NAMES } from "@functions/drafts/text/language"
+import type { Habit, Preferences } from "../learning/preferences"
 
 /** A post of this length fits a card whole, so that the owner can approve it with one tap. */
 const USUAL_LENGTH: Record<DraftKind, number> = { post: 260, community: 420, reply: 240 }
@@ -18,7 +18,7 @@ const HABIT_RULES: Record<Habit, string> = {
   question: "End with a question.",
 }
 
-/** What every request for a text says about the business and its owner's taste. */
+/** What every request for a text says about the business and its owner's preferences. */
 export interface Voice {
   language: string
   business: string
@@ -29,7 +29,7 @@ export interface Voice {
   ownerRules: string[]
 }
 
-export function voiceOf(project: Project, taste: Taste, language: Language): Voice {
+export function voiceOf(project: Project, preferences: Preferences, language: Language): Voice {
   return {
     language: LANGUAGE_NAMES[language],
     business: project.name,
@@ -37,12 +37,14 @@ export function voiceOf(project: Project, taste: Taste, language: Language): Voi
     website: project.website,
     tone: project.strategy?.tone,
     facts: project.strategy?.facts ?? [],
-    ownerRules: taste.habits.map((habit) => HABIT_RULES[habit]),
+    ownerRules: preferences.habits.map((habit) => HABIT_RULES[habit]),
   }
 }
 
-export function targetLength(kind: DraftKind, rule: LengthRule, taste: Taste): number {
-  return Math.round(Math.min(USUAL_LENGTH[kind] * taste.lengthFactor, rule.limit * SHARE_OF_LIMIT))
+export function targetLength(kind: DraftKind, rule: LengthRule, preferences: Preferences): number {
+  return Math.round(
+    Math.min(USUAL_LENGTH[kind] * preferences.lengthFactor, rule.limit * SHARE_OF_LIMIT),
+  )
 }
 
 /** Models count words far better than characters. */

@@ -1,10 +1,10 @@
 import type { Channel } from "@domain/channel"
-import { HOUR_MS, later } from "@domain/days"
-import type { FoundPost } from "../../channels/driver"
-import { openChannel } from "../../channels/openChannel"
-import { ChannelProblem, orProblem } from "../../channels/problem"
-import { stableId } from "../../runtime/keys"
-import type { Assignment } from "../assignment"
+import { HOUR_MS, later } from "@domain/utils/days"
+import type { FoundPost } from "@functions/channels/driver/driver"
+import { catchChannelProblem, ChannelProblem } from "@functions/channels/driver/problem"
+import { openChannel } from "@functions/channels/openChannel"
+import { stableId } from "@functions/platform/hashing"
+import type { AgentRun } from "../run/AgentRun"
 import { asksSomething, complains } from "./intent"
 
 const OLDEST_MS = 48 * HOUR_MS
@@ -23,13 +23,13 @@ export interface Candidate {
 
 /** A channel that can't be read now is read again at the next run. */
 async function readChannel(
-  { runtime, uid, project }: Assignment,
+  { runtime, uid, project }: AgentRun,
   channel: Channel,
 ): Promise<Candidate[]> {
-  const client = await orProblem(openChannel(runtime, uid, channel))
+  const client = await catchChannelProblem(openChannel(runtime, uid, channel))
   if (client instanceof ChannelProblem) return []
   const read = async (reading: Promise<FoundPost[]>, direct: boolean): Promise<Candidate[]> => {
-    const posts = await orProblem(reading)
+    const posts = await catchChannelProblem(reading)
     if (posts instanceof ChannelProblem) return []
     return posts.map((post) => ({ id: stableId(project.id, post.url), channel, post, direct }))
   }
@@ -45,18 +45,13 @@ function urgency({ direct, post }: Candidate): number {
   return asksSomething(post.text) || complains(post.text) ? 2 : 1
 }
 
-/** The posts not yet weighed: questions and complaints to the business first, then the newest. */
-export async function findCandidates(
-  assignment: Assignment,
-  channels: Channel[],
-): Promise<Candidate[]> {
-  const since = later(assignment.runtime.now(), -OLDEST_MS).toISOString()
-  const ownHandles = assignment.channels.map(({ account }) => `@${account}`)
-  const found = (
-    await Promise.all(channels.map((channel) => readChannel(assignment, channel)))
-  ).flat()
+/** The posts not yet evaluated: questions and complaints to the business first, then the newest. */
+export async function findCandidates(run: AgentRun, channels: Channel[]): Promise<Candidate[]> {
+  const since = later(run.runtime.now(), -OLDEST_MS).toISOString()
+  const ownHandles = run.channels.map(({ account }) => `@${account}`)
+  const found = (await Promise.all(channels.map((channel) => readChannel(run, channel)))).flat()
   const settled = new Set(
-    [...assignment.memory.weighed, ...found.filter(({ post }) => post.own)].map(({ id }) => id),
+    [...run.memory.weighed, ...found.filter(({ post }) => post.own)].map(({ id }) => id),
   )
 
   return found

@@ -1,4 +1,4 @@
-import { proseOf } from "../writing/language"
+import { proseOf } from "@functions/drafts/text/language"
 
 const ASKING =
   /\?|looking for|any(?:one|body) know|recommend|any (?:tips|advice|ideas)|need (?:an?|some|help)\b|\bsuchen?\b|gesucht|(?:kennt|weiß|hat) (?:hier )?(?:jemand|wer)|empfehl|\bbrauchen?\b/i

@@ -1,10 +1,10 @@
-import { STRATEGY_LIMITS, strategySchema, type Strategy } from "@domain/strategy"
-import { clip } from "../../runtime/text"
+import { type Strategy, STRATEGY_LIMITS, strategySchema } from "@domain/strategy"
+import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
+import { repairText } from "@functions/drafts/text/repairText"
+import { sameWords } from "@functions/drafts/text/words"
+import { clip } from "@functions/platform/text"
 import type { StrategyAnswer } from "../prompts/strategy"
-import type { Verdict } from "../writing/checkText"
-import { unvouchedClaims } from "../claims/unvouchedClaims"
-import { repairText } from "../writing/repairText"
-import { sameWords } from "../writing/words"
+import type { CheckResult } from "../run/askWithRetry"
 import type { Proposal } from "./rhythms"
 
 interface ProposedStrategy extends Omit<Strategy, "rhythms"> {
@@ -17,12 +17,12 @@ function distinct(phrases: string[]): string[] {
   )
 }
 
-/** A fact vouches for drafts, so one with a price, date or link of the model's own is left out. */
+/** Facts support drafts' claims, so one with a price, date or link of the model's own is left out. */
 export function checkStrategy(
   answer: StrategyAnswer,
   sources: string[],
   unwantedTopics: string[],
-): Verdict<ProposedStrategy> {
+): CheckResult<ProposedStrategy> {
   const { audience, tone, topics, facts, hashtags } = STRATEGY_LIMITS
   const { data, error } = strategySchema.omit({ rhythms: true }).safeParse({
     audience: clip(repairText(answer.audience), audience.length),
@@ -31,7 +31,9 @@ export function checkStrategy(
       .filter((topic) => !unwantedTopics.some((unwanted) => sameWords(topic, unwanted)))
       .slice(0, topics.count),
     facts: distinct(answer.facts.map(repairText))
-      .filter((fact) => fact.length <= facts.length && unvouchedClaims(fact, sources).length === 0)
+      .filter(
+        (fact) => fact.length <= facts.length && findUnsupportedClaims(fact, sources).length === 0,
+      )
       .slice(0, facts.count),
     hashtags: distinct(answer.hashtags.map((hashtag) => hashtag.replace(/[^\p{L}\p{N}_]/gu, "")))
       .filter((hashtag) => hashtag.length <= hashtags.length)

@@ -1,89 +1,96 @@
 import { isDeepStrictEqual } from "node:util"
-import { shiftDay } from "@domain/days"
 import type { Project } from "@domain/project"
-import { addTask } from "../../feed/tasks"
-import { requestJob } from "../../jobs/job"
-import { FaultyAnswer } from "../../model/askModel"
-import { stableId } from "../../runtime/keys"
-import type { Writer } from "../../runtime/store"
-import { askTwice } from "../askTwice"
-import type { Assignment } from "../assignment"
-import type { Taste } from "../learning/taste"
+import { shiftDay } from "@domain/utils/days"
+import { addTask } from "@functions/feed/tasks"
+import { stableId } from "@functions/platform/hashing"
+import { requestJob } from "@functions/platform/jobs/job"
+import { FaultyAnswer } from "@functions/platform/model/askModel"
+import type { Writer } from "@functions/platform/store/store"
+import { translate } from "@functions/platform/texts"
+import type { Preferences } from "../learning/preferences"
 import { strategyQuestion } from "../prompts/strategy"
+import type { AgentRun } from "../run/AgentRun"
+import { askWithRetry } from "../run/askWithRetry"
+import { reviseProject, withOwnerEdits } from "../run/reviseProject"
+import { readWebsite } from "../website/readWebsite"
 import { checkStrategy } from "./checkStrategy"
-import { deferringToOwner, reviseProject } from "./reviseProject"
 import { rhythmsFor } from "./rhythms"
-import { studyWebsite } from "./studyWebsite"
 
-function basisOf({ name, description, language, website = "" }: Project): string {
+function strategyInputHash({ name, description, language, website = "" }: Project): string {
   return stableId(name, description, language, website)
 }
 
 /** Writes the strategy at first, and again when there is something new to write it from. */
-export async function keepStrategyCurrent(assignment: Assignment, taste: Taste): Promise<void> {
-  const { project, memory, today } = assignment
-  const basis = basisOf(project)
-  await matchRhythmsToChannels(assignment)
+export async function keepStrategyCurrent(run: AgentRun, preferences: Preferences): Promise<void> {
+  const { project, memory, today } = run
+  const basis = strategyInputHash(project)
+  await matchRhythmsToChannels(run)
   if (project.strategy && !memory.strategyBasis) {
-    await assignment.commit((batch) => assignment.remember(batch, { strategyBasis: basis }))
+    await run.commit((batch) => run.updateMemory(batch, { strategyBasis: basis }))
   }
 
   const isOutdated = (): boolean =>
-    !project.strategy ||
-    assignment.memory.needsStrategy ||
-    (memory.strategyBasis ?? basis) !== basis
+    !project.strategy || run.memory.needsStrategy || (memory.strategyBasis ?? basis) !== basis
   const readAgainAfter = project.agent.websiteUnreadable ? 1 : 7
   if (!isOutdated() && (memory.websiteReadOn ?? "") > shiftDay(today, -readAgainAfter)) return
-  const websiteText = await studyWebsite(assignment)
-  if (isOutdated()) await writeStrategy(assignment, taste, websiteText)
+  const websiteText = await readWebsite(run)
+  if (isOutdated()) await writeStrategy(run, preferences, websiteText)
 }
 
-async function matchRhythmsToChannels(assignment: Assignment): Promise<void> {
-  const { channels } = assignment
-  const rhythms = assignment.project.strategy?.rhythms
+async function matchRhythmsToChannels(run: AgentRun): Promise<void> {
+  const { channels } = run
+  const rhythms = run.project.strategy?.rhythms
   if (!rhythms || isDeepStrictEqual(rhythms, rhythmsFor(channels, rhythms))) return
-  await reviseProject(assignment, ({ strategy }) => ({
+  await reviseProject(run, ({ strategy }) => ({
     strategy: strategy && { ...strategy, rhythms: rhythmsFor(channels, strategy.rhythms) },
   }))
 }
 
 async function writeStrategy(
-  assignment: Assignment,
-  { unwantedTopics }: Taste,
+  run: AgentRun,
+  { unwantedTopics }: Preferences,
   websiteText: string,
 ): Promise<void> {
-  const { runtime, uid, project, channels } = assignment
+  const { runtime, uid, project, channels } = run
   const sources = [project.description, project.website ?? "", websiteText]
-  await assignment.show("writingStrategy")
-  const proposed = await askTwice(
-    assignment,
+  await run.reportProgress("writingStrategy")
+  const proposed = await askWithRetry(
+    run,
     strategyQuestion(project, { channels, rejectedTopics: unwantedTopics, websiteText }),
     (answer) => checkStrategy(answer, sources, unwantedTopics),
   )
   if (!proposed) throw new FaultyAnswer("No usable strategy")
 
-  await reviseProject(assignment, (current, batch) => {
-    assignment.remember(batch, { strategyBasis: basisOf(project), needsStrategy: false, ideas: [] })
-    announce(batch, assignment, current.strategy === undefined)
+  await reviseProject(run, (current, batch) => {
+    run.updateMemory(batch, {
+      strategyBasis: strategyInputHash(project),
+      needsStrategy: false,
+      ideas: [],
+    })
+    reportStrategy(batch, run, current.strategy === undefined)
     // There are new hashtags to read.
     requestJob(batch, runtime.store, { uid, kind: "replies", targetId: project.id }, runtime.now())
     const rhythms = rhythmsFor(channels, current.strategy?.rhythms ?? [], proposed.rhythms)
-    return { strategy: deferringToOwner(current, { ...proposed, rhythms }) }
+    return { strategy: withOwnerEdits(current, { ...proposed, rhythms }) }
   })
 }
 
-function announce(writer: Writer, assignment: Assignment, isFirst: boolean): void {
-  const { runtime, uid, project, today } = assignment
+function reportStrategy(writer: Writer, run: AgentRun, isFirst: boolean): void {
+  const { runtime, uid, project, today } = run
   if (!isFirst) {
-    const summary = { de: "Strategie überarbeitet", en: "Revised the strategy" }
-    return assignment.tell(writer, `strategy ${today}`, summary)
+    const summary = translate((t) => t.strategy.revised)
+    return run.logActivity(writer, `strategy ${today}`, summary)
   }
-  assignment.tell(writer, "strategy", { de: "Strategie entworfen", en: "Wrote a strategy" })
+  run.logActivity(
+    writer,
+    "strategy",
+    translate((t) => t.strategy.written),
+  )
   addTask(writer, runtime, uid, {
     kind: "reviewStrategy",
     subjectId: project.id,
     project,
-    title: { de: "Die vorgeschlagene Strategie lesen", en: "Read the proposed strategy" },
+    title: translate((t) => t.strategy.reviewTask),
     targetType: "web",
     targetId: "strategy",
   })

@@ -6,7 +6,7 @@ const check = (text, rules = {}) =>
     businessName: "The Bread and Butter Company",
     language: "de",
     lengthRule: MASTODON_LENGTH,
-    vouchers: [],
+    trustedSources: [],
     website: "https://www.lindner.de/",
     linkTag: "k3x",
     isUnwantedHashtag: () => false,
@@ -78,7 +78,7 @@ describe("faults", () => {
   })
 
   test("brackets that the owner wrote are no placeholder", () => {
-    expect(textOf("[Werbung] Brot!", { vouchers: ["[Werbung] Brot ist da."] })).toBe(
+    expect(textOf("[Werbung] Brot!", { trustedSources: ["[Werbung] Brot ist da."] })).toBe(
       "[Werbung] Brot!",
     )
   })

@@ -2,13 +2,14 @@ import type { LengthRule } from "@domain/channel"
 import type { Flag } from "@domain/draft"
 import { postLength } from "@domain/postLength"
 import type { Language } from "@domain/values"
-import { unvouchedClaims } from "../claims/unvouchedClaims"
-import { withoutHashtags } from "./hashtags"
-import { certainLanguage, LANGUAGE_NAMES, proseOf } from "./language"
-import { tagLinks } from "./links"
-import { addressTo } from "./mentions"
-import { repairText, tidySpaces } from "./repairText"
-import { readsTheSame, wordsOf } from "./words"
+import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
+import { withoutHashtags } from "@functions/drafts/text/hashtags"
+import { certainLanguage, LANGUAGE_NAMES, proseOf } from "@functions/drafts/text/language"
+import { tagLinks } from "@functions/drafts/text/links"
+import { addressTo } from "@functions/drafts/text/mentions"
+import { repairText, tidySpaces } from "@functions/drafts/text/repairText"
+import { isNearDuplicate, wordsOf } from "@functions/drafts/text/words"
+import type { CheckResult } from "../run/askWithRetry"
 
 const WRAPPER = /^[{[]\s*["{]|"\w+"\s*:\s*(?:["[{]|\w+\s*[,}])|<\|\w+\|>|<\/?\w+_\w+>|\[\/?INST\]/g
 const PLACEHOLDER = /\[\p{L}[^\]\n]{2,40}\]|\{+\s?\p{L}[^}\n]{1,40}\}+|<\p{L}[\p{L} ]{2,40}>/gu
@@ -22,7 +23,7 @@ export interface TextRules {
   language?: Language
   lengthRule: LengthRule
   /** The facts and the owner's words. */
-  vouchers: string[]
+  trustedSources: string[]
   website?: string
   linkTag: string
   /** The author of the post that this answers. */
@@ -40,14 +41,11 @@ export interface CheckedText {
   linkTag: string
 }
 
-/** A fault is worded for the model, which gets it with the second request. */
-export type Verdict<Result> = { accepted: Result } | { fault: string }
-
 function faultInWording(text: string, rules: TextRules): string | undefined {
   const prose = proseOf(text)
   // An owner may well write "[Werbung]" themselves.
   const adds = (pattern: RegExp): boolean =>
-    (text.match(pattern) ?? []).some((found) => !rules.vouchers.join().includes(found))
+    (text.match(pattern) ?? []).some((found) => !rules.trustedSources.join().includes(found))
   if (wordsOf(prose).length === 0) return "The text was empty."
   if (adds(WRAPPER)) return 'The field "text" held JSON or markup. Put only the words there.'
   if (adds(PLACEHOLDER)) return "The text held a placeholder. Leave out what you don't know."
@@ -57,7 +55,7 @@ function faultInWording(text: string, rules: TextRules): string | undefined {
   if (rules.language && found && found !== rules.language) {
     return `The text was in the wrong language. Write it in ${LANGUAGE_NAMES[rules.language]}.`
   }
-  if (rules.earlierTexts?.some((earlier) => readsTheSame(prose, proseOf(earlier)))) {
+  if (rules.earlierTexts?.some((earlier) => isNearDuplicate(prose, proseOf(earlier)))) {
     return "The text repeated an earlier post. Say something else, in other words."
   }
   return undefined
@@ -70,7 +68,7 @@ function faultInLength(text: string, rule: LengthRule): string | undefined {
 }
 
 /** The one check of every draft and rewrite: repairs what is safe, then accepts or names a fault. */
-export function checkText(written: string, rules: TextRules): Verdict<CheckedText> {
+export function checkText(written: string, rules: TextRules): CheckResult<CheckedText> {
   const { website, linkTag, replyTo } = rules
   const repaired = tidySpaces(withoutHashtags(repairText(written), rules.isUnwantedHashtag))
   const addressed = replyTo ? addressTo(replyTo, repaired) : repaired
@@ -82,6 +80,6 @@ export function checkText(written: string, rules: TextRules): Verdict<CheckedTex
     rules.findFault?.(text)
   if (fault) return { fault }
 
-  const vouchers = [...rules.vouchers, website ?? "", replyTo ?? ""]
-  return { accepted: { text, linkTag, flags: unvouchedClaims(text, vouchers) } }
+  const trustedSources = [...rules.trustedSources, website ?? "", replyTo ?? ""]
+  return { accepted: { text, linkTag, flags: findUnsupportedClaims(text, trustedSources) } }
 }

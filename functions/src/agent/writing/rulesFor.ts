@@ -1,7 +1,7 @@
 import type { LengthRule } from "@domain/channel"
 import type { Project } from "@domain/project"
-import { stableId } from "../../runtime/keys"
-import type { Taste } from "../learning/taste"
+import { stableId } from "@functions/platform/hashing"
+import type { Preferences } from "../learning/preferences"
 import type { TextRules } from "./checkText"
 
 const LINK_TAG_LENGTH = 8
@@ -9,7 +9,7 @@ const LINK_TAG_LENGTH = 8
 /** The rules that hold for every draft of a project. */
 export function rulesFor(
   project: Project,
-  taste: Taste,
+  preferences: Preferences,
   draft: { id: string; lengthRule: LengthRule; linkTag?: string },
   ownerWords: string[] = [],
 ): TextRules {
@@ -20,8 +20,8 @@ export function rulesFor(
     website,
     lengthRule: draft.lengthRule,
     linkTag: draft.linkTag ?? stableId(draft.id).slice(0, LINK_TAG_LENGTH),
-    vouchers: [name, description, ...(strategy?.facts ?? []), ...ownerWords],
+    trustedSources: [name, description, ...(strategy?.facts ?? []), ...ownerWords],
     isUnwantedHashtag: (hashtag) =>
-      taste.habits.includes("noHashtags") || taste.unwantedHashtags.includes(hashtag),
+      preferences.habits.includes("noHashtags") || preferences.unwantedHashtags.includes(hashtag),
   }
 }

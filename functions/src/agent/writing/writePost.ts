@@ -1,23 +1,23 @@
 import type { Channel } from "@domain/channel"
 import type { Draft } from "@domain/draft"
-import type { PlanItem } from "@domain/planItem"
 import { LINK_TAG_PARAMETER } from "@domain/linkTag"
-import { channelFields } from "../../drafts/createDraft"
-import type { PictureLink } from "../../drafts/pictures"
-import { clip } from "../../runtime/text"
-import { askTwice } from "../askTwice"
-import type { Assignment } from "../assignment"
-import type { History } from "../history"
+import type { PlanItem } from "@domain/planItem"
+import { channelFields } from "@functions/drafts/createDraft"
+import { proseOf } from "@functions/drafts/text/language"
+import type { PictureLink } from "@functions/pictures/loadPictures"
+import { clip } from "@functions/platform/text"
+import type { History } from "../learning/history"
 import { isRejected } from "../learning/signals"
 import { kindsOfWish } from "../learning/wishes"
-import { postQuestion, type PostBrief } from "../prompts/post"
+import { type PostBrief, postQuestion } from "../prompts/post"
 import { targetLength, voiceOf } from "../prompts/voice"
-import { checkText, type CheckedText, type TextRules } from "./checkText"
-import { proseOf } from "./language"
+import type { AgentRun } from "../run/AgentRun"
+import { askWithRetry } from "../run/askWithRetry"
+import { type CheckedText, checkText, type TextRules } from "./checkText"
 import { rulesFor } from "./rulesFor"
 
-/** A picture rests for this many posts after it was used. */
-const PICTURE_REST = 10
+/** A used picture is not offered again for this many posts. */
+const PICTURE_COOLDOWN_POSTS = 10
 
 const COMMUNITY_RULES: Partial<TextRules> = {
   isUnwantedHashtag: () => true,
@@ -46,23 +46,23 @@ function examplesFrom(posts: Draft[], wishes: string[]): Examples {
 
 /** The text for a plan item, and the website's picture that fits it, if one does. */
 export function writePost(
-  assignment: Assignment,
-  { drafts, wishes, taste }: History,
+  run: AgentRun,
+  { drafts, wishes, preferences }: History,
   { id, topic, title }: PlanItem,
   channel: Channel,
 ): Promise<(CheckedText & { pictures: PictureLink[] }) | undefined> {
-  const { project, memory } = assignment
+  const { project, memory } = run
   const { kind, lengthRule } = channelFields(channel, {})
   const posts = drafts.filter((draft) => draft.kind !== "reply")
-  const resting = posts.slice(0, PICTURE_REST).flatMap(({ mediaUrls }) => mediaUrls)
+  const resting = posts.slice(0, PICTURE_COOLDOWN_POSTS).flatMap(({ mediaUrls }) => mediaUrls)
   const offered = kind === "post" ? memory.pictures.filter(({ url }) => !resting.includes(url)) : []
   const rules: TextRules = {
-    ...rulesFor(project, taste, { id, lengthRule }),
+    ...rulesFor(project, preferences, { id, lengthRule }),
     ...(kind === "community" && COMMUNITY_RULES),
     earlierTexts: posts.flatMap(({ text, agentText }) => (agentText ? [text, agentText] : text)),
   }
   const question = postQuestion({
-    ...voiceOf(project, taste, project.language),
+    ...voiceOf(project, preferences, project.language),
     readers: project.strategy?.audience,
     hashtags:
       project.strategy?.hashtags.filter((tag) => !rules.isUnwantedHashtag(tag.toLowerCase())) ?? [],
@@ -70,14 +70,14 @@ export function writePost(
     pictures: offered.map(({ alt }, index) => ({ number: index + 1, shows: clip(alt, 80) })),
     channel: channel.name,
     place: channel.audience,
-    maxCharacters: targetLength(kind, lengthRule, taste),
+    maxCharacters: targetLength(kind, lengthRule, preferences),
     topic,
     title,
   })
-  return askTwice(assignment, question, ({ text, picture }) => {
-    const verdict = checkText(text, rules)
-    if ("fault" in verdict) return verdict
+  return askWithRetry(run, question, ({ text, picture }) => {
+    const result = checkText(text, rules)
+    if ("fault" in result) return result
     const pictures = offered.filter((_, index) => index + 1 === picture)
-    return { accepted: { ...verdict.accepted, pictures } }
+    return { accepted: { ...result.accepted, pictures } }
   })
 }

@@ -1,10 +1,11 @@
 import { FormData } from "undici"
 import type { z } from "zod"
-import { MINUTE_MS } from "@domain/days"
-import type { FetchOptions } from "../../web/guardedFetch"
-import { askChannel } from "../askChannel"
-import type { Access, Outside, Picture } from "../driver"
-import { ChannelProblem } from "../problem"
+import { MINUTE_MS } from "@domain/utils/days"
+import type { Picture } from "@functions/pictures/loadPictures"
+import type { FetchOptions } from "@functions/platform/http/guardedFetch"
+import type { Access, ChannelDependencies } from "../driver/driver"
+import { ChannelProblem } from "../driver/problem"
+import { requestChannel } from "../driver/requestChannel"
 
 /**
  * Mastodon's REST API. The `masto` package won't do here: it drops the status of an error page
@@ -12,7 +13,7 @@ import { ChannelProblem } from "../problem"
  */
 export class MastodonApi {
   constructor(
-    private readonly outside: Outside,
+    private readonly dependencies: ChannelDependencies,
     private readonly access: Access,
   ) {}
 
@@ -60,7 +61,9 @@ export class MastodonApi {
     if (!token) throw new ChannelProblem("token")
     const headers = { ...request.headers, authorization: `Bearer ${token}` }
     const url = new URL(`/api/${path}`, this.access.address).href
-    const answer = schema.safeParse(await askChannel(this.outside, url, { ...request, headers }))
+    const answer = schema.safeParse(
+      await requestChannel(this.dependencies, url, { ...request, headers }),
+    )
     if (!answer.success) throw new ChannelProblem("unclear", { status: 200 })
     return answer.data
   }

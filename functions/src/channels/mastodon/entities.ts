@@ -1,6 +1,6 @@
 import { compile } from "html-to-text"
 import { z } from "zod"
-import { pageUrlSchema } from "../askChannel"
+import { pageUrlSchema } from "../driver/requestChannel"
 
 const count = z.int().min(0).catch(0)
 
@@ -31,13 +31,6 @@ export const statusSchema = createdSchema.extend({
   replies_count: count,
 })
 export type Status = z.infer<typeof statusSchema>
-
-/** A list in which one malformed entry doesn't hide the others. */
-export function listOf<Entry>(entry: z.ZodType<Entry>): z.ZodType<Entry[]> {
-  return z
-    .array(z.unknown())
-    .transform((entries) => entries.flatMap((each) => entry.safeParse(each).data ?? []))
-}
 
 const convert = compile({
   wordwrap: false,

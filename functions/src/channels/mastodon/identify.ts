@@ -1,9 +1,9 @@
 import { z } from "zod"
-import { MASTODON_LENGTH, type LengthRule } from "@domain/channel"
+import { type LengthRule, MASTODON_LENGTH } from "@domain/channel"
 import type { Refusal } from "@domain/refusal"
-import { causeOf, channelRefused, requireAccess } from "../connectRefusals"
-import type { Access, Identity, Outside } from "../driver"
-import { ChannelProblem, orProblem } from "../problem"
+import { causeOf, channelRefused, requireAccess } from "../driver/connectRefusals"
+import type { Access, ChannelDependencies, Identity } from "../driver/driver"
+import { catchChannelProblem, ChannelProblem } from "../driver/problem"
 import { MastodonApi } from "./api"
 import { readOwnAccount } from "./reading"
 
@@ -24,11 +24,14 @@ const instanceSchema = z.object({
   max_toot_chars: upTo(1e9),
 })
 
-export async function identify(outside: Outside, typed: Access): Promise<Identity> {
+export async function identify(
+  dependencies: ChannelDependencies,
+  typed: Access,
+): Promise<Identity> {
   const { address, token } = requireAccess(typed)
   // People paste their profile's address as often as the server's.
   const server = new URL("/", address)
-  const api = new MastodonApi(outside, { address: server.href, token })
+  const api = new MastodonApi(dependencies, { address: server.href, token })
   try {
     const { username, url } = await readOwnAccount(api)
     if (await lacksScope(api)) throw channelRefused("scope")
@@ -52,7 +55,7 @@ function refusalFor(problem: ChannelProblem): Refusal {
 
 /** Not every server tells a token's scopes. There, a missing one shows with the first post. */
 async function lacksScope(api: MastodonApi): Promise<boolean> {
-  const app = await orProblem(api.get("v1/apps/verify_credentials", appSchema))
+  const app = await catchChannelProblem(api.get("v1/apps/verify_credentials", appSchema))
   if (app instanceof ChannelProblem) return false
   return !NEEDED_SCOPES.every((needed) =>
     app.scopes.some((granted) => needed === granted || needed.startsWith(`${granted}:`)),

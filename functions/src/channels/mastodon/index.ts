@@ -1,4 +1,4 @@
-import type { ChannelDriver } from "../driver"
+import type { ChannelDriver } from "../driver/driver"
 import { MastodonApi } from "./api"
 import { identify } from "./identify"
 import { findSent, preparePost } from "./posting"
@@ -6,8 +6,8 @@ import { foundPosts, readHashtag, readMentions, readReactions } from "./reading"
 
 export const mastodon: ChannelDriver = {
   identify,
-  open(outside, channel, token) {
-    const api = new MastodonApi(outside, { address: channel.address, token })
+  open(dependencies, channel, token) {
+    const api = new MastodonApi(dependencies, { address: channel.address, token })
     return {
       prepare: (post) => preparePost(api, post),
       findSent: (post, since) => findSent(api, post, since),

@@ -1,26 +1,21 @@
 import { setTimeout as pause } from "node:timers/promises"
 import { z } from "zod"
-import { later, MINUTE_MS, SECOND_MS } from "@domain/days"
 import type { Draft, SourcePost } from "@domain/draft"
 import { withoutMentionDomains } from "@domain/postLength"
-import type { OutgoingPost, Picture, Receipt } from "../driver"
-import { ChannelProblem, orProblem } from "../problem"
+import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
+import { knownEntries } from "@domain/utils/forwardCompatible"
+import type { Picture } from "@functions/pictures/loadPictures"
+import type { OutgoingPost, Receipt } from "../driver/driver"
+import { catchChannelProblem, ChannelProblem } from "../driver/problem"
 import type { MastodonApi } from "./api"
-import {
-  createdSchema,
-  listOf,
-  plainText,
-  statusSchema,
-  type Created,
-  type Status,
-} from "./entities"
+import { type Created, createdSchema, plainText, type Status, statusSchema } from "./entities"
 import { readOwnAccount, readStatus } from "./reading"
 
 const CLOCK_DRIFT_MS = 2 * MINUTE_MS
 const PAUSES_WHILE_PROCESSING = [0.1, 1, 2, 4, 8].map((seconds) => seconds * SECOND_MS)
 
 const attachmentSchema = z.object({ id: z.string(), url: z.string().nullish() })
-const searchSchema = z.object({ statuses: listOf(statusSchema) })
+const searchSchema = z.object({ statuses: knownEntries(statusSchema) })
 
 export async function preparePost(
   api: MastodonApi,
@@ -42,7 +37,8 @@ export async function preparePost(
   return async () => {
     const created = await api.post("v1/statuses", createdSchema, fields, post.id)
     // The spam filter answers a reply with a status that it never saved.
-    const vanished = source && (await orProblem(readStatus(api, created.id))) === undefined
+    const vanished =
+      source && (await catchChannelProblem(readStatus(api, created.id))) === undefined
     if (vanished) throw new ChannelProblem("unclear")
     return receiptFor(created)
   }
@@ -55,18 +51,18 @@ export async function findSent(
 ): Promise<Receipt | undefined> {
   const { id } = await readOwnAccount(api)
   const path = `v1/accounts/${encodeURIComponent(id)}/statuses?limit=40`
-  const sent = (await api.get(path, listOf(statusSchema))).find(
+  const sent = (await api.get(path, knownEntries(statusSchema))).find(
     (status) =>
       !status.reblog &&
       status.created_at >= later(since, -CLOCK_DRIFT_MS) &&
       (!post.sourcePost?.id || status.in_reply_to_id === post.sourcePost.id) &&
-      gist(plainText(status.content)) === gist(post.text),
+      normalizeForMatch(plainText(status.content)) === normalizeForMatch(post.text),
   )
   return sent && receiptFor(sent)
 }
 
 /** What is left of a text however a server renders spaces, mentions, markdown and smileys. */
-function gist(text: string): string {
+function normalizeForMatch(text: string): string {
   return withoutMentionDomains(text)
     .replace(/<3|[:;]-?[DP]\b|[\s\p{P}\p{S}]|\ufe0f/gu, "")
     .toLowerCase()

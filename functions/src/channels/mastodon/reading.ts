@@ -1,13 +1,16 @@
 import { z } from "zod"
-import type { FoundPost, Identity } from "../driver"
-import { ChannelProblem, orProblem } from "../problem"
+import { knownEntries } from "@domain/utils/forwardCompatible"
+import type { FoundPost, Identity } from "../driver/driver"
+import { catchChannelProblem, ChannelProblem } from "../driver/problem"
 import type { MastodonApi } from "./api"
-import { accountSchema, listOf, plainText, statusSchema, type Status } from "./entities"
+import { accountSchema, plainText, type Status, statusSchema } from "./entities"
 
-const mentionsSchema = listOf(z.object({ type: z.literal("mention"), status: statusSchema }))
+const mentionsSchema = knownEntries(z.object({ type: z.literal("mention"), status: statusSchema }))
 
 export async function readOwnAccount(api: MastodonApi): Promise<z.infer<typeof accountSchema>> {
-  const account = await orProblem(api.get("v1/accounts/verify_credentials", accountSchema))
+  const account = await catchChannelProblem(
+    api.get("v1/accounts/verify_credentials", accountSchema),
+  )
   if (!(account instanceof ChannelProblem)) return account
   // 422 is snac's answer to an unknown token, and Mastodon's to one that belongs to no user.
   throw account.details.status === 422 ? new ChannelProblem("token") : account
@@ -23,7 +26,7 @@ export async function readMentions(api: MastodonApi): Promise<Status[]> {
 }
 
 export function readHashtag(api: MastodonApi, tag: string): Promise<Status[]> {
-  return api.get(`v1/timelines/tag/${encodeURIComponent(tag)}?limit=40`, listOf(statusSchema))
+  return api.get(`v1/timelines/tag/${encodeURIComponent(tag)}?limit=40`, knownEntries(statusSchema))
 }
 
 export async function readReactions(api: MastodonApi, id: string): Promise<number | undefined> {

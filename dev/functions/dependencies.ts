@@ -1,0 +1,22 @@
+import { lookup } from "node:dns"
+import { initializeApp } from "firebase-admin/app"
+import { isPublicHttps, type ServerDependencies } from "@functions/platform/runtime"
+import { Store } from "@functions/platform/store/store"
+import { EMULATOR_ENVIRONMENT, PROJECT_ID } from "../addresses"
+
+/** The server's dependencies on the emulators, where the stand-ins can be reached too. */
+export function devDependencies(settings: Record<string, string | undefined>): ServerDependencies {
+  Object.assign(process.env, EMULATOR_ENVIRONMENT)
+  const app = initializeApp({ projectId: PROJECT_ID })
+  const standInRanges = settings.LAN_HOST ? ["loopback", "private"] : ["loopback"]
+  return {
+    app,
+    store: new Store(app),
+    readSetting: (name) => settings[name],
+    addresses: {
+      permits: (target) => isPublicHttps(target) || standInRanges.includes(target.range),
+      lookup,
+    },
+    now: () => new Date(),
+  }
+}

@@ -1,0 +1,64 @@
+import type { DocumentReference } from "firebase-admin/firestore"
+import { z } from "zod"
+import { audienceSchema } from "@domain/channel"
+import { rhythmSchema } from "@domain/strategy"
+import { daySchema, idSchema, instantSchema } from "@domain/values"
+import { privateCollection } from "@functions/platform/store/privateCollection"
+import type { Store } from "@functions/platform/store/store"
+
+const ideaSchema = z.object({
+  audience: audienceSchema,
+  topic: z.string(),
+  title: z.string(),
+  reason: z.string(),
+})
+export type Idea = z.infer<typeof ideaSchema>
+
+/** One thing that the owner did which says something about their preferences. */
+export const signalSchema = z.object({
+  kind: z.enum(["wish", "deletedHashtag", "droppedTopic"]),
+  /** The kind of wish, the hashtag in lower case, or the topic. */
+  subject: z.string(),
+  /** The draft or request that shows it, so that it counts once. */
+  source: z.string(),
+  at: instantSchema,
+})
+export type Signal = z.infer<typeof signalSchema>
+
+/** What the agent keeps about a project between runs. No client can read it. */
+export const memorySchema = z.object({
+  projectId: idSchema.optional(),
+  /** A hash of what the strategy was written from. */
+  strategyBasis: z.string().optional(),
+  /** Too few topics are left, or the website can be read again. */
+  needsStrategy: z.boolean().default(false),
+  pictures: z.array(z.object({ url: z.string(), alt: z.string() })).default([]),
+  websiteReadOn: daySchema.optional(),
+
+  /** Thought up a dozen at a time, so that planning costs few model calls and outlasts an outage. */
+  ideas: z.array(ideaSchema).default([]),
+  /** The rhythms that the plan was last filled by. */
+  plannedRhythms: z.array(rhythmSchema).default([]),
+
+  signals: z.array(signalSchema).default([]),
+  /** Topics and hashtags that the owner added to the strategy, which outweighs earlier removals. */
+  endorsements: z.array(z.object({ subject: z.string(), at: instantSchema })).default([]),
+  /** The ids of the lessons from the signals that the owner has been told. */
+  lessons: z.array(z.string()).default([]),
+  reviewedOn: daySchema.optional(),
+  /** How often a topic comes up, where the weekly review changed that from 1. */
+  topicWeights: z.array(z.object({ topic: z.string(), weight: z.number() })).default([]),
+
+  /** The strangers' posts that the model has evaluated lately. */
+  weighed: z.array(z.object({ id: z.string(), day: daySchema, direct: z.boolean() })).default([]),
+
+  /** Set from a failed model call until the next one that is answered. */
+  setback: z.object({ cause: z.string(), since: instantSchema }).nullish(),
+})
+export type Memory = z.infer<typeof memorySchema>
+
+export type TopicWeights = Memory["topicWeights"]
+
+export function memoryRef(store: Store, uid: string, projectId: string): DocumentReference<Memory> {
+  return privateCollection(store.account(uid), "agentMemory", memorySchema).doc(projectId)
+}

@@ -1,0 +1,32 @@
+import type { Draft } from "@domain/draft"
+import type { TaskKind } from "@domain/task"
+import { addTask, completeTask, type NewTask, taskId } from "@functions/feed/tasks"
+import type { Runtime } from "@functions/platform/runtime"
+import type { Writer } from "@functions/platform/store/store"
+
+/** Adds a task that opens the draft. */
+export function addDraftTask(
+  writer: Writer,
+  runtime: Runtime,
+  uid: string,
+  { id }: Draft,
+  task: Pick<NewTask, "kind" | "project" | "title">,
+): void {
+  addTask(writer, runtime, uid, { ...task, subjectId: id, targetType: "draft", targetId: id })
+}
+
+/** Ticks the open tasks that lead to a draft, except those of the kinds named. */
+export async function completeDraftTasks(
+  runtime: Runtime,
+  uid: string,
+  draftId: string,
+  except: TaskKind[] = [],
+): Promise<void> {
+  const kept = except.map((kind) => taskId(kind, draftId))
+  const tasks = await runtime.store.find(uid, "tasks", { filters: [["targetId", "==", draftId]] })
+  await Promise.all(
+    tasks
+      .filter(({ id, done, targetType }) => targetType === "draft" && !done && !kept.includes(id))
+      .map(({ id }) => completeTask(runtime, uid, id)),
+  )
+}

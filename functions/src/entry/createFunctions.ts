@@ -1,0 +1,91 @@
+import { onDocumentWritten } from "firebase-functions/firestore"
+import { HttpsError, type HttpsFunction, onCall, onRequest } from "firebase-functions/https"
+import { onSchedule } from "firebase-functions/scheduler"
+import { FUNCTIONS_REGION, OPERATION_NAMES, type OperationName } from "@domain/operations"
+import { Refusal, REFUSAL_CODES } from "@domain/refusal"
+import { callerAddress } from "@functions/platform/http/callerAddress"
+import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
+import { runtimeFor, type ServerDependencies } from "@functions/platform/runtime"
+import type { SecretName } from "@functions/platform/settings"
+import { OPERATION_SECRETS } from "./dispatch/handlers"
+import { runOperation } from "./dispatch/runOperation"
+import { type Trigger, TRIGGERS } from "./triggers"
+
+interface FunctionsHost extends ServerDependencies {
+  /** Which of a function's secrets the platform is to supply. */
+  bindSecrets: (names: SecretName[]) => string[]
+  /** Production awaits a trigger's work. The dev entry doesn't, so that triggers run side by side. */
+  awaitTrigger: (work: Promise<void>) => Promise<void>
+}
+
+type HttpHandler = (...exchange: Parameters<HttpsFunction>) => unknown
+
+/** Every Cloud Function of Nodpost, by name. */
+export function createFunctions(host: FunctionsHost): Record<string, unknown> {
+  const ownServerSecrets = [...new Set(Object.values(OPERATION_SECRETS).flat())]
+  return {
+    ...Object.fromEntries(OPERATION_NAMES.map((name) => [name, createCallable(host, name)])),
+    ...Object.fromEntries(
+      Object.entries(TRIGGERS).map(([name, trigger]) => [name, createTrigger(host, trigger)]),
+    ),
+    schedule: onSchedule({ ...options(host), maxInstances: 1, schedule: "every 1 minutes" }, () =>
+      markDueJobs(host),
+    ),
+    api: createHttpFunction(host, ownServerSecrets, async () =>
+      (await import("./ownServer/createApi")).createApi(host),
+    ),
+    visit: createHttpFunction(host, [], async () =>
+      (await import("./createVisitHandler")).createVisitHandler(runtimeFor(host)),
+    ),
+  }
+}
+
+function options(
+  host: FunctionsHost,
+  secrets: SecretName[] = [],
+): { region: string; maxInstances: number; memory: "512MiB"; secrets: string[] } {
+  return {
+    region: FUNCTIONS_REGION,
+    maxInstances: 10,
+    memory: "512MiB",
+    secrets: host.bindSecrets(secrets),
+  }
+}
+
+function createCallable(host: FunctionsHost, name: OperationName): HttpsFunction {
+  return onCall(options(host, OPERATION_SECRETS[name]), async ({ auth, data, rawRequest }) => {
+    // A client can link a password to its Auth user. Only a sign-in with a mailed code counts.
+    const uid = auth?.token.firebase?.sign_in_provider === "custom" ? auth.uid : undefined
+    try {
+      return await runOperation(host, name, { uid, address: callerAddress(rawRequest) }, data)
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error
+      throw new HttpsError(REFUSAL_CODES[error.details.reason], error.message, error.details)
+    }
+  })
+}
+
+function createTrigger(
+  host: FunctionsHost,
+  { document, secrets, resources, handle }: Trigger,
+): unknown {
+  const runtime = runtimeFor(host, secrets)
+  return onDocumentWritten(
+    { ...options(host, secrets), ...resources, document, retry: true },
+    ({ data, params }) =>
+      data &&
+      host.awaitTrigger(handle(runtime, { before: data.before, after: data.after, params })),
+  )
+}
+
+function createHttpFunction(
+  host: FunctionsHost,
+  secrets: SecretName[],
+  load: () => Promise<HttpHandler>,
+): HttpsFunction {
+  let handler: Promise<HttpHandler> | undefined
+  return onRequest(options(host, secrets), async (request, response) => {
+    const handle = await (handler ??= load())
+    await handle(request, response)
+  })
+}

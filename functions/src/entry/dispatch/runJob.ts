@@ -1,0 +1,67 @@
+import { type DocumentReference, type DocumentSnapshot, FieldValue } from "firebase-admin/firestore"
+import * as logger from "firebase-functions/logger"
+import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
+import { type JobRecord, jobRecordSchema, jobsOf } from "@functions/platform/jobs/job"
+import { upgradeAccount } from "@functions/platform/migrations/upgradeAccount"
+import type { Runtime } from "@functions/platform/runtime"
+import { readActiveAccount } from "@functions/platform/store/activeAccount"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import { WORKERS } from "./workers"
+
+export const JOB_TIMEOUT_SECONDS = 300
+/** Longer than the function may run, so that a claim outlives its worker. */
+export const CLAIM_MS = JOB_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS
+export const MOST_CRASHES = 5
+const PAUSE_AFTER_CRASH_MS = 10 * SECOND_MS
+
+/** Runs a job if it is due and free. Any number of callers may try at once; one gets it. */
+export async function runJob(runtime: Runtime, snapshot: DocumentSnapshot): Promise<void> {
+  const record = jobRecordSchema.optional().parse(snapshot.data())
+  const now = runtime.now().toISOString()
+  if (!record || record.dueAt > now || (record.claimedUntil ?? now) > now) return
+
+  const { uid, kind, targetId } = record
+  const ref = jobsOf(runtime.store).doc(snapshot.id)
+  const attempts = (record.attempts ?? 0) + 1
+  const claimedUntil = later(now, CLAIM_MS).toISOString()
+  const claim = { dueAt: claimedUntil, claimedUntil, attempts }
+  const [claimed, account] = await Promise.all([
+    tryConditionalWrite(ref.update(claim, { lastUpdateTime: snapshot.updateTime })),
+    readActiveAccount(runtime.store, uid),
+  ])
+  // The schedule marks a due job every minute, which would void each event that takes longer.
+  if (!claimed) return runJob(runtime, await ref.get())
+
+  try {
+    const { worker } = await WORKERS[kind]()
+    const step = attempts > MOST_CRASHES ? worker.giveUp : worker.run
+    if (account) await upgradeAccount(runtime, account)
+    const admitted = account !== undefined || kind === "closeAccount"
+    const next = admitted ? await step(runtime, { uid, kind, targetId }) : undefined
+    await release(ref, claimedUntil, next ?? undefined, 0)
+  } catch (error) {
+    logger.error(`Job ${ref.id} crashed on attempt ${attempts}`, error)
+    const next = later(runtime.now(), attempts * PAUSE_AFTER_CRASH_MS)
+    await release(ref, claimedUntil, next, attempts)
+  }
+}
+
+/** Gives up the claim, keeping a run that someone asked for in the meantime. */
+async function release(
+  ref: DocumentReference<JobRecord>,
+  claimedUntil: string,
+  next: Date | undefined,
+  attempts: number,
+): Promise<void> {
+  const snapshot = await ref.get()
+  const record = snapshot.data()
+  if (record?.claimedUntil !== claimedUntil) return
+
+  const requested = record.dueAt === claimedUntil ? undefined : record.dueAt
+  const [dueAt] = [requested, next?.toISOString()].sort()
+  const unchanged = { lastUpdateTime: snapshot.updateTime }
+  const write = dueAt
+    ? ref.update({ dueAt, attempts, claimedUntil: FieldValue.delete() }, unchanged)
+    : ref.delete(unchanged)
+  if (!(await tryConditionalWrite(write))) await release(ref, claimedUntil, next, attempts)
+}

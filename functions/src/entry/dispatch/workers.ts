@@ -1,0 +1,16 @@
+import type { JobKind, Worker } from "@functions/platform/jobs/job"
+import type { SecretName } from "@functions/platform/settings"
+
+export const JOB_SECRETS: SecretName[] = ["SERVER_SECRET", "MODEL_KEY"]
+
+/** Loaded on first use, like the handlers. */
+export const WORKERS: Record<JobKind, () => Promise<{ worker: Worker }>> = {
+  publish: () => import("@functions/publishing/publishJob"),
+  rewrite: () => import("@functions/agent/rewriteJob"),
+  plan: () => import("@functions/agent/planJob"),
+  replies: () => import("@functions/agent/repliesJob"),
+  figures: () => import("@functions/figures/figuresJob"),
+  answer: () => import("@functions/agent/chat/answerJob"),
+  removeProject: () => import("@functions/accounts/deletion/removeProjectJob"),
+  closeAccount: () => import("@functions/accounts/deletion/closeAccountJob"),
+}

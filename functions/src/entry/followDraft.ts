@@ -1,0 +1,36 @@
+import type { Draft } from "@domain/draft"
+import { isUndecided } from "@domain/draftStates"
+import { completeDraftTasks } from "@functions/drafts/mirrors/draftTasks"
+import { mirrorToPlan } from "@functions/drafts/mirrors/mirrorToPlan"
+import { countDrafts } from "@functions/figures/countDrafts"
+import type { Runtime } from "@functions/platform/runtime"
+import { announceDraft } from "@functions/push/announceDraft"
+import type { WriteEvent } from "./triggers"
+
+/** Brings tasks, plan, counts and phones up to date with a new draft or a new status. */
+export async function followDraft(
+  runtime: Runtime,
+  { before, after, params: { uid, draftId } }: WriteEvent<"uid" | "draftId">,
+): Promise<void> {
+  const status = after.get("status")
+  const moved = before.exists ? status !== before.get("status") : status === "waiting"
+  if (!after.exists || !moved) return
+
+  // Events come in any order, so only the stored draft says how things stand.
+  const draft = await runtime.store.read(uid, "drafts", draftId)
+  if (!draft) return
+  await Promise.all([
+    completeSettledTasks(runtime, uid, draft),
+    mirrorToPlan(runtime, uid, draft),
+    countDrafts(runtime, uid, draft.projectId),
+  ])
+  if (!before.exists && draft.status === "waiting") await announceDraft(runtime, uid, draft)
+}
+
+async function completeSettledTasks(runtime: Runtime, uid: string, draft: Draft): Promise<void> {
+  const { id, status } = draft
+  if (isUndecided(status)) return
+  // Excepted even where they can't exist yet: the draft may have moved on since it was read.
+  const except = status === "approved" ? (["postByHand"] as const) : []
+  await completeDraftTasks(runtime, uid, id, [...except, "seeFailure"])
+}

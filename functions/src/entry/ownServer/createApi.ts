@@ -1,0 +1,25 @@
+import express, { type Express } from "express"
+import { API_VERSION } from "@domain/ownServer"
+import { requireApiOn } from "@functions/platform/ownServerSwitch"
+import { runtimeFor, type ServerDependencies } from "@functions/platform/runtime"
+import { allowAnyOrigin, answerError, notFound } from "./middleware"
+import { openRoutes } from "./openRoutes"
+import { ownerRoutes } from "./ownerRoutes"
+
+/** The API that docs/own-server.md describes. */
+export function createApi(dependencies: ServerDependencies): Express {
+  const runtime = runtimeFor(dependencies, ["SERVER_SECRET"])
+  return express()
+    .disable("x-powered-by")
+    .disable("etag")
+    .use(allowAnyOrigin)
+    .use((_request, response, next) => {
+      response.set("Cache-Control", "no-store")
+      requireApiOn(runtime.settings)
+      next()
+    })
+    .use(openRoutes(runtime))
+    .use(`/v${API_VERSION}`, ownerRoutes(dependencies, runtime))
+    .use((_request, _response, next) => next(notFound("route")))
+    .use(answerError)
+}

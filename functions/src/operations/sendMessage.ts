@@ -1,0 +1,42 @@
+import type { AnswerProgress } from "@domain/message"
+import { later, MINUTE_MS } from "@domain/utils/days"
+import { ALL_PROJECTS } from "@domain/values"
+import { nextSentAt, type OwnerMessage } from "@functions/agent/chat/thread"
+import { requestJob } from "@functions/platform/jobs/job"
+import { requireRow, rowOf } from "@functions/platform/store/store"
+import type { Handler } from "./handler"
+
+export const ANSWER_DUE_MS = 2 * MINUTE_MS
+
+/** Stores the message and asks for its answer. The same id again retries an answer that failed. */
+export const sendMessage: Handler<"sendMessage"> = async (runtime, { uid }, input) => {
+  const { store, now } = runtime
+  const ref = store.doc(uid, "messages", input.id)
+  const sentAt = await nextSentAt(runtime, uid, input.projectId)
+
+  await store.db.runTransaction(async (transaction) => {
+    if (input.projectId !== ALL_PROJECTS) {
+      requireRow("projects", await transaction.get(store.doc(uid, "projects", input.projectId)))
+    }
+    const stored = rowOf("messages", await transaction.get(ref))
+    if (stored && !mayRetry(stored.answer, now())) return
+
+    const message: OwnerMessage = {
+      ...input,
+      role: "user",
+      cards: [],
+      state: "sent",
+      sentAt,
+      ...stored,
+      locale: input.locale,
+      answer: { state: "pending", dueBy: later(now(), ANSWER_DUE_MS).toISOString() },
+    }
+    transaction.set(ref, message)
+    requestJob(transaction, store, { uid, kind: "answer", targetId: message.id }, now())
+  })
+  return {}
+}
+
+function mayRetry(answer: AnswerProgress | undefined, now: Date): boolean {
+  return answer?.state === "pending" ? new Date(answer.dueBy) <= now : answer?.state === "failed"
+}

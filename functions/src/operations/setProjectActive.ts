@@ -1,0 +1,14 @@
+import { wakeAgent } from "@functions/agent/wakeAgent"
+import { requireRow } from "@functions/platform/store/store"
+import type { Handler } from "./handler"
+
+/** Pauses or resumes the agent. Posts that the owner has approved still go out. */
+export const setProjectActive: Handler<"setProjectActive"> = (runtime, { uid }, input) =>
+  runtime.store.db.runTransaction(async (transaction) => {
+    const { projectId, active } = input
+    const ref = runtime.store.doc(uid, "projects", projectId)
+    const project = requireRow("projects", await transaction.get(ref))
+    transaction.update(ref, { active })
+    if (active && !project.active) wakeAgent(transaction, runtime, uid, projectId)
+    return {}
+  })

@@ -1,0 +1,54 @@
+import { createHash } from "node:crypto"
+import type { Draft } from "@domain/draft"
+import { FetchFailure, guardedFetch, MEGABYTE } from "@functions/platform/http/guardedFetch"
+import type { Runtime } from "@functions/platform/runtime"
+
+const MOST_PICTURES = 4
+const LARGEST_PICTURE = 8 * MEGABYTE
+/** What both the phones and Mastodon can show. */
+const MEDIA_TYPE = /^image\/(jpeg|png|gif|webp)\b/
+
+export interface Picture {
+  url: string
+  alt: string
+  mediaType: string
+  sha256: string
+  content: Buffer
+}
+
+export type PictureLink = Pick<Picture, "url" | "alt">
+
+export function pictureLinks({ mediaUrls, media }: Draft): PictureLink[] {
+  return mediaUrls.map((url, index) => ({ url, alt: media[index]?.alt ?? "" }))
+}
+
+/** For a new draft, which does without the pictures that can't be loaded. */
+export async function loadAvailablePictures(
+  runtime: Runtime,
+  links: PictureLink[],
+): Promise<Picture[]> {
+  const loaded = await Promise.all(
+    links.slice(0, MOST_PICTURES).map((link) => loadPicture(runtime, link)),
+  )
+  return loaded.filter((picture) => typeof picture !== "string")
+}
+
+/** An `unavailable` picture may load later, a `gone` one won't. */
+export async function loadPicture(
+  runtime: Runtime,
+  { url, alt }: PictureLink,
+): Promise<Picture | "gone" | "unavailable"> {
+  const answer = await guardedFetch(runtime, url, { maxBytes: LARGEST_PICTURE }).catch(
+    (error: unknown) => {
+      if (!(error instanceof FetchFailure)) throw error
+      return error.kind === "blocked" || error.kind === "tooLarge" ? "gone" : "unavailable"
+    },
+  )
+  if (typeof answer === "string") return answer
+  const { ok, status, headers, body } = answer
+  if (status === 429 || status >= 500) return "unavailable"
+  const mediaType = headers.get("content-type")?.toLowerCase().match(MEDIA_TYPE)?.[0]
+  if (!ok || !mediaType) return "gone"
+  const sha256 = createHash("sha256").update(body).digest("hex")
+  return { url, alt, mediaType, sha256, content: body }
+}

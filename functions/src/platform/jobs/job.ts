@@ -1,0 +1,57 @@
+import type { CollectionReference, DocumentReference } from "firebase-admin/firestore"
+import { z } from "zod"
+import { countSchema, idSchema, instantSchema } from "@domain/values"
+import type { Runtime } from "../runtime"
+import { privateCollection } from "../store/privateCollection"
+import type { Store, Writer } from "../store/store"
+
+const jobKindSchema = z.enum([
+  "publish",
+  "rewrite",
+  "plan",
+  "replies",
+  "figures",
+  "answer",
+  "removeProject",
+  "closeAccount",
+])
+export type JobKind = z.infer<typeof jobKindSchema>
+
+/** Background work on one document: a draft, a project, a message or the account. */
+const jobSchema = z.object({ uid: idSchema, kind: jobKindSchema, targetId: idSchema })
+export type Job = z.infer<typeof jobSchema>
+
+/** Each step may return the time to run again; without one the job is over. */
+export interface Worker {
+  /** Runs at least once, so it must be safe to repeat. A throw counts as a crash. */
+  run: (runtime: Runtime, job: Job) => Promise<Date | void>
+  /** Tells the owner, after too many crashes in a row. */
+  giveUp: (runtime: Runtime, job: Job) => Promise<Date | void>
+}
+
+/** Kept apart from its document, so that claims wake none of the owner's listeners. */
+export const jobRecordSchema = jobSchema.extend({
+  dueAt: instantSchema,
+  /** When the schedule last found it due. */
+  markedAt: instantSchema.optional(),
+  /** The deadline of the worker that holds it. */
+  claimedUntil: instantSchema.optional(),
+  /** Runs begun since the last one that ended well. */
+  attempts: countSchema.optional(),
+})
+export type JobRecord = z.infer<typeof jobRecordSchema>
+
+export function jobsOf(store: Store): CollectionReference<JobRecord> {
+  return privateCollection(store.db, "jobs", jobRecordSchema)
+}
+
+export function jobRef(store: Store, { uid, kind, targetId }: Job): DocumentReference<JobRecord> {
+  return jobsOf(store).doc(`${uid}.${kind}.${targetId}`)
+}
+
+/** Asks for a run at `dueAt`, along with the writer's other changes. A run in progress ends first. */
+export function requestJob(writer: Writer, store: Store, job: Job, dueAt: Date): void {
+  const { uid, kind, targetId } = job
+  const record: JobRecord = { uid, kind, targetId, dueAt: dueAt.toISOString() }
+  writer.set(jobRef(store, job), record, { merge: true })
+}

@@ -1,0 +1,44 @@
+import type { Allowances } from "@domain/account"
+import { Refusal } from "@domain/refusal"
+import { nextMidnight } from "@domain/utils/days"
+import { stableId } from "../hashing"
+import type { Runtime } from "../runtime"
+import { readActiveAccount } from "../store/activeAccount"
+import { countUse, refundUse } from "./counters"
+
+type DailyAllowance = Exclude<keyof Allowances, "projects">
+
+/** What a new account gets. The operator changes them in its document. */
+export const STARTING_ALLOWANCES: Allowances = {
+  projects: 5,
+  modelCallsPerDay: 300,
+  transcriptionsPerDay: 100,
+}
+
+export function allowanceUsedUp(allowance: keyof Allowances, limit: number): Refusal {
+  const message = `The allowance ${allowance} of ${limit} is used up`
+  return new Refusal(message, { reason: "allowance", allowance, limit })
+}
+
+/** Counts one call against a daily allowance. The day turns at midnight UTC. */
+export async function spendAllowance(
+  runtime: Runtime,
+  uid: string,
+  allowance: DailyAllowance,
+): Promise<void> {
+  const account = await readActiveAccount(runtime.store, uid)
+  const most = account?.allowances[allowance] ?? 0
+  await countUse(runtime, stableId(uid, allowance), {
+    most,
+    until: nextMidnight(runtime.now(), "UTC"),
+    refusal: allowanceUsedUp(allowance, most),
+  })
+}
+
+export function refundAllowance(
+  runtime: Runtime,
+  uid: string,
+  allowance: DailyAllowance,
+): Promise<void> {
+  return refundUse(runtime, stableId(uid, allowance))
+}

@@ -1,0 +1,19 @@
+import type { Texts } from "../en"
+
+export const drafts: Texts["drafts"] = {
+  // Without an article, so that a name fits every grammatical case.
+  name: {
+    reply: (author) => `Antwort an ${author}`,
+    titled: (title) => `„${title}“`,
+    untitled: "Beitrag",
+  },
+  event: {
+    review: (name) => `${name} prüfen`,
+    postByHand: (name, channel) => `${name} auf ${channel} posten`,
+    failed: (name, channel) => `Nicht auf ${channel} veröffentlicht: ${name}`,
+    unconfirmed: (name, channel) => `Auf ${channel} nachsehen: ${name}`,
+    published: (name, channel) => `${name} auf ${channel} veröffentlicht`,
+    delayed: (name, channel) =>
+      `${name} konnte noch nicht an ${channel} gesendet werden. Ich versuche es weiter.`,
+  },
+}

@@ -1,0 +1,10 @@
+import type { Texts } from "../en"
+
+export const model: Texts["model"] = {
+  faulty: "Das Sprachmodell hat nichts Brauchbares geliefert.",
+  crash: "Auf dem Server ist etwas schiefgegangen.",
+  down: "Das Sprachmodell ist nicht erreichbar.",
+  allowance: (limit) => `Dein Tageskontingent an Modellaufrufen (${limit}) ist aufgebraucht.`,
+  notConfigured: (setting) => `Auf dem Server fehlt die Einstellung ${setting}.`,
+  willRetry: "Ich versuche es später wieder.",
+}

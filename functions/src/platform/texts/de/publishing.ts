@@ -1,0 +1,27 @@
+import type { Texts } from "../en"
+
+export const publishing: Texts["publishing"] = {
+  channelSays: (words) => `Die Begründung: „${words}“`,
+  failure: {
+    stopped: "Von dir gestoppt",
+    unconfirmed: (channel) =>
+      `Wir konnten nicht bestätigen, dass der Beitrag erschienen ist. Sieh auf ${channel} nach, bevor du ihn noch einmal sendest.`,
+    tooLate: (channel) =>
+      `Der Beitrag konnte einen ganzen Tag lang nicht an ${channel} gesendet werden und ist vielleicht nicht mehr aktuell.`,
+    token: (channel) =>
+      `${channel} akzeptiert die Zugangsdaten nicht mehr. Verbinde den Kanal im Web neu.`,
+    rejected: (channel) => `${channel} hat den Beitrag abgelehnt.`,
+    blocked: (channel) =>
+      `Die Adresse von ${channel} ist keine öffentliche https-Adresse mehr. Verbinde den Kanal im Web neu.`,
+    channelRemoved: (channel) =>
+      `Der Kanal ${channel} wurde entfernt, bevor der Beitrag erschienen ist.`,
+    accountChanged: (channel) =>
+      `${channel} ist inzwischen mit einem anderen Konto verbunden. Dafür gilt deine Freigabe nicht.`,
+    pictureChanged: "Ein Bild auf deiner Website hat sich seit dem Entwurf geändert.",
+    pictureGone: "Ein Bild lässt sich nicht mehr von deiner Website laden.",
+    sourceChanged:
+      "Der Beitrag, auf den du antwortest, wurde inzwischen bearbeitet. Lies ihn noch einmal.",
+    sourceGone: "Den Beitrag, auf den du antwortest, gibt es nicht mehr.",
+    crashed: "Bei Nodpost ist mehrmals ein Fehler aufgetreten. Der Beitrag wurde nicht gesendet.",
+  },
+}

@@ -1,0 +1,16 @@
+export const drafts = {
+  name: {
+    reply: (author: string) => `the reply to ${author}`,
+    titled: (title: string) => `“${title}”`,
+    untitled: "the post",
+  },
+  event: {
+    review: (name: string) => `Review ${name}`,
+    postByHand: (name: string, channel: string) => `Post ${name} on ${channel}`,
+    failed: (name: string, channel: string) => `Not published on ${channel}: ${name}`,
+    unconfirmed: (name: string, channel: string) => `Check ${channel} for ${name}`,
+    published: (name: string, channel: string) => `Published ${name} on ${channel}`,
+    delayed: (name: string, channel: string) =>
+      `Couldn't send ${name} to ${channel} yet. I'll keep trying.`,
+  },
+}

@@ -1,0 +1,8 @@
+export const model = {
+  faulty: "The language model gave nothing usable.",
+  crash: "Something went wrong on the server.",
+  down: "The language model can't be reached.",
+  allowance: (limit: number) => `Your daily allowance of model calls (${limit}) is used up.`,
+  notConfigured: (setting: string) => `The server lacks the setting ${setting}.`,
+  willRetry: "I'll try again later.",
+}

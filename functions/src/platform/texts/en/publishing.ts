@@ -1,0 +1,24 @@
+export const publishing = {
+  channelSays: (words: string) => `It says: “${words}”`,
+  failure: {
+    stopped: "Stopped by you",
+    unconfirmed: (channel: string) =>
+      `We could not confirm that the post went out. Check ${channel} before you send it again.`,
+    tooLate: (channel: string) =>
+      `The post could not be sent to ${channel} for a whole day, and may be out of date by now.`,
+    token: (channel: string) =>
+      `${channel} no longer accepts the credentials. Reconnect the channel on the web.`,
+    rejected: (channel: string) => `${channel} rejected the post.`,
+    blocked: (channel: string) =>
+      `The address of ${channel} is no longer a public https address. Reconnect the channel on the web.`,
+    channelRemoved: (channel: string) =>
+      `The channel ${channel} was removed before the post went out.`,
+    accountChanged: (channel: string) =>
+      `${channel} is now connected to another account, which your approval doesn't cover.`,
+    pictureChanged: "A picture on your website has changed since the draft was made.",
+    pictureGone: "A picture can no longer be loaded from your website.",
+    sourceChanged: "The post that you are replying to has been edited. Read it again.",
+    sourceGone: "The post that you are replying to is gone.",
+    crashed: "Nodpost ran into an error several times. The post was not sent.",
+  },
+}

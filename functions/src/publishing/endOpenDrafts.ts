@@ -1,0 +1,34 @@
+import { FieldValue } from "firebase-admin/firestore"
+import type { Channel } from "@domain/channel"
+import { UNDECIDED } from "@domain/draftStates"
+import type { Project } from "@domain/project"
+import { draftsOn } from "@functions/drafts/channelDrafts"
+import { refuseOnceSending, tryMoveDraft } from "@functions/drafts/moveDraft"
+import type { Runtime } from "@functions/platform/runtime"
+import { Outcomes } from "./outcomes"
+
+/**
+ * For a channel that is being removed: drops the unapproved drafts and fails the approved ones.
+ * One that is being sent is left to its job, which alone can tell whether it went out.
+ */
+export async function endOpenDrafts(
+  runtime: Runtime,
+  uid: string,
+  project: Project,
+  channel: Channel,
+): Promise<void> {
+  const failed = new Outcomes(runtime, uid, project).failed({ reason: "channelRemoved" })
+  const shape = draftsOn(channel, [...UNDECIDED, "approved"])
+  const drafts = await runtime.store.find(uid, "drafts", shape)
+  await Promise.all(
+    drafts.map(async ({ id }) => {
+      await tryMoveDraft(runtime, { uid }, id, "endRewrite")
+      // Without its topic, the agent doesn't take this drop for the owner's dislike.
+      await tryMoveDraft(runtime, { uid }, id, "drop", () => ({ topic: FieldValue.delete() }))
+      await tryMoveDraft(runtime, { uid }, id, "fail", (draft, batch) => {
+        refuseOnceSending(draft)
+        return failed(draft, batch)
+      })
+    }),
+  )
+}

@@ -1,0 +1,77 @@
+import { setTimeout as pause } from "node:timers/promises"
+import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { Draft } from "@domain/draft"
+import type { DraftMove } from "@domain/draftStates"
+import type { Project } from "@domain/project"
+import { type Connection, readConnection } from "@functions/channels/openChannel"
+import { type Change, tryChangeDraft } from "@functions/drafts/moveDraft"
+import type { Job } from "@functions/platform/jobs/job"
+import type { Runtime } from "@functions/platform/runtime"
+import { intactRow } from "@functions/platform/store/store"
+import { Outcomes } from "./outcomes"
+
+const PAUSES_BETWEEN_WRITES_MS = [50, 500, 2000, 8000]
+
+/** What the job does after a run. With `runAgain` it starts over at once, from the stored draft. */
+export type NextStep = "done" | "runAgain" | { runAt: Date }
+
+/** All that one run of the publish job works with. */
+export interface PublishContext {
+  runtime: Runtime
+  uid: string
+  /** The draft as this run found it. A write on that condition loses against Stop or a second run. */
+  read: DocumentSnapshot
+  draft: Draft
+  project: Project
+  /** Missing if the channel was removed. */
+  connection?: Connection
+  outcomes: Outcomes
+}
+
+/** Undefined, unless the draft is approved and still the server's to send. */
+export async function readPublishContext(
+  runtime: Runtime,
+  { uid, targetId }: Job,
+): Promise<PublishContext | undefined> {
+  const read = await runtime.store.doc(uid, "drafts", targetId).get()
+  const draft = intactRow("drafts", read)
+  if (draft?.status !== "approved" || draft.handedOverAt) return undefined
+
+  const [project, connection] = await Promise.all([
+    runtime.store.readIntact(uid, "projects", draft.projectId),
+    readConnection(runtime, uid, draft.channelId),
+  ])
+  if (!project) return undefined
+  const outcomes = new Outcomes(runtime, uid, project)
+  return { runtime, uid, read, draft, project, connection, outcomes }
+}
+
+/** Writes the change, unless the draft was written since this run read it. */
+export async function recordOutcome(
+  { runtime, read }: PublishContext,
+  change: Change,
+  move?: DraftMove,
+): Promise<NextStep> {
+  return (await tryChangeDraft(runtime, read, change, move)) ? "done" : "runAgain"
+}
+
+/** Records a channel's answer. Only this process knows it, so a write that fails is tried again. */
+export async function recordAnswer(
+  context: PublishContext,
+  change: Change,
+  move?: DraftMove,
+): Promise<NextStep> {
+  const pauses = [...PAUSES_BETWEEN_WRITES_MS]
+  let read: DocumentSnapshot | undefined
+  for (;;) {
+    try {
+      // Read once: a write that only seemed to fail must not be repeated on a later run's try.
+      read ??= await context.read.ref.get()
+      if (read.get("status") !== "approved") return "done"
+      return await recordOutcome({ ...context, read }, change, move)
+    } catch (error) {
+      if (pauses.length === 0) throw error
+      await pause(pauses.shift())
+    }
+  }
+}

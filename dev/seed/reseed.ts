@@ -11,7 +11,7 @@ export async function reseed(stack: Stack, language?: Language): Promise<void> {
   const collections = await store.db.listCollections()
   const documents = await Promise.all(collections.map((collection) => collection.listDocuments()))
   for (const document of documents.flat()) {
-    if (document.isEqual(addressRef(store, TEST_LOGIN.email))) continue
+    if (document.path === addressRef(store, TEST_LOGIN.email).path) continue
     const parts = document.path === `users/${uid}` ? await document.listCollections() : [document]
     for (const part of parts) if (part.id !== "devices") await store.db.recursiveDelete(part)
   }

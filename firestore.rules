@@ -18,7 +18,7 @@ service cloud.firestore {
       match /{collection}/{id} {
         allow read: if collection in [
           'projects', 'channels', 'drafts', 'tasks', 'planItems', 'stats', 'activity', 'messages',
-          'devices'
+          'devices', 'pictures', 'notes'
         ] && isOwner();
       }
 

@@ -5,6 +5,8 @@ export const allowancesSchema = z.object({
   projects: countSchema,
   modelCallsPerDay: countSchema,
   transcriptionsPerDay: countSchema,
+  /** Stored at one time. */
+  pictures: countSchema.default(500),
 })
 export type Allowances = z.infer<typeof allowancesSchema>
 

@@ -1,4 +1,6 @@
 import { z } from "zod"
+import { lengthRuleSchema } from "./lengthRule"
+import { placeSchema } from "./place"
 import { orUnknown } from "./utils/forwardCompatible"
 import { idSchema, instantSchema } from "./values"
 
@@ -60,17 +62,6 @@ export function needsToken(type: ChannelType): type is TypeWithToken {
 /** A community's drafts are of the kind `community`, a social channel's of the kind `post`. */
 export const audienceSchema = z.enum(["social", "community"])
 
-export const lengthRuleSchema = z.object({
-  limit: z.int().positive(),
-  /** Set where every link counts as this many characters and a mention's domain as none. */
-  linkLength: z.int().positive().optional(),
-})
-export type LengthRule = z.infer<typeof lengthRuleSchema>
-
-export const MASTODON_LENGTH: LengthRule = { limit: 500, linkLength: 23 }
-/** For channels that can't be asked for their limit. */
-export const PLAIN_LENGTH: LengthRule = { limit: 5000 }
-
 export const channelSchema = z.object({
   id: idSchema,
   projectId: idSchema,
@@ -83,6 +74,12 @@ export const channelSchema = z.object({
   /** The channel's public page. */
   url: z.string().optional(),
   lengthRule: lengthRuleSchema,
+  /** Where its posts appear. Without one, only its `lengthRule` applies. */
+  place: orUnknown(placeSchema).optional(),
+  /** The RSS or Atom feed in which a by-hand channel's questions are read. */
+  feed: z.string().optional(),
+  /** Marks the link in its profile, so that visitors are credited to the channel. */
+  linkTag: z.string().optional(),
   state: z.enum(["connected", "refused"]),
   /** When its access was last given and tried. */
   connectedAt: instantSchema.optional(),

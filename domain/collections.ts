@@ -4,6 +4,8 @@ import { channelSchema } from "./channel"
 import { deviceSchema } from "./device"
 import { draftSchema } from "./draft"
 import { messageSchema } from "./message"
+import { noteSchema } from "./note"
+import { pictureSchema } from "./picture"
 import { planItemSchema } from "./planItem"
 import { projectSchema } from "./project"
 import { statsSchema } from "./stats"
@@ -21,6 +23,8 @@ export const COLLECTIONS = {
   activity: activitySchema,
   messages: messageSchema,
   devices: deviceSchema,
+  pictures: pictureSchema,
+  notes: noteSchema,
 }
 export type CollectionName = keyof typeof COLLECTIONS
 export type Row<Name extends CollectionName> = z.output<(typeof COLLECTIONS)[Name]>

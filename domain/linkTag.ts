@@ -14,3 +14,15 @@ export function isOnWebsite(page: URL, website: string): boolean {
 export function linkTagOf(page: URL): string | undefined {
   return page.searchParams.get(LINK_TAG_PARAMETER)?.match(/^[\w-]{1,40}$/)?.[0]
 }
+
+/** Gives a text's tagged links another draft's tag. */
+export function withLinkTag(text: string, linkTag: string | undefined): string {
+  const tagged = new RegExp(`(?<=[?&]${LINK_TAG_PARAMETER}=)[\\w-]+`, "g")
+  return linkTag ? text.replace(tagged, linkTag) : text
+}
+
+export function taggedLink(address: string, linkTag: string): string {
+  const url = new URL(address)
+  url.searchParams.set(LINK_TAG_PARAMETER, linkTag)
+  return url.href
+}

@@ -60,6 +60,20 @@ export const LISTS = {
     order: ["postedAt", "desc"],
     limit,
   })),
+  unpublished: list("drafts", paged, ({ scope, limit }) => ({
+    filters: within(scope, ["dismissed", "==", false]),
+    order: ["updatedAt", "desc"],
+    limit,
+  })),
+  story: list("drafts", z.object({ id: idSchema }), ({ id }) => ({
+    filters: [["storyId", "==", id]],
+  })),
+  notes: list("notes", scoped, ({ scope }) => ({ filters: within(scope) })),
+  pictures: list("pictures", paged, ({ scope, limit }) => ({
+    filters: within(scope),
+    order: ["createdAt", "desc"],
+    limit,
+  })),
   newestDrafts: list("drafts", none, () => ({ order: ["createdAt", "desc"], limit: PAGE_SIZE })),
   draft: list("drafts", z.object({ id: idSchema }), ({ id }) => ({ filters: [["id", "==", id]] })),
   task: list("tasks", z.object({ id: idSchema }), ({ id }) => ({ filters: [["id", "==", id]] })),

@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { mediaSchema } from "./picture"
 import { knownEntries } from "./utils/forwardCompatible"
 import { idSchema, instantSchema, languageSchema, translationsSchema } from "./values"
 
@@ -36,7 +37,11 @@ export const messageSchema = z.object({
   cards: knownEntries(cardSchema),
   sentAt: instantSchema,
   state: z.enum(["sending", "sent", "failed"]),
-  /** These three are on the owner's messages only. */
+  /** On the agent's messages: what the server noted from the owner's, in its own words. */
+  noted: z.array(z.object({ noteId: idSchema, summary: z.string() })).optional(),
+  /** The rest are on the owner's messages only. */
+  mediaUrls: z.array(z.string()).optional(),
+  media: z.array(mediaSchema).optional(),
   answer: answerProgressSchema.optional(),
   locale: languageSchema.optional(),
   timeZone: z.string().optional(),

@@ -10,6 +10,8 @@ export const planItemSchema = z.object({
   date: daySchema,
   time: clockSchema,
   at: instantSchema,
+  /** A story has one item for each of its channels. See `storyIdOf`. */
+  storyId: idSchema.optional(),
   channel: z.string(),
   channelId: idSchema.optional(),
   title: z.string(),

@@ -1,4 +1,4 @@
-import { MASTODON_LENGTH, PLAIN_LENGTH } from "./channel"
+import { MASTODON_LENGTH, PLAIN_LENGTH } from "./lengthRule"
 import { LINK, MENTION, postLength, textProblem } from "./postLength"
 
 const onMastodon = (text: string) => postLength(text, MASTODON_LENGTH)

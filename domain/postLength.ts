@@ -1,5 +1,6 @@
-import { countGraphemes } from "unicode-segmenter/grapheme"
-import type { LengthRule } from "./channel"
+import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme"
+import type { LengthRule } from "./lengthRule"
+import { sum } from "./utils/sum"
 
 const WORD = String.raw`[\p{L}\p{M}\p{N}_]`
 const LABEL = `(?:${WORD}|-)+`
@@ -26,18 +27,21 @@ export const MENTION = new RegExp(
 /** Mastodon counts any other link in full: one to an IP address, say, or with a user name. */
 const TO_A_DOMAIN = /^https?:\/\/[^/?@]+\.(?:\p{L}{2,}|xn--[\w-]+)(?::\d+)?(?:[/?]|$)/iu
 const LONGEST_LINK = 4096
+/** All but the four ranges to which twitter-text gives a single weight. */
+const WIDE = /[^\0-\u10ff\u2000-\u200d\u2010-\u201f\u2032-\u2037]/
 
 export function withoutMentionDomains(text: string): string {
   return text.replace(MENTION, "$1")
 }
 
 /** The length as the channel counts it. */
-export function postLength(text: string, { linkLength }: LengthRule): number {
+export function postLength(text: string, { linkLength, wideLength }: LengthRule): number {
   if (linkLength === undefined) return countGraphemes(text)
   const shortened = text.replace(LINK, (link) =>
     link.length <= LONGEST_LINK && TO_A_DOMAIN.test(link) ? "x".repeat(linkLength) : link,
   )
-  return countGraphemes(withoutMentionDomains(shortened))
+  if (wideLength === undefined) return countGraphemes(withoutMentionDomains(shortened))
+  return sum([...splitGraphemes(shortened)], (character) => (WIDE.test(character) ? wideLength : 1))
 }
 
 export function textProblem(text: string, rule: LengthRule): "emptyText" | "tooLong" | undefined {

@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { agentReportSchema, strategySchema } from "./strategy"
-import { idSchema, instantSchema, languageSchema } from "./values"
+import { colorSchema, idSchema, instantSchema, languageSchema } from "./values"
 
 export const projectSchema = z.object({
   id: idSchema,
@@ -12,6 +12,11 @@ export const projectSchema = z.object({
   language: languageSchema,
   timeZone: z.string(),
   website: z.string().optional(),
+  /** The ground of its posters. */
+  color: colorSchema.optional(),
+  /** ISO 3166 codes, such as `DE` and `SN`, for its holidays. */
+  country: z.string().optional(),
+  region: z.string().optional(),
   /** Public: it stands in the visitor snippet. */
   siteKey: idSchema,
   strategy: strategySchema.optional(),

@@ -4,7 +4,7 @@ import { draftStatusSchema } from "./draft"
 
 /** Why the server refuses a call, and the callable error code that each reason travels under. */
 export const REFUSAL_CODES = {
-  /** With `field`. */
+  /** With `field`, and often a `cause`. */
   invalid: "invalid-argument",
   emptyText: "invalid-argument",
   /** With `field` and `limit`. */
@@ -21,6 +21,11 @@ export const REFUSAL_CODES = {
   changed: "aborted",
   /** It is too late to stop the post. */
   sending: "aborted",
+  /** Its time has passed. The app asks, and calls again with `now`. */
+  late: "failed-precondition",
+  /** Its place takes no post without a picture. */
+  pictureNeeded: "failed-precondition",
+  /** With `waitSeconds`. */
   tooManyTries: "resource-exhausted",
   /** With `allowance` and `limit`. */
   allowance: "resource-exhausted",
@@ -30,14 +35,35 @@ export const REFUSAL_CODES = {
 } as const
 type RefusalReason = keyof typeof REFUSAL_CODES
 
-const CHANNEL_CAUSES = ["blocked", "unreachable", "notMastodon", "token", "scope"] as const
+const CHANNEL_CAUSES = [
+  "blocked",
+  "unreachable",
+  "notMastodon",
+  "token",
+  "scope",
+  "noFeed",
+] as const
+const INPUT_CAUSES = [
+  "timePassed",
+  "timeTooFar",
+  "notAPicture",
+  "damagedPicture",
+  "pictureTooLarge",
+  "unreadableWebsite",
+] as const
+
+export type ChannelCause = (typeof CHANNEL_CAUSES)[number]
 
 export const refusalDetailsSchema = z.object({
   reason: z.enum(Object.keys(REFUSAL_CODES) as RefusalReason[]),
   field: z.string().optional(),
   limit: z.number().optional(),
   status: draftStatusSchema.optional(),
-  cause: z.enum(CHANNEL_CAUSES).optional(),
+  cause: z
+    .enum([...CHANNEL_CAUSES, ...INPUT_CAUSES])
+    .optional()
+    .catch(undefined),
+  waitSeconds: z.number().optional(),
   allowance: allowancesSchema.keyof().optional(),
   setting: z.string().optional(),
 })

@@ -1,4 +1,11 @@
-export const SITE_PAGES = ["account", "project", "channels", "strategy"] as const
+export const SITE_PAGES = [
+  "account",
+  "project",
+  "channels",
+  "strategy",
+  "notes",
+  "pictures",
+] as const
 export type SitePage = (typeof SITE_PAGES)[number]
 
 /** The page stands in the fragment, so that any static web server can serve the site. */

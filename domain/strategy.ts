@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { knownEntries } from "./utils/forwardCompatible"
+import { knownEntries, orUnknown } from "./utils/forwardCompatible"
 import { clockSchema, idSchema, translationsSchema } from "./values"
 
 const phrase = (max: number): z.ZodString => z.string().trim().min(1).max(max)
@@ -17,7 +17,7 @@ export const STRATEGY_LIMITS = {
   audience: { length: 300 },
   tone: { length: 200 },
   topics: { length: 80, count: 12 },
-  facts: { length: 200, count: 20 },
+  facts: { length: 200, count: 200 },
   hashtags: { length: 50, count: 8 },
 } as const
 const { audience, tone, topics, facts, hashtags } = STRATEGY_LIMITS
@@ -47,6 +47,22 @@ const lessonSchema = translationsSchema.extend({
 })
 export type Lesson = z.infer<typeof lessonSchema>
 
+const factOriginSchema = z.object({
+  origin: orUnknown(z.enum(["owner", "description", "website"])),
+  /** The website's page. */
+  url: z.string().optional(),
+})
+export type FactOrigin = z.infer<typeof factOriginSchema>
+
+/** A fact or a note of the owner's with which a source disagrees. */
+const factConflictSchema = factOriginSchema.extend({
+  id: idSchema,
+  ownText: z.string(),
+  noteId: idSchema.optional(),
+  sourceText: z.string(),
+})
+export type FactConflict = z.infer<typeof factConflictSchema>
+
 /** What the owner can see of the agent's work on a project. */
 export const agentReportSchema = z.object({
   step: z
@@ -59,5 +75,8 @@ export const agentReportSchema = z.object({
   /** The parts of the strategy that the owner edited, which the agent never changes. */
   ownerSet: knownEntries(strategySchema.keyof()).default([]),
   lessons: z.array(lessonSchema).default([]),
+  /** In the order of the strategy's `facts`. */
+  factOrigins: z.array(factOriginSchema).default([]),
+  factConflicts: z.array(factConflictSchema).default([]),
 })
 export type AgentReport = z.infer<typeof agentReportSchema>

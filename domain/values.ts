@@ -8,6 +8,11 @@ export const instantSchema = z.iso.datetime()
 export const daySchema = z.iso.date()
 /** A time of day, `HH:mm`. */
 export const clockSchema = z.iso.time({ precision: -1 })
+export const colorSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^#[\da-f]{6}$/)
 export const countSchema = z.int().min(0)
 
 export const LANGUAGES = ["de", "en"] as const

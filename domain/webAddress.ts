@@ -12,3 +12,10 @@ export const webAddressSchema = z
   .transform((address) => new URL(address))
   .refine((url) => !url.username && !url.password, "An address holds no name or password")
   .transform((url) => url.href)
+
+/** A blank field means none. */
+export const optionalAddressSchema = z
+  .string()
+  .transform((typed) => typed.trim() || undefined)
+  .pipe(webAddressSchema.optional())
+  .optional()

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { emailSchema, languageSchema } from "../values"
+import { emailSchema, languageSchema, timeZoneSchema } from "../values"
 import { done } from "./common"
 
 export const CODE_LENGTH = 6
@@ -20,6 +20,8 @@ export const openOperations = {
       email: emailSchema,
       locale: languageSchema.optional(),
       signUp: z.boolean().optional(),
+      /** The mail then says that the code deletes the account. */
+      purpose: z.literal("deleteAccount").optional(),
     }),
     result: done,
   },
@@ -36,10 +38,30 @@ export const accountOperations = {
       /** Whether a push gateway announces new drafts. */
       pushes: z.boolean(),
       ownServer: z.boolean(),
+      /** Whether this owner gets the daily mail. */
+      dailyMail: z.boolean().optional(),
     }),
   },
   setPassword: {
     input: z.strictObject({ password: z.string().min(SHORTEST_PASSWORD).max(LONGEST_PASSWORD) }),
+    result: done,
+  },
+  signOutEverywhere: { input: z.strictObject({}), result: done },
+  /** One page of the account's documents, by collection. */
+  exportAccount: {
+    input: z.strictObject({ cursor: z.string().max(500).optional() }),
+    result: z.object({
+      account: z.looseObject({}),
+      collections: z.record(z.string(), z.array(z.looseObject({}))),
+      cursor: z.string().optional(),
+    }),
+  },
+  setDailyMail: {
+    input: z.strictObject({
+      enabled: z.boolean(),
+      locale: languageSchema,
+      timeZone: timeZoneSchema,
+    }),
     result: done,
   },
   deleteAccount: { input: z.strictObject({ code: codeSchema }), result: done },

@@ -1,7 +1,8 @@
 import { z } from "zod"
 import { audienceSchema, channelTypeSchema } from "../channel"
+import { placeSchema } from "../place"
 import { idSchema } from "../values"
-import { webAddressSchema } from "../webAddress"
+import { optionalAddressSchema, webAddressSchema } from "../webAddress"
 import { done } from "./common"
 
 export const channelOperations = {
@@ -10,10 +11,16 @@ export const channelOperations = {
       projectId: idSchema,
       /** Given to reconnect a channel, which keeps its history. */
       channelId: idSchema.optional(),
+      /** Becomes a new channel's id, so that a repeated call adds no second one. */
+      id: z.guid().optional(),
       type: channelTypeSchema,
       name: z.string().trim().min(1).max(60),
       audience: audienceSchema.optional(),
-      address: webAddressSchema.optional(),
+      place: placeSchema.optional(),
+      /** For a by-hand channel, its link. */
+      address: optionalAddressSchema,
+      /** A feed, or a page that names one, for a by-hand channel to watch. Blank ends the watch. */
+      feed: z.literal("").or(webAddressSchema).optional(),
       /** Mastodon's access token, or a webhook's signing secret. */
       token: z.string().trim().max(1000).optional(),
     }),

@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { idSchema, languageSchema, timeZoneSchema } from "../values"
-import { done } from "./common"
+import { done, pictureIdsSchema } from "./common"
 
 export const LONGEST_MESSAGE = 4000
 export const LARGEST_AUDIO_BYTES = 4 * 1024 * 1024
@@ -33,6 +33,9 @@ export const chatOperations = {
       text: z.string().trim().min(1).max(LONGEST_MESSAGE),
       locale: languageSchema,
       timeZone: timeZoneSchema,
+      pictureIds: pictureIdsSchema.optional(),
+      /** The task whose question this answers. */
+      questionId: idSchema.optional(),
     }),
     result: done,
   },

@@ -3,6 +3,8 @@ import { accountOperations, openOperations } from "./accounts"
 import { channelOperations } from "./channels"
 import { chatOperations } from "./chat"
 import { draftOperations } from "./drafts"
+import { pictureOperations } from "./pictures"
+import { planOperations } from "./plan"
 import { projectOperations } from "./projects"
 import { strategyOperations } from "./strategy"
 
@@ -17,6 +19,8 @@ export const OPERATIONS = {
   ...channelOperations,
   ...draftOperations,
   ...chatOperations,
+  ...planOperations,
+  ...pictureOperations,
 }
 
 type Operations = typeof OPERATIONS

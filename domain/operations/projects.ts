@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { idSchema, languageSchema, timeZoneSchema } from "../values"
+import { colorSchema, idSchema, languageSchema, timeZoneSchema } from "../values"
 import { webAddressSchema } from "../webAddress"
 import { done } from "./common"
 
@@ -22,8 +22,29 @@ export const projectOperations = {
       language: languageSchema,
       timeZone: timeZoneSchema,
       website: websiteSchema.optional(),
+      /** These three stay as they are when left out. A blank `region` removes it. */
+      color: colorSchema.optional(),
+      country: z.string().trim().toUpperCase().length(2).optional(),
+      region: z.string().trim().toUpperCase().max(10).optional(),
     }),
     result: z.object({ projectId: idSchema }),
+  },
+  previewWebsite: {
+    input: z.strictObject({ website: webAddressSchema }),
+    result: z.object({
+      name: z.string(),
+      description: z.string(),
+      language: languageSchema,
+      color: colorSchema.optional(),
+    }),
+  },
+  /** The countries whose holidays are known, and one country's regions: names by code. */
+  listRegions: {
+    input: z.strictObject({ locale: languageSchema, country: z.string().max(2).optional() }),
+    result: z.object({
+      countries: z.record(z.string(), z.string()),
+      regions: z.record(z.string(), z.string()),
+    }),
   },
   setProjectActive: {
     input: z.strictObject({ projectId: idSchema, active: z.boolean() }),

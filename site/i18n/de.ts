@@ -1,7 +1,14 @@
 import type { en } from "./en"
 
 export const de: typeof en = {
-  pages: { account: "Konto", project: "Projekt", channels: "Kanäle", strategy: "Strategie" },
+  pages: {
+    account: "Konto",
+    project: "Projekt",
+    channels: "Kanäle",
+    strategy: "Strategie",
+    notes: "Notizen",
+    pictures: "Bilder",
+  },
   form: {
     save: "Speichern",
     saved: "Gespeichert",

@@ -1,5 +1,12 @@
 export const en = {
-  pages: { account: "Account", project: "Project", channels: "Channels", strategy: "Strategy" },
+  pages: {
+    account: "Account",
+    project: "Project",
+    channels: "Channels",
+    strategy: "Strategy",
+    notes: "Notes",
+    pictures: "Pictures",
+  },
   form: {
     save: "Save",
     saved: "Saved",

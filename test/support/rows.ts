@@ -1,7 +1,7 @@
-import { accountSchema } from "@domain/account"
-import { MASTODON_LENGTH } from "@domain/channel"
-import { COLLECTIONS } from "@domain/collections"
 import type { z } from "zod"
+import { accountSchema } from "@domain/account"
+import { COLLECTIONS } from "@domain/collections"
+import { MASTODON_LENGTH } from "@domain/lengthRule"
 
 /** A Thursday, 09:00 in Berlin. */
 export const NOW = "2027-01-07T08:00:00.000Z"

@@ -13,7 +13,7 @@ export interface Seen {
   text?: string
 }
 
-export type Decided = Outcome<{ goesOutAt?: string }>
+export type Decided = Outcome<{ goesOutAt?: string; skipped?: string[] }>
 
 function callOperation(server: Server, seen: Seen, decision: Decision): Promise<Decided> {
   switch (decision.move) {

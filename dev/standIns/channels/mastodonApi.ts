@@ -1,7 +1,7 @@
 import express, { type Request, type Response, type Router } from "express"
 import { Response as Body } from "undici"
 import { z } from "zod"
-import type { LengthRule } from "@domain/channel"
+import type { LengthRule } from "@domain/lengthRule"
 import { textProblem } from "@domain/postLength"
 import type { Faults } from "./faults"
 import { accountEntity, holds, statusEntity } from "./mastodonEntities"

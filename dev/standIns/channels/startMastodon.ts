@@ -1,5 +1,5 @@
 import express from "express"
-import { MASTODON_LENGTH } from "@domain/channel"
+import { MASTODON_LENGTH } from "@domain/lengthRule"
 import { listen, type ListenOptions } from "../listen"
 import { Faults } from "./faults"
 import { mastodonApi } from "./mastodonApi"

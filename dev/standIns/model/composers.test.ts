@@ -1,4 +1,4 @@
-import { MASTODON_LENGTH } from "@domain/channel"
+import { MASTODON_LENGTH } from "@domain/lengthRule"
 import { nextTopics } from "@functions/agent/planning/topics"
 import { checkText } from "@functions/agent/writing/checkText"
 import { composeIdeas } from "./composeIdeas"

@@ -1,4 +1,4 @@
-import { PLAIN_LENGTH } from "@domain/channel"
+import { PLAIN_LENGTH } from "@domain/lengthRule"
 import { type ChannelDriver, NOTHING_TO_READ } from "./driver/driver"
 
 /** The owner posts by hand, as whoever they like. The address is only a link, and never fetched. */

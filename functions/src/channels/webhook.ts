@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { Webhook } from "standardwebhooks"
 import { z } from "zod"
-import { PLAIN_LENGTH } from "@domain/channel"
+import { PLAIN_LENGTH } from "@domain/lengthRule"
 import { Refusal } from "@domain/refusal"
 import { stableId } from "@functions/platform/hashing"
 import { causeOf, channelRefused, requireAccess } from "./driver/connectRefusals"

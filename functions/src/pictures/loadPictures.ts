@@ -8,7 +8,7 @@ const LARGEST_PICTURE = 8 * MEGABYTE
 /** What both the phones and Mastodon can show. */
 const MEDIA_TYPE = /^image\/(jpeg|png|gif|webp)\b/
 
-export interface Picture {
+export interface LoadedPicture {
   url: string
   alt: string
   mediaType: string
@@ -16,7 +16,7 @@ export interface Picture {
   content: Buffer
 }
 
-export type PictureLink = Pick<Picture, "url" | "alt">
+export type PictureLink = Pick<LoadedPicture, "url" | "alt">
 
 export function pictureLinks({ mediaUrls, media }: Draft): PictureLink[] {
   return mediaUrls.map((url, index) => ({ url, alt: media[index]?.alt ?? "" }))
@@ -26,7 +26,7 @@ export function pictureLinks({ mediaUrls, media }: Draft): PictureLink[] {
 export async function loadAvailablePictures(
   runtime: Runtime,
   links: PictureLink[],
-): Promise<Picture[]> {
+): Promise<LoadedPicture[]> {
   const loaded = await Promise.all(
     links.slice(0, MOST_PICTURES).map((link) => loadPicture(runtime, link)),
   )
@@ -37,7 +37,7 @@ export async function loadAvailablePictures(
 export async function loadPicture(
   runtime: Runtime,
   { url, alt }: PictureLink,
-): Promise<Picture | "gone" | "unavailable"> {
+): Promise<LoadedPicture | "gone" | "unavailable"> {
   const answer = await guardedFetch(runtime, url, { maxBytes: LARGEST_PICTURE }).catch(
     (error: unknown) => {
       if (!(error instanceof FetchFailure)) throw error

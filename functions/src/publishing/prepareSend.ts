@@ -2,7 +2,7 @@ import type { Channel } from "@domain/channel"
 import type { Draft } from "@domain/draft"
 import type { Receipt } from "@functions/channels/driver/driver"
 import { catchChannelProblem, ChannelProblem } from "@functions/channels/driver/problem"
-import { loadPicture, type Picture, pictureLinks } from "@functions/pictures/loadPictures"
+import { type LoadedPicture, loadPicture, pictureLinks } from "@functions/pictures/loadPictures"
 import type { Runtime } from "@functions/platform/runtime"
 import type { PublishContext } from "./publishContext"
 
@@ -39,7 +39,7 @@ async function prepareOrThrow({
 }
 
 /** Each picture must have the content that it had when the draft was made. */
-function loadApprovedPictures(runtime: Runtime, draft: Draft): Promise<Picture[]> {
+function loadApprovedPictures(runtime: Runtime, draft: Draft): Promise<LoadedPicture[]> {
   return Promise.all(
     pictureLinks(draft).map(async (link, index) => {
       const picture = await loadPicture(runtime, link)

@@ -31,7 +31,7 @@ export function ChannelForm({ projectId, type, channel, onDone }: ChannelFormPro
   const [offeredToken] = useState(tokenFrom === "nodpost" && !channel ? newSigningSecret : "")
 
   function explain({ reason, cause, field, limit }: RefusalDetails): string | undefined {
-    if (cause) return t(`channels.cause.${cause}`)
+    if (cause) return t(`channels.cause.${cause}`, cause)
     if (field === "channels") return t("channels.tooMany", { limit })
     if (reason !== "invalid" || !needsToken(type)) return undefined
     return field === "token" ? t(`channels.badToken.${type}`) : t("form.notAnAddress")

@@ -1,5 +1,5 @@
-import type { LengthRule } from "@domain/channel"
 import type { DraftKind } from "@domain/draft"
+import type { LengthRule } from "@domain/lengthRule"
 import type { Project } from "@domain/project"
 import type { Language } from "@domain/values"
 import { LANGUAGE_NAMES } from "@functions/drafts/text/language"

@@ -1,4 +1,4 @@
-import { MASTODON_LENGTH } from "@domain/channel"
+import { MASTODON_LENGTH } from "@domain/lengthRule"
 import { checkText } from "./checkText"
 
 const check = (text, rules = {}) =>

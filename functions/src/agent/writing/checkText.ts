@@ -1,5 +1,5 @@
-import type { LengthRule } from "@domain/channel"
 import type { Flag } from "@domain/draft"
+import type { LengthRule } from "@domain/lengthRule"
 import { postLength } from "@domain/postLength"
 import type { Language } from "@domain/values"
 import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"

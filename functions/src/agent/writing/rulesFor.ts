@@ -1,4 +1,4 @@
-import type { LengthRule } from "@domain/channel"
+import type { LengthRule } from "@domain/lengthRule"
 import type { Project } from "@domain/project"
 import { stableId } from "@functions/platform/hashing"
 import type { Preferences } from "../learning/preferences"

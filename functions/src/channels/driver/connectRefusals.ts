@@ -1,23 +1,22 @@
-import { Refusal, type RefusalDetails } from "@domain/refusal"
+import { type ChannelCause, Refusal } from "@domain/refusal"
 import type { Access } from "./driver"
 import type { ChannelProblem } from "./problem"
 
-type Cause = NonNullable<RefusalDetails["cause"]>
-
-const CAUSES: Record<Cause, { field: keyof Access; message: string }> = {
+const CAUSES: Record<ChannelCause, { field: string; message: string }> = {
   blocked: { field: "address", message: "The address is not a public https address" },
   unreachable: { field: "address", message: "The address doesn't answer, or with an error" },
   notMastodon: { field: "address", message: "The server doesn't speak Mastodon's API" },
+  noFeed: { field: "feed", message: "No RSS or Atom feed was found at this address" },
   token: { field: "token", message: "The channel refused the token" },
   scope: { field: "token", message: "The token lacks the right to read or to write" },
 }
 
-export function channelRefused(cause: Cause): Refusal {
+export function channelRefused(cause: ChannelCause): Refusal {
   const { field, message } = CAUSES[cause]
   return new Refusal(message, { reason: "channelRefused", field, cause })
 }
 
-export function causeOf({ kind }: ChannelProblem): Cause {
+export function causeOf({ kind }: ChannelProblem): ChannelCause {
   return kind === "blocked" || kind === "token" ? kind : "unreachable"
 }
 

@@ -1,7 +1,7 @@
 import type { Channel } from "@domain/channel"
 import type { Draft, SourcePost } from "@domain/draft"
 import type { Language } from "@domain/values"
-import type { Picture } from "@functions/pictures/loadPictures"
+import type { LoadedPicture } from "@functions/pictures/loadPictures"
 import type { Runtime } from "@functions/platform/runtime"
 
 /** What the owner typed to connect a channel. */
@@ -12,13 +12,14 @@ export interface Access {
 
 export interface OutgoingPost extends Pick<Draft, "id" | "kind" | "text" | "sourcePost"> {
   language: Language
-  pictures: Picture[]
+  pictures: LoadedPicture[]
 }
 
 export type Receipt = Pick<Draft, "remoteId" | "postUrl">
 
 /** Somebody's post, as plain text. `author` is the `@handle` that a reply must hold. */
-export interface FoundPost extends Required<SourcePost> {
+export interface FoundPost extends SourcePost {
+  id: string
   bot: boolean
   /** The author's profile says `#nobot`. */
   nobot: boolean

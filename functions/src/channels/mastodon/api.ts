@@ -1,7 +1,7 @@
 import { FormData } from "undici"
 import type { z } from "zod"
 import { MINUTE_MS } from "@domain/utils/days"
-import type { Picture } from "@functions/pictures/loadPictures"
+import type { LoadedPicture } from "@functions/pictures/loadPictures"
 import type { FetchOptions } from "@functions/platform/http/guardedFetch"
 import type { Access, ChannelDependencies } from "../driver/driver"
 import { ChannelProblem } from "../driver/problem"
@@ -43,7 +43,7 @@ export class MastodonApi {
     return this.request(path, schema, { method: "POST", headers, body: JSON.stringify(fields) })
   }
 
-  upload<Answer>(path: string, schema: z.ZodType<Answer>, picture: Picture): Promise<Answer> {
+  upload<Answer>(path: string, schema: z.ZodType<Answer>, picture: LoadedPicture): Promise<Answer> {
     const { content, mediaType, sha256, alt } = picture
     const file = new Blob([new Uint8Array(content)], { type: mediaType })
     const body = new FormData()

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { type LengthRule, MASTODON_LENGTH } from "@domain/channel"
+import { type LengthRule, MASTODON_LENGTH } from "@domain/lengthRule"
 import type { Refusal } from "@domain/refusal"
 import { causeOf, channelRefused, requireAccess } from "../driver/connectRefusals"
 import type { Access, ChannelDependencies, Identity } from "../driver/driver"

@@ -4,7 +4,7 @@ import type { Draft, SourcePost } from "@domain/draft"
 import { withoutMentionDomains } from "@domain/postLength"
 import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
 import { knownEntries } from "@domain/utils/forwardCompatible"
-import type { Picture } from "@functions/pictures/loadPictures"
+import type { LoadedPicture } from "@functions/pictures/loadPictures"
 import type { OutgoingPost, Receipt } from "../driver/driver"
 import { catchChannelProblem, ChannelProblem } from "../driver/problem"
 import type { MastodonApi } from "./api"
@@ -88,7 +88,7 @@ async function findByUrl(api: MastodonApi, url: string): Promise<Status | undefi
   return found?.statuses.find((status) => status.url === url || status.uri === url)
 }
 
-async function upload(api: MastodonApi, picture: Picture): Promise<string> {
+async function upload(api: MastodonApi, picture: LoadedPicture): Promise<string> {
   let attachment = await api.upload("v2/media", attachmentSchema, picture)
   for (const milliseconds of PAUSES_WHILE_PROCESSING) {
     if (attachment.url) break

@@ -11,6 +11,11 @@ export const WORKERS: Record<JobKind, () => Promise<{ worker: Worker }>> = {
   replies: () => import("@functions/agent/repliesJob"),
   figures: () => import("@functions/figures/figuresJob"),
   answer: () => import("@functions/agent/chat/answerJob"),
+  recheck: () => import("@functions/drafts/recheckJob"),
+  write: () => import("@functions/agent/writeJob"),
+  writeReply: () => import("@functions/agent/writeReplyJob"),
+  expirePictures: () => import("@functions/pictures/expirePicturesJob"),
+  dailyMail: () => import("@functions/accounts/dailyMailJob"),
   removeProject: () => import("@functions/accounts/deletion/removeProjectJob"),
   closeAccount: () => import("@functions/accounts/deletion/closeAccountJob"),
 }

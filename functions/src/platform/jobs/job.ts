@@ -12,6 +12,11 @@ const jobKindSchema = z.enum([
   "replies",
   "figures",
   "answer",
+  "recheck",
+  "write",
+  "writeReply",
+  "expirePictures",
+  "dailyMail",
   "removeProject",
   "closeAccount",
 ])

@@ -6,13 +6,14 @@ import type { Runtime } from "../runtime"
 import { readActiveAccount } from "../store/activeAccount"
 import { countUse, refundUse } from "./counters"
 
-type DailyAllowance = Exclude<keyof Allowances, "projects">
+type DailyAllowance = Exclude<keyof Allowances, "projects" | "pictures">
 
 /** What a new account gets. The operator changes them in its document. */
 export const STARTING_ALLOWANCES: Allowances = {
   projects: 5,
   modelCallsPerDay: 300,
   transcriptionsPerDay: 100,
+  pictures: 500,
 }
 
 export function allowanceUsedUp(allowance: keyof Allowances, limit: number): Refusal {

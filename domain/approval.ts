@@ -1,5 +1,5 @@
 import { countGraphemes } from "unicode-segmenter/grapheme"
-import { type Draft, standingFlags } from "./draft"
+import type { Draft } from "./draft"
 import { placeRules } from "./place"
 import { textProblem } from "./postLength"
 import { DAY_MS, HOUR_MS, later } from "./utils/days"
@@ -49,7 +49,7 @@ export function approvableAtAGlance(draft: Draft, now: Date): boolean {
   return (
     draft.status === "waiting" &&
     draft.kind !== "reply" &&
-    standingFlags(draft).length === 0 &&
+    draft.flags.length === 0 &&
     !isLate(draft, now) &&
     countGraphemes(draft.text) <= PREVIEW_LENGTH &&
     !approvalProblem(draft)

@@ -31,6 +31,10 @@ export interface TextRules {
   isUnwantedHashtag: (hashtag: string) => boolean
   /** What it must not repeat. */
   earlierTexts?: string[]
+  /** The words that the owner's rules forbid. */
+  forbiddenWords?: string[]
+  /** Set where the owner said it on another day than it goes out, so that "today" would be wrong. */
+  days?: { relativeTo: string; goesOutOn: string }
   /** A last check of the finished text. */
   findFault?: (text: string) => string | undefined
 }

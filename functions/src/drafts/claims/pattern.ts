@@ -10,7 +10,7 @@ export interface ClaimPattern {
   keys: (whole: string, ...groups: string[]) => Key[]
 }
 
-function wholeWords(source: string): RegExp {
+export function wholeWords(source: string): RegExp {
   return new RegExp(`(?<![\\p{L}\\p{N}])(?:${source})(?![\\p{L}\\p{N}])`, "giu")
 }
 

@@ -27,6 +27,8 @@ export interface Question<Answer> {
   prompt: string
   /** Keep it flat and describe it in the prompt too: some servers never show it to the model. */
   schema: z.ZodType<Answer>
+  /** The most tokens that the answer may take. The default fits a long post. */
+  maxTokens?: number
   timeoutMs?: number
 }
 

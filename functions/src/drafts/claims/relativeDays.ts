@@ -1,0 +1,133 @@
+import type { Flag } from "@domain/draft"
+import { shiftDay } from "@domain/utils/days"
+import type { Language } from "@domain/values"
+import { replaceLinks } from "../text/links"
+import { MONTHS, WEEKDAYS } from "./calendarWords"
+import { anyOf, indexIn, wholeWords } from "./pattern"
+
+type Span = [first: string, last: string]
+/** The days that the words mean when they are said on `day`. */
+type Meaning = (day: string, ...groups: string[]) => Span
+
+interface RelativeDay {
+  text: string
+  at: number
+  meansOn: (day: string) => Span
+}
+
+const weekdayOf = (day: string): number => (new Date(day).getUTCDay() + 6) % 7
+const spanOf = (day: string, first: number, last = first): Span => [
+  shiftDay(day, first),
+  shiftDay(day, last),
+]
+const weekSpan = (day: string, weeks: number, firstWeekday: number): Span =>
+  spanOf(shiftDay(day, 7 * weeks - weekdayOf(day)), firstWeekday, 6)
+const comingWeekday: Meaning = (day, name) =>
+  spanOf(day, (indexIn(WEEKDAYS, name) - weekdayOf(day) + 7) % 7)
+
+const STEPS = [
+  "last|(?:letzt|vergangen)e[mnrs]?",
+  "this|diese[mnrs]?",
+  "next|(?:nächst|kommend)e[mnrs]?",
+]
+const STEP = `(?<!(?:the|our|im|zum) )${anyOf(STEPS)}`
+const stepOf = (word: string): number => indexIn(STEPS, word) - 1
+const WEEKDAY = anyOf(WEEKDAYS)
+const UNDATED = `(?!,? (?:the |de[mn] )?(?:\\d\\d?(?:\\.|st|nd|rd|th| (?:${MONTHS.join("|")}))|(?:${MONTHS.join("|")}) \\d))`
+
+/** Where two overlap, the earlier row counts. */
+const PHRASES = (
+  [
+    ["(?:the )?day after tomorrow|übermorgen", (day) => spanOf(day, 2)],
+    ["(?:the )?day before yesterday|vorgestern", (day) => spanOf(day, -2)],
+    ["tomorrow|morgen|morgige[mnrs]?", (day) => spanOf(day, 1)],
+    ["yesterday|last night|gestern|gestrige[mnrs]?", (day) => spanOf(day, -1)],
+    [
+      "today|tonight|this (?:morning|afternoon|evening)|heute|heutige[mnrs]?(?! Zeit)",
+      (day) => spanOf(day, 0),
+    ],
+    [`${STEP} (?:weekend|wochenende)`, (day, step) => weekSpan(day, stepOf(step), 5)],
+    [`${STEP} (?:week|woche)`, (day, step) => weekSpan(day, stepOf(step), 0)],
+    [`(?:this|next|(?:dies|nächst|kommend)e[mnr]) (?:coming )?${WEEKDAY}${UNDATED}`, comingWeekday],
+  ] satisfies [string, Meaning][]
+).map(([source, meaning]): [RegExp, Meaning] => [wholeWords(source), meaning])
+
+/** "On Saturday" names its day, but means another one once that Saturday has passed. */
+const NAMED_WEEKDAY: [RegExp, Meaning] = [
+  wholeWords(`(?:on|am) ${WEEKDAY}${UNDATED}`),
+  comingWeekday,
+]
+
+/** The same words where they name no day: "ein schöner Morgen", "book today", "bis heute". */
+const IDIOMS = [
+  /(?:^|\P{L})(?:guten|jeden|am|zum|frühe?n?|heute|gestern|schöne[nr]|\p{L}+tag) morgen$|morgen für morgen$/iu,
+  /(?:^|\P{L})(?:[Dd]e[mnr]|(?:[DdKkMm]?[Ee]in|[Dd]ies|[Uu]nser|[Ee]ur)(?:e[mnr])?) (?:\p{Ll}+e[nr],? ){0,2}Morgen$/u,
+  /(?:^|\P{L})(?:(?:bis|noch|auch) heute|(?:book|order|call|start|try|join)(?: \p{L}+){0,3} today)$/iu,
+]
+const LONGEST_IDIOM = 60
+
+function relativeDaysIn(text: string, phrases = PHRASES): RelativeDay[] {
+  const found: RelativeDay[] = []
+  const blank = (words: string): string => " ".repeat(words.length)
+  let rest = replaceLinks(text, blank).replace(/[#@][\p{L}\p{N}_]+/gu, blank)
+  for (const [pattern, meaning] of phrases) {
+    for (const match of rest.matchAll(pattern)) {
+      const [words, ...groups] = match
+      const end = match.index + words.length
+      const leadUp = text.slice(Math.max(0, end - LONGEST_IDIOM), end)
+      if (IDIOMS.some((idiom) => idiom.test(leadUp))) continue
+      found.push({ text: words, at: match.index, meansOn: (day) => meaning(day, ...groups) })
+    }
+    rest = rest.replace(pattern, blank)
+  }
+  return found.sort((one, other) => one.at - other.at)
+}
+
+function wordingsOf(days: RelativeDay[]): string[] {
+  return [...new Set(days.map(({ text }) => text))]
+}
+
+/** "Today", "tomorrow", "next week" and their like, as the text spells them. */
+export function findRelativeDays(text: string): string[] {
+  return wordingsOf(relativeDaysIn(text))
+}
+
+/** The relative days that point away from the day of reading, which "today" and "this week" don't. */
+export function findOtherDays(text: string): string[] {
+  return findRelativeDays(text).filter((words) => !/^(?:today|tonight|this|heut|dies)/i.test(words))
+}
+
+/** The relative days that were counted from `relativeTo`, and mean other days on `goesOutOn`. */
+export function findWrongDays(text: string, relativeTo: string, goesOutOn: string): Flag[] {
+  if (relativeTo === goesOutOn) return []
+  const wrong = relativeDaysIn(text, [...PHRASES, NAMED_WEEKDAY]).filter(
+    ({ meansOn }) => meansOn(relativeTo)[0] !== meansOn(goesOutOn)[0],
+  )
+  return wordingsOf(wrong).map((words) => ({ type: "relativeDay", text: words }))
+}
+
+const NAMING: Record<Language, { locale: string; until: string }> = {
+  de: { locale: "de", until: " bis " },
+  en: { locale: "en-GB", until: " to " },
+}
+
+/** Puts the weekday and the date in the place of each relative day. */
+export function nameRelativeDays(text: string, saidOn: string, language: Language): string {
+  const days = relativeDaysIn(text)
+  if (days.length === 0) return text
+  const { locale, until } = NAMING[language]
+  const { format } = new Intl.DateTimeFormat(locale, {
+    weekday: "long",
+    day: "numeric",
+    month: "long",
+    timeZone: "UTC",
+  })
+  let named = ""
+  let end = 0
+  for (const { text: words, at, meansOn } of days) {
+    const names = [...new Set(meansOn(saidOn))].map((day) => format(new Date(day)))
+    named += text.slice(end, at) + names.join(until)
+    end = at + words.length
+  }
+  return named + text.slice(end)
+}

@@ -7,6 +7,8 @@ export const allowancesSchema = z.object({
   transcriptionsPerDay: countSchema,
   /** Stored at one time. */
   pictures: countSchema.default(500),
+  /** Operations that make the server call an address that the owner gave. */
+  outsideCallsPerDay: countSchema.default(200),
 })
 export type Allowances = z.infer<typeof allowancesSchema>
 

@@ -10,11 +10,16 @@ import {
 import { ALL_PROJECTS } from "@domain/values"
 import { listKey } from "@/services/lists/ListCache"
 import { useServer } from "./contexts"
+import { useObserved } from "./useObserved"
+
+const NO_ROWS: never[] = []
 
 export interface Loaded<Row> {
   /** Undefined until the list has been loaded once, in this run or an earlier one. */
   rows: Row[] | undefined
   loadedAt: number | undefined
+  /** The own server has no such list. `rows` is then empty. */
+  unsupported?: boolean
 }
 
 /** A list from the cache, kept live for as long as the component shows. */
@@ -31,6 +36,8 @@ export function useList<Name extends ListName>(
     { queryKey, queryFn: skipToken },
     lists.cache.client,
   )
+  const unsupported = useObserved(() => lists.isUnsupported(name))
+  if (unsupported) return { rows: NO_ROWS, loadedAt: 0, unsupported }
   if (data) return { rows: data, loadedAt: dataUpdatedAt }
   const rows = lists.cache.filterFromAllProjects(name, queryKey[1])
   return { rows, loadedAt: rows && lists.cache.loadedAt([name, ALL_PROJECTS]) }
@@ -41,7 +48,9 @@ export interface Paged<Row> extends Loaded<Row> {
   loadMore: () => void
 }
 
-export function usePagedList<Name extends "waiting" | "posted" | "plan" | "messages">(
+type PagedListName = "waiting" | "posted" | "unpublished" | "pictures" | "plan" | "messages"
+
+export function usePagedList<Name extends PagedListName>(
   name: Name,
   params: Omit<ListParams<Name>, "limit"> & { scope: string },
 ): Paged<ListRow<Name>> {

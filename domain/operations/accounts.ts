@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { allowancesSchema } from "../account"
 import { emailSchema, languageSchema, timeZoneSchema } from "../values"
 import { done } from "./common"
 
@@ -40,6 +41,9 @@ export const accountOperations = {
       ownServer: z.boolean(),
       /** Whether this owner gets the daily mail. */
       dailyMail: z.boolean().optional(),
+      /** An own server's `OfferedOperations`. */
+      operations: z.record(z.string(), z.array(z.string())).optional(),
+      allowances: allowancesSchema.optional().catch(undefined),
     }),
   },
   setPassword: {

@@ -1,7 +1,8 @@
+import { observable, runInAction } from "mobx"
 import type { ListName, ListParams, ListRow } from "@domain/lists"
 import type { Stop } from "@/utils/stop"
 import type { Connection } from "../server/connection"
-import { listKey, type ListCache, type ListKey } from "./ListCache"
+import { type ListCache, listKey, type ListKey } from "./ListCache"
 
 interface Follower {
   params: ListParams<ListName>
@@ -20,6 +21,7 @@ const limitOf = ({ params }: Follower): number => ("limit" in params ? params.li
 /** Keeps one listener open for each list that something follows, and writes it into the cache. */
 export class LiveLists {
   private readonly lists = new Map<string, LiveList>()
+  private readonly unsupported = observable.set<ListName>()
   private suspended = false
 
   constructor(
@@ -46,6 +48,11 @@ export class LiveLists {
     }
   }
 
+  /** Whether the server has said that it has no such list. */
+  isUnsupported(name: ListName): boolean {
+    return this.unsupported.has(name)
+  }
+
   /** Closes every listener until `resume`. */
   suspend(): void {
     this.suspended = true
@@ -63,8 +70,14 @@ export class LiveLists {
     const params = JSON.stringify(widest?.params)
     if (!widest || this.suspended || list.listener?.params === params) return
     list.listener?.stop()
-    const stop = this.connection.watch(list.key[0], widest.params, (rows) => {
+    const [name] = list.key
+    const stop = this.connection.watch(name, widest.params, (rows) => {
+      if (rows.kind === "unsupported") {
+        runInAction(() => this.unsupported.add(name))
+        return this.mark(list, false)
+      }
       if (rows.kind !== "ok") return this.fail(list)
+      runInAction(() => this.unsupported.delete(name))
       this.cache.client.setQueryData(list.key, rows.value)
       this.mark(list, false)
       list.followers.forEach(({ onRows }) => onRows?.(rows.value as never[]))

@@ -1,9 +1,16 @@
 import { z } from "zod"
 import { LISTS } from "@domain/lists"
+import { isOffered, REQUIRED_OPERATIONS } from "@domain/offeredOperations"
 import { API_VERSION, changesSchema } from "@domain/ownServer"
 import type { Identity } from "@/models/SessionStore"
-import { type Connection, parseResult, parseValidRows, timeoutFor } from "../server/connection"
-import { ok, type Outcome, parseOutcome } from "../server/outcome"
+import {
+  type Call,
+  type Connection,
+  parseResult,
+  parseValidRows,
+  timeoutFor,
+} from "../server/connection"
+import { ok, type Outcome, parseOutcome, refusalOf } from "../server/outcome"
 import type { TokenStorage } from "../storage/tokenStorage"
 import { ChangePoller } from "./ChangePoller"
 import type { ApiRequest, Send } from "./http"
@@ -30,20 +37,31 @@ export function ownServerConnection(
       listSchema,
       await api({ method: "GET", url: `lists/${name}`, params }),
     )
+    if (refusalOf(list)?.reason === "notFound") return { kind: "unsupported" }
     return list.kind === "ok" ? ok(parseValidRows(name, list.value.rows)) : list
   }
 
+  let offered = REQUIRED_OPERATIONS
+
+  const post: Call = async (name, data) => {
+    const url = `operations/${name}`
+    return parseResult(name, await write({ method: "POST", url, data, timeout: timeoutFor(name) }))
+  }
+
+  /** Asks before it sends, since a server may ignore a field that it doesn't know. */
+  const call: Call = async (name, input) => {
+    if (isOffered(offered, name, input)) return post(name, input)
+    const description = await post("describeServer", {})
+    if (description.kind !== "ok") return description
+    offered = { ...REQUIRED_OPERATIONS, ...description.value.operations }
+    return isOffered(offered, name, input) ? post(name, input) : { kind: "unsupported" }
+  }
+
   return {
+    call,
     read,
     watch: (name, params, report) =>
       poller.watch({ collection: LISTS[name].collection, read: () => read(name, params), report }),
-    async call(name, data) {
-      const url = `operations/${name}`
-      return parseResult(
-        name,
-        await write({ method: "POST", url, data, timeout: timeoutFor(name) }),
-      )
-    },
     tick: (taskId, data) => write({ method: "PATCH", url: `tasks/${taskId}`, data }),
     saveDevice: (deviceId, data) => write({ method: "PUT", url: `devices/${deviceId}`, data }),
     removeDevice: (deviceId) => write({ method: "DELETE", url: `devices/${deviceId}` }),

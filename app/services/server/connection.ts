@@ -41,9 +41,18 @@ export interface Connection {
 
 export const TIMEOUT_MS = 20 * SECOND_MS
 
-/** Some operations wait on a further server. */
+/** These wait on a further server, or carry much data. */
+const SLOW_OPERATIONS: OperationName[] = [
+  "requestCode",
+  "transcribe",
+  "connectChannel",
+  "previewWebsite",
+  "addPicture",
+  "exportAccount",
+]
+
 export function timeoutFor(name: OperationName): number {
-  return name === "transcribe" || name === "connectChannel" ? 3 * TIMEOUT_MS : TIMEOUT_MS
+  return SLOW_OPERATIONS.includes(name) ? 3 * TIMEOUT_MS : TIMEOUT_MS
 }
 
 export function parseResult<Name extends OperationName>(

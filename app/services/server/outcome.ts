@@ -9,6 +9,8 @@ export type Failure =
   | { kind: "refused"; details: RefusalDetails }
   /** The server crashed, or answered something else than Nodpost would. */
   | { kind: "faulty" }
+  /** An own server lacks the list, the operation or one of the given fields. Nothing was done. */
+  | { kind: "unsupported" }
 
 export type Outcome<Value = unknown> = { kind: "ok"; value: Value } | Failure
 

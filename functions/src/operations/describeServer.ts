@@ -1,7 +1,18 @@
+import type { OfferedOperations } from "@domain/offeredOperations"
+import { isOpenOperation, OPERATION_NAMES, OPERATIONS } from "@domain/operations"
 import { isApiOn } from "@functions/platform/ownServerSwitch"
 import type { Handler } from "./handler"
 
-export const describeServer: Handler<"describeServer"> = async ({ settings }) => ({
+const OFFERED: OfferedOperations = Object.fromEntries(
+  OPERATION_NAMES.filter((name) => !isOpenOperation(name)).map((name) => [
+    name,
+    Object.keys(OPERATIONS[name].input.shape),
+  ]),
+)
+
+export const describeServer: Handler<"describeServer"> = async ({ settings }, { account }) => ({
   pushes: settings.optional("PUSH_URL") !== undefined,
   ownServer: isApiOn(settings),
+  allowances: account.allowances,
+  ...(isApiOn(settings) && { operations: OFFERED }),
 })

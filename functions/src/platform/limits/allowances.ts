@@ -14,6 +14,7 @@ export const STARTING_ALLOWANCES: Allowances = {
   modelCallsPerDay: 300,
   transcriptionsPerDay: 100,
   pictures: 500,
+  outsideCallsPerDay: 200,
 }
 
 export function allowanceUsedUp(allowance: keyof Allowances, limit: number): Refusal {

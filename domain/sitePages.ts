@@ -1,18 +1,33 @@
-export const SITE_PAGES = [
-  "account",
+import type { Language } from "./values"
+
+/** The pages about one project, in the order of the site's tabs. */
+export const PROJECT_PAGES = [
+  "start",
   "project",
   "channels",
   "strategy",
+  "facts",
   "notes",
   "pictures",
 ] as const
+export type ProjectPageName = (typeof PROJECT_PAGES)[number]
+
+export const SITE_PAGES = [...PROJECT_PAGES, "places", "account", "delete-account"] as const
 export type SitePage = (typeof SITE_PAGES)[number]
+
+export const LANGUAGE_PARAMETER = "lang"
 
 /** The page stands in the fragment, so that any static web server can serve the site. */
 export function siteFragment(page: SitePage, projectId?: string): string {
   return projectId ? `#/${page}/${projectId}` : `#/${page}`
 }
 
-export function siteLink(siteUrl: string, page: SitePage, projectId?: string): string {
-  return `${siteUrl.replace(/\/+$/, "")}/${siteFragment(page, projectId)}`
+export function siteLink(
+  siteUrl: string,
+  page: SitePage,
+  projectId?: string,
+  language?: Language,
+): string {
+  const query = language ? `?${LANGUAGE_PARAMETER}=${language}` : ""
+  return `${siteUrl.replace(/\/+$/, "")}/${query}${siteFragment(page, projectId)}`
 }

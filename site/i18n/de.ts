@@ -2,6 +2,10 @@ import type { en } from "./en"
 
 export const de: typeof en = {
   pages: {
+    start: "Start",
+    facts: "Fakten",
+    places: "Orte",
+    "delete-account": "Konto löschen",
     account: "Konto",
     project: "Projekt",
     channels: "Kanäle",

@@ -1,5 +1,9 @@
 export const en = {
   pages: {
+    start: "Start",
+    facts: "Facts",
+    places: "Places",
+    "delete-account": "Delete account",
     account: "Account",
     project: "Project",
     channels: "Channels",

@@ -5,6 +5,7 @@ import { rhythmSchema } from "@domain/strategy"
 import { daySchema, idSchema, instantSchema } from "@domain/values"
 import { privateCollection } from "@functions/platform/store/privateCollection"
 import type { Store } from "@functions/platform/store/store"
+import { sourceMemorySchema } from "./sourceMemory"
 
 const ideaSchema = z.object({
   audience: audienceSchema,
@@ -26,14 +27,8 @@ export const signalSchema = z.object({
 export type Signal = z.infer<typeof signalSchema>
 
 /** What the agent keeps about a project between runs. No client can read it. */
-export const memorySchema = z.object({
+export const memorySchema = sourceMemorySchema.extend({
   projectId: idSchema.optional(),
-  /** A hash of what the strategy was written from. */
-  strategyBasis: z.string().optional(),
-  /** Too few topics are left, or the website can be read again. */
-  needsStrategy: z.boolean().default(false),
-  pictures: z.array(z.object({ url: z.string(), alt: z.string() })).default([]),
-  websiteReadOn: daySchema.optional(),
 
   /** Thought up a dozen at a time, so that planning costs few model calls and outlasts an outage. */
   ideas: z.array(ideaSchema).default([]),
@@ -48,9 +43,6 @@ export const memorySchema = z.object({
   reviewedOn: daySchema.optional(),
   /** How often a topic comes up, where the weekly review changed that from 1. */
   topicWeights: z.array(z.object({ topic: z.string(), weight: z.number() })).default([]),
-
-  /** The strangers' posts that the model has evaluated lately. */
-  weighed: z.array(z.object({ id: z.string(), day: daySchema, direct: z.boolean() })).default([]),
 
   /** Set from a failed model call until the next one that is answered. */
   setback: z.object({ cause: z.string(), since: instantSchema }).nullish(),

@@ -30,6 +30,10 @@ export const pictureSchema = z.object({
   inLibrary: z.boolean(),
   /** The agent takes only a picture that is in the library and has this set. */
   agentMayUse: z.boolean(),
+  /** Where on the website it was found. */
+  sourceUrl: z.string().optional(),
+  /** When a draft or a message last took it. */
+  usedAt: instantSchema.optional(),
   createdAt: instantSchema,
 })
 export type Picture = z.infer<typeof pictureSchema>

@@ -8,6 +8,8 @@ export const NotificationStore = types
     deviceId: types.maybe(types.string),
     enabled: false,
     approveInline: false,
+    /** Whether a by-hand approval has offered to turn them on. */
+    offered: false,
   })
   .volatile(() => ({
     permission: "undetermined" as Permission,
@@ -18,6 +20,11 @@ export const NotificationStore = types
     enable(newDeviceId: string): void {
       self.deviceId ??= newDeviceId
       self.enabled = true
+    },
+    takeOffer(): boolean {
+      const isFirst = !self.offered
+      self.offered = true
+      return isFirst
     },
     disable(): void {
       self.enabled = false

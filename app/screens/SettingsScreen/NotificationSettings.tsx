@@ -1,27 +1,16 @@
-import { randomUUID } from "expo-crypto"
 import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { Section, Toggle } from "@/components"
 import { useNodpost } from "@/hooks/contexts"
+import { useEnableNotifications } from "@/hooks/useEnableNotifications"
 import { spacing } from "@/theme"
 
 export const NotificationSettings = observer(function NotificationSettings(): ReactNode {
   const { t } = useTranslation()
-  const { services, state } = useNodpost()
-  const { notifications } = state
-  const denied = notifications.permission === "denied"
-  const on = notifications.enabled && !denied
-
-  async function setEnabled(wanted: boolean): Promise<void> {
-    if (!wanted) return notifications.disable()
-    // The wish is kept even if denied, so that allowing it in the system's settings is enough.
-    notifications.enable(randomUUID())
-    const access = await services.push.register()
-    notifications.setAccess(access)
-    if (denied && access.permission === "denied") await services.system.openSettings()
-  }
+  const { notifications } = useNodpost().state
+  const { on, denied, enable } = useEnableNotifications()
 
   return (
     <Section title={t("settings.notifications")}>
@@ -30,7 +19,7 @@ export const NotificationSettings = observer(function NotificationSettings(): Re
           label={t("settings.notify")}
           note={denied && t("settings.denied")}
           on={on}
-          onChange={setEnabled}
+          onChange={(wanted) => (wanted ? enable() : notifications.disable())}
         />
         <Toggle
           label={t("settings.approveInline")}

@@ -1,5 +1,11 @@
 import type { ReactNode } from "react"
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native"
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native"
 import { sizes } from "@/theme"
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
@@ -8,11 +14,24 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
   held?: boolean
 }
 
+/** In a browser, Pressable answers Space only on a button. */
+function pressOnSpace({ role, onPress }: TouchableProps): object {
+  if (!role || !["checkbox", "switch", "radio", "tab"].includes(role)) return {}
+  return {
+    onKeyDown(event: GestureResponderEvent & { key?: string; repeat?: boolean }): void {
+      if (event.key !== " ") return
+      event.preventDefault()
+      if (!event.repeat) onPress?.(event)
+    },
+  }
+}
+
 /** Whatever can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, disabled, held, ...rest }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
+      {...(!disabled && !held && pressOnSpace(rest))}
       {...rest}
       disabled={disabled || held}
       style={({ pressed }) => [$target, style, pressed && $pressed, disabled && $disabled]}

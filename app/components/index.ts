@@ -1,4 +1,6 @@
 export * from "./Button"
+export * from "./Checkbox"
+export * from "./Chip"
 export * from "./ConfirmSheet"
 export * from "./Field"
 export * from "./Header"

@@ -139,6 +139,11 @@ export const de: typeof en = {
     late: "Überfällig",
     sending: "Ist unterwegs",
     delayed: "{{channel}} nimmt gerade keine Beiträge an. Der Agent versucht es weiter.",
+    problem: {
+      failed: "„{{title}}“ ging auf {{channel}} nicht raus",
+      unconfirmed: "Bitte sieh nach, ob „{{title}}“ auf {{channel}} erschienen ist",
+      delayed: "„{{title}}“ verzögert sich auf {{channel}}",
+    },
     postedAt: "Gepostet {{when}}",
     approve: "Freigeben",
     rewrite: "Umschreiben",

@@ -138,6 +138,11 @@ export const en = {
     late: "Late",
     sending: "On its way",
     delayed: "{{channel}} is not taking posts right now. The agent keeps trying.",
+    problem: {
+      failed: "“{{title}}” did not go out on {{channel}}",
+      unconfirmed: "Please check whether “{{title}}” went out on {{channel}}",
+      delayed: "“{{title}}” is delayed on {{channel}}",
+    },
     postedAt: "Posted {{when}}",
     approve: "Approve",
     rewrite: "Rewrite",

@@ -1,8 +1,11 @@
 import { type Instance, types } from "mobx-state-tree"
 import { EditStore } from "./EditStore"
+import { FormStore } from "./FormStore"
+import { HandOverStore } from "./HandOverStore"
 import { LanguageStore } from "./LanguageStore"
 import { NotificationStore } from "./NotificationStore"
 import { Outbox } from "./Outbox"
+import { PhotoStore } from "./PhotoStore"
 import { ReviewStore } from "./ReviewStore"
 import { SessionStore } from "./SessionStore"
 import { TickQueue } from "./TickQueue"
@@ -17,6 +20,9 @@ export const DeviceStateModel = types.model("DeviceState", {
   ticks: types.optional(TickQueue, {}),
   edits: types.optional(EditStore, {}),
   outbox: types.optional(Outbox, {}),
+  forms: types.optional(FormStore, {}),
+  photos: types.optional(PhotoStore, {}),
+  handOvers: types.optional(HandOverStore, {}),
   notifications: types.optional(NotificationStore, {}),
 })
 export type DeviceState = Instance<typeof DeviceStateModel>

@@ -6,8 +6,8 @@ import { ownServerService } from "@/services/ownServer/ownServerService"
 import type { Connection } from "@/services/server/connection"
 import type { Services } from "@/services/services"
 import type { TokenStorage } from "@/services/storage/tokenStorage"
-import type { System } from "@/services/system/system"
 import { stopAll } from "@/utils/stop"
+import { browserSystem } from "./browserSystem"
 import { emulatedHosted } from "./emulatedHosted"
 import type { FakePush } from "./FakePush"
 import { phone } from "./simulatedPhone"
@@ -16,19 +16,6 @@ const tokenStorage: TokenStorage = {
   read: async () => localStorage.getItem("vault"),
   write: async (value) => localStorage.setItem("vault", value),
   erase: async () => localStorage.removeItem("vault"),
-}
-
-const system: System = {
-  openLink: async (url) => window.open(url, "_blank", "noopener"),
-  openSettings: async () => alert("A phone opens its settings here."),
-  share: async (text) => alert(`A phone offers to share this:\n\n${text}`),
-  async takeRecording(uri) {
-    const recording = await (await fetch(uri)).blob()
-    URL.revokeObjectURL(uri)
-    const bytes = new Uint8Array(await recording.arrayBuffer())
-    const audio = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))
-    return { audio, mimeType: recording.type }
-  },
 }
 
 const watchSimulatedNetwork: WatchNetwork = (report) =>
@@ -62,7 +49,7 @@ export function browserServices(push: FakePush): Services {
     ownServer: cutWhenOffline(ownServerService(tokenStorage)),
     push,
     notifier: push,
-    system,
+    system: browserSystem,
     watchNetwork: watchSimulatedNetwork,
   }
 }

@@ -12,6 +12,7 @@ import { HomeScreen } from "./HomeScreen"
 import { NotificationTray } from "./NotificationTray"
 import { relayPushes } from "./relayPushes"
 import { phone, pushToken } from "./simulatedPhone"
+import { SystemDialog } from "./SystemDialog"
 
 /** From this width on, `public/index.html` keeps the app as narrow as a phone. */
 const WIDE = 800
@@ -27,6 +28,7 @@ const Preview = observer(function Preview({
     <>
       {phone.appClosed ? <HomeScreen /> : <Root launching={launching} />}
       <NotificationTray push={push} />
+      <SystemDialog />
       {useWindowDimensions().width >= WIDE && <DevPanel launching={launching} />}
     </>
   )

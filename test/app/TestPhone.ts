@@ -1,4 +1,5 @@
-import type { AppStateStatus } from "react-native"
+import { createElement } from "react"
+import { type AppStateStatus, View } from "react-native"
 import { FakePush } from "@dev/app/FakePush"
 import { launch, type Nodpost } from "@/launch"
 import type { Identity } from "@/models/SessionStore"
@@ -21,10 +22,21 @@ export class TestPhone {
   app!: Nodpost
   server = new MemoryServer()
   readonly push = new FakePush("token")
+  readonly photoFiles = new Map<string, string>()
   readonly system = {
     openLink: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
     share: jest.fn(async () => {}),
+    sharePicture: jest.fn(async () => {}),
+    pickPhotos: jest.fn(async () => ["cGhvdG8="]),
+    photoFiles: {
+      write: (name: string, jpeg: string) => this.photoFiles.set(name, jpeg),
+      read: async (name: string) => this.photoFiles.get(name),
+      uriOf: (name: string) => `file:///photos/${name}.jpg`,
+      remove: (name: string) => this.photoFiles.delete(name),
+      clear: () => this.photoFiles.clear(),
+    },
+    DatePicker: ({ label, ...props }) => createElement(View, { "aria-label": label, ...props }),
     async takeRecording(uri: string) {
       if (!microphone.files.delete(uri)) throw new Error(`There is no file at ${uri}`)
       return { audio: "c291bmQ=", mimeType: "audio/mp4" }

@@ -3,6 +3,7 @@ import type { Identity } from "@/models/SessionStore"
 import type { LocalNotifier } from "../push/LocalNotifier"
 import type { PushChannel } from "../push/PushChannel"
 import type { Server } from "../server/Server"
+import type { PhotoFiles } from "../system/system"
 
 /** What a signed-in owner works with, whether or not a screen is showing. */
 export interface Workspace {
@@ -11,4 +12,5 @@ export interface Workspace {
   server: Server
   push: PushChannel
   notifier: LocalNotifier
+  photoFiles: PhotoFiles
 }

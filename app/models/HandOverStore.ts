@@ -1,0 +1,34 @@
+import { types } from "mobx-state-tree"
+
+/** How far the owner has got with the posts that they publish by hand. */
+export const HandOverStore = types
+  .model("HandOvers", {
+    /** By draft: how often it was shared, which is once for each picture. */
+    shares: types.map(types.integer),
+    /** The drafts about which "Did you post it?" is still to be asked. */
+    questions: types.array(types.string),
+  })
+  .volatile(() => ({
+    /** iOS shows no sheet of ours while its share sheet is open. */
+    sharing: false,
+    offersReminders: false,
+  }))
+  .actions((self) => ({
+    setSharing(sharing: boolean): void {
+      self.sharing = sharing
+    },
+    setShares(draftId: string, count: number): void {
+      self.shares.set(draftId, count)
+    },
+    setQuestion(draftId: string, open: boolean): void {
+      self.questions.remove(draftId)
+      if (open) self.questions.unshift(draftId)
+    },
+    forget(draftId: string): void {
+      self.shares.delete(draftId)
+      self.questions.remove(draftId)
+    },
+    offerReminders(offers: boolean): void {
+      self.offersReminders = offers
+    },
+  }))

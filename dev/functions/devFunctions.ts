@@ -5,6 +5,7 @@ export const dependencies = devDependencies(process.env)
 
 export const functions = createFunctions({
   ...dependencies,
+  ownServerOff: false,
   // The runner passes the secrets in the environment; a bound one would be looked up in the cloud.
   bindSecrets: () => [],
   // The emulator runs all triggers one after another, so waiting for one would hold up the rest.

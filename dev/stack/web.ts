@@ -13,6 +13,15 @@ export const EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: "1",
 }
 
+/** An operator's pages, so that the links to them show. */
+const WEB_ENVIRONMENT = {
+  ...EXPO_ENVIRONMENT,
+  EXPO_PUBLIC_PRIVACY_URL: "https://nodpost.example/privacy",
+  EXPO_PUBLIC_IMPRINT_URL: "https://nodpost.example/imprint",
+  EXPO_PUBLIC_APP_STORE_URL: "https://nodpost.example/iphone",
+  EXPO_PUBLIC_PLAY_STORE_URL: "https://nodpost.example/android",
+}
+
 export interface WebEntry {
   folder: string
   port: number
@@ -24,7 +33,7 @@ export function serveLive({ folder, port, lanHost }: WebEntry): Promise<void> {
   return startChild(EXPO, ["start", "--port", String(port), lanHost ? "--lan" : "--localhost"], {
     cwd: path.join(ROOT, folder),
     env: {
-      ...EXPO_ENVIRONMENT,
+      ...WEB_ENVIRONMENT,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
       // Metro listens on "localhost", which must be the address that the runner prints.
       NODE_OPTIONS: "--dns-result-order=ipv4first",
@@ -37,6 +46,6 @@ export function serveLive({ folder, port, lanHost }: WebEntry): Promise<void> {
 /** A production-mode build, which is what the journeys and the benchmark drive. */
 export async function serveBuilt({ folder, port }: WebEntry): Promise<void> {
   const cwd = path.join(ROOT, folder)
-  await startChild(EXPO, ["export", "--platform", "web"], { cwd, env: EXPO_ENVIRONMENT })
+  await startChild(EXPO, ["export", "--platform", "web"], { cwd, env: WEB_ENVIRONMENT })
   await listen(express().use(express.static(path.join(cwd, "dist"))), { port })
 }

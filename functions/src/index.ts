@@ -1,5 +1,7 @@
 import { lookup } from "node:dns"
 import { initializeApp } from "firebase-admin/app"
+import { defineString } from "firebase-functions/params"
+import { FUNCTIONS_REGION } from "@domain/operations"
 import { createFunctions } from "./entry/createFunctions"
 import { isPublicHttps } from "./platform/runtime"
 import { Store } from "./platform/store/store"
@@ -8,6 +10,7 @@ import { Store } from "./platform/store/store"
 const UNSET = "none"
 
 const app = initializeApp()
+const functionsUrl = `https://${FUNCTIONS_REGION}-${app.options.projectId}.cloudfunctions.net`
 
 module.exports = createFunctions({
   app,
@@ -15,6 +18,9 @@ module.exports = createFunctions({
   readSetting: (name) => (process.env[name]?.trim() === UNSET ? undefined : process.env[name]),
   addresses: { permits: isPublicHttps, lookup },
   now: () => new Date(),
+  functionsUrl,
+  apiUrl: `${functionsUrl}/api`,
+  ownServerOff: defineString("OWN_SERVER", { default: "off" }).notEquals("on"),
   bindSecrets: (names) => names,
   awaitTrigger: (work) => work,
 })

@@ -1,5 +1,11 @@
 import { onDocumentWritten } from "firebase-functions/firestore"
-import { HttpsError, type HttpsFunction, onCall, onRequest } from "firebase-functions/https"
+import {
+  HttpsError,
+  type HttpsFunction,
+  type HttpsOptions,
+  onCall,
+  onRequest,
+} from "firebase-functions/https"
 import { onSchedule } from "firebase-functions/scheduler"
 import { FUNCTIONS_REGION, OPERATION_NAMES, type OperationName } from "@domain/operations"
 import { Refusal, REFUSAL_CODES } from "@domain/refusal"
@@ -9,16 +15,21 @@ import { runtimeFor, type ServerDependencies } from "@functions/platform/runtime
 import type { SecretName } from "@functions/platform/settings"
 import { OPERATION_SECRETS } from "./dispatch/handlers"
 import { runOperation } from "./dispatch/runOperation"
-import { type Trigger, TRIGGERS } from "./triggers"
+import { type Resources, type Trigger, TRIGGERS } from "./triggers"
 
 interface FunctionsHost extends ServerDependencies {
   /** Which of a function's secrets the platform is to supply. */
   bindSecrets: (names: SecretName[]) => string[]
   /** Production awaits a trigger's work. The dev entry doesn't, so that triggers run side by side. */
   awaitTrigger: (work: Promise<void>) => Promise<void>
+  /** Leaves out the trigger that only the own-server API needs. Settings can't be read at deploy. */
+  ownServerOff: Resources["omit"]
 }
 
 type HttpHandler = (...exchange: Parameters<HttpsFunction>) => unknown
+
+/** A picture of 50 megapixels takes 200 MB once it is decoded. */
+const DECODES_PICTURES = { memory: "2GiB" } as const
 
 /** Every Cloud Function of Nodpost, by name. */
 export function createFunctions(host: FunctionsHost): Record<string, unknown> {
@@ -28,13 +39,17 @@ export function createFunctions(host: FunctionsHost): Record<string, unknown> {
     ...Object.fromEntries(
       Object.entries(TRIGGERS).map(([name, trigger]) => [name, createTrigger(host, trigger)]),
     ),
+    noteChange: createTrigger(host, {
+      ...TRIGGERS.noteChange,
+      resources: { omit: host.ownServerOff },
+    }),
     schedule: onSchedule({ ...options(host), maxInstances: 1, schedule: "every 1 minutes" }, () =>
       markDueJobs(host),
     ),
-    api: createHttpFunction(host, ownServerSecrets, async () =>
+    api: createHttpFunction({ ...options(host, ownServerSecrets), ...DECODES_PICTURES }, async () =>
       (await import("./ownServer/createApi")).createApi(host),
     ),
-    visit: createHttpFunction(host, [], async () =>
+    visit: createHttpFunction(options(host), async () =>
       (await import("./createVisitHandler")).createVisitHandler(runtimeFor(host)),
     ),
   }
@@ -53,16 +68,20 @@ function options(
 }
 
 function createCallable(host: FunctionsHost, name: OperationName): HttpsFunction {
-  return onCall(options(host, OPERATION_SECRETS[name]), async ({ auth, data, rawRequest }) => {
-    // A client can link a password to its Auth user. Only a sign-in with a mailed code counts.
-    const uid = auth?.token.firebase?.sign_in_provider === "custom" ? auth.uid : undefined
-    try {
-      return await runOperation(host, name, { uid, address: callerAddress(rawRequest) }, data)
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error
-      throw new HttpsError(REFUSAL_CODES[error.details.reason], error.message, error.details)
-    }
-  })
+  const resources = name === "addPicture" ? DECODES_PICTURES : {}
+  return onCall(
+    { ...options(host, OPERATION_SECRETS[name]), ...resources },
+    async ({ auth, data, rawRequest }) => {
+      // A client can link a password to its Auth user. Only a sign-in with a mailed code counts.
+      const uid = auth?.token.firebase?.sign_in_provider === "custom" ? auth.uid : undefined
+      try {
+        return await runOperation(host, name, { uid, address: callerAddress(rawRequest) }, data)
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error
+        throw new HttpsError(REFUSAL_CODES[error.details.reason], error.message, error.details)
+      }
+    },
+  )
 }
 
 function createTrigger(
@@ -79,12 +98,11 @@ function createTrigger(
 }
 
 function createHttpFunction(
-  host: FunctionsHost,
-  secrets: SecretName[],
+  httpsOptions: HttpsOptions,
   load: () => Promise<HttpHandler>,
 ): HttpsFunction {
   let handler: Promise<HttpHandler> | undefined
-  return onRequest(options(host, secrets), async (request, response) => {
+  return onRequest(httpsOptions, async (request, response) => {
     const handle = await (handler ??= load())
     await handle(request, response)
   })

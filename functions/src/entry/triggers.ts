@@ -1,9 +1,10 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import type { GlobalOptions } from "firebase-functions/options"
+import type { Lane } from "@functions/platform/jobs/kinds"
 import type { Runtime } from "@functions/platform/runtime"
 import type { SecretName } from "@functions/platform/settings"
 import { JOB_TIMEOUT_SECONDS, runJob } from "./dispatch/runJob"
-import { JOB_SECRETS } from "./dispatch/workers"
+import { runUnattendedJob, SLOT_WAIT_SECONDS } from "./dispatch/runUnattendedJob"
 
 export interface WriteEvent<Param extends string = string> {
   before: DocumentSnapshot
@@ -11,28 +12,63 @@ export interface WriteEvent<Param extends string = string> {
   params: Record<Param, string>
 }
 
+export type Resources = Pick<
+  GlobalOptions,
+  "timeoutSeconds" | "memory" | "concurrency" | "maxInstances" | "omit"
+>
+
 /** Reacts to a written document. Events arrive at least once, in any order. */
 export interface Trigger {
   document: string
   secrets: SecretName[]
-  resources?: Pick<GlobalOptions, "timeoutSeconds" | "memory" | "concurrency" | "maxInstances">
+  resources?: Resources
   handle: (runtime: Runtime, written: WriteEvent) => Promise<void>
 }
 
-export const TRIGGERS = {
-  runJob: {
-    document: "jobs/{jobId}",
-    secrets: JOB_SECRETS,
+/** An instance of up to 2 GiB has one CPU, and a new project may have only ten for a function. */
+export const LANES: Record<Lane, Trigger> = {
+  publishing: {
+    document: "lanes/publishing/jobs/{jobId}",
+    secrets: ["SERVER_SECRET", "PUSH_URL"],
     // By default 80 jobs share an instance. Each may hold copies of an 8 MB picture, and running
     // out of memory would cut off the others' posts while they are being sent.
     resources: {
       timeoutSeconds: JOB_TIMEOUT_SECONDS,
       memory: "1GiB",
       concurrency: 16,
-      maxInstances: 50,
+      maxInstances: 5,
     },
     handle: (runtime, { after }) => runJob(runtime, after),
   },
+  attended: {
+    document: "lanes/attended/jobs/{jobId}",
+    secrets: ["SERVER_SECRET", "PUSH_URL", "MODEL_KEY"],
+    resources: {
+      timeoutSeconds: JOB_TIMEOUT_SECONDS,
+      memory: "2GiB",
+      concurrency: 40,
+      maxInstances: 4,
+    },
+    handle: (runtime, { after }) => runJob(runtime, after),
+  },
+  unattended: {
+    document: "lanes/unattended/jobs/{jobId}",
+    secrets: ["SERVER_SECRET", "PUSH_URL", "MODEL_KEY", "SMTP_URL"],
+    // One instance, since it counts the model's slots. Most of its requests only wait for one.
+    resources: {
+      timeoutSeconds: SLOT_WAIT_SECONDS + JOB_TIMEOUT_SECONDS,
+      memory: "2GiB",
+      concurrency: 250,
+      maxInstances: 1,
+    },
+    handle: (runtime, { after }) => runUnattendedJob(runtime, after),
+  },
+}
+
+export const TRIGGERS = {
+  runPublishingJob: LANES.publishing,
+  runAttendedJob: LANES.attended,
+  runUnattendedJob: LANES.unattended,
   followDraft: {
     document: "users/{uid}/drafts/{draftId}",
     secrets: ["PUSH_URL"],

@@ -20,6 +20,10 @@ export interface ServerDependencies {
   readSetting: SettingSource
   addresses: AddressPolicy
   now: () => Date
+  /** Where the deployed functions answer, without a closing slash. */
+  functionsUrl: string
+  /** Where the own-server API answers. */
+  apiUrl: string
 }
 
 /** What a handler or a job works with. */

@@ -17,6 +17,8 @@ export type SettingName =
   | "OWN_SERVER"
   | "MODEL_URL"
   | "MODEL_NAME"
+  | "MODEL_REQUEST"
+  | "UNATTENDED_MODEL_CALLS"
   | "TRANSCRIBE_URL"
   | "TRANSCRIBE_MODEL"
   | "PUSH_TOPIC"

@@ -1,11 +1,15 @@
 import { randomUUID } from "node:crypto"
 import { deleteApp, initializeApp } from "firebase-admin/app"
-import type { CollectionReference, DocumentSnapshot } from "firebase-admin/firestore"
+import type {
+  CollectionReference,
+  DocumentSnapshot,
+  QueryDocumentSnapshot,
+} from "firebase-admin/firestore"
 import type { CollectionName } from "@domain/collections"
 import type { OperationName } from "@domain/operations"
 import type { QueryShape } from "@domain/utils/query"
 import { runOperation } from "@functions/entry/dispatch/runOperation"
-import { TRIGGERS } from "@functions/entry/triggers"
+import { LANES, type Trigger, TRIGGERS } from "@functions/entry/triggers"
 import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
 import { CURRENT_FORMAT } from "@functions/platform/migrations/upgradeAccount"
 import {
@@ -50,6 +54,8 @@ export class World {
     readSetting: (name) => this.settings[name],
     addresses: LOOPBACK_ONLY,
     now: () => this.time,
+    functionsUrl: "https://functions.example",
+    apiUrl: "https://own.example",
   }
   readonly runtime = runtimeFor(this.dependencies, SECRET_NAMES)
   private readonly delivered = new Map<string, DocumentSnapshot>()
@@ -75,13 +81,25 @@ export class World {
     return runOperation(this.dependencies, name, { uid, address: "127.0.0.1" }, input)
   }
 
-  /** Fires a trigger for each document written since it last fired; returns how many there were. */
-  async fire(name: Exclude<TriggerName, "noteChange">) {
-    const { document, secrets, handle } = TRIGGERS[name]
+  /**
+   * Fires a trigger for each document written since it last fired; returns how many there were.
+   * "runJob" stands for all the lanes.
+   */
+  async fire(name: Exclude<TriggerName, "noteChange"> | "runJob") {
+    const triggers: Trigger[] = name === "runJob" ? Object.values(LANES) : [TRIGGERS[name]]
+    const group = triggers[0]!.document.split("/").at(-2)!
+    const { docs } = await this.store.db.collectionGroup(group).get()
+    let fired = 0
+    for (const trigger of triggers) fired += await this.deliver(trigger, docs)
+    return fired
+  }
+
+  private async deliver({ document, secrets, handle }: Trigger, docs: QueryDocumentSnapshot[]) {
     const pattern = document.split("/")
-    const { docs } = await this.store.db.collectionGroup(pattern.at(-2)!).get()
+    const matches = new RegExp(`^${document.replace(/{\w+}/g, "[^/]+")}$`)
     const written = docs.filter(
-      (doc) => !this.delivered.get(doc.ref.path)?.updateTime?.isEqual(doc.updateTime),
+      ({ ref: { path }, updateTime }) =>
+        matches.test(path) && !this.delivered.get(path)?.updateTime?.isEqual(updateTime),
     )
     for (const after of written) {
       const before = this.delivered.get(after.ref.path) ?? (await after.ref.parent.doc().get())

@@ -1,7 +1,7 @@
 import { type DocumentReference, type DocumentSnapshot, FieldValue } from "firebase-admin/firestore"
 import * as logger from "firebase-functions/logger"
 import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
-import { type JobRecord, jobRecordSchema, jobsOf } from "@functions/platform/jobs/job"
+import { type JobRecord, jobRecordSchema, jobRef } from "@functions/platform/jobs/job"
 import { upgradeAccount } from "@functions/platform/migrations/upgradeAccount"
 import type { Runtime } from "@functions/platform/runtime"
 import { readActiveAccount } from "@functions/platform/store/activeAccount"
@@ -14,16 +14,22 @@ export const CLAIM_MS = JOB_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS
 export const MOST_CRASHES = 5
 const PAUSE_AFTER_CRASH_MS = 10 * SECOND_MS
 
+/** The job in a snapshot, if it is due and nobody holds it. */
+export function runnableJob({ now }: Runtime, snapshot: DocumentSnapshot): JobRecord | undefined {
+  const record = jobRecordSchema.optional().parse(snapshot.data())
+  const at = now().toISOString()
+  return record && record.dueAt <= at && (record.claimedUntil ?? at) <= at ? record : undefined
+}
+
 /** Runs a job if it is due and free. Any number of callers may try at once; one gets it. */
 export async function runJob(runtime: Runtime, snapshot: DocumentSnapshot): Promise<void> {
-  const record = jobRecordSchema.optional().parse(snapshot.data())
-  const now = runtime.now().toISOString()
-  if (!record || record.dueAt > now || (record.claimedUntil ?? now) > now) return
+  const record = runnableJob(runtime, snapshot)
+  if (!record) return
 
   const { uid, kind, targetId } = record
-  const ref = jobsOf(runtime.store).doc(snapshot.id)
+  const ref = jobRef(runtime.store, record)
   const attempts = (record.attempts ?? 0) + 1
-  const claimedUntil = later(now, CLAIM_MS).toISOString()
+  const claimedUntil = later(runtime.now(), CLAIM_MS).toISOString()
   const claim = { dueAt: claimedUntil, claimedUntil, attempts }
   const [claimed, account] = await Promise.all([
     tryConditionalWrite(ref.update(claim, { lastUpdateTime: snapshot.updateTime })),
@@ -38,16 +44,17 @@ export async function runJob(runtime: Runtime, snapshot: DocumentSnapshot): Prom
     if (account) await upgradeAccount(runtime, account)
     const admitted = account !== undefined || kind === "closeAccount"
     const next = admitted ? await step(runtime, { uid, kind, targetId }) : undefined
-    await release(ref, claimedUntil, next ?? undefined, 0)
+    await release(runtime, ref, claimedUntil, next ?? undefined, 0)
   } catch (error) {
     logger.error(`Job ${ref.id} crashed on attempt ${attempts}`, error)
     const next = later(runtime.now(), attempts * PAUSE_AFTER_CRASH_MS)
-    await release(ref, claimedUntil, next, attempts)
+    await release(runtime, ref, claimedUntil, next, attempts)
   }
 }
 
 /** Gives up the claim, keeping a run that someone asked for in the meantime. */
 async function release(
+  runtime: Runtime,
   ref: DocumentReference<JobRecord>,
   claimedUntil: string,
   next: Date | undefined,
@@ -60,8 +67,12 @@ async function release(
   const requested = record.dueAt === claimedUntil ? undefined : record.dueAt
   const [dueAt] = [requested, next?.toISOString()].sort()
   const unchanged = { lastUpdateTime: snapshot.updateTime }
-  const write = dueAt
-    ? ref.update({ dueAt, attempts, claimedUntil: FieldValue.delete() }, unchanged)
-    : ref.delete(unchanged)
-  if (!(await tryConditionalWrite(write))) await release(ref, claimedUntil, next, attempts)
+  // An owner waits for work that goes on at once, but not for tomorrow's.
+  const goesOn = dueAt !== undefined && dueAt <= runtime.now().toISOString()
+  const ended = {
+    claimedUntil: FieldValue.delete(),
+    ...(!goesOn && { awaited: FieldValue.delete() }),
+  }
+  const write = dueAt ? ref.update({ dueAt, attempts, ...ended }, unchanged) : ref.delete(unchanged)
+  if (!(await tryConditionalWrite(write))) await release(runtime, ref, claimedUntil, next, attempts)
 }

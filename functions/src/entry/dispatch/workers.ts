@@ -1,7 +1,5 @@
-import type { JobKind, Worker } from "@functions/platform/jobs/job"
-import type { SecretName } from "@functions/platform/settings"
-
-export const JOB_SECRETS: SecretName[] = ["SERVER_SECRET", "MODEL_KEY"]
+import type { Worker } from "@functions/platform/jobs/job"
+import type { JobKind } from "@functions/platform/jobs/kinds"
 
 /** Loaded on first use, like the handlers. */
 export const WORKERS: Record<JobKind, () => Promise<{ worker: Worker }>> = {

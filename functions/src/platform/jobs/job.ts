@@ -1,29 +1,21 @@
-import type { CollectionReference, DocumentReference } from "firebase-admin/firestore"
+import type { DocumentReference, Query } from "firebase-admin/firestore"
 import { z } from "zod"
 import { countSchema, idSchema, instantSchema } from "@domain/values"
 import type { Runtime } from "../runtime"
 import { privateCollection } from "../store/privateCollection"
 import type { Store, Writer } from "../store/store"
+import { JOB_KINDS, type JobKind } from "./kinds"
 
-const jobKindSchema = z.enum([
-  "publish",
-  "rewrite",
-  "plan",
-  "replies",
-  "figures",
-  "answer",
-  "recheck",
-  "write",
-  "writeReply",
-  "expirePictures",
-  "dailyMail",
-  "removeProject",
-  "closeAccount",
-])
-export type JobKind = z.infer<typeof jobKindSchema>
+const jobKindSchema = z.enum(Object.keys(JOB_KINDS) as JobKind[])
 
 /** Background work on one document: a draft, a project, a message or the account. */
-const jobSchema = z.object({ uid: idSchema, kind: jobKindSchema, targetId: idSchema })
+const jobSchema = z.object({
+  uid: idSchema,
+  kind: jobKindSchema,
+  targetId: idSchema,
+  /** An owner is waiting for this run of an unattended job, so it goes before the others. */
+  awaited: z.literal(true).optional(),
+})
 export type Job = z.infer<typeof jobSchema>
 
 /** Each step may return the time to run again; without one the job is over. */
@@ -46,17 +38,19 @@ export const jobRecordSchema = jobSchema.extend({
 })
 export type JobRecord = z.infer<typeof jobRecordSchema>
 
-export function jobsOf(store: Store): CollectionReference<JobRecord> {
-  return privateCollection(store.db, "jobs", jobRecordSchema)
+/** The jobs of all lanes, and those that format 1 left in `jobs/`. */
+export function jobsOf(store: Store): Query {
+  return store.db.collectionGroup("jobs")
 }
 
 export function jobRef(store: Store, { uid, kind, targetId }: Job): DocumentReference<JobRecord> {
-  return jobsOf(store).doc(`${uid}.${kind}.${targetId}`)
+  const lane = store.db.collection("lanes").doc(JOB_KINDS[kind].lane)
+  return privateCollection(lane, "jobs", jobRecordSchema).doc(`${uid}.${kind}.${targetId}`)
 }
 
 /** Asks for a run at `dueAt`, along with the writer's other changes. A run in progress ends first. */
 export function requestJob(writer: Writer, store: Store, job: Job, dueAt: Date): void {
-  const { uid, kind, targetId } = job
+  const { uid, kind, targetId, awaited } = job
   const record: JobRecord = { uid, kind, targetId, dueAt: dueAt.toISOString() }
-  writer.set(jobRef(store, job), record, { merge: true })
+  writer.set(jobRef(store, job), { ...record, ...(awaited && { awaited }) }, { merge: true })
 }

@@ -49,6 +49,9 @@ export function createFunctions(host: FunctionsHost): Record<string, unknown> {
     api: createHttpFunction({ ...options(host, ownServerSecrets), ...DECODES_PICTURES }, async () =>
       (await import("./ownServer/createApi")).createApi(host),
     ),
+    picture: createHttpFunction(options(host), async () =>
+      (await import("./createPictureHandler")).createPictureHandler(runtimeFor(host)),
+    ),
     visit: createHttpFunction(options(host), async () =>
       (await import("./createVisitHandler")).createVisitHandler(runtimeFor(host)),
     ),

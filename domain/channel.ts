@@ -1,8 +1,11 @@
 import { z } from "zod"
 import { lengthRuleSchema } from "./lengthRule"
-import { placeSchema } from "./place"
+import { type Place, placeSchema } from "./place"
 import { orUnknown } from "./utils/forwardCompatible"
 import { idSchema, instantSchema } from "./values"
+
+/** In one project. */
+export const MOST_CHANNELS = 20
 
 export const channelTypeSchema = z.enum(["manual", "mastodon", "webhook"])
 export type ChannelType = z.infer<typeof channelTypeSchema>
@@ -16,6 +19,8 @@ interface ChannelTypeTraits {
   tokenFrom: "channel" | "nodpost" | undefined
   /** Its `account` is a handle that the owner recognises. */
   hasHandle: boolean
+  /** Where its posts always appear. For the other types, the owner picks the place. */
+  fixedPlace: Place | undefined
   suggestedName: string
 }
 
@@ -26,6 +31,7 @@ export const CHANNEL_TYPES = {
     readsMentions: false,
     tokenFrom: undefined,
     hasHandle: false,
+    fixedPlace: undefined,
     suggestedName: "",
   },
   mastodon: {
@@ -33,6 +39,7 @@ export const CHANNEL_TYPES = {
     readsMentions: true,
     tokenFrom: "channel",
     hasHandle: true,
+    fixedPlace: "mastodon",
     suggestedName: "Mastodon",
   },
   webhook: {
@@ -40,6 +47,7 @@ export const CHANNEL_TYPES = {
     readsMentions: false,
     tokenFrom: "nodpost",
     hasHandle: false,
+    fixedPlace: undefined,
     suggestedName: "",
   },
   unknown: {
@@ -47,6 +55,7 @@ export const CHANNEL_TYPES = {
     readsMentions: false,
     tokenFrom: undefined,
     hasHandle: false,
+    fixedPlace: undefined,
     suggestedName: "",
   },
 } as const satisfies Record<ChannelType | "unknown", ChannelTypeTraits>

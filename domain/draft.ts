@@ -141,6 +141,8 @@ export const draftSchema = z.object({
   unconfirmedAt: instantSchema.optional(),
   /** When a manual channel's post fell due and became the owner's task. */
   handedOverAt: instantSchema.optional(),
+  /** When the owner was asked whether to post it after all. They are asked once. */
+  askedToLetGoAt: instantSchema.optional(),
   postedAt: instantSchema.optional(),
   postUrl: z.string().optional(),
   /** The post's id on the channel. */

@@ -1,9 +1,11 @@
 import { z } from "zod"
-import { audienceSchema, channelTypeSchema } from "../channel"
+import { audienceSchema, channelTypeSchema, MOST_CHANNELS } from "../channel"
 import { placeSchema } from "../place"
 import { idSchema } from "../values"
 import { optionalAddressSchema, webAddressSchema } from "../webAddress"
 import { done } from "./common"
+
+const nameSchema = z.string().trim().min(1).max(60)
 
 export const channelOperations = {
   connectChannel: {
@@ -14,7 +16,7 @@ export const channelOperations = {
       /** Becomes a new channel's id, so that a repeated call adds no second one. */
       id: z.guid().optional(),
       type: channelTypeSchema,
-      name: z.string().trim().min(1).max(60),
+      name: nameSchema,
       audience: audienceSchema.optional(),
       place: placeSchema.optional(),
       /** For a by-hand channel, its link. */
@@ -25,6 +27,17 @@ export const channelOperations = {
       token: z.string().trim().max(1000).optional(),
     }),
     result: z.object({ channelId: idSchema }),
+  },
+  /** Adds by-hand channels in one write, so that the agent's first stories go to all of them. */
+  addPlaces: {
+    input: z.strictObject({
+      projectId: idSchema,
+      channels: z
+        .array(z.strictObject({ id: z.guid(), place: placeSchema, name: nameSchema }))
+        .min(1)
+        .max(MOST_CHANNELS),
+    }),
+    result: done,
   },
   removeChannel: { input: z.strictObject({ channelId: idSchema }), result: done },
 }

@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { MOST_CHANNELS } from "../channel"
 import { dropReasonSchema } from "../draft"
 import { idSchema, instantSchema } from "../values"
 import { optionalAddressSchema } from "../webAddress"
@@ -8,8 +9,6 @@ export const LONGEST_WISH = 200
 export const wishSchema = z.string().trim().min(1).max(LONGEST_WISH)
 export const LONGEST_PASTED_TEXT = 4000
 const LONGEST_TEXT = 64_000
-/** As many as a project can have. */
-const MOST_CHANNELS = 20
 
 /** An instant with any offset; yields it in UTC. */
 const timeSchema = z.iso

@@ -22,6 +22,8 @@ export async function openChannel(
 export interface Connection {
   channel: Channel
   client: ChannelClient
+  /** The channel's document as it was read. */
+  stored: DocumentSnapshot
 }
 
 /** Reads the channel and its token at one instant, so that a reconnect can't come between them. */
@@ -47,13 +49,21 @@ export async function readConnection(
   const bare = driverFor(channel.type).open(runtime, channel, decryptToken(runtime, credentials))
   const client: ChannelClient = {
     async prepare(post) {
-      const send = await bare.prepare(post).catch(noteRefusal)
-      return send && (() => send().catch(noteRefusal))
+      const onError = (error: unknown): Promise<never> =>
+        noteRefusal(post.sourcePost ? asReplyError(error) : error)
+      const send = await bare.prepare(post).catch(onError)
+      return send && (() => send().catch(onError))
     },
     findSent: (post, since) => bare.findSent(post, since).catch(noteRefusal),
     mentions: () => bare.mentions().catch(noteRefusal),
     hashtag: (tag) => bare.hashtag(tag).catch(noteRefusal),
     reactions: (remoteId) => bare.reactions(remoteId).catch(noteRefusal),
   }
-  return { channel, client }
+  return { channel, client, stored }
+}
+
+/** Some servers answer 403 where an author forbids replies, which says nothing about the token. */
+function asReplyError(error: unknown): unknown {
+  const isForbidden = error instanceof ChannelProblem && error.details.status === 403
+  return isForbidden ? new ChannelProblem("rejected", error.details) : error
 }

@@ -3,9 +3,9 @@ import type { Channel } from "@domain/channel"
 import type { DraftStatus } from "@domain/draft"
 import { UNDECIDED } from "@domain/draftStates"
 import type { QueryShape } from "@domain/utils/query"
-import type { Runtime } from "@functions/platform/runtime"
 import { rowOf } from "@functions/platform/store/store"
-import { channelFields, sourcePostOn } from "./createDraft"
+import type { DraftContext } from "./draftContext"
+import { reviseContent } from "./reviseContent"
 
 export function draftsOn({ id }: Channel, statuses: DraftStatus[]): QueryShape {
   return {
@@ -19,19 +19,20 @@ export function draftsOn({ id }: Channel, statuses: DraftStatus[]): QueryShape {
 /** They follow the channel. Under another account they are a new revision, to be read again. */
 export async function updateUnapprovedDrafts(
   transaction: Transaction,
-  { store, now }: Runtime,
-  uid: string,
+  context: DraftContext,
   channel: Channel,
 ): Promise<void> {
+  const {
+    uid,
+    runtime: { store, now },
+  } = context
   const shape = draftsOn(channel, UNDECIDED)
   const { docs } = await transaction.get(store.query(store.collection(uid, "drafts"), shape))
   for (const stored of docs) {
     const draft = rowOf("drafts", stored)
     if (!draft) continue
     transaction.update(stored.ref, {
-      ...channelFields(channel, draft),
-      sourcePost: sourcePostOn(channel, draft),
-      revision: draft.revision + (draft.channelAccount === channel.account ? 0 : 1),
+      ...reviseContent(transaction, context, draft, { channel }),
       updatedAt: now().toISOString(),
     })
   }

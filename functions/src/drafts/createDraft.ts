@@ -4,7 +4,8 @@ import { type Draft, draftSchema } from "@domain/draft"
 import type { Project } from "@domain/project"
 import { loadAvailablePictures, type PictureLink } from "@functions/pictures/loadPictures"
 import type { Runtime } from "@functions/platform/runtime"
-import { describeDraftEvent } from "./describeDraft"
+import { channelFields } from "./channelFields"
+import { describeDraftEvent } from "./mirrors/describeDraft"
 import { addDraftTask } from "./mirrors/draftTasks"
 
 export interface NewDraft
@@ -17,34 +18,7 @@ export interface NewDraft
   pictures?: PictureLink[]
 }
 
-type ChannelFields = Pick<
-  Draft,
-  "kind" | "channel" | "channelId" | "channelType" | "channelAccount" | "lengthRule"
->
-
-/** What a draft takes from its channel. */
-export function channelFields(
-  channel: Channel,
-  { sourcePost }: Pick<Draft, "sourcePost">,
-): ChannelFields {
-  const ownKind = channel.audience === "community" ? "community" : "post"
-  return {
-    kind: sourcePost ? "reply" : ownKind,
-    channel: channel.name,
-    channelId: channel.id,
-    channelType: channel.type,
-    channelAccount: channel.account,
-    lengthRule: channel.lengthRule,
-  }
-}
-
-/** On another account's server the same id would be another post, so only the address is kept. */
-export function sourcePostOn(
-  { account }: Channel,
-  { sourcePost, channelAccount }: Draft,
-): Draft["sourcePost"] {
-  return sourcePost && channelAccount !== account ? { ...sourcePost, id: undefined } : sourcePost
-}
+export { channelFields } from "./channelFields"
 
 /** A waiting draft, not yet stored. Loads its pictures, since an approval covers their content. */
 export async function composeDraft(runtime: Runtime, added: NewDraft): Promise<Draft> {

@@ -3,34 +3,43 @@ import type { Draft } from "@domain/draft"
 import { type DraftMove, statusAfter } from "@domain/draftStates"
 import { Refusal } from "@domain/refusal"
 import type { Runtime } from "@functions/platform/runtime"
-import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import { retryOnConflict, tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { requireRow } from "@functions/platform/store/store"
 
 export type DraftChanges = { [Field in Exclude<keyof Draft, "status">]?: Draft[Field] | FieldValue }
 
 /** Says what changes in the draft. It may add writes that must land with it, or throw a Refusal. */
-export type Change = (draft: Draft, batch: WriteBatch) => DraftChanges
+export type Change = (draft: Draft, batch: WriteBatch) => DraftChanges | Promise<DraftChanges>
 
-/** Changes a draft, and with `move` its status, unless it was written since it was read. */
+/** Adds a draft's change, and with `move` its new status. The batch fails if it was written since it was read. */
+export async function addDraftChange(
+  batch: WriteBatch,
+  { now }: Runtime,
+  read: DocumentSnapshot,
+  change: Change,
+  move?: DraftMove,
+): Promise<void> {
+  const draft = requireRow("drafts", read)
+  const status = move ? statusAfter(draft.status, move) : draft.status
+  if (!status) throw alreadyHandled(draft)
+  const changes = { ...(await change(draft, batch)), status, updatedAt: now().toISOString() }
+  batch.update(read.ref, changes, { lastUpdateTime: read.updateTime })
+}
+
+/** False if the draft was written since it was read, or another condition of the change failed. */
 export async function tryChangeDraft(
-  { store, now }: Runtime,
+  runtime: Runtime,
   read: DocumentSnapshot,
   change: Change,
   move?: DraftMove,
 ): Promise<boolean> {
-  const draft = requireRow("drafts", read)
-  const status = move ? statusAfter(draft.status, move) : draft.status
-  if (!status) throw alreadyHandled(draft)
-
-  const batch = store.db.batch()
-  const changes = { ...change(draft, batch), status, updatedAt: now().toISOString() }
-  return tryConditionalWrite(
-    batch.update(read.ref, changes, { lastUpdateTime: read.updateTime }).commit(),
-  )
+  const batch = runtime.store.db.batch()
+  await addDraftChange(batch, runtime, read, change, move)
+  return tryConditionalWrite(batch.commit())
 }
 
 /** An operation's owner, or just the user id where the server moves a draft itself. */
-interface Reader {
+export interface Reader {
   uid: string
   namedDraft?: DocumentSnapshot
 }
@@ -52,9 +61,10 @@ export async function moveDraft(
   move: DraftMove,
   change: Change = () => ({}),
 ): Promise<void> {
-  const read = await readDraft(runtime, reader, draftId)
-  if (await tryChangeDraft(runtime, read, change, move)) return
-  await moveDraft(runtime, { uid: reader.uid }, draftId, move, change)
+  await retryOnConflict(async (isFirst) => {
+    const read = await readDraft(runtime, isFirst ? reader : { uid: reader.uid }, draftId)
+    return tryChangeDraft(runtime, read, change, move)
+  })
 }
 
 /** For the server's own moves, which have nothing to do if somebody else was quicker. */

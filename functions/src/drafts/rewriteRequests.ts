@@ -9,6 +9,8 @@ const rewriteRequestSchema = z.object({
   draftId: idSchema,
   projectId: idSchema,
   wish: z.string(),
+  /** The story's other drafts that wait for the same rewrite. */
+  siblingIds: z.array(idSchema).optional(),
   createdAt: instantSchema,
 })
 export type RewriteRequest = z.infer<typeof rewriteRequestSchema>

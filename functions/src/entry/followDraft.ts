@@ -1,11 +1,21 @@
 import type { Draft } from "@domain/draft"
 import { isUndecided } from "@domain/draftStates"
+import type { TaskKind } from "@domain/task"
 import { completeDraftTasks } from "@functions/drafts/mirrors/draftTasks"
 import { mirrorToPlan } from "@functions/drafts/mirrors/mirrorToPlan"
+import { updateReviewTask } from "@functions/drafts/mirrors/reviewTask"
 import { countDrafts } from "@functions/figures/countDrafts"
 import type { Runtime } from "@functions/platform/runtime"
 import { announceDraft } from "@functions/push/announceDraft"
 import type { WriteEvent } from "./triggers"
+
+const TASKS_AFTER_APPROVAL: TaskKind[] = [
+  "postByHand",
+  "postOrLetGo",
+  "checkApproved",
+  "confirmSend",
+  "seeFailure",
+]
 
 /** Brings tasks, plan, counts and phones up to date with a new draft or a new status. */
 export async function followDraft(
@@ -13,13 +23,14 @@ export async function followDraft(
   { before, after, params: { uid, draftId } }: WriteEvent<"uid" | "draftId">,
 ): Promise<void> {
   const status = after.get("status")
-  const moved = before.exists ? status !== before.get("status") : status === "waiting"
+  const moved = before.exists ? status !== before.get("status") : isUndecided(status)
   if (!after.exists || !moved) return
 
   // Events come in any order, so only the stored draft says how things stand.
   const draft = await runtime.store.read(uid, "drafts", draftId)
   if (!draft) return
   await Promise.all([
+    updateReviewTask(runtime, uid, draft),
     completeSettledTasks(runtime, uid, draft),
     mirrorToPlan(runtime, uid, draft),
     countDrafts(runtime, uid, draft.projectId),
@@ -28,9 +39,9 @@ export async function followDraft(
 }
 
 async function completeSettledTasks(runtime: Runtime, uid: string, draft: Draft): Promise<void> {
-  const { id, status } = draft
+  const { status } = draft
   if (isUndecided(status)) return
-  // Excepted even where they can't exist yet: the draft may have moved on since it was read.
-  const except = status === "approved" ? (["postByHand"] as const) : []
-  await completeDraftTasks(runtime, uid, id, [...except, "seeFailure"])
+  // Kept even where they can't exist yet: the draft may have moved on since it was read.
+  const kept: TaskKind[] = status === "approved" ? TASKS_AFTER_APPROVAL : ["seeFailure"]
+  await completeDraftTasks(runtime, uid, draft, kept)
 }

@@ -6,7 +6,10 @@ import type { Runtime } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import type { Writer } from "@functions/platform/store/store"
 
-export interface NewTask extends Pick<Task, "targetType" | "targetId"> {
+export interface NewTask extends Pick<
+  Task,
+  "targetType" | "targetId" | "channelCount" | "question"
+> {
   kind: TaskKind
   /** The draft, channel or project it is about: each has at most one task of a kind. */
   subjectId: string
@@ -28,6 +31,7 @@ export function addTask(
   const task: Task = {
     id: taskId(kind, subjectId),
     projectId: project.id,
+    kind,
     title: title[project.language],
     translations: title,
     minutes: TASK_MINUTES[kind],

@@ -49,6 +49,13 @@ export async function loadPicture(
   if (status === 429 || status >= 500) return "unavailable"
   const mediaType = headers.get("content-type")?.toLowerCase().match(MEDIA_TYPE)?.[0]
   if (!ok || !mediaType) return "gone"
-  const sha256 = createHash("sha256").update(body).digest("hex")
-  return { url, alt, mediaType, sha256, content: body }
+  return loadedPicture({ url, alt }, mediaType, body)
+}
+
+export function loadedPicture(
+  link: PictureLink,
+  mediaType: string,
+  content: Buffer,
+): LoadedPicture {
+  return { ...link, mediaType, content, sha256: createHash("sha256").update(content).digest("hex") }
 }

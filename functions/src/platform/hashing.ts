@@ -15,3 +15,10 @@ export function stableId(...parts: string[]): string {
 export function keyedHash(settings: Settings, purpose: string, value: string): string {
   return createHmac("sha256", keyFor(settings, purpose)).update(value).digest("hex")
 }
+
+const LINK_TAG_LENGTH = 8
+
+/** The tag for a draft's links, or for a channel's profile link. */
+export function linkTagFor(id: string): string {
+  return stableId(id).slice(0, LINK_TAG_LENGTH)
+}

@@ -1,4 +1,5 @@
-import type { Draft, DraftFailure, SourcePost } from "@domain/draft"
+import type { Draft, SourcePost } from "@domain/draft"
+import type { DraftChanges } from "@functions/drafts/moveDraft"
 import { translate } from "@functions/platform/texts"
 import type { Texts } from "@functions/platform/texts/en"
 
@@ -8,16 +9,20 @@ export interface Failure {
   reason: FailureReason
   /** The channel's own explanation. */
   words?: string
-  url?: string
+
   /** The post replied to as it reads now, for the owner and for "Draft again". */
   sourcePost?: SourcePost
 }
 
-export function describeFailure({ channel }: Draft, { reason, words, url }: Failure): DraftFailure {
+/** What a draft gets when it fails. */
+export function failureFields(
+  { channel }: Draft,
+  { reason, words, sourcePost }: Failure,
+): DraftChanges {
   const translations = translate(({ publishing }) => {
     const why = publishing.failure[reason]
     const sentence = typeof why === "string" ? why : why(channel)
     return words ? `${sentence} ${publishing.channelSays(words)}` : sentence
   })
-  return { reason, translations, url }
+  return { failure: { reason, translations }, sourcePost, dismissed: false }
 }

@@ -2,13 +2,13 @@ import { FieldValue, type WriteBatch } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
 import type { Project } from "@domain/project"
 import type { Receipt } from "@functions/channels/driver/driver"
-import { describeDraftEvent } from "@functions/drafts/describeDraft"
+import { describeDraftEvent } from "@functions/drafts/mirrors/describeDraft"
 import { addDraftTask } from "@functions/drafts/mirrors/draftTasks"
 import type { Change } from "@functions/drafts/moveDraft"
 import { addActivity } from "@functions/feed/activity"
-import type { NewTask } from "@functions/feed/tasks"
+import { type NewTask, taskId } from "@functions/feed/tasks"
 import type { Runtime } from "@functions/platform/runtime"
-import { describeFailure, type Failure } from "./failures"
+import { type Failure, failureFields } from "./failures"
 
 /** What can become of an approved draft. Its task or feed line lands in the same write. */
 export class Outcomes {
@@ -27,12 +27,33 @@ export class Outcomes {
 
   failed(failure: Failure): Change {
     return (draft, batch) => {
-      const title = describeDraftEvent(
+      this.assign({ kind: "seeFailure", title: describeDraftEvent(draft, "failed") }, draft, batch)
+      return failureFields(draft, failure)
+    }
+  }
+
+  /** Only the owner can tell whether it went out, so it stays approved until they do. */
+  unconfirmed(): Change {
+    return (draft, batch) => {
+      this.assign(
+        { kind: "confirmSend", title: describeDraftEvent(draft, "unconfirmed") },
         draft,
-        failure.reason === "unconfirmed" ? "unconfirmed" : "failed",
+        batch,
       )
-      this.assign({ kind: "seeFailure", title }, draft, batch)
-      return { failure: describeFailure(draft, failure), sourcePost: failure.sourcePost }
+      return { unconfirmedAt: this.now() }
+    }
+  }
+
+  /** The question takes the place of the task to post it. */
+  leftOpen(): Change {
+    return (draft, batch) => {
+      batch.delete(this.runtime.store.doc(this.uid, "tasks", taskId("postByHand", draft.id)))
+      this.assign(
+        { kind: "postOrLetGo", title: describeDraftEvent(draft, "postOrLetGo") },
+        draft,
+        batch,
+      )
+      return { askedToLetGoAt: this.now() }
     }
   }
 
@@ -52,7 +73,7 @@ export class Outcomes {
     return (draft, batch) => {
       if (!draft.delayedSince) this.report("delayed", draft, batch)
       return {
-        delayedSince: draft.delayedSince ?? draft.sendingSince ?? this.now(),
+        delayedSince: draft.delayedSince ?? this.now(),
         sendingSince: FieldValue.delete(),
       }
     }

@@ -7,6 +7,7 @@ import { type Connection, readConnection } from "@functions/channels/openChannel
 import { type Change, tryChangeDraft } from "@functions/drafts/moveDraft"
 import type { Job } from "@functions/platform/jobs/job"
 import type { Runtime } from "@functions/platform/runtime"
+import { activeAccount } from "@functions/platform/store/activeAccount"
 import { intactRow } from "@functions/platform/store/store"
 import { Outcomes } from "./outcomes"
 
@@ -23,27 +24,29 @@ export interface PublishContext {
   read: DocumentSnapshot
   draft: Draft
   project: Project
+  account: DocumentSnapshot
   /** Missing if the channel was removed. */
   connection?: Connection
   outcomes: Outcomes
 }
 
-/** Undefined, unless the draft is approved and still the server's to send. */
+/** Undefined, unless the draft is approved and not waiting for the owner's word. */
 export async function readPublishContext(
   runtime: Runtime,
   { uid, targetId }: Job,
 ): Promise<PublishContext | undefined> {
   const read = await runtime.store.doc(uid, "drafts", targetId).get()
   const draft = intactRow("drafts", read)
-  if (draft?.status !== "approved" || draft.handedOverAt) return undefined
+  if (draft?.status !== "approved" || draft.unconfirmedAt) return undefined
 
-  const [project, connection] = await Promise.all([
+  const [account, project, connection] = await Promise.all([
+    runtime.store.account(uid).get(),
     runtime.store.readIntact(uid, "projects", draft.projectId),
     readConnection(runtime, uid, draft.channelId),
   ])
-  if (!project) return undefined
+  if (!project || !activeAccount(account)) return undefined
   const outcomes = new Outcomes(runtime, uid, project)
-  return { runtime, uid, read, draft, project, connection, outcomes }
+  return { runtime, uid, read, draft, project, account, connection, outcomes }
 }
 
 /** Writes the change, unless the draft was written since this run read it. */
@@ -68,6 +71,8 @@ export async function recordAnswer(
       // Read once: a write that only seemed to fail must not be repeated on a later run's try.
       read ??= await context.read.ref.get()
       if (read.get("status") !== "approved") return "done"
+      // The owner has been asked, and only a final answer may replace that question.
+      if (read.get("unconfirmedAt") && !move) return "done"
       return await recordOutcome({ ...context, read }, change, move)
     } catch (error) {
       if (pauses.length === 0) throw error

@@ -1,24 +1,27 @@
 import type { Worker } from "@functions/platform/jobs/job"
+import { followUpHandOver } from "./handOver"
 import {
   type NextStep,
   type PublishContext,
   readPublishContext,
   recordOutcome,
 } from "./publishContext"
-import { failUnconfirmed, reconcileSend } from "./reconcileSend"
+import { reconcileSend } from "./reconcileSend"
 import { sendDraft } from "./sendDraft"
 
 export const worker: Worker = {
   run: withContext((context) => {
-    const { sendingSince } = context.draft
+    const { handedOverAt, sendingSince } = context.draft
+    if (handedOverAt) return followUpHandOver(context, handedOverAt)
     return sendingSince ? reconcileSend(context, sendingSince) : sendDraft(context)
   }),
 
-  giveUp: withContext((context) =>
-    context.draft.sendingSince
-      ? failUnconfirmed(context)
-      : recordOutcome(context, context.outcomes.failed({ reason: "crashed" }), "fail"),
-  ),
+  giveUp: withContext(async (context) => {
+    const { draft, outcomes } = context
+    if (draft.handedOverAt) return "done"
+    if (draft.sendingSince) return recordOutcome(context, outcomes.unconfirmed())
+    return recordOutcome(context, outcomes.failed({ reason: "crashed" }), "fail")
+  }),
 }
 
 function withContext(step: (context: PublishContext) => Promise<NextStep>): Worker["run"] {

@@ -1,9 +1,11 @@
 import { dueTime } from "@domain/approval"
 import { DAY_MS, later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
 import { catchChannelProblem, ChannelProblem } from "@functions/channels/driver/problem"
+import type { Connection } from "@functions/channels/openChannel"
 import { clearReconnectTask } from "@functions/channels/reconnectTask"
 import { tryChangeDraft } from "@functions/drafts/moveDraft"
 import type { Failure } from "./failures"
+import { handOver } from "./handOver"
 import { prepareSend } from "./prepareSend"
 import { type NextStep, type PublishContext, recordAnswer, recordOutcome } from "./publishContext"
 
@@ -23,24 +25,36 @@ export async function sendDraft(context: PublishContext): Promise<NextStep> {
     case "alreadyPosted":
       return recordOutcome(context, outcomes.posted(prepared.receipt), "post")
     case "byHand":
-      return recordOutcome(context, outcomes.handedOver())
+      return handOver(context)
     case "problem":
       return handleProblemBeforeSend(context, prepared.problem)
   }
 
-  if ((await claimSend(context)) === "lost") return "runAgain"
+  if ((await claimSend(context, prepared.connection)) === "lost") return "runAgain"
 
   const answer = await catchChannelProblem(prepared.send())
   if (answer instanceof ChannelProblem) return handleProblemInSend(context, answer)
   const next = await recordAnswer(context, outcomes.posted(answer), "post")
-  await clearReconnectTask(runtime, uid, prepared.channel)
+  await clearReconnectTask(runtime, uid, prepared.connection.channel)
   return next
 }
 
-/** Of all runs of the job and the owner's Stop, only one wins this write. Only the winner sends. */
-async function claimSend({ runtime, read }: PublishContext): Promise<"won" | "lost"> {
-  const sendingSince = runtime.now().toISOString()
-  return (await tryChangeDraft(runtime, read, () => ({ sendingSince }))) ? "won" : "lost"
+/**
+ * Of all runs of the job and the owner's Stop, only one wins this write, and only the winner sends.
+ * It is lost too if the account or the channel was written meanwhile, or the project deleted.
+ */
+async function claimSend(
+  context: PublishContext,
+  { stored: channel }: Connection,
+): Promise<"won" | "lost"> {
+  const { runtime, uid, read, account, project } = context
+  const won = await tryChangeDraft(runtime, read, (_draft, batch) => {
+    for (const { ref, id, updateTime } of [account, channel])
+      batch.update(ref, { id }, { lastUpdateTime: updateTime })
+    batch.update(runtime.store.doc(uid, "projects", project.id), { id: project.id })
+    return { sendingSince: runtime.now().toISOString() }
+  })
+  return won ? "won" : "lost"
 }
 
 async function handleProblemBeforeSend(

@@ -35,11 +35,8 @@ export interface ChannelClient {
    * public. A channel on which the owner takes that step returns nothing.
    */
   prepare: (post: OutgoingPost) => Promise<(() => Promise<Receipt>) | undefined>
-  /** Looks whether a try since that time made the post after all. */
-  findSent: (
-    post: Pick<Draft, "text" | "sourcePost">,
-    since: string,
-  ) => Promise<Receipt | undefined>
+  /** The account's posts since that time which read like this one. */
+  findSent: (post: Pick<Draft, "text" | "sourcePost">, since: string) => Promise<Receipt[]>
   /** The latest posts that mention the account, newest first. */
   mentions: () => Promise<FoundPost[]>
   /** The latest posts with this hashtag, given without the `#`, newest first. */
@@ -64,7 +61,7 @@ export interface ChannelDriver {
 
 /** For the channels that can only be written to. */
 export const NOTHING_TO_READ: Omit<ChannelClient, "prepare"> = {
-  findSent: async () => undefined,
+  findSent: async () => [],
   mentions: async () => [],
   hashtag: async () => [],
   reactions: async () => undefined,

@@ -1,7 +1,7 @@
 import type { SourcePost } from "@domain/draft"
 
 export type ProblemKind =
-  /** A rate limit or an outage. Nothing was done, so the request may be sent again. */
+  /** A rate limit or no connection. Nothing was done, so the request may be sent again. */
   | "unavailable"
   /** No telling whether the request was carried out. */
   | "unclear"

@@ -23,9 +23,9 @@ const BY_FAILURE: Record<FetchFailure["kind"], ProblemKind> = {
 const BY_STATUS: Record<number, ProblemKind> = {
   401: "token",
   403: "token",
-  408: "unavailable",
+  // Like a 5xx, this can come from a proxy after the server behind it took the post.
+  408: "unclear",
   429: "unavailable",
-  503: "unavailable",
 }
 
 const explanationSchema = z

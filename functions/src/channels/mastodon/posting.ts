@@ -1,17 +1,16 @@
 import { setTimeout as pause } from "node:timers/promises"
 import { z } from "zod"
 import type { Draft, SourcePost } from "@domain/draft"
-import { withoutMentionDomains } from "@domain/postLength"
-import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
+import { SECOND_MS } from "@domain/utils/days"
 import { knownEntries } from "@domain/utils/forwardCompatible"
 import type { LoadedPicture } from "@functions/pictures/loadPictures"
 import type { OutgoingPost, Receipt } from "../driver/driver"
 import { catchChannelProblem, ChannelProblem } from "../driver/problem"
+import { isSamePost } from "../driver/samePost"
 import type { MastodonApi } from "./api"
 import { type Created, createdSchema, plainText, type Status, statusSchema } from "./entities"
 import { readOwnAccount, readStatus } from "./reading"
 
-const CLOCK_DRIFT_MS = 2 * MINUTE_MS
 const PAUSES_WHILE_PROCESSING = [0.1, 1, 2, 4, 8].map((seconds) => seconds * SECOND_MS)
 
 const attachmentSchema = z.object({ id: z.string(), url: z.string().nullish() })
@@ -31,6 +30,7 @@ export async function preparePost(
     language: post.language,
     visibility: source?.visibility ?? "public",
     in_reply_to_id: source?.id,
+    spoiler_text: post.sourcePost?.warning,
     media_ids: mediaIds,
   }
 
@@ -48,24 +48,17 @@ export async function findSent(
   api: MastodonApi,
   post: Pick<Draft, "text" | "sourcePost">,
   since: string,
-): Promise<Receipt | undefined> {
+): Promise<Receipt[]> {
   const { id } = await readOwnAccount(api)
   const path = `v1/accounts/${encodeURIComponent(id)}/statuses?limit=40`
-  const sent = (await api.get(path, knownEntries(statusSchema))).find(
+  const sent = (await api.get(path, knownEntries(statusSchema))).filter(
     (status) =>
       !status.reblog &&
-      status.created_at >= later(since, -CLOCK_DRIFT_MS) &&
+      status.created_at >= new Date(since) &&
       (!post.sourcePost?.id || status.in_reply_to_id === post.sourcePost.id) &&
-      normalizeForMatch(plainText(status.content)) === normalizeForMatch(post.text),
+      isSamePost(plainText(status.content), post.text),
   )
-  return sent && receiptFor(sent)
-}
-
-/** What is left of a text however a server renders spaces, mentions, markdown and smileys. */
-function normalizeForMatch(text: string): string {
-  return withoutMentionDomains(text)
-    .replace(/<3|[:;]-?[DP]\b|[\s\p{P}\p{S}]|\ufe0f/gu, "")
-    .toLowerCase()
+  return sent.map(receiptFor)
 }
 
 function receiptFor({ id, url, uri }: Created): Receipt {

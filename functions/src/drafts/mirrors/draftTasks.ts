@@ -3,6 +3,7 @@ import type { TaskKind } from "@domain/task"
 import { addTask, completeTask, type NewTask, taskId } from "@functions/feed/tasks"
 import type { Runtime } from "@functions/platform/runtime"
 import type { Writer } from "@functions/platform/store/store"
+import { reviewTaskId } from "./reviewTask"
 
 /** Adds a task that opens the draft. */
 export function addDraftTask(
@@ -15,15 +16,15 @@ export function addDraftTask(
   addTask(writer, runtime, uid, { ...task, subjectId: id, targetType: "draft", targetId: id })
 }
 
-/** Ticks the open tasks that lead to a draft, except those of the kinds named. */
+/** Ticks the open tasks that lead to a draft, except its story's review and those of the kinds named. */
 export async function completeDraftTasks(
   runtime: Runtime,
   uid: string,
-  draftId: string,
+  draft: Draft,
   except: TaskKind[] = [],
 ): Promise<void> {
-  const kept = except.map((kind) => taskId(kind, draftId))
-  const tasks = await runtime.store.find(uid, "tasks", { filters: [["targetId", "==", draftId]] })
+  const kept = [reviewTaskId(draft), ...except.map((kind) => taskId(kind, draft.id))]
+  const tasks = await runtime.store.find(uid, "tasks", { filters: [["targetId", "==", draft.id]] })
   await Promise.all(
     tasks
       .filter(({ id, done, targetType }) => targetType === "draft" && !done && !kept.includes(id))

@@ -19,3 +19,16 @@ export async function tryConditionalWrite(write: Promise<unknown>): Promise<bool
     throw error
   }
 }
+
+const MOST_ATTEMPTS = 25
+
+/** Repeats a read and its conditional write for as long as the attempt returns false. */
+export async function retryOnConflict<Result>(
+  attempt: (isFirst: boolean) => Promise<Result | false>,
+): Promise<Result> {
+  for (let count = 0; count < MOST_ATTEMPTS; count++) {
+    const result = await attempt(count === 0)
+    if (result !== false) return result
+  }
+  throw new Error(`A write's condition failed ${MOST_ATTEMPTS} times in a row`)
+}

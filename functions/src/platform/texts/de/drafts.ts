@@ -11,7 +11,9 @@ export const drafts: Texts["drafts"] = {
     review: (name) => `${name} prüfen`,
     postByHand: (name, channel) => `${name} auf ${channel} posten`,
     failed: (name, channel) => `Nicht auf ${channel} veröffentlicht: ${name}`,
-    unconfirmed: (name, channel) => `Auf ${channel} nachsehen: ${name}`,
+    unconfirmed: (name, channel) => `Ist es erschienen? Auf ${channel} nachsehen: ${name}`,
+    postOrLetGo: (name, channel) => `${name} noch auf ${channel} posten oder sein lassen?`,
+    inDoubt: (name, channel) => `${name} vor dem Erscheinen auf ${channel} noch einmal prüfen`,
     published: (name, channel) => `${name} auf ${channel} veröffentlicht`,
     delayed: (name, channel) =>
       `${name} konnte noch nicht an ${channel} gesendet werden. Ich versuche es weiter.`,

@@ -4,8 +4,8 @@ export const publishing: Texts["publishing"] = {
   channelSays: (words) => `Die Begründung: „${words}“`,
   failure: {
     stopped: "Von dir gestoppt",
-    unconfirmed: (channel) =>
-      `Wir konnten nicht bestätigen, dass der Beitrag erschienen ist. Sieh auf ${channel} nach, bevor du ihn noch einmal sendest.`,
+    didNotArrive: (channel) =>
+      `Du hast festgestellt, dass der Beitrag nicht auf ${channel} erschienen ist.`,
     tooLate: (channel) =>
       `Der Beitrag konnte einen ganzen Tag lang nicht an ${channel} gesendet werden und ist vielleicht nicht mehr aktuell.`,
     token: (channel) =>
@@ -18,7 +18,7 @@ export const publishing: Texts["publishing"] = {
     accountChanged: (channel) =>
       `${channel} ist inzwischen mit einem anderen Konto verbunden. Dafür gilt deine Freigabe nicht.`,
     pictureChanged: "Ein Bild auf deiner Website hat sich seit dem Entwurf geändert.",
-    pictureGone: "Ein Bild lässt sich nicht mehr von deiner Website laden.",
+    pictureGone: "Ein Bild lässt sich nicht mehr laden.",
     sourceChanged:
       "Der Beitrag, auf den du antwortest, wurde inzwischen bearbeitet. Lies ihn noch einmal.",
     sourceGone: "Den Beitrag, auf den du antwortest, gibt es nicht mehr.",

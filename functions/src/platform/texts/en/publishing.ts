@@ -2,8 +2,7 @@ export const publishing = {
   channelSays: (words: string) => `It says: “${words}”`,
   failure: {
     stopped: "Stopped by you",
-    unconfirmed: (channel: string) =>
-      `We could not confirm that the post went out. Check ${channel} before you send it again.`,
+    didNotArrive: (channel: string) => `You found that the post did not appear on ${channel}.`,
     tooLate: (channel: string) =>
       `The post could not be sent to ${channel} for a whole day, and may be out of date by now.`,
     token: (channel: string) =>
@@ -16,7 +15,7 @@ export const publishing = {
     accountChanged: (channel: string) =>
       `${channel} is now connected to another account, which your approval doesn't cover.`,
     pictureChanged: "A picture on your website has changed since the draft was made.",
-    pictureGone: "A picture can no longer be loaded from your website.",
+    pictureGone: "A picture can no longer be loaded.",
     sourceChanged: "The post that you are replying to has been edited. Read it again.",
     sourceGone: "The post that you are replying to is gone.",
     crashed: "Nodpost ran into an error several times. The post was not sent.",

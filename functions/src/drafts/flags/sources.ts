@@ -1,0 +1,74 @@
+import type { Draft } from "@domain/draft"
+import { holdsOn, type Note } from "@domain/note"
+import type { Project } from "@domain/project"
+import { dayIn } from "@domain/utils/days"
+import { disagree } from "../claims/disagree"
+import { nameRelativeDays } from "../claims/relativeDays"
+
+/** What is known about a business. */
+export interface Knowledge {
+  project: Project
+  notes: Note[]
+}
+
+const SENTENCES = new Intl.Segmenter("en", { granularity: "sentence" })
+
+export function sentencesOf(text: string): string[] {
+  return Array.from(SENTENCES.segment(text), ({ segment }) => segment)
+}
+
+/** A closure can be announced before it begins. A rule states nothing. */
+function statesSomethingOn(note: Note, day: string): boolean {
+  if (note.kind === "closed") return holdsOn({ until: note.until }, day)
+  return note.kind === "news" && holdsOn(note, day)
+}
+
+function withoutSentences(text: string, isOutdated: (sentence: string) => boolean): string {
+  return sentencesOf(text)
+    .filter((sentence) => !isOutdated(sentence))
+    .join("")
+}
+
+function isOverruledBy(notes: Note[], sentence: string): boolean {
+  return notes.some((note) => note.kind === "news" && disagree(note.text, sentence))
+}
+
+/** What a text that goes out on this day may state. A note outranks the facts and older notes. */
+export function sourcesOn(project: Project, notes: Note[], day: string): string[] {
+  const { name, description, website = "", strategy, timeZone, language } = project
+  const holding = notes.filter((note) => statesSomethingOn(note, day))
+  const current = holding.filter(
+    ({ text, updatedAt }) =>
+      !isOverruledBy(
+        holding.filter((other) => other.updatedAt > updatedAt),
+        text,
+      ),
+  )
+  return [
+    ...current.map(({ text, updatedAt }) =>
+      nameRelativeDays(text, dayIn(updatedAt, timeZone), language),
+    ),
+    ...[...(strategy?.facts ?? []), description].map((text) =>
+      withoutSentences(text, (sentence) => isOverruledBy(current, sentence)),
+    ),
+    name,
+    website,
+  ].filter(Boolean)
+}
+
+/** A draft's own sources, less what has ended as a note and what a later note overrules. */
+export function ownSourcesOn(
+  { sources, createdAt = "" }: Draft,
+  notes: Note[],
+  day: string,
+): string[] {
+  const ended = notes.filter(({ until = day }) => until < day)
+  const newer = notes.filter((note) => note.updatedAt > createdAt && holdsOn(note, day))
+  return sources.map((source) =>
+    withoutSentences(
+      source,
+      (sentence) =>
+        ended.some(({ text }) => text.includes(sentence.trim())) || isOverruledBy(newer, sentence),
+    ),
+  )
+}

@@ -1,5 +1,15 @@
+import type { Draft } from "./draft"
+import { LINK_TAG_PARAMETER } from "./linkTag"
 import type { FigureName } from "./message"
-import { type CreditedPost, type Source, SOURCES, type Stats, type VisitorDay } from "./stats"
+import { placeRules } from "./place"
+import {
+  type CreditedPost,
+  type Source,
+  SOURCES,
+  type Stats,
+  STATS_DAYS,
+  type VisitorDay,
+} from "./stats"
 import { daysFrom, shiftDay } from "./utils/days"
 import { sum } from "./utils/sum"
 import { isInScope } from "./values"
@@ -12,7 +22,7 @@ export const WEEK: Period = 7
 const MOST_POSTS = 5
 
 export interface Figures {
-  /** Whether some website in scope has ever reported a visit. */
+  /** Whether the present website of some project in scope has reported a visit. */
   reported: boolean
   total: number
   /** Against the period before: 0.18 is 18% more. Absent where no honest comparison exists. */
@@ -23,6 +33,10 @@ export interface Figures {
   sources: { name: Source; count: number }[]
   /** The posts that brought the most visitors, best first. */
   posts: (CreditedPost & { visitors: number })[]
+  /** Best first. Their visitors are absent where the project's website doesn't report. */
+  channels: { id: string; projectId: string; name: string; posts: number; visitors?: number }[]
+  /** The period's last day on which a website reached its allowance of visitors. */
+  allowanceReached?: { date: string; allowance: number }
   /** These two cover the week, whatever the period. */
   postsPublished: number
   repliesSent: number
@@ -35,21 +49,37 @@ export function periodStart(today: string, length: number): string {
 }
 
 /** The figures of one project, or of all summed, for the period that ends with today. */
-export function figuresFor(stats: Stats[], scope: string, today: string, period: Period): Figures {
+export function figuresFor(
+  stats: Stats[],
+  scope: string,
+  localToday: string,
+  period: Period,
+): Figures {
   const projects = stats.filter(({ projectId }) => isInScope(projectId, scope))
+  // A project's time zone may be a day ahead of the reader's.
+  const tomorrow = shiftDay(localToday, 1)
+  const today = daysBetween(projects, tomorrow, tomorrow).length > 0 ? tomorrow : localToday
   const start = periodStart(today, period)
   const days = daysBetween(projects, start, today)
   const total = visitorsOn(days)
   return {
     reported: projects.some((project) => firstCountedDay(project) !== undefined),
     total,
-    change: changeSince(projects, start, period, total),
+    change: changeBefore(projects, today, period),
     days: daysFrom(start, period).map((date) => ({
       date,
       count: visitorsOn(days.filter((day) => day.date === date)),
     })),
     sources: sourcesOf(days),
     posts: bestPosts(projects, days),
+    channels: projects
+      .flatMap((project) => channelsOf(project, today, period))
+      .sort((a, b) => (b.visitors ?? 0) - (a.visitors ?? 0) || b.posts - a.posts),
+    allowanceReached: days
+      .flatMap(({ date, allowanceReached: allowance }) =>
+        allowance === undefined ? [] : { date, allowance },
+      )
+      .sort((a, b) => b.date.localeCompare(a.date))[0],
     postsPublished: sum(projects, (project) => project.postsPublished),
     repliesSent: sum(projects, (project) => project.repliesSent),
     pendingApprovals: sum(projects, (project) => project.pendingApprovals),
@@ -58,6 +88,21 @@ export function figuresFor(stats: Stats[], scope: string, today: string, period:
 
 export function figureValue(figures: Figures, name: FigureName): number {
   return name === "visitors" ? figures.total : figures[name]
+}
+
+/** The visitors that a posted draft's link brought, or undefined where that can't be known. */
+export function postVisitors(stats: Stats[], draft: Draft): number | undefined {
+  const project = stats.find(({ projectId }) => projectId === draft.projectId)
+  const postedOn = draft.postedAt?.slice(0, 10)
+  if (!project || !postedOn) return undefined
+  if (postedOn < shiftDay(project.periodStart, WEEK - STATS_DAYS)) return undefined
+
+  const visitors = sum(project.visitorsDaily, (day) => day.posts[draft.id])
+  const hasLink =
+    placeRules(draft).links && draft.text.includes(`${LINK_TAG_PARAMETER}=${draft.linkTag}`)
+  const countedSince = firstCountedDay(project)
+  const isMeasured = hasLink && countedSince !== undefined && countedSince <= postedOn
+  return visitors > 0 || isMeasured ? visitors : undefined
 }
 
 function visitorsOn(days: VisitorDay[]): number {
@@ -70,22 +115,54 @@ function daysBetween(projects: Stats[], first: string, last: string): VisitorDay
     .filter(({ date }) => date >= first && date <= last)
 }
 
-function firstCountedDay({ firstVisitAt, visitorsDaily }: Stats): string | undefined {
-  const visited = visitorsDaily.filter((day) => day.count > 0).map((day) => day.date)
-  return [firstVisitAt?.slice(0, 10), ...visited].sort()[0]
+/** Of the project's present website. */
+function firstCountedDay({
+  firstVisitAt,
+  websiteChangedAt,
+  visitorsDaily,
+}: Stats): string | undefined {
+  const visited = visitorsDaily.filter((day) => day.count > 0 && !websiteChangedAt)
+  return [firstVisitAt?.slice(0, 10), ...visited.map((day) => day.date)].sort()[0]
 }
 
-/** A website that began to report after the earlier period began would pass for growth. */
-function changeSince(
-  projects: Stats[],
-  start: string,
-  period: Period,
-  total: number,
-): number | undefined {
-  const earlierStart = shiftDay(start, -period)
-  const joinedLate = projects.some((project) => (firstCountedDay(project) ?? "") > earlierStart)
-  const before = visitorsOn(daysBetween(projects, earlierStart, shiftDay(start, -1)))
-  return joinedLate || before === 0 ? undefined : (total - before) / before
+/**
+ * Compares the period's whole days with the same weekdays a period earlier, since today isn't over.
+ * A website that began to report in that time would pass for growth.
+ */
+function changeBefore(projects: Stats[], today: string, period: Period): number | undefined {
+  const wholeDaysBefore = (day: string): number =>
+    visitorsOn(daysBetween(projects, periodStart(day, period), shiftDay(day, -1)))
+  const earlierEnd = shiftDay(today, -period)
+  const joinedLate = projects.some(
+    (project) =>
+      (firstCountedDay(project) ?? project.websiteChangedAt ?? "") >
+      periodStart(earlierEnd, period),
+  )
+  const before = wholeDaysBefore(earlierEnd)
+  return joinedLate || before === 0 ? undefined : (wholeDaysBefore(today) - before) / before
+}
+
+/** A channel's visitors came through its posts' links or through the link in its profile. */
+function channelsOf(project: Stats, today: string, period: Period): Figures["channels"] {
+  const { projectId, channels = [], creditedPosts } = project
+  const days = daysBetween([project], periodStart(today, period), today)
+  const reports = firstCountedDay(project) !== undefined
+  return channels.map(({ id, name, posts }) => {
+    const own = creditedPosts.filter((post) =>
+      post.channelId ? post.channelId === id : post.channel === name,
+    )
+    const brought = sum(
+      days,
+      (day) => (day.profiles?.[id] ?? 0) + sum(own, (post) => day.posts[post.id]),
+    )
+    return {
+      id,
+      projectId,
+      name,
+      posts: posts[period],
+      visitors: reports || brought > 0 ? brought : undefined,
+    }
+  })
 }
 
 /** Visitors whose source is not recorded count as "other", so that the five add up. */

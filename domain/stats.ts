@@ -13,6 +13,10 @@ const visitorDaySchema = z.object({
   sources: z.partialRecord(z.enum(SOURCES), countSchema).default({}),
   /** Visitors by the id of the draft whose link brought them. */
   posts: z.record(idSchema, countSchema).default({}),
+  /** Visitors by the id of the channel whose profile link brought them. */
+  profiles: z.record(idSchema, countSchema).optional(),
+  /** The day's allowance of visitors, if it was reached and counting stopped. */
+  allowanceReached: countSchema.optional(),
 })
 export type VisitorDay = z.infer<typeof visitorDaySchema>
 
@@ -20,9 +24,18 @@ const creditedPostSchema = z.object({
   id: idSchema,
   title: z.string(),
   channel: z.string(),
+  channelId: idSchema.optional(),
   at: instantSchema,
 })
 export type CreditedPost = z.infer<typeof creditedPostSchema>
+
+const channelPostsSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** Published in the last 7 and 28 days. */
+  posts: z.object({ 7: countSchema, 28: countSchema }),
+})
+export type ChannelPosts = z.infer<typeof channelPostsSchema>
 
 /** One for each project, under the project's id. "All projects" is summed from these. */
 export const statsSchema = z.object({
@@ -37,7 +50,11 @@ export const statsSchema = z.object({
   pendingApprovals: countSchema,
   /** The posts that `visitorsDaily` names. */
   creditedPosts: z.array(creditedPostSchema).default([]),
-  /** Absent until the project's website has reported a visit. */
+  channels: z.array(channelPostsSchema).optional(),
+  channelsCountedOn: daySchema.optional(),
+  /** Absent until the project's present website has reported a visit. */
   firstVisitAt: instantSchema.optional(),
+  /** Visits before this were another website's. */
+  websiteChangedAt: instantSchema.optional(),
 })
 export type Stats = z.infer<typeof statsSchema>

@@ -10,7 +10,7 @@ service cloud.firestore {
         return request.auth != null
           && request.auth.uid == uid
           && request.auth.token.firebase.sign_in_provider == 'custom'
-          && get(/databases/$(database)/documents/users/$(uid)).data.status == 'active';
+          && admitsSession(get(/databases/$(database)/documents/users/$(uid)).data);
       }
 
       allow get: if isOwner();
@@ -32,6 +32,18 @@ service cloud.firestore {
       }
     }
 
+    // Mirrors isLive in functions/src/accounts/sessions/. A token of format 1 names no session.
+    function admitsSession(account) {
+      return account.status == 'active'
+        && (sessionId() == ''
+          ? !('signedOutEverywhereAt' in account)
+          : sessionId() in account.get('sessions', {}));
+    }
+
+    function sessionId() {
+      return request.auth.token.get('sessionId', '');
+    }
+
     // These four mirror idSchema, instantSchema, tickSchema and notificationPrefSchema in domain/.
 
     function isId(id) {
@@ -51,13 +63,18 @@ service cloud.firestore {
     }
 
     function isNotificationPref(pref) {
-      return pref.keys().hasOnly(['enabled', 'approveInline', 'deviceToken', 'platform', 'language'])
+      return pref.keys().hasOnly([
+          'enabled', 'approveInline', 'deviceToken', 'platform', 'language', 'timeZone', 'sessionId'
+        ])
+        && (!('sessionId' in pref) || (pref.sessionId == sessionId() && isId(pref.sessionId)))
         && pref.enabled is bool
         && pref.approveInline is bool
         && pref.deviceToken is string
         && pref.deviceToken.size() <= 4096
         && pref.get('platform', 'ios') in ['ios', 'android']
-        && pref.get('language', 'en') in ['de', 'en'];
+        && pref.get('language', 'en') in ['de', 'en']
+        && pref.get('timeZone', '') is string
+        && pref.get('timeZone', '').size() <= 64;
     }
   }
 }

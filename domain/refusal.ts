@@ -64,7 +64,7 @@ export const refusalDetailsSchema = z.object({
     .optional()
     .catch(undefined),
   waitSeconds: z.number().optional(),
-  allowance: allowancesSchema.keyof().optional().catch(undefined),
+  allowance: allowancesSchema.keyof().exclude(["visitorsPerDay"]).optional().catch(undefined),
   setting: z.string().optional(),
 })
 export type RefusalDetails = z.infer<typeof refusalDetailsSchema>

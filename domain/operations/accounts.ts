@@ -1,9 +1,10 @@
 import { z } from "zod"
 import { allowancesSchema } from "../account"
-import { emailSchema, languageSchema, timeZoneSchema } from "../values"
+import { emailSchema, idSchema, languageSchema, timeZoneSchema } from "../values"
 import { done } from "./common"
 
 export const CODE_LENGTH = 6
+export const CODE_MINUTES = 10
 export const SHORTEST_PASSWORD = 10
 export const LONGEST_PASSWORD = 200
 
@@ -28,8 +29,22 @@ export const openOperations = {
   },
   verifyCode: {
     input: z.strictObject({ email: emailSchema, code: codeSchema }),
-    result: z.object({ token: z.string() }),
+    result: z.object({ token: z.string(), sessionId: idSchema.optional() }),
   },
+  /**
+   * Signs a phone or a browser out that has dropped its tokens already. The random ids are the
+   * proof. A session of format 1 has no id, so it names its device.
+   */
+  endSession: {
+    input: z.strictObject({
+      userId: idSchema,
+      sessionId: z.guid().optional(),
+      deviceId: z.guid().optional(),
+    }),
+    result: done,
+  },
+  /** `token` is from the link in the daily mail. */
+  stopDailyMail: { input: z.strictObject({ token: z.string().max(300) }), result: done },
 }
 
 export const accountOperations = {

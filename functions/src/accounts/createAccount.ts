@@ -22,6 +22,7 @@ export async function createAccount(
     status: "active",
     format: CURRENT_FORMAT,
     allowances: STARTING_ALLOWANCES,
+    sessions: {},
     createdAt: now().toISOString(),
   }
   const batch = store.db.batch()

@@ -1,14 +1,16 @@
+import type { DecodedIdToken } from "firebase-admin/auth"
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import type { Account } from "@domain/account"
-import { Refusal } from "@domain/refusal"
 import type { MigrationContext } from "@functions/platform/migrations/migration"
-import { upgradeAccount } from "@functions/platform/migrations/upgradeAccount"
-import { activeAccount } from "@functions/platform/store/activeAccount"
+import { readCurrentAccount } from "@functions/platform/migrations/readCurrentAccount"
+import { isLive, signedOut } from "./sessions/sessions"
 
 export interface Caller {
   /** The IP address, for limiting tries. */
   address: string
   uid?: string
+  /** A hosted session of format 1 has none. */
+  sessionId?: string
 }
 
 /** A signed-in caller whose account is active. */
@@ -19,22 +21,22 @@ export interface Owner extends Caller {
   namedDraft?: DocumentSnapshot
 }
 
-/**
- * Admits a caller and upgrades their account. Anyone can make an Auth user, so only an account that
- * the server wrote counts.
- */
+/** A client can link a password to its Auth user. Only a sign-in with a mailed code counts. */
+export function hostedCaller(token: DecodedIdToken | undefined, address: string): Caller {
+  if (token?.firebase?.sign_in_provider !== "custom") return { address }
+  return { address, uid: token.sub, sessionId: token.sessionId }
+}
+
+/** Admits a caller whose session is live, and upgrades their account. */
 export async function requireOwner(
   context: MigrationContext,
-  { uid, address }: Caller,
+  caller: Caller,
   draftId?: string,
 ): Promise<Owner> {
-  const { store } = context
-  if (!uid) throw new Refusal("Sign in first", { reason: "signedOut" })
-  const alongside = draftId ? [store.doc(uid, "drafts", draftId)] : []
-  const [stored, namedDraft] = await store.db.getAll(store.account(uid), ...alongside)
-  const account = activeAccount(stored)
-  if (!account) throw new Refusal("This user has no account", { reason: "noAccount" })
-  if (await upgradeAccount(context, account))
-    return requireOwner(context, { uid, address }, draftId)
-  return { uid, address, account, namedDraft }
+  const { uid, sessionId } = caller
+  if (!uid) throw signedOut()
+  const drafts = draftId ? [context.store.doc(uid, "drafts", draftId)] : []
+  const { account, alongside } = await readCurrentAccount(context, uid, drafts)
+  if (!isLive(account, sessionId, context.now())) throw signedOut()
+  return { ...caller, uid, account, namedDraft: alongside[0] }
 }

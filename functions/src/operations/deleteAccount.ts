@@ -1,6 +1,6 @@
 import { addressRef } from "@functions/accounts/addresses"
-import { changesRef } from "@functions/accounts/changeVersions"
-import { redeemCode } from "@functions/accounts/codes"
+import { changeMarksRef } from "@functions/accounts/sessions/changeMarks"
+import { redeemCode } from "@functions/accounts/signIn/codes"
 import { requestJob } from "@functions/platform/jobs/job"
 import type { Handler } from "./handler"
 
@@ -8,12 +8,12 @@ import type { Handler } from "./handler"
 export const deleteAccount: Handler<"deleteAccount"> = async (runtime, owner, { code }) => {
   const { store, now } = runtime
   const { uid, account } = owner
-  await redeemCode(runtime, account.email, code)
+  await redeemCode(runtime, { email: account.email, callerAddress: owner.address }, code)
 
   const batch = store.db.batch()
   batch.update(store.account(uid), { status: "closing" })
   batch.delete(addressRef(store, account.email))
-  batch.delete(changesRef(store, uid))
+  batch.delete(changeMarksRef(store, uid))
   requestJob(batch, store, { uid, kind: "closeAccount", targetId: uid }, now())
   await batch.commit()
   return {}

@@ -13,6 +13,7 @@ const OFFERED: OfferedOperations = Object.fromEntries(
 export const describeServer: Handler<"describeServer"> = async ({ settings }, { account }) => ({
   pushes: settings.optional("PUSH_URL") !== undefined,
   ownServer: isApiOn(settings),
+  dailyMail: account.dailyMail !== undefined,
   allowances: account.allowances,
   ...(isApiOn(settings) && { operations: OFFERED }),
 })

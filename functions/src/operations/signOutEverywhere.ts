@@ -1,4 +1,8 @@
+import { endAllSessions } from "@functions/accounts/sessions/endSessions"
 import type { Handler } from "./handler"
 
-export const signOutEverywhere: Handler<"signOutEverywhere"> = () =>
-  Promise.reject(new Error("UNBUILT"))
+/** Ends the caller's session too. */
+export const signOutEverywhere: Handler<"signOutEverywhere"> = async (runtime, { uid }) => {
+  await endAllSessions(runtime, uid)
+  return {}
+}

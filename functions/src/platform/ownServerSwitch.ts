@@ -2,7 +2,7 @@ import { Refusal } from "@domain/refusal"
 import type { Settings } from "./settings"
 
 export function isApiOn(settings: Settings): boolean {
-  return settings.optional("OWN_SERVER")?.toLowerCase() === "on"
+  return settings.optional("OWN_SERVER") === "on"
 }
 
 export function requireApiOn(settings: Settings): void {

@@ -1,3 +1,4 @@
+import { Socket } from "node:net"
 import * as logger from "firebase-functions/logger"
 import { createTransport } from "nodemailer"
 import { Refusal } from "@domain/refusal"
@@ -7,23 +8,34 @@ import type { Settings } from "./settings"
 export interface Mail {
   subject: string
   paragraphs: string[]
+  /** The page that ends a recurring mail. */
+  unsubscribeUrl?: string
 }
 
-/** Nodemailer would wait for minutes, longer than the function lives. */
-const TIMEOUT_MS = 15 * SECOND_MS
+/** For the whole mail. Nodemailer's own timeouts begin anew with every byte that arrives. */
+export const MAIL_LIMITS = { timeoutMs: 30 * SECOND_MS }
 
 export async function sendMail(settings: Settings, to: string, mail: Mail): Promise<void> {
   const url = settings.required("SMTP_URL")
-  const from = settings.required("MAIL_FROM")
+  const message = {
+    from: settings.required("MAIL_FROM"),
+    to,
+    subject: mail.subject,
+    text: mail.paragraphs.join("\n\n"),
+    list: mail.unsubscribeUrl ? { unsubscribe: mail.unsubscribeUrl } : undefined,
+  }
+  const socket = new Socket()
+  let timer: NodeJS.Timeout | undefined
+  const deadline = new Promise((_, reject) => {
+    timer = setTimeout(() => reject(new Error("It took too long")), MAIL_LIMITS.timeoutMs)
+  })
   try {
-    await createTransport({
-      url,
-      connectionTimeout: TIMEOUT_MS,
-      greetingTimeout: TIMEOUT_MS,
-      socketTimeout: TIMEOUT_MS,
-    }).sendMail({ from, to, subject: mail.subject, text: mail.paragraphs.join("\n\n") })
+    await Promise.race([createTransport({ url, socket }).sendMail(message), deadline])
   } catch (error) {
     logger.error(`The server at SMTP_URL took no mail: ${String(error)}`)
     throw new Refusal("The mail could not be sent", { reason: "mailFailed" })
+  } finally {
+    clearTimeout(timer)
+    socket.destroy()
   }
 }

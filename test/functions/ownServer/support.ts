@@ -1,12 +1,13 @@
+import { randomUUID } from "node:crypto"
 import express from "express"
 import { Pool } from "undici"
 import { listen } from "@dev/standIns/listen"
 import { tokensSchema } from "@domain/ownServer"
 import { createAccount } from "@functions/accounts/createAccount"
 import { signAccessToken } from "@functions/accounts/sessions/accessTokens"
-import { readPassword } from "@functions/accounts/sessions/passwords"
-import { openSession, sessionOf } from "@functions/accounts/sessions/sessions"
+import { openSession } from "@functions/accounts/sessions/sessions"
 import { createApi } from "@functions/entry/ownServer/createApi"
+import { readActiveAccount } from "@functions/platform/store/activeAccount"
 import type { World } from "../support/world"
 
 export const PASSWORD = "rye rests overnight"
@@ -60,11 +61,12 @@ export async function startApi(world: World) {
       await createAccount(world.runtime, `${uid}@example.com`, uid)
       await world.call(uid, "setPassword", { password: PASSWORD })
     },
-    /** Spares a test the slow password hash. */
+    /** Spares a test the slow password hash. Without an active account, it opens no session. */
     async tokenFor(uid: string) {
       const { runtime, store } = world
-      const refreshToken = await openSession(runtime, uid, await readPassword(store, uid))
-      return signAccessToken(runtime, sessionOf(runtime, refreshToken))
+      const session = { uid, sessionId: randomUUID() }
+      if (await readActiveAccount(store, uid)) await openSession(runtime, session, "password")
+      return signAccessToken(runtime, session)
     },
     close: () => pool.destroy().then(server.close),
   }

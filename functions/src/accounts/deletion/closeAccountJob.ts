@@ -3,7 +3,7 @@ import { later } from "@domain/utils/days"
 import { deleteSite } from "@functions/figures/sites"
 import { jobsOf, type Worker } from "@functions/platform/jobs/job"
 import type { Runtime } from "@functions/platform/runtime"
-import { changesRef } from "../changeVersions"
+import { changeMarksRef } from "../sessions/changeMarks"
 import { retryDeletionLater, SECOND_PASS_AFTER_MS } from "./deletion"
 import { removedProjects } from "./removedProjects"
 
@@ -16,7 +16,7 @@ export const worker: Worker = {
     await deleteSites(runtime, uid)
     await dropOtherJobs(runtime, uid)
     await deleteAuthUser(runtime, uid)
-    await changesRef(store, uid).delete()
+    await changeMarksRef(store, uid).delete()
     await store.db.recursiveDelete(account.ref)
     return account.exists ? later(now(), SECOND_PASS_AFTER_MS) : undefined
   },
@@ -34,7 +34,7 @@ async function deleteSites(runtime: Runtime, uid: string): Promise<void> {
 }
 
 async function dropOtherJobs({ store }: Runtime, uid: string): Promise<void> {
-  const { docs } = await store.query(jobsOf(store), { filters: [["uid", "==", uid]] }).get()
+  const { docs } = await jobsOf(store).where("uid", "==", uid).get()
   const others = docs.filter((job) => job.get("kind") !== "closeAccount")
   await Promise.all(others.map((job) => job.ref.delete()))
 }

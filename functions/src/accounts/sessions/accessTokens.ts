@@ -15,7 +15,7 @@ export function signAccessToken({ settings, now }: Runtime, session: Session): P
     .sign(keyFor(settings, KEY_PURPOSE))
 }
 
-/** Reads no document, so that a route costs no more than its callable. */
+/** Whether the session is still live shows in the account, which each route reads anyway. */
 export async function readAccessToken({ settings, now }: Runtime, token: string): Promise<Session> {
   try {
     const { payload } = await jwtVerify<{ sub: string; sid: string }>(

@@ -1,73 +1,86 @@
-import { randomBytes } from "node:crypto"
-import { type DocumentReference, Timestamp } from "firebase-admin/firestore"
-import { z } from "zod"
+import { isDeepStrictEqual } from "node:util"
+import type { Account, SessionRecord } from "@domain/account"
 import { Refusal } from "@domain/refusal"
 import { DAY_MS, later } from "@domain/utils/days"
-import { idSchema } from "@domain/values"
-import { keyedHash } from "@functions/platform/hashing"
+import { readCurrentAccount } from "@functions/platform/migrations/readCurrentAccount"
 import type { Runtime } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
-import { privateCollection, timestampSchema } from "@functions/platform/store/privateCollection"
-import { readPassword, type StoredPassword } from "./passwords"
+import { changeMarksRef } from "./changeMarks"
 
 const LONGEST_IDLE_MS = 90 * DAY_MS
+/** A further sign-in ends the one that was renewed longest ago. */
+export const MOST_SESSIONS = 100
 
-/** One sign-in on one phone. Its id is a hash of the refresh token, which is stored nowhere. */
 export interface Session {
   uid: string
   sessionId: string
 }
 
-const sessionRecordSchema = z.object({ passwordSalt: z.string(), expiresAt: timestampSchema })
-type SessionRecord = z.infer<typeof sessionRecordSchema>
+type Entry = [sessionId: string, record: SessionRecord]
 
-function sessionRef(
-  { store }: Runtime,
-  { uid, sessionId }: Session,
-): DocumentReference<SessionRecord> {
-  return privateCollection(store.account(uid), "sessions", sessionRecordSchema).doc(sessionId)
-}
-
-function sessionExpiry({ now }: Runtime): Timestamp {
-  return Timestamp.fromDate(later(now(), LONGEST_IDLE_MS))
+interface ChangedSessions {
+  account: Account
+  anyEnded: boolean
 }
 
 export function signedOut(): Refusal {
   return new Refusal("The token is missing, wrong or no longer valid", { reason: "signedOut" })
 }
 
-/** The session that a refresh token names, whether or not there is such a one. */
-export function sessionOf({ settings }: Runtime, refreshToken: string): Session {
-  const uid = idSchema.safeParse(refreshToken.split(".")[0]).data
-  if (!uid) throw signedOut()
-  return { uid, sessionId: keyedHash(settings, "refresh token", refreshToken) }
+export function isLive(account: Account, sessionId: string | undefined, now: Date): boolean {
+  if (sessionId === undefined) return account.signedOutEverywhereAt === undefined
+  const session = account.sessions[sessionId]
+  if (!session) return false
+  // Firebase renews a hosted token without the server, so only the own server sees idleness.
+  return session.openedWith === "code" || later(session.renewedAt, LONGEST_IDLE_MS) > now
 }
 
-/** Returns the refresh token. */
-export async function openSession(
+/** Replaces the account's live sessions. No racing write can bring an ended one back. */
+export async function changeSessions(
   runtime: Runtime,
   uid: string,
-  password: StoredPassword,
-): Promise<string> {
-  const refreshToken = `${uid}.${randomBytes(32).toString("base64url")}`
-  const record: SessionRecord = { passwordSalt: password.salt, expiresAt: sessionExpiry(runtime) }
-  await sessionRef(runtime, sessionOf(runtime, refreshToken)).create(record)
-  return refreshToken
+  change: (live: Entry[]) => Entry[],
+  fields: Pick<Account, "signedOutEverywhereAt"> = {},
+): Promise<ChangedSessions> {
+  const { store, now } = runtime
+  const { account, updateTime } = await readCurrentAccount(runtime, uid)
+  const before = Object.entries(account.sessions)
+  const sessions = Object.fromEntries(change(before.filter(([id]) => isLive(account, id, now()))))
+
+  const changed = { ...account, ...fields, sessions }
+  // A write of the account makes every open listener check the rules again.
+  if (isDeepStrictEqual(changed, account)) return { account, anyEnded: false }
+
+  const anyEnded = before.some(([id]) => !sessions[id])
+  const batch = store.db.batch()
+  batch.update(store.account(uid), { ...fields, sessions }, { lastUpdateTime: updateTime })
+  if (anyEnded) batch.delete(changeMarksRef(store, uid))
+  return (await tryConditionalWrite(batch.commit()))
+    ? { account: changed, anyEnded }
+    : changeSessions(runtime, uid, change, fields)
 }
 
-/** Refuses a session that was ended, lay idle for too long, or began under an earlier password. */
-export async function continueSession(runtime: Runtime, session: Session): Promise<void> {
-  const ref = sessionRef(runtime, session)
-  const [stored, password] = await Promise.all([
-    ref.get(),
-    readPassword(runtime.store, session.uid),
+export function openSession(
+  runtime: Runtime,
+  { uid, sessionId }: Session,
+  openedWith: SessionRecord["openedWith"],
+): Promise<ChangedSessions> {
+  return changeSessions(runtime, uid, (live) => [
+    ...live
+      .sort(([, a], [, b]) => b.renewedAt.localeCompare(a.renewedAt))
+      .slice(0, MOST_SESSIONS - 1),
+    [sessionId, { openedWith, renewedAt: runtime.now().toISOString() }],
   ])
-  const record = stored.data()
-  const live = record?.passwordSalt === password.salt && record.expiresAt.toDate() > runtime.now()
-  if (!live || !(await tryConditionalWrite(ref.update({ expiresAt: sessionExpiry(runtime) }))))
-    throw signedOut()
 }
 
-export async function endSession(runtime: Runtime, session: Session): Promise<void> {
-  await sessionRef(runtime, session).delete()
+/** Refuses a session that was ended, or lay idle for too long. */
+export function renewSession(
+  runtime: Runtime,
+  { uid, sessionId }: Session,
+): Promise<ChangedSessions> {
+  const renewedAt = runtime.now().toISOString()
+  return changeSessions(runtime, uid, (live) => {
+    if (!live.some(([id]) => id === sessionId)) throw signedOut()
+    return live.map(([id, record]) => [id, id === sessionId ? { ...record, renewedAt } : record])
+  })
 }

@@ -6,6 +6,8 @@ import type { SecretName } from "@functions/platform/settings"
 export const HANDLERS: { [Name in OperationName]: () => Promise<Record<Name, Handler<Name>>> } = {
   requestCode: () => import("@functions/operations/requestCode"),
   verifyCode: () => import("@functions/operations/verifyCode"),
+  endSession: () => import("@functions/operations/endSession"),
+  stopDailyMail: () => import("@functions/operations/stopDailyMail"),
   describeServer: () => import("@functions/operations/describeServer"),
   deleteAccount: () => import("@functions/operations/deleteAccount"),
   setPassword: () => import("@functions/operations/setPassword"),
@@ -14,6 +16,7 @@ export const HANDLERS: { [Name in OperationName]: () => Promise<Record<Name, Han
   deleteProject: () => import("@functions/operations/deleteProject"),
   saveStrategy: () => import("@functions/operations/saveStrategy"),
   connectChannel: () => import("@functions/operations/connectChannel"),
+  addPlaces: () => import("@functions/operations/addPlaces"),
   removeChannel: () => import("@functions/operations/removeChannel"),
   approveDraft: () => import("@functions/operations/approveDraft"),
   rewriteDraft: () => import("@functions/operations/rewriteDraft"),
@@ -48,6 +51,7 @@ export const HANDLERS: { [Name in OperationName]: () => Promise<Record<Name, Han
 export const OPERATION_SECRETS: Partial<Record<OperationName, SecretName[]>> = {
   requestCode: ["SERVER_SECRET", "SMTP_URL"],
   verifyCode: ["SERVER_SECRET"],
+  stopDailyMail: ["SERVER_SECRET"],
   describeServer: ["PUSH_URL"],
   deleteAccount: ["SERVER_SECRET"],
   connectChannel: ["SERVER_SECRET"],

@@ -1,7 +1,9 @@
 import express, { type Express } from "express"
 import { API_VERSION } from "@domain/ownServer"
+import { pointPicturesAtApi } from "@functions/pictures/addresses"
 import { requireApiOn } from "@functions/platform/ownServerSwitch"
 import { runtimeFor, type ServerDependencies } from "@functions/platform/runtime"
+import { createPictureHandler } from "../createPictureHandler"
 import { allowAnyOrigin, answerError, notFound } from "./middleware"
 import { openRoutes } from "./openRoutes"
 import { ownerRoutes } from "./ownerRoutes"
@@ -12,12 +14,14 @@ export function createApi(dependencies: ServerDependencies): Express {
   return express()
     .disable("x-powered-by")
     .disable("etag")
+    .set("json replacer", pointPicturesAtApi(runtime))
     .use(allowAnyOrigin)
     .use((_request, response, next) => {
       response.set("Cache-Control", "no-store")
       requireApiOn(runtime.settings)
       next()
     })
+    .use("/picture", createPictureHandler(runtime))
     .use(openRoutes(runtime))
     .use(`/v${API_VERSION}`, ownerRoutes(dependencies, runtime))
     .use((_request, _response, next) => next(notFound("route")))

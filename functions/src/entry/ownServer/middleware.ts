@@ -31,6 +31,7 @@ export const answerError: ErrorRequestHandler = (thrown: unknown, _request, resp
   if (error instanceof Refusal) {
     const { message, details } = error
     const { status } = new HttpsError(REFUSAL_CODES[details.reason], message).httpErrorCode
+    if (details.waitSeconds) response.set("Retry-After", String(details.waitSeconds))
     response.status(status).json({ error: { message, details } })
   } else {
     logger.error("The own-server API failed", error)

@@ -7,10 +7,12 @@ import {
 } from "@domain/ownServer"
 import { parseOrRefuse } from "@domain/refusal"
 import { webAddressSchema } from "@domain/webAddress"
-import { grantForPassword, grantForRefreshToken } from "@functions/accounts/sessions/grants"
-import { endSession, sessionOf } from "@functions/accounts/sessions/sessions"
+import { grantForPassword, grantForRefreshToken } from "@functions/accounts/grants"
+import { endPasswordSessions } from "@functions/accounts/sessions/endSessions"
+import { sessionOf } from "@functions/accounts/sessions/refreshTokens"
 import { callerAddress } from "@functions/platform/http/callerAddress"
 import type { Runtime } from "@functions/platform/runtime"
+import { readActiveAccount } from "@functions/platform/store/activeAccount"
 import { jsonBody } from "./middleware"
 
 /** The routes that need no access token. */
@@ -35,7 +37,9 @@ export function openRoutes(runtime: Runtime): Router {
 
   routes.post("/revoke", async (request, response) => {
     const { refreshToken } = parseOrRefuse(refreshGrantSchema, jsonBody(request))
-    await endSession(runtime, sessionOf(runtime, refreshToken))
+    const { uid, sessionId } = sessionOf(runtime, refreshToken)
+    if (await readActiveAccount(runtime.store, uid))
+      await endPasswordSessions(runtime, uid, sessionId)
     response.json({})
   })
 

@@ -10,7 +10,7 @@ import { idSchema } from "@domain/values"
 import { readChanges } from "@functions/accounts/changeVersions"
 import { type Caller, requireOwner } from "@functions/accounts/owner"
 import { readAccessToken } from "@functions/accounts/sessions/accessTokens"
-import { continueSession, type Session } from "@functions/accounts/sessions/sessions"
+import type { Session } from "@functions/accounts/sessions/sessions"
 import { callerAddress } from "@functions/platform/http/callerAddress"
 import type { Runtime, ServerDependencies } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
@@ -36,9 +36,10 @@ export function ownerRoutes(dependencies: ServerDependencies, runtime: Runtime):
   async function ownDocument(
     request: Request,
     collection: "tasks" | "devices",
-  ): Promise<DocumentReference> {
-    const { uid } = await requireOwner(runtime, await bearerOf(request))
-    return store.doc(uid, collection, parseOrRefuse(documentParamsSchema, request.params).id)
+  ): Promise<{ ref: DocumentReference; sessionId?: string }> {
+    const { uid, sessionId } = await requireOwner(runtime, await bearerOf(request))
+    const { id } = parseOrRefuse(documentParamsSchema, request.params)
+    return { ref: store.doc(uid, collection, id), sessionId }
   }
 
   routes.get("/changes", async (request, response) => {
@@ -54,7 +55,7 @@ export function ownerRoutes(dependencies: ServerDependencies, runtime: Runtime):
   })
 
   routes.patch("/tasks/:id", async (request, response) => {
-    const task = await ownDocument(request, "tasks")
+    const { ref: task } = await ownDocument(request, "tasks")
     const { done, doneAt } = parseOrRefuse(tickSchema, jsonBody(request))
     const tick = { done, doneAt: doneAt && new Date(doneAt).toISOString() }
     if (!(await tryConditionalWrite(task.update(tick)))) throw notFound("task")
@@ -62,13 +63,13 @@ export function ownerRoutes(dependencies: ServerDependencies, runtime: Runtime):
   })
 
   routes.put("/devices/:id", async (request, response) => {
-    const device = await ownDocument(request, "devices")
-    await device.set(parseOrRefuse(notificationPrefSchema, jsonBody(request)))
+    const { ref: device, sessionId } = await ownDocument(request, "devices")
+    await device.set({ ...parseOrRefuse(notificationPrefSchema, jsonBody(request)), sessionId })
     response.json({})
   })
 
   routes.delete("/devices/:id", async (request, response) => {
-    const device = await ownDocument(request, "devices")
+    const { ref: device } = await ownDocument(request, "devices")
     await device.delete()
     response.json({})
   })
@@ -78,8 +79,7 @@ export function ownerRoutes(dependencies: ServerDependencies, runtime: Runtime):
     const { name } = request.params
     // verifyCode answers with a Firebase token, which no sign-out here could revoke.
     if (!isNameIn(OPERATIONS, name) || name === "verifyCode") throw notFound("operation")
-    // An access token outlives its session by minutes, and must not buy a new one in that time.
-    if (name === "setPassword") await continueSession(runtime, bearer)
+
     response.json(await runOperation(dependencies, name, bearer, jsonBody(request)))
   })
 

@@ -1,6 +1,7 @@
 import { type DocumentReference, FieldValue, Timestamp } from "firebase-admin/firestore"
 import { z } from "zod"
-import type { Refusal } from "@domain/refusal"
+import { Refusal } from "@domain/refusal"
+import { SECOND_MS } from "@domain/utils/days"
 import type { Runtime } from "../runtime"
 import { tryConditionalWrite } from "../store/conditionalWrite"
 import { privateCollection, timestampSchema } from "../store/privateCollection"
@@ -14,7 +15,14 @@ interface Quota {
   most: number
   /** When a count that begins now is forgotten. */
   until: Date
-  refusal: Refusal
+  /** Without one, the refusal is `tooManyTries`. */
+  refusal?: Refusal
+}
+
+export function tooManyTries(now: Date, until: Date): Refusal {
+  const waitSeconds = Math.ceil((until.getTime() - now.getTime()) / SECOND_MS)
+  const message = `Too many tries, try again in ${waitSeconds} seconds`
+  return new Refusal(message, { reason: "tooManyTries", waitSeconds })
 }
 
 function counterRef(store: Store, id: string): DocumentReference<Counter> {
@@ -28,7 +36,9 @@ export async function countUse({ store, now }: Runtime, id: string, quota: Quota
       expiresAt && expiresAt.toDate() > now()
         ? { count: count + 1, expiresAt }
         : { count: 1, expiresAt: Timestamp.fromDate(quota.until) }
-    if (counter.count > quota.most) throw quota.refusal
+    if (counter.count > quota.most) {
+      throw quota.refusal ?? tooManyTries(now(), counter.expiresAt.toDate())
+    }
     return counter
   })
 }

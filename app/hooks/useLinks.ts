@@ -1,5 +1,6 @@
 import { t } from "i18next"
 import { siteLink, type SitePage } from "@domain/sitePages"
+import { currentLanguage } from "@/i18n"
 import { isWebLink } from "@/utils/links"
 import { useNodpost } from "./contexts"
 
@@ -20,7 +21,7 @@ export function useLinks(): Links {
   function openSite(page: SitePage, projectId?: string): void {
     const identity = sessions.workspace?.identity
     const siteUrl = identity?.mode === "self" ? identity.siteUrl : services.hosted.siteUrl
-    if (siteUrl) openLink(siteLink(siteUrl, page, projectId))
+    if (siteUrl) openLink(siteLink(siteUrl, page, projectId, currentLanguage()))
     else state.toast.warn(t("common.noSite"))
   }
 

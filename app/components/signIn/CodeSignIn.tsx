@@ -1,3 +1,4 @@
+import type { Instance } from "mobx-state-tree"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -5,6 +6,7 @@ import { codeSchema } from "@domain/operations/accounts"
 import { emailSchema } from "@domain/values"
 import { useSingleFlight } from "@/hooks/useSingleFlight"
 import { currentLanguage } from "@/i18n"
+import type { SessionStore } from "@/models/SessionStore"
 import type { HostedService } from "@/services/hosted/hostedService"
 import { describeFailure } from "@/services/server/describeFailure"
 import type { Failure } from "@/services/server/outcome"
@@ -16,25 +18,29 @@ import type { SignInProps } from "./signInProps"
 
 interface CodeSignInProps extends SignInProps {
   service: HostedService
+  session: Instance<typeof SessionStore>
   /** On the set-up site, an unknown address gets an account. */
   signUp?: boolean
 }
 
 export function CodeSignIn(props: CodeSignInProps): ReactNode {
-  const { service, signUp, email, onEmail, onSignedIn } = props
+  const { service, session, signUp, email, onEmail, onSignedIn } = props
   const { t } = useTranslation()
   const [busy, run] = useSingleFlight()
-  const [mailsSent, setMailsSent] = useState(0)
+  const [sentTo, setSentTo] = useState(session.emailAwaitingCode)
+  const [sentAgain, setSentAgain] = useState(false)
   const [code, setCode] = useState("")
   const [error, setError] = useState<string>()
-  const { data: address } = emailSchema.safeParse(email)
+  const address = sentTo ?? emailSchema.safeParse(email).data
 
   function fail(failure: Failure): void {
     setError(failure.kind === "refused" ? describeFailure(failure) : t("signIn.failed"))
   }
 
-  function startOver(mails: number): void {
-    setMailsSent(mails)
+  function awaitCode(mailedTo: string | undefined): void {
+    session.awaitCode(mailedTo)
+    setSentAgain(sentTo !== undefined)
+    setSentTo(mailedTo)
     setCode("")
     setError(undefined)
   }
@@ -43,7 +49,7 @@ export function CodeSignIn(props: CodeSignInProps): ReactNode {
     if (!address) return setError(t("signIn.emailInvalid"))
     run(async () => {
       const sent = await service.requestCode({ email: address, locale: currentLanguage(), signUp })
-      if (sent.kind === "ok") startOver(mailsSent + 1)
+      if (sent.kind === "ok") awaitCode(address)
       else fail(sent)
     })
   }
@@ -64,7 +70,7 @@ export function CodeSignIn(props: CodeSignInProps): ReactNode {
     if (codeSchema.safeParse(typed).success) signIn(typed)
   }
 
-  if (mailsSent === 0) {
+  if (!sentTo) {
     return (
       <>
         <EmailField value={email} onChangeText={onEmail} onSubmitEditing={sendCode} error={error} />
@@ -74,16 +80,20 @@ export function CodeSignIn(props: CodeSignInProps): ReactNode {
   }
 
   const submit = (): void => signIn(code)
+  const changeAddress = (): void => {
+    onEmail(sentTo)
+    awaitCode(undefined)
+  }
   return (
     <>
       <Text tone="secondary" aria-live="polite">
-        {t(mailsSent > 1 ? "signIn.codeSentAgain" : "signIn.codeSent", { email: address })}
+        {t(sentAgain ? "signIn.codeSentAgain" : "signIn.codeSent", { email: address })}
       </Text>
       <CodeField value={code} onChangeText={typeCode} onSubmitEditing={submit} error={error} />
       <Button large variant="main" label={t("signIn.submit")} busy={busy} onPress={submit} />
       <View style={$spreadRow}>
         <Button variant="quiet" label={t("signIn.resend")} onPress={sendCode} />
-        <Button variant="quiet" label={t("signIn.changeAddress")} onPress={() => startOver(0)} />
+        <Button variant="quiet" label={t("signIn.changeAddress")} onPress={changeAddress} />
       </View>
     </>
   )

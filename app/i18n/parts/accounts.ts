@@ -27,6 +27,13 @@ export const accountsEn = {
     createAccount: "Create account on the web",
     privacy: "Privacy policy",
     imprint: "Imprint",
+    accountDeleted: "This account was deleted. Nothing of it is left on this phone.",
+    dailyMail: {
+      question: "Nodpost mails you once a day while something waits for you or has failed.",
+      stop: "End the daily mail",
+      stopped: "The daily mail has ended. You can turn it on again on your Account page.",
+      badLink: "This link is incomplete. Open it again from your latest mail.",
+    },
   },
   settings: {
     title: "Settings",
@@ -38,6 +45,7 @@ export const accountsEn = {
     denied: "Off in system settings",
     account: "Account",
     web: "Open on the web",
+    deleteAccount: "Delete account",
     signOut: "Sign out",
     askSignOut: "Sign out?",
     askSignOutHint: "This phone still holds something that signing out deletes: {{unsent}}.",
@@ -47,6 +55,10 @@ export const accountsEn = {
     unsentEdits_other: "{{count}} edited drafts",
     unsentMessages_one: "{{count}} unsent message",
     unsentMessages_other: "{{count}} unsent messages",
+    unsentPosts_one: "{{count}} unfinished post",
+    unsentPosts_other: "{{count}} unfinished posts",
+    unsentPhotos_one: "{{count}} unsent photo",
+    unsentPhotos_other: "{{count}} unsent photos",
   },
   failure: {
     unreachable: "Server not reachable",
@@ -59,7 +71,7 @@ export const accountsEn = {
     channelRefused: "The channel refused the connection",
     signedOut: "Please sign in again",
     wrongPassword: "Wrong e-mail or password",
-    wrongCode: "That code is wrong or has expired",
+    wrongCode: "That code is wrong or has expired. Check it, or send a new one.",
     noAccount: "This account no longer exists",
     notFound: "That no longer exists",
     handled: "Already handled",
@@ -88,7 +100,7 @@ export const accountsEn = {
     allowance: {
       other: "Your account has reached one of its limits",
       outsideCallsPerDay:
-        "Nodpost has looked up {{limit}} addresses for you today. Try again tomorrow.",
+        "Today's {{limit}} requests to websites and channels are used up. Try again tomorrow.",
       pictures:
         "Your account holds at most {{limit}} pictures. Those that neither a draft nor the library uses are removed after a week.",
       projects: "Your account has no room for another project (limit: {{limit}})",
@@ -129,6 +141,15 @@ export const accountsDe: typeof accountsEn = {
     createAccount: "Konto im Web erstellen",
     privacy: "Datenschutz",
     imprint: "Impressum",
+    accountDeleted: "Dieses Konto wurde gelöscht. Auf diesem Gerät ist nichts mehr davon.",
+    dailyMail: {
+      question:
+        "Nodpost schreibt dir einmal am Tag, solange etwas auf dich wartet oder fehlgeschlagen ist.",
+      stop: "Tägliche Mail abbestellen",
+      stopped:
+        "Die tägliche Mail ist abbestellt. Auf deiner Kontoseite kannst du sie wieder einschalten.",
+      badLink: "Dieser Link ist unvollständig. Öffne ihn noch einmal aus deiner neuesten Mail.",
+    },
   },
   settings: {
     title: "Einstellungen",
@@ -140,6 +161,7 @@ export const accountsDe: typeof accountsEn = {
     denied: "In den Systemeinstellungen aus",
     account: "Konto",
     web: "Im Web öffnen",
+    deleteAccount: "Konto löschen",
     signOut: "Abmelden",
     askSignOut: "Abmelden?",
     askSignOutHint:
@@ -150,6 +172,10 @@ export const accountsDe: typeof accountsEn = {
     unsentEdits_other: "{{count}} bearbeitete Entwürfe",
     unsentMessages_one: "{{count}} nicht gesendete Nachricht",
     unsentMessages_other: "{{count}} nicht gesendete Nachrichten",
+    unsentPosts_one: "{{count}} angefangener Beitrag",
+    unsentPosts_other: "{{count}} angefangene Beiträge",
+    unsentPhotos_one: "{{count}} nicht gesendetes Foto",
+    unsentPhotos_other: "{{count}} nicht gesendete Fotos",
   },
   failure: {
     unreachable: "Server nicht erreichbar",
@@ -162,7 +188,7 @@ export const accountsDe: typeof accountsEn = {
     channelRefused: "Der Kanal hat die Verbindung abgelehnt",
     signedOut: "Bitte melde dich neu an",
     wrongPassword: "E-Mail oder Passwort stimmt nicht",
-    wrongCode: "Der Code ist falsch oder abgelaufen",
+    wrongCode: "Der Code ist falsch oder abgelaufen. Prüf ihn oder lass dir einen neuen senden.",
     noAccount: "Dieses Konto gibt es nicht mehr",
     notFound: "Das gibt es nicht mehr",
     handled: "Schon erledigt",
@@ -191,7 +217,7 @@ export const accountsDe: typeof accountsEn = {
     allowance: {
       other: "Dein Konto hat eines seiner Limits erreicht",
       outsideCallsPerDay:
-        "Nodpost hat heute schon {{limit}} Adressen für dich abgerufen. Versuch es morgen wieder.",
+        "Die {{limit}} Anfragen an Websites und Kanäle für heute sind aufgebraucht. Versuch es morgen wieder.",
       pictures:
         "Dein Konto fasst höchstens {{limit}} Bilder. Was weder ein Entwurf noch die Bibliothek nutzt, wird nach einer Woche entfernt.",
       projects: "Dein Konto hat keinen Platz für ein weiteres Projekt (Limit: {{limit}})",

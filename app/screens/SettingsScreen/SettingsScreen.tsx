@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { Link, Page, Section, Text } from "@/components"
 import { LanguageChoice } from "@/components/LanguageChoice"
+import { LegalLinks } from "@/components/signIn/LegalLinks"
 import { useNodpost } from "@/hooks/contexts"
 import { useLinks } from "@/hooks/useLinks"
 import { StackFrame } from "@/navigators/frames"
@@ -25,7 +26,7 @@ function Fact({ label, value }: { label: string; value?: string }): ReactNode {
 export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
   const { session, language } = useNodpost().state
-  const { openSite } = useLinks()
+  const { openLink, openSite } = useLinks()
   const server = session.identity?.serverUrl.replace("https://", "")
 
   return (
@@ -38,9 +39,15 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
             <Fact label={t("signIn.email")} value={session.identity?.email} />
             <Fact label={t("signIn.server")} value={server} />
             <Link label={t("settings.web")} onPress={() => openSite("account")} style={$fact} />
+            <Link
+              label={t("settings.deleteAccount")}
+              onPress={() => openSite("delete-account")}
+              style={$fact}
+            />
           </View>
         </Section>
         <SignOutButton />
+        <LegalLinks onOpen={openLink} />
       </Page>
     </StackFrame>
   )

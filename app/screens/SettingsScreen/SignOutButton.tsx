@@ -18,6 +18,8 @@ export function SignOutButton(): ReactNode {
       ["unsentTicks", state.ticks.byTask.size],
       ["unsentEdits", state.edits.draftIds.length],
       ["unsentMessages", state.outbox.unsent.size + state.outbox.typed.size],
+      ["unsentPosts", state.forms.unsentPosts],
+      ["unsentPhotos", state.photos.byFile.size],
     ] as const
     const unsent = counts.flatMap(([kind, count]) =>
       count ? t(`settings.${kind}`, { count }) : [],

@@ -1,9 +1,10 @@
 import { observer } from "mobx-react-lite"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import type { ViewStyle } from "react-native"
+import { View, type ViewStyle } from "react-native"
 import { Link, Notice, Page, Screen, Segments } from "@/components"
 import { CodeSignIn } from "@/components/signIn/CodeSignIn"
+import { LegalLinks } from "@/components/signIn/LegalLinks"
 import { Welcome } from "@/components/signIn/Welcome"
 import { useNodpost } from "@/hooks/contexts"
 import { useLinks } from "@/hooks/useLinks"
@@ -16,11 +17,15 @@ const MODES: Identity["mode"][] = ["hosted", "self"]
 export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const { t } = useTranslation()
   const { services, sessions, state } = useNodpost()
-  const { identity: last, expired } = state.session
-  const { openSite } = useLinks()
-  const [mode, setMode] = useState(last?.mode ?? "hosted")
-  const [email, setEmail] = useState(last?.email ?? "")
-  const [address, setAddress] = useState(last?.mode === "self" ? last.serverUrl : "")
+  const { session } = state
+  const { identity: last, expired, accountDeleted } = session
+  const ownServerUrl = last?.mode === "self" ? last.serverUrl : session.ownServerUrl
+  const { openLink, openSite } = useLinks()
+  const [mode, setMode] = useState<Identity["mode"]>(
+    ownServerUrl && !session.emailAwaitingCode() ? "self" : "hosted",
+  )
+  const [email, setEmail] = useState(session.codeRequest?.email ?? last?.email ?? "")
+  const [address, setAddress] = useState(ownServerUrl ?? "")
   const shared = {
     email,
     onEmail: setEmail,
@@ -32,6 +37,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
       <Page style={$form}>
         <Welcome />
         {expired && <Notice text={t("failure.expired")} />}
+        {accountDeleted && <Notice text={t("signIn.accountDeleted")} />}
         <Segments
           label={t("signIn.server")}
           values={MODES}
@@ -40,19 +46,21 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
           onChoose={setMode}
         />
         {mode === "hosted" ? (
-          <CodeSignIn {...shared} service={services.hosted} />
+          <CodeSignIn {...shared} service={services.hosted} session={session} />
         ) : (
           <OwnServerSignIn {...shared} address={address} onAddress={setAddress} />
         )}
-        <Link
-          tone="secondary"
-          label={t("signIn.createAccount")}
-          onPress={() => openSite("account")}
-          style={$foot}
-        />
+        <View style={$foot}>
+          <Link
+            tone="secondary"
+            label={t("signIn.createAccount")}
+            onPress={() => openSite("start")}
+          />
+          <LegalLinks onOpen={openLink} />
+        </View>
       </Page>
     </Screen>
   )
 })
 
-const $foot: ViewStyle = { alignSelf: "center", marginTop: "auto" }
+const $foot: ViewStyle = { alignItems: "center", marginTop: "auto" }

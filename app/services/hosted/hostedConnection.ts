@@ -1,6 +1,5 @@
 import { signOut } from "firebase/auth"
 import {
-  deleteDoc,
   disableNetwork,
   doc,
   type DocumentReference,
@@ -8,22 +7,28 @@ import {
   setDoc,
   updateDoc,
 } from "firebase/firestore"
+import type { OperationInput } from "@domain/operations"
+import type { Identity } from "@/models/SessionStore"
 import type { Connection } from "../server/connection"
-import { afterFailedRenewal, type Outcome } from "../server/outcome"
+import { afterFailedRenewal, type Outcome, refusalOf, sessionEndOf } from "../server/outcome"
+import type { SignOutQueue } from "../server/SignOutQueue"
 import type { Firebase } from "./firebase"
 import { callables, firebaseRequest } from "./firebaseRequest"
 import { firestoreLists } from "./firestoreLists"
 
 export function hostedConnection(
   { auth, firestore, functions }: Firebase,
-  userId: string,
+  { userId, sessionId }: Identity,
+  signOuts: SignOutQueue<OperationInput<"endSession">>,
 ): Connection {
   const call = callables(() => functions)
   const own = (...path: string[]): DocumentReference => doc(firestore, "users", userId, ...path)
   let refreshing: Promise<Outcome> | undefined
 
   /** A 401 gets one silent refresh, which requests that are refused together share. */
-  async function signedIn<Value>(request: () => Promise<Outcome<Value>>): Promise<Outcome<Value>> {
+  async function withRefresh<Value>(
+    request: () => Promise<Outcome<Value>>,
+  ): Promise<Outcome<Value>> {
     await auth.authStateReady()
     const user = auth.currentUser
     if (user?.uid !== userId) return { kind: "expired" }
@@ -38,20 +43,36 @@ export function hostedConnection(
     return refresh.kind === "ok" ? request() : afterFailedRenewal(refresh)
   }
 
-  const write = (work: () => Promise<void>): Promise<Outcome> =>
-    signedIn(() => firebaseRequest(work))
+  async function signedIn<Value>(request: () => Promise<Outcome<Value>>): Promise<Outcome<Value>> {
+    const outcome = await withRefresh(request)
+    if (outcome.kind !== "expired" || auth.currentUser) return outcome
+    // Auth drops a deleted user without saying why.
+    const ended = await call("endSession", { userId, sessionId })
+    return ended.kind === "refused" && sessionEndOf(ended) ? ended : outcome
+  }
+
+  async function write(work: () => Promise<void>): Promise<Outcome> {
+    const outcome = await signedIn(() => firebaseRequest(work))
+    if (refusalOf(outcome)?.reason !== "notFound") return outcome
+    // The rules refuse an ended session as they do a bad write, and only the latter may be dropped.
+    const described = await signedIn(() => call("describeServer", {}))
+    return sessionEndOf(described) ? described : outcome
+  }
 
   return {
     ...firestoreLists(firestore, userId),
     call: (name, input) => signedIn(() => call(name, input)),
     tick: (taskId, { done, doneAt = null }) =>
       write(() => updateDoc(own("tasks", taskId), { done, doneAt })),
-    saveDevice: (deviceId, pref) => write(() => setDoc(own("devices", deviceId), pref)),
-    removeDevice: (deviceId) => write(() => deleteDoc(own("devices", deviceId))),
+    saveDevice: (deviceId, pref) =>
+      write(() => setDoc(own("devices", deviceId), { ...pref, ...(sessionId && { sessionId }) })),
+
     async reconnect() {
       await disableNetwork(firestore)
       await enableNetwork(firestore)
     },
-    signOut: () => signOut(auth),
+    async signOut(deviceId) {
+      await Promise.all([signOuts.add({ userId, sessionId, deviceId }), signOut(auth)])
+    },
   }
 }

@@ -18,7 +18,7 @@ const savedListSchema = z.object({
 })
 
 function isOutdated({ key: [name], loadedAt }: z.infer<typeof savedListSchema>): boolean {
-  return (name === "draft" || name === "task") && loadedAt < Date.now() - KEEP_DOCUMENTS_MS
+  return ["draft", "story", "task"].includes(name) && loadedAt < Date.now() - KEEP_DOCUMENTS_MS
 }
 
 /** Fills the cache from storage, then saves each list whenever it changes. */

@@ -1,31 +1,8 @@
-import { z } from "zod"
 import { type Tokens, tokensSchema } from "@domain/ownServer"
 import type { Identity } from "@/models/SessionStore"
 import { afterFailedRenewal, type Outcome, parseOutcome } from "../server/outcome"
-import type { TokenStorage } from "../storage/tokenStorage"
 import type { ApiRequest, Send } from "./http"
-
-const savedTokensSchema = tokensSchema.extend({ serverUrl: z.string() })
-
-export function saveTokens(
-  tokenStorage: TokenStorage,
-  serverUrl: string,
-  tokens: Tokens,
-): Promise<void> {
-  return tokenStorage.write(JSON.stringify({ ...tokens, serverUrl }))
-}
-
-/** Android's keystore can lose its key. The owner then signs in again. */
-async function readTokens(
-  tokenStorage: TokenStorage,
-): Promise<z.infer<typeof savedTokensSchema> | undefined> {
-  try {
-    return savedTokensSchema.safeParse(JSON.parse((await tokenStorage.read()) ?? "null")).data
-  } catch (error) {
-    console.warn("Could not read the tokens", error)
-    return undefined
-  }
-}
+import type { SavedTokens } from "./SavedTokens"
 
 /** Signs one session's requests, and renews its token once when the server answers 401. */
 export class TokenManager {
@@ -35,7 +12,7 @@ export class TokenManager {
 
   constructor(
     private readonly send: Send,
-    private readonly tokenStorage: TokenStorage,
+    private readonly saved: SavedTokens,
     private readonly identity: Identity,
   ) {}
 
@@ -53,19 +30,19 @@ export class TokenManager {
     return this.send(request, this.tokens?.accessToken)
   }
 
-  async signOut(): Promise<void> {
-    const refreshToken = (await this.load())?.refreshToken
+  /** Hands the refresh token over to be revoked, and then drops both. */
+  async signOut(revoke: (refreshToken: string) => Promise<void>): Promise<void> {
+    const tokens = await this.load()
     this.signedOut = true
     this.tokens = undefined
-    await this.tokenStorage.erase()
-    // Signing out doesn't wait for a server that may be unreachable.
-    if (refreshToken) void this.send({ method: "POST", url: "/revoke", data: { refreshToken } })
+    if (tokens) await revoke(tokens.refreshToken)
+    await this.saved.update({ session: undefined })
   }
 
   /** Tokens in the token storage can outlive a reinstall, and go to no server but their own. */
   private async load(): Promise<Tokens | undefined> {
-    if (this.tokens) return this.tokens
-    const kept = await readTokens(this.tokenStorage)
+    if (this.tokens || this.signedOut) return this.tokens
+    const { session: kept } = await this.saved.read()
     const { serverUrl, userId } = this.identity
     if (kept?.serverUrl === serverUrl && kept.userId === userId) this.tokens ??= kept
     return this.tokens
@@ -76,7 +53,7 @@ export class TokenManager {
     const renewed = parseOutcome(tokensSchema, answer)
     if (renewed.kind !== "ok" || this.signedOut) return renewed
     this.tokens = renewed.value
-    await saveTokens(this.tokenStorage, this.identity.serverUrl, renewed.value)
+    await this.saved.update({ session: { ...renewed.value, serverUrl: this.identity.serverUrl } })
     return renewed
   }
 }

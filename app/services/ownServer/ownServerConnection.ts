@@ -1,4 +1,5 @@
 import { z } from "zod"
+import type { NotificationPref } from "@domain/device"
 import { LISTS } from "@domain/lists"
 import { isOffered, REQUIRED_OPERATIONS } from "@domain/offeredOperations"
 import { API_VERSION, changesSchema } from "@domain/ownServer"
@@ -11,19 +12,21 @@ import {
   timeoutFor,
 } from "../server/connection"
 import { ok, type Outcome, parseOutcome, refusalOf } from "../server/outcome"
-import type { TokenStorage } from "../storage/tokenStorage"
+import type { SignOutQueue } from "../server/SignOutQueue"
 import { ChangePoller } from "./ChangePoller"
 import type { ApiRequest, Send } from "./http"
+import type { OwnServerSignOut, SavedTokens } from "./SavedTokens"
 import { TokenManager } from "./TokenManager"
 
 const listSchema = z.object({ rows: z.array(z.unknown()) })
 
 export function ownServerConnection(
   send: Send,
-  tokenStorage: TokenStorage,
+  saved: SavedTokens,
   identity: Identity,
+  signOuts: SignOutQueue<OwnServerSignOut>,
 ): Connection {
-  const tokens = new TokenManager(send, tokenStorage, identity)
+  const tokens = new TokenManager(send, saved, identity)
   const api = (request: ApiRequest): Promise<Outcome> =>
     tokens.sendSigned({ ...request, url: `/v${API_VERSION}/${request.url}` })
   const poller = new ChangePoller(async () =>
@@ -63,8 +66,18 @@ export function ownServerConnection(
     watch: (name, params, report) =>
       poller.watch({ collection: LISTS[name].collection, read: () => read(name, params), report }),
     tick: (taskId, data) => write({ method: "PATCH", url: `tasks/${taskId}`, data }),
-    saveDevice: (deviceId, data) => write({ method: "PUT", url: `devices/${deviceId}`, data }),
-    removeDevice: (deviceId) => write({ method: "DELETE", url: `devices/${deviceId}` }),
-    signOut: () => tokens.signOut(),
+    async saveDevice(deviceId, pref) {
+      const put = (data: NotificationPref): Promise<Outcome> =>
+        write({ method: "PUT", url: `devices/${deviceId}`, data })
+      const outcome = await put(pref)
+      // An older server knows no quiet hours.
+      return refusalOf(outcome)?.field === "timeZone"
+        ? put({ ...pref, timeZone: undefined })
+        : outcome
+    },
+    signOut: (deviceId) =>
+      tokens.signOut((refreshToken) =>
+        signOuts.add({ serverUrl: identity.serverUrl, refreshToken, deviceId }),
+      ),
   }
 }

@@ -7,7 +7,7 @@ import type { ListCache } from "../lists/ListCache"
 import { LiveLists } from "../lists/LiveLists"
 import type { WatchNetwork } from "../network/watchNetwork"
 import type { Call, Connection } from "./connection"
-import { type Outcome, refusalOf } from "./outcome"
+import { type Outcome, type SessionEnd, sessionEndOf } from "./outcome"
 
 const FIRST_RETRY_MS = 2 * SECOND_MS
 const SLOWEST_RETRY_MS = 10 * SECOND_MS
@@ -36,7 +36,7 @@ export class Server {
     private readonly connection: Connection,
     cache: ListCache,
     watchNetwork: WatchNetwork,
-    private readonly onExpired: () => void,
+    private readonly onEnded: (end: SessionEnd) => void,
   ) {
     this.lists = new LiveLists(connection, cache, (listFailed) => this.setStatus({ listFailed }))
     this.stopWatching = stopAll(
@@ -63,7 +63,11 @@ export class Server {
     return this.status.description
   }
 
-  call: Call = (name, input) => this.request((connection) => connection.call(name, input))
+  call: Call = async (name, input) => {
+    const outcome = await this.request((connection) => connection.call(name, input))
+    if (name === "setDailyMail" && outcome.kind === "ok") await this.describe()
+    return outcome
+  }
 
   /** Every request goes through here, so that each one tells whether the server is still there. */
   async request<Value>(
@@ -72,7 +76,8 @@ export class Server {
     const outcome = await request(this.connection)
     if (this.closed) return outcome
     if (outcome.kind === "unreachable") this.setStatus({ callLost: true })
-    if (outcome.kind === "expired" || refusalOf(outcome)?.reason === "noAccount") this.onExpired()
+    const end = sessionEndOf(outcome)
+    if (end) this.onEnded(end)
     return outcome
   }
 

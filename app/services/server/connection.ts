@@ -33,10 +33,11 @@ export interface Connection {
   ) => Promise<Outcome<ListRow<Name>[]>>
   tick: (taskId: string, tick: Tick) => Promise<Outcome>
   saveDevice: (deviceId: string, pref: NotificationPref) => Promise<Outcome>
-  removeDevice: (deviceId: string) => Promise<Outcome>
+
   /** Reconnects now instead of sitting out a back-off. */
   reconnect?: () => Promise<void>
-  signOut: () => Promise<void>
+  /** Drops the tokens now. The server ends the session and its device as soon as it can be reached. */
+  signOut: (deviceId?: string) => Promise<void>
 }
 
 export const TIMEOUT_MS = 20 * SECOND_MS

@@ -30,10 +30,18 @@ export function parseOutcome<Value>(schema: z.ZodType<Value>, answer: Outcome): 
  */
 export function afterFailedRenewal(failure: Failure): Failure {
   const reason = refusalOf(failure)?.reason
+  if (reason === "noAccount") return failure
   const saidNo = reason !== undefined && reason !== "tooManyTries" && reason !== "notConfigured"
   return { kind: saidNo || failure.kind === "expired" ? "expired" : "unreachable" }
 }
 
 export function refusalOf(outcome: Outcome | undefined): RefusalDetails | undefined {
   return outcome?.kind === "refused" ? outcome.details : undefined
+}
+
+export type SessionEnd = "expired" | "deleted"
+
+export function sessionEndOf(outcome: Outcome): SessionEnd | undefined {
+  if (refusalOf(outcome)?.reason === "noAccount") return "deleted"
+  return outcome.kind === "expired" ? "expired" : undefined
 }

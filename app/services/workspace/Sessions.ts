@@ -6,6 +6,7 @@ import { type Stop, stopAll } from "@/utils/stop"
 import { ListCache } from "../lists/ListCache"
 import { persistLists } from "../lists/persistLists"
 import type { Connection } from "../server/connection"
+import { sessionEndOf } from "../server/outcome"
 import { Server } from "../server/Server"
 import type { Services } from "../services"
 import { persistStores } from "../storage/persistStores"
@@ -14,9 +15,16 @@ import { announceLocally } from "./announceLocally"
 import { discardObsoleteEdits } from "./discardObsoleteEdits"
 import { sendTicks } from "./sendTicks"
 import { syncDevice } from "./syncDevice"
+import { warnOfProblems } from "./warnOfProblems"
 import type { Workspace } from "./workspace"
 
-const BACKGROUND_TASKS = [sendTicks, discardObsoleteEdits, syncDevice, announceLocally]
+const BACKGROUND_TASKS = [
+  sendTicks,
+  discardObsoleteEdits,
+  syncDevice,
+  announceLocally,
+  warnOfProblems,
+]
 
 interface OpenWorkspace extends Workspace {
   connection: Connection
@@ -49,11 +57,12 @@ export class Sessions {
   async resume(): Promise<void> {
     const { identity, expired } = getSnapshot(this.state.session)
     if (identity && !expired) await this.enter(identity)
+    if (identity && expired) void this.wipeIfDeleted(identity)
   }
 
   async enter(identity: Identity): Promise<void> {
     const { state, services } = this
-    const { review, ticks, edits, outbox, notifications } = state
+    const { review, ticks, edits, outbox, notifications, forms, photos, handOvers } = state
     if (!isSameOwner(state.session.identity ?? identity, identity)) {
       // The owner whose session expired never signed out, so their drafts are still announced here.
       review.askToOpen(undefined)
@@ -63,15 +72,28 @@ export class Sessions {
     const storage = storageOf(identity)
     const cache = new ListCache()
     const saving = await Promise.all([
-      persistStores(storage, { round: review, ticks, edits, outbox, notifications }),
+      persistStores(storage, {
+        round: review,
+        ticks,
+        edits,
+        outbox,
+        notifications,
+        forms,
+        photos,
+        handOvers,
+      }),
       persistLists(cache, storage.within("lists")),
     ])
     outbox.failInterrupted()
 
-    const service = identity.mode === "hosted" ? services.hosted : services.ownServer
-    const connection = service.connect(identity)
-    const server = new Server(connection, cache, services.watchNetwork, () => this.expire())
-    const workspace = { identity, state, server, push: services.push, notifier: services.notifier }
+    const connection = this.connect(identity)
+    const server = new Server(connection, cache, services.watchNetwork, (end) =>
+      end === "deleted"
+        ? void this.wipe(identity, connection, { accountDeleted: true })
+        : this.expire(),
+    )
+    const { push, notifier, system } = services
+    const workspace = { identity, state, server, push, notifier, photoFiles: system.photoFiles }
     const tasks = BACKGROUND_TASKS.map((begin) => begin(workspace))
     const close = stopAll(...tasks, ...saving, () => server.close())
     runInAction(() => {
@@ -82,14 +104,35 @@ export class Sessions {
 
   async signOut(): Promise<void> {
     const open = this.open.get()
-    if (!open) return
+    if (open) await this.wipe(open.identity, open.connection, { accountDeleted: false })
+  }
+
+  private connect(identity: Identity): Connection {
+    const { hosted, ownServer } = this.services
+    return (identity.mode === "hosted" ? hosted : ownServer).connect(identity)
+  }
+
+  /** An expired session keeps what is saved, and its account may have been deleted since. */
+  private async wipeIfDeleted(identity: Identity): Promise<void> {
+    const connection = this.connect(identity)
+    if (sessionEndOf(await connection.call("describeServer", {})) !== "deleted") return
+    if (this.workspace) await storageOf(identity).wipe()
+    else await this.wipe(identity, connection, { accountDeleted: true })
+  }
+
+  private async wipe(
+    identity: Identity,
+    connection: Connection,
+    why: { accountDeleted: boolean },
+  ): Promise<void> {
+    const { notifier, system } = this.services
     const { deviceId } = this.state.notifications
-    if (deviceId && open.server.online) await open.connection.removeDevice(deviceId)
-    this.leave(() => this.state.session.end())
+    this.leave(() => this.state.session.end(why))
     await Promise.all([
-      storageOf(open.identity).wipe(),
-      open.connection.signOut(),
-      open.notifier.reset(),
+      storageOf(identity).wipe(),
+      system.photoFiles.clear(),
+      connection.signOut(deviceId),
+      notifier.reset(),
     ])
   }
 

@@ -1,6 +1,7 @@
-import { autorun, reaction } from "mobx"
+import { autorun, observable, reaction, runInAction } from "mobx"
 import type { NotificationPref } from "@domain/device"
 import { languageFor } from "@/i18n"
+import { deviceTimeZone } from "@/utils/deviceDays"
 import { onAppState } from "@/utils/foreground"
 import { type Stop, stopAll } from "@/utils/stop"
 import type { Workspace } from "./workspace"
@@ -21,6 +22,7 @@ export function syncDevice({
     )
   }
 
+  const timeZone = observable.box(deviceTimeZone())
   // In order, so that an earlier setting can't land on top of a later one.
   let saving: Promise<unknown> = Promise.resolve()
 
@@ -33,6 +35,7 @@ export function syncDevice({
       deviceToken: token,
       platform: notifier.platform,
       language: languageFor(language.locale),
+      timeZone: timeZone.get(),
     }
     saving = saving.then(() =>
       server.request((connection) => connection.saveDevice(deviceId, pref)),
@@ -42,6 +45,7 @@ export function syncDevice({
   void refreshPermission()
   return stopAll(
     autorun(save),
+    onAppState("active", () => runInAction(() => timeZone.set(deviceTimeZone()))),
     onAppState("active", () => void refreshPermission()),
     // The system needs the network to issue a token.
     reaction(

@@ -1,5 +1,5 @@
-import { compile } from "html-to-text"
 import { z } from "zod"
+import { htmlToText } from "@functions/platform/html/htmlToText"
 import { pageUrlSchema } from "../driver/requestChannel"
 
 const count = z.int().min(0).catch(0)
@@ -21,6 +21,7 @@ export type Created = z.infer<typeof createdSchema>
 export const statusSchema = createdSchema.extend({
   account: accountSchema,
   content: z.string(),
+  spoiler_text: z.string().catch(""),
   visibility: z.string(),
   created_at: z.string().pipe(z.coerce.date()),
   edited_at: z.string().nullish(),
@@ -32,16 +33,7 @@ export const statusSchema = createdSchema.extend({
 })
 export type Status = z.infer<typeof statusSchema>
 
-const convert = compile({
-  wordwrap: false,
-  // A stranger's markup could otherwise nest until the stack overflows.
-  limits: { maxDepth: 50 },
-  selectors: [
-    { selector: "a", options: { ignoreHref: true } },
-    { selector: "img", format: "skip" },
-  ],
-})
-
+/** Empty for markup that is refused. */
 export function plainText(markup: string): string {
-  return convert(markup).trim()
+  return htmlToText(markup) ?? ""
 }

@@ -1,11 +1,18 @@
 import { z } from "zod"
+import { HOUR_MS, later } from "@domain/utils/days"
 import { knownEntries } from "@domain/utils/forwardCompatible"
 import type { FoundPost, Identity } from "../driver/driver"
 import { catchChannelProblem, ChannelProblem } from "../driver/problem"
 import type { MastodonApi } from "./api"
 import { accountSchema, plainText, type Status, statusSchema } from "./entities"
 
-const mentionsSchema = knownEntries(z.object({ type: z.literal("mention"), status: statusSchema }))
+const mentionSchema = z.object({ id: z.string(), type: z.literal("mention"), status: statusSchema })
+type Mention = z.infer<typeof mentionSchema>
+
+const MENTIONS_PER_PAGE = 80
+const MOST_PAGES = 5
+/** Longer than the pause between two readings. */
+const BURST_MS = 3 * HOUR_MS
 
 export async function readOwnAccount(api: MastodonApi): Promise<z.infer<typeof accountSchema>> {
   const account = await catchChannelProblem(
@@ -20,8 +27,18 @@ export function readStatus(api: MastodonApi, id: string): Promise<Status | undef
   return api.find(`v1/statuses/${encodeURIComponent(id)}`, statusSchema)
 }
 
+/** Reads on while a burst fills whole pages, so that a flood can't hide a customer's mention. */
 export async function readMentions(api: MastodonApi): Promise<Status[]> {
-  const mentions = await api.get("v1/notifications?types[]=mention&limit=80", mentionsSchema)
+  const mentions: Mention[] = []
+  const path = `v1/notifications?types[]=mention&limit=${MENTIONS_PER_PAGE}`
+  for (let pages = 0, older = ""; pages < MOST_PAGES; pages++) {
+    const page = await api.get(path + older, z.array(z.unknown()))
+    mentions.push(...knownEntries(mentionSchema).parse(page))
+    const [newest, oldest] = [mentions[0], mentions.at(-1)]
+    if (!newest || !oldest || page.length !== MENTIONS_PER_PAGE) break
+    if (later(oldest.status.created_at, BURST_MS) < newest.status.created_at) break
+    older = `&max_id=${encodeURIComponent(oldest.id)}`
+  }
   return mentions.map(({ status }) => status)
 }
 
@@ -34,15 +51,17 @@ export async function readReactions(api: MastodonApi, id: string): Promise<numbe
   return status && status.favourites_count + status.reblogs_count + status.replies_count
 }
 
-/** Leaves out boosts, and posts without a page at which the owner could read them. */
+/** Leaves out boosts, and posts without a text or a page at which the owner could read them. */
 export function foundPosts(statuses: Status[], channel: Identity): FoundPost[] {
   return statuses.flatMap(({ account, ...status }) => {
     const url = status.url ?? status.uri
-    if (status.reblog || !url) return []
+    const text = plainText(status.content)
+    if (status.reblog || !url || !text) return []
     return {
       id: status.id,
       author: `@${account.acct}`,
-      text: plainText(status.content),
+      text,
+      warning: status.spoiler_text.trim() || undefined,
       url,
       postedAt: status.created_at.toISOString(),
       bot: account.bot,

@@ -9,6 +9,8 @@ export interface FetchOptions extends Pick<RequestInit, "method" | "body" | "red
   headers?: Record<string, string>
   /** Of the unpacked body. */
   maxBytes?: number
+  /** A larger body yields its first part instead of a failure. */
+  mayCut?: boolean
   /** For the whole exchange, with its redirects and the body. */
   timeoutMs?: number
 }
@@ -20,6 +22,7 @@ export interface Fetched {
   url: string
   headers: Headers
   body: Buffer
+  isCut: boolean
 }
 
 /** Says nothing of the request, whose address and headers may hold secrets. */
@@ -34,7 +37,7 @@ export class FetchFailure extends Error {
 export async function guardedFetch(
   { addresses }: Pick<Runtime, "addresses">,
   url: string,
-  { maxBytes = 2 * MEGABYTE, timeoutMs = 20 * SECOND_MS, ...request }: FetchOptions = {},
+  { maxBytes = 2 * MEGABYTE, timeoutMs = 20 * SECOND_MS, mayCut, ...request }: FetchOptions = {},
 ): Promise<Fetched> {
   if (!/^https?:/i.test(url)) throw new FetchFailure("blocked")
 
@@ -59,7 +62,9 @@ export async function guardedFetch(
       dispatcher,
     })
     const { ok, status, headers } = response
-    return { ok, status, headers, url: response.url, body: await readUpTo(maxBytes, response) }
+    const content = await readUpTo(maxBytes, response)
+    if (content.isCut && !mayCut) throw new FetchFailure("tooLarge")
+    return { ok, status, headers, url: response.url, ...content }
   } catch (error) {
     throw error instanceof FetchFailure ? error : new FetchFailure(failure)
   } finally {
@@ -67,13 +72,16 @@ export async function guardedFetch(
   }
 }
 
-async function readUpTo(maxBytes: number, { body }: Response): Promise<Buffer> {
+async function readUpTo(
+  maxBytes: number,
+  { body }: Response,
+): Promise<Pick<Fetched, "body" | "isCut">> {
   const chunks: Uint8Array[] = []
   let size = 0
   for await (const chunk of body ?? []) {
     size += chunk.length
-    if (size > maxBytes) throw new FetchFailure("tooLarge")
     chunks.push(chunk)
+    if (size > maxBytes) break
   }
-  return Buffer.concat(chunks)
+  return { body: Buffer.concat(chunks, Math.min(size, maxBytes)), isCut: size > maxBytes }
 }

@@ -1,0 +1,42 @@
+import { z } from "zod"
+import { fetchText } from "@functions/platform/http/fetchText"
+import { FetchFailure } from "@functions/platform/http/guardedFetch"
+import type { Runtime } from "@functions/platform/runtime"
+import { type FeedEntry, parseFeed } from "./parseFeed"
+
+const ACCEPT_FEEDS = "application/rss+xml, application/atom+xml, */*;q=0.8"
+
+/** What the last answer gave, by which the server can tell that nothing has changed. */
+export const validatorsSchema = z.object({
+  etag: z.string().optional(),
+  lastModified: z.string().optional(),
+})
+export type Validators = z.infer<typeof validatorsSchema>
+
+export type FeedReading =
+  | { status: "read"; entries: FeedEntry[]; validators: Validators }
+  | { status: "unchanged" }
+  | { status: "broken" }
+
+export async function readFeed(
+  runtime: Pick<Runtime, "addresses">,
+  url: string,
+  { etag, lastModified }: Validators = {},
+): Promise<FeedReading> {
+  const fetched = await fetchText(runtime, url, {
+    accept: ACCEPT_FEEDS,
+    ...(etag && { "if-none-match": etag }),
+    ...(lastModified && { "if-modified-since": lastModified }),
+    // Without this, fetch adds "no-cache" to a conditional request, and many servers send it all.
+    "cache-control": "max-age=0",
+  })
+  if (fetched instanceof FetchFailure) return { status: "broken" }
+  if (fetched.status === 304) return { status: "unchanged" }
+  const entries = fetched.ok ? parseFeed(fetched.text, fetched.url) : undefined
+  if (!entries) return { status: "broken" }
+  const validators = {
+    etag: fetched.headers.get("etag") ?? undefined,
+    lastModified: fetched.headers.get("last-modified") ?? undefined,
+  }
+  return { status: "read", entries, validators }
+}

@@ -9,6 +9,7 @@ import {
 import { onSchedule } from "firebase-functions/scheduler"
 import { FUNCTIONS_REGION, OPERATION_NAMES, type OperationName } from "@domain/operations"
 import { Refusal, REFUSAL_CODES } from "@domain/refusal"
+import { hostedCaller } from "@functions/accounts/owner"
 import { callerAddress } from "@functions/platform/http/callerAddress"
 import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
 import { runtimeFor, type ServerDependencies } from "@functions/platform/runtime"
@@ -75,10 +76,9 @@ function createCallable(host: FunctionsHost, name: OperationName): HttpsFunction
   return onCall(
     { ...options(host, OPERATION_SECRETS[name]), ...resources },
     async ({ auth, data, rawRequest }) => {
-      // A client can link a password to its Auth user. Only a sign-in with a mailed code counts.
-      const uid = auth?.token.firebase?.sign_in_provider === "custom" ? auth.uid : undefined
+      const caller = hostedCaller(auth?.token, callerAddress(rawRequest))
       try {
-        return await runOperation(host, name, { uid, address: callerAddress(rawRequest) }, data)
+        return await runOperation(host, name, caller, data)
       } catch (error) {
         if (!(error instanceof Refusal)) throw error
         throw new HttpsError(REFUSAL_CODES[error.details.reason], error.message, error.details)

@@ -24,16 +24,9 @@ export function requestExpiry(
 
 /** For a draft that is still open, or can't be read, this is when to look again. */
 function neededUntil(draft: Draft | undefined, now: Date): Date {
-  switch (draft?.status) {
-    case "posted":
-      return later(draft.postedAt ?? draft.updatedAt, KEEP_POSTED_MS)
-    case "failed":
-      return later(draft.updatedAt, draft.dismissed ? KEEP_UNUSED_MS : KEEP_POSTED_MS)
-    case "dropped":
-      return later(draft.updatedAt, KEEP_UNUSED_MS)
-    default:
-      return later(now, KEEP_UNUSED_MS)
-  }
+  if (draft?.status === "posted") return later(draft.postedAt ?? draft.updatedAt, KEEP_POSTED_MS)
+  const isOver = draft?.status === "dropped" || draft?.dismissed
+  return later(isOver ? draft.updatedAt : now, KEEP_UNUSED_MS)
 }
 
 export const worker: Worker = {
@@ -54,9 +47,7 @@ export const worker: Worker = {
     ])
     if (until > now()) return until
 
-    const stillShown =
-      messages.length > 0 ||
-      drafts.some((draft) => draft?.status === "posted" || draft?.dismissed === false)
+    const stillShown = messages.length > 0 || drafts.some((draft) => draft?.status === "posted")
     const file = pictureFiles(store, uid).doc(id)
     // Fails if a draft or the library has taken the picture since it was read.
     const batch = store.db.batch().delete(stored.ref, { lastUpdateTime: stored.updateTime })

@@ -15,8 +15,8 @@ const onNode = (displayName, folders) => ({
   displayName,
   testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
   transform: { "\\.[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
-  // jose ships ES modules only.
-  transformIgnorePatterns: ["/node_modules/(?!jose/)"],
+  // These ship ES modules only.
+  transformIgnorePatterns: ["/node_modules/(?!jose/|encoding-sniffer/|@exodus/bytes/)"],
 })
 
 module.exports = {

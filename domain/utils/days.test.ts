@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process"
 import { clockIn, dayIn, daysFrom, instantAt, shiftDay } from "./days"
 
 test.each([
@@ -22,3 +23,14 @@ test("days are counted by the calendar", () => {
   expect(shiftDay("2028-02-28", 1)).toBe("2028-02-29")
   expect(daysFrom("2027-10-30", 3)).toEqual(["2027-10-30", "2027-10-31", "2027-11-01"])
 })
+
+test.each(["UTC", "Europe/Berlin", "America/New_York", "Asia/Tokyo"])(
+  "a repeated time is the first of the two on a server in %s",
+  (TZ) => {
+    const script = `require("./domain/utils/days").instantAt("2027-10-31", "02:30", "Europe/Berlin").toISOString()`
+    const printed = execFileSync(process.execPath, ["--require", "tsx/cjs", "--print", script], {
+      env: { ...process.env, TZ },
+    })
+    expect(String(printed).trim()).toBe("2027-10-31T00:30:00.000Z")
+  },
+)

@@ -1,4 +1,5 @@
 import { TZDateMini } from "@date-fns/tz/date/mini"
+import { tzOffset } from "@date-fns/tz/tzOffset"
 import { lightFormat } from "date-fns/lightFormat"
 
 export const SECOND_MS = 1000
@@ -19,19 +20,16 @@ export function clockIn(instant: Date | string, timeZone: string): string {
   return lightFormat(new TZDateMini(new Date(instant), timeZone), "HH:mm")
 }
 
-/** The instant at which a wall clock in that zone shows this day and time. */
+/**
+ * The instant at which a wall clock in that zone shows this day and time. Of a time that the clocks
+ * repeat, it is the first. One that they skip moves on by the gap.
+ */
 export function instantAt(day: string, clock: string, timeZone: string): Date {
-  const wall = new Date(`${day}T${clock}:00Z`)
-  const [year, month, date] = [wall.getUTCFullYear(), wall.getUTCMonth(), wall.getUTCDate()]
-  const zoned = new TZDateMini(
-    year,
-    month,
-    date,
-    wall.getUTCHours(),
-    wall.getUTCMinutes(),
-    timeZone,
-  )
-  return new Date(zoned.getTime())
+  const wall = `${day}T${clock}:00Z`
+  const byOffsetAt = (shift: number): Date =>
+    later(wall, -tzOffset(timeZone, later(wall, shift)) * MINUTE_MS)
+  const [before, after] = [byOffsetAt(-DAY_MS), byOffsetAt(DAY_MS)]
+  return [before, after].find((instant) => clockIn(instant, timeZone) === clock) ?? before
 }
 
 export function shiftDay(day: string, by: number): string {

@@ -27,6 +27,10 @@ const FAULT_BEHAVIOURS = {
   rejects: {
     answer: (response) => response.status(422).json({ error: "Text breaks the server's rules" }),
   },
+  forbids: {
+    answer: (response) => response.status(403).json({ error: "Replies are not allowed" }),
+  },
+  storesThen408: { stores: true, answer: errorPage(408) },
   losesThen504: { answer: errorPage(504) },
   storesThen504: { stores: true, answer: errorPage(504) },
   storesThen503: { stores: true, answer: errorPage(503) },

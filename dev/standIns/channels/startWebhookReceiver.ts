@@ -36,13 +36,13 @@ const eventSchema = z.discriminatedUnion("type", [
   }),
 ])
 
-/** An owner's automation. It posts a repeated `webhook-id` again, unless its own 503 asked for that. */
+/** An owner's automation. It remembers no ids, so it posts whatever it is sent. */
 export async function startWebhookReceiver(place?: ListenOptions): Promise<WebhookStandIn> {
   const app = express()
   const running = await listen(app, place)
   const hooks = new Map<string, Hook>()
   const pastPosts: ShownPost[] = []
-  const storedBefore503 = new Set<string>()
+
   const faults = new Faults()
   const sentPosts = new SentPosts()
 
@@ -56,14 +56,12 @@ export async function startWebhookReceiver(place?: ListenOptions): Promise<Webho
     if (event.type === "channel.test") return response.json({ url: hook.url })
     const id = String(request.get("webhook-id"))
     const url = `${hook.url}/${id}`
-    let stored = storedBefore503.has(url)
+
     faults.answerPost(hook.name, response, () => {
-      if (!stored)
-        sentPosts.add({ ...event.data, id, url, name: hook.name, postedAt: event.timestamp })
-      stored = true
+      sentPosts.add({ ...event.data, id, url, name: hook.name, postedAt: event.timestamp })
+
       return { url }
     })
-    if (stored && response.statusCode === 503) storedBefore503.add(url)
   })
 
   app.get(["/", "/hooks/:name{/:id}"], ({ params }, response) => {
@@ -97,7 +95,7 @@ export async function startWebhookReceiver(place?: ListenOptions): Promise<Webho
     reset() {
       pastPosts.length = 0
       hooks.clear()
-      storedBefore503.clear()
+
       faults.reset()
       sentPosts.reset()
     },

@@ -131,10 +131,9 @@ describe("a Mastodon-API server", () => {
     const content = "Kund<i>innen & Bäcker</i>innen &#10084;&#65039; &#128578;<br>"
     answer("/api/v1/accounts/1/statuses", [{ ...status, content }])
     const text = "Kund*innen & Bäcker*innen <3 :-)"
-    expect(await open("mastodon").findSent({ text }, now.toISOString())).toEqual({
-      remoteId: "7",
-      postUrl: status.uri,
-    })
+    expect(await open("mastodon").findSent({ text }, now.toISOString())).toEqual([
+      { remoteId: "7", postUrl: status.uri },
+    ])
   })
 
   test("gets no half emoji into a post or an explanation", async () => {

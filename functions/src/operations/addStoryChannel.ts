@@ -33,6 +33,7 @@ export const addStoryChannel: Handler<"addStoryChannel"> = (runtime, { uid }, in
     const id = stableId(storyIdOf(draft), channel.id, String(onChannel.length))
     const part = { id, channel, text: fitText(wholeText(draft, story), channel) }
     const batch = store.db.batch()
+    if (!draft.storyId) batch.update(store.doc(uid, "drafts", draft.id), { storyId: draft.id })
     addStory(
       batch,
       context,

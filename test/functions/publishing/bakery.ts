@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto"
+import sharp from "sharp"
 import { type MastodonStandIn, startMastodon } from "@dev/standIns/channels/startMastodon"
 import {
   startWebhookReceiver,
@@ -6,7 +8,15 @@ import {
 import { listen, type Running } from "@dev/standIns/listen"
 import type { Channel, ChannelType } from "@domain/channel"
 import type { OperationName } from "@domain/operations"
-import { addDraft, composeDraft, type NewDraft } from "@functions/drafts/createDraft"
+import { joinAttachments } from "@functions/drafts/attachments"
+import {
+  addStory,
+  composeStory,
+  type NewStory,
+  type StoryPart,
+} from "@functions/drafts/createStory"
+import { readDraftContext } from "@functions/drafts/draftContext"
+import type { PictureLink } from "@functions/pictures/loadPictures"
 import { jobRef, jobsOf } from "@functions/platform/jobs/job"
 import { aProject, someStats } from "../../support/rows"
 import { World } from "../support/world"
@@ -15,6 +25,9 @@ export const OWNER = "owner"
 /** The handle of the bakery's account, and the name of its hook. */
 export const LINDNER = "lindner"
 export const SENDING_TYPES = ["mastodon", "webhook"] as const
+
+/** `pictures` lie on the website, as those of format 1 do. */
+type DraftFields = Partial<Omit<NewStory, "parts"> & StoryPart & { pictures: PictureLink[] }>
 
 /** One owner with one project, a website with a picture, and the stand-in channels. */
 export class Bakery extends World {
@@ -72,26 +85,45 @@ export class Bakery extends World {
   }
 
   /** Stores a waiting draft that is due now, unless told otherwise. */
-  async write(channel: Channel, fields: Partial<NewDraft> = {}) {
-    const { project, time: scheduledAt } = this
-    const { id = "bread" } = fields
-    const content = { id, title: "Fresh bread", text: `Fresh ${id} today.`, ...fields }
-    const draft = await composeDraft(this.runtime, { project, channel, scheduledAt, ...content })
-    const batch = this.store.db.batch()
-    addDraft(batch, this.runtime, OWNER, project, draft)
-    await batch.commit()
-    await this.fire("followDraft")
-    return draft
+  async write(channel: Channel, fields: DraftFields = {}) {
+    const { id = "bread", text = `Fresh ${id} loaves.`, scheduledAt = this.time } = fields
+    const { planItemId, linkTag, pictures = [], ...story } = fields
+    const sha256 = createHash("sha256").update(this.picture.content).digest("hex")
+    await this.writeStory({
+      ...story,
+      id,
+      attachments:
+        story.attachments ?? joinAttachments(pictures.map((link) => ({ ...link, sha256 }))),
+      parts: [{ id, channel, text, scheduledAt, planItemId, linkTag }],
+    })
+    return this.draft(id)
   }
 
-  async approve(channel: Channel, fields: Partial<NewDraft> = {}) {
+  async writeStory(story: Partial<NewStory> & Pick<NewStory, "parts">) {
+    const context = await readDraftContext(this.runtime, OWNER, this.project.id)
+    const drafts = composeStory(context, { id: "story", title: "Fresh bread", ...story })
+    const batch = this.store.db.batch()
+    addStory(batch, context, drafts)
+    await batch.commit()
+    await this.fire("followDraft")
+    return drafts
+  }
+
+  async addPhoto(background = "#c84", uid = OWNER) {
+    const photo = sharp({ create: { width: 600, height: 400, channels: 3, background } })
+    const data = (await photo.jpeg().toBuffer()).toString("base64")
+    return (await this.call(uid, "addPicture", { projectId: "bakery", data, alt: "A loaf" }))
+      .picture
+  }
+
+  async approve(channel: Channel, fields: DraftFields = {}) {
     const { id, revision } = await this.write(channel, fields)
     await this.ask("approveDraft", { draftId: id, revision })
     return id
   }
 
   /** Writes, approves and lets the triggers run; answers with what became of the draft. */
-  async publish(channel: Channel, fields: Partial<NewDraft> = {}) {
+  async publish(channel: Channel, fields: DraftFields = {}) {
     const id = await this.approve(channel, fields)
     await this.settle()
     return this.draft(id)
@@ -131,3 +163,5 @@ export class Bakery extends World {
 export function expectRefusal(call: Promise<unknown>, details: object) {
   return expect(call).rejects.toMatchObject({ details })
 }
+
+export const UNCONFIRMED = { status: "approved", unconfirmedAt: expect.any(String) }

@@ -2,9 +2,9 @@ import { type Channel, channelTypeSchema } from "@domain/channel"
 import { DAY_MS, HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
 import { openChannel } from "@functions/channels/openChannel"
 import { NOW } from "../../support/rows"
-import { Bakery, expectRefusal, LINDNER, OWNER, SENDING_TYPES } from "./bakery"
+import { Bakery, expectRefusal, LINDNER, OWNER, SENDING_TYPES, UNCONFIRMED } from "./bakery"
 
-const TEXT = "Fresh bread today."
+const TEXT = "Fresh bread loaves."
 let bakery: Bakery
 let channel: Channel
 beforeEach(async () => void (bakery = await Bakery.open()))
@@ -27,7 +27,7 @@ describe.each(channelTypeSchema.options)("every channel: %s", (type) => {
     await bakery.write(channel)
     await bakery.ask("approveDraft", { draftId: "bread", revision: 1, text })
     await bakery.settle()
-    await bakery.wait(DAY_MS)
+    await bakery.wait(3 * DAY_MS)
     expect(await delivered()).toEqual([text])
     expect(await bakery.jobs()).toEqual([])
   })
@@ -44,11 +44,12 @@ describe.each(channelTypeSchema.options)("every channel: %s", (type) => {
   test("a post fails when we are a day late, counted from its time or its later approval", async () => {
     await bakery.approve(channel)
     bakery.advance(1)
-    await bakery.approve(channel, { id: "cake", scheduledAt: later(NOW, -3 * DAY_MS) })
+    await bakery.write(channel, { id: "cake", scheduledAt: later(NOW, -3 * DAY_MS) })
+    await bakery.ask("approveDraft", { draftId: "cake", revision: 1, now: true })
     await bakery.approve(channel, { id: "tart", scheduledAt: later(NOW, HOUR_MS) })
     await bakery.wait(DAY_MS - 1)
     expect((await bakery.draft()).failure?.reason).toBe("tooLate")
-    expect((await delivered()).sort()).toEqual(["Fresh cake today.", "Fresh tart today."])
+    expect((await delivered()).sort()).toEqual(["Fresh cake loaves.", "Fresh tart loaves."])
   })
 
   test("a changed picture fails the draft, which keeps its text and becomes a task", async () => {
@@ -99,8 +100,8 @@ describe.each(SENDING_TYPES)("every channel that sends: %s", (type) => {
     expect(await bakery.feed()).toEqual(["Published “Fresh bread” on Town Square"])
   })
 
-  test("a 503 is waited out, with one line in the feed and no task", async () => {
-    bakery[type].setFault(LINDNER, "outage")
+  test("a lasting refusal to take any request is waited out, with one line in the feed and no task", async () => {
+    bakery[type].setFault(LINDNER, type === "mastodon" ? "outage" : "rateLimit")
     await bakery.publish(channel)
     for (let hour = 0; hour < 7; hour++) await bakery.wait(HOUR_MS)
     expect(await bakery.draft()).toMatchObject({ status: "approved", delayedSince: NOW })
@@ -113,8 +114,8 @@ describe.each(SENDING_TYPES)("every channel that sends: %s", (type) => {
     expect(bakery.sentTexts()).toEqual([TEXT])
   })
 
-  test("a post can be stopped during an outage, and fails after a day of it", async () => {
-    bakery[type].failNextPosts(LINDNER, "outage", "outage")
+  test("a post can be stopped during a rate limit, and fails after a day of it", async () => {
+    bakery[type].failNextPosts(LINDNER, "rateLimit", "rateLimit")
     await bakery.publish(channel)
     await bakery.publish(channel, { id: "cake" })
     await bakery.ask("stopDraft", { draftId: "cake" })
@@ -172,12 +173,9 @@ describe.each(SENDING_TYPES)("every channel that sends: %s", (type) => {
     bakery[type].failNextPosts(LINDNER, "losesThen504")
     await bakery.publish(channel)
     await bakery.wait(MINUTE_MS)
-    expect((await bakery.draft()).failure).toMatchObject({
-      translations: { en: expect.stringContaining("could not confirm") },
-      url: channel.url,
-    })
+    expect(await bakery.draft()).toMatchObject({ ...UNCONFIRMED, channelUrl: channel.url })
     expect(await bakery.openTasks()).toMatchObject([
-      { title: "Check Town Square for “Fresh bread”" },
+      { title: "Did it go out? Check Town Square for “Fresh bread”" },
     ])
     expect(bakery.sentTexts()).toEqual([])
   })
@@ -193,6 +191,6 @@ describe.each(SENDING_TYPES)("every channel that sends: %s", (type) => {
     await expectRefusal(approveCake(1), { reason: "changed" })
     await approveCake(2)
     await bakery.settle()
-    expect(bakery[type].sent()).toMatchObject([{ name: "other", text: "Fresh cake today." }])
+    expect(bakery[type].sent()).toMatchObject([{ name: "other", text: "Fresh cake loaves." }])
   })
 })

@@ -2,7 +2,7 @@ import { HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
 import { CLAIM_MS, MOST_CRASHES, runJob } from "@functions/entry/dispatch/runJob"
 import { jobRef } from "@functions/platform/jobs/job"
 import { worker } from "@functions/publishing/publishJob"
-import { Bakery, LINDNER, OWNER, SENDING_TYPES } from "./bakery"
+import { Bakery, LINDNER, OWNER, SENDING_TYPES, UNCONFIRMED } from "./bakery"
 import { type WriteFault, WriteFaults } from "./writeFaults"
 
 jest.mock("firebase-functions/logger")
@@ -10,7 +10,7 @@ jest.mock("firebase-functions/logger")
 /** A run first writes its claim, then these. */
 const [SENDING_BEGAN, ANSWER] = [2, 3]
 const JOB = { uid: OWNER, kind: "publish", targetId: "bread" } as const
-const TEXT = "Fresh bread today."
+const TEXT = "Fresh bread loaves."
 
 let bakery: Bakery
 let writeFaults: WriteFaults
@@ -41,7 +41,7 @@ test.each(SENDING_TYPES)(
 
 test.each([
   ["mastodon", { status: "posted" }],
-  ["webhook", { status: "failed", failure: { reason: "unconfirmed" } }],
+  ["webhook", UNCONFIRMED],
 ] as const)("%s accepts, then the process dies: one post", async (type, ending) => {
   await bakery.approve(await bakery.connect(type))
   await work({ kind: "dies", write: ANSWER, landed: false })
@@ -87,12 +87,12 @@ test("a channel that hangs delays no other", async () => {
   bakery.mastodon.setFault(LINDNER, "hangs")
   const hanging = work()
   await work(undefined, "cake")
-  expect(bakery.sentTexts()).toEqual(["Fresh cake today."])
+  expect(bakery.sentTexts()).toEqual(["Fresh cake loaves."])
 
   bakery.mastodon.setFault(LINDNER)
   await hanging
   await bakery.wait(MINUTE_MS)
-  expect(bakery.sentTexts()).toEqual([TEXT, "Fresh cake today."])
+  expect(bakery.sentTexts()).toEqual([TEXT, "Fresh cake loaves."])
 })
 
 test("nothing goes out, and nothing is written, for a project that was deleted", async () => {
@@ -115,7 +115,7 @@ test("a job that gives up after sending began doesn't report the post as unsent"
   await bakery.approve(await bakery.connect("webhook"))
   await work({ kind: "dies", write: ANSWER, landed: false })
   await worker.giveUp(bakery.runtime, JOB)
-  expect((await bakery.draft()).failure?.reason).toBe("unconfirmed")
+  expect(await bakery.draft()).toMatchObject(UNCONFIRMED)
 })
 
 test("a job that runs again hands no post over a second time", async () => {

@@ -30,17 +30,29 @@ describe("approveDraft", () => {
     expect(await bakery.draft()).toMatchObject({ status: "approved", revision: 1, approvedAt: NOW })
     expect(bakery.sentTexts()).toEqual([])
     await bakery.wait(1)
-    expect(bakery.sentTexts()).toEqual(["Fresh bread today."])
+    expect(bakery.sentTexts()).toEqual(["Fresh bread loaves."])
   })
 
   test.each([
     ["Post now", IN_AN_HOUR, true],
-    ["a draft whose time has passed", later(NOW, -3 * DAY_MS), undefined],
+    ["a draft whose time has just passed", later(NOW, -HOUR_MS), undefined],
+    ["a late draft, once the owner has said so", later(NOW, -3 * DAY_MS), true],
   ])("%s goes out without the schedule", async (_name, scheduledAt, now) => {
     await bakery.write(channel, { scheduledAt })
     expect(await bakery.ask("approveDraft", { ...seen, now })).toEqual({ goesOutAt: NOW })
     await bakery.fire("runJob")
-    expect(bakery.sentTexts()).toEqual(["Fresh bread today."])
+    expect(bakery.sentTexts()).toEqual(["Fresh bread loaves."])
+  })
+
+  test("a late draft is refused whatever the phone's clock says, but a reply has a day", async () => {
+    const sourcePost = bakery.mastodon.addStrangerPost({ handle: "anna", text: "Rye?" })
+    await bakery.write(channel)
+    await bakery.write(channel, { id: "reply", sourcePost })
+    bakery.advance(DAY_MS)
+    await expectRefusal(bakery.ask("approveDraft", seen), { reason: "late" })
+    await bakery.ask("approveDraft", { draftId: "reply", revision: 1 })
+    await bakery.settle()
+    expect(bakery.sentTexts()).toEqual(["Fresh reply loaves."])
   })
 
   test("an edit is a new revision that keeps the agent's text and the flags it still earns", async () => {
@@ -48,7 +60,8 @@ describe("approveDraft", () => {
       { type: "price", text: "3 €" },
       { type: "date", text: "9 May" },
     ] as const
-    await bakery.write(channel, { text: "Bread for 3 € on 9 May", flags: [...flags] })
+    await bakery.write(channel, { text: "Bread for 3 € on 9 May" })
+    expect((await bakery.draft()).flags).toMatchObject(flags)
     await bakery.ask("approveDraft", { ...seen, text: "Bread on 9 May" })
     expect(await bakery.draft()).toMatchObject({
       revision: 2,
@@ -152,8 +165,23 @@ test.each([0, 1, 2])("twenty racing calls have one winner (order %i)", async (fi
 test("no operation reaches another owner's draft or channel", async () => {
   const before = await bakery.write(channel)
   const stranger = await bakery.addOwner("stranger")
-  const others = ["stopDraft", "confirmPosted", "draftAgain"] as const
-  for (const [name, input] of [...REVIEWS, ...others.map((name) => [name, bread] as const)]) {
+  const others = [
+    "stopDraft",
+    "confirmPosted",
+    "confirmNotPosted",
+    "draftAgain",
+    "editApproved",
+    "dismissDraft",
+  ] as const
+  const revising = [
+    ["reviseDraft", { ...seen, text: "Mine" }],
+    ["addStoryChannel", { ...bread, channelId: channel.id }],
+  ]
+  for (const [name, input] of [
+    ...REVIEWS,
+    ...revising,
+    ...others.map((name) => [name, bread] as const),
+  ]) {
     await expectRefusal(bakery.call(stranger, name, input), { reason: "notFound" })
     const climbing = { ...input, draftId: "../../owner/drafts/bread" }
     await expectRefusal(bakery.call(stranger, name, climbing), { field: "draftId" })
@@ -211,7 +239,7 @@ describe("draftAgain", () => {
     expect(await bakery.draft()).toMatchObject({ status: "failed", redraftedAs: draftId })
     expect(await bakery.draft(draftId)).toMatchObject({
       status: "waiting",
-      text: "Fresh bread today.",
+      text: "Fresh bread loaves.",
       linkTag: "k3x9qa",
       mediaUrls: [bakery.pictures[0].url],
       scheduledAt: bakery.time.toISOString(),
@@ -221,7 +249,7 @@ describe("draftAgain", () => {
 
     await bakery.ask("approveDraft", { draftId, revision: 1 })
     await bakery.settle()
-    expect(bakery.sentTexts()).toEqual(["Fresh bread today."])
+    expect(bakery.sentTexts()).toEqual(["Fresh bread loaves."])
   })
 
   test("is only for a failed draft, and keeps a time that is still ahead", async () => {

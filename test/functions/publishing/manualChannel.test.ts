@@ -1,7 +1,8 @@
+import { randomUUID } from "node:crypto"
 import type { Channel } from "@domain/channel"
 import { DAY_MS, HOUR_MS, later } from "@domain/utils/days"
 import { NOW } from "../../support/rows"
-import { Bakery, expectRefusal } from "./bakery"
+import { Bakery, expectRefusal, OWNER } from "./bakery"
 
 const bread = { draftId: "bread" }
 let bakery: Bakery
@@ -14,7 +15,7 @@ afterEach(() => bakery.close())
 
 test("a due post becomes a task, and stays approved until the owner has posted it", async () => {
   await bakery.publish(channel)
-  await bakery.wait(7 * DAY_MS)
+  await bakery.wait(2 * DAY_MS)
   expect(await bakery.draft()).toMatchObject({ status: "approved", handedOverAt: NOW })
   expect(await bakery.openTasks()).toMatchObject([
     { title: "Post “Fresh bread” on Instagram", targetType: "draft", targetId: "bread" },
@@ -52,4 +53,42 @@ test("a post can be confirmed ahead of its time, but not before its approval", a
   await bakery.ask("confirmPosted", bread)
   await bakery.wait(HOUR_MS)
   expect(await bakery.openTasks()).toEqual([])
+})
+
+test("a post that is still open after three days is asked about once", async () => {
+  await bakery.publish(channel)
+  await bakery.wait(3 * DAY_MS)
+  expect(await bakery.openTasks()).toMatchObject([
+    { title: "Post “Fresh bread” on Instagram, or let it go?" },
+  ])
+  expect(await bakery.jobs()).toEqual([])
+})
+
+test("a second channel of the same name is a second channel, and a repeated call is not", async () => {
+  const second = { id: randomUUID(), name: "Instagram", address: " instagram.com/lindner " }
+  const added = await bakery.connect("manual", second)
+  expect(await bakery.connect("manual", second)).toEqual(added)
+  expect(added.url).toBe("https://instagram.com/lindner")
+  expect(added.linkTag).not.toBe(channel.linkTag)
+  expect(await bakery.store.find(OWNER, "channels")).toHaveLength(2)
+})
+
+test("a channel keeps its rules until it gets a place, which its waiting drafts then follow", async () => {
+  await bakery.write(channel, { text: "a".repeat(459) })
+  const approve = () => bakery.ask("approveDraft", { ...bread, revision: 1 })
+  await bakery.connect("manual", { channelId: channel.id, place: "bluesky" })
+  await expectRefusal(approve(), { reason: "tooLong", limit: 300 })
+  await bakery.connect("manual", { channelId: channel.id, place: "instagram" })
+  await expectRefusal(approve(), { reason: "pictureNeeded" })
+})
+
+test("places are added in one step, once", async () => {
+  const channels = ["facebook", "forum"].map((place) => ({ id: randomUUID(), place, name: place }))
+  for (let call = 0; call < 2; call++)
+    await bakery.ask("addPlaces", { projectId: "bakery", channels })
+  const stored = await bakery.store.find(OWNER, "channels", { order: ["place", "asc"] })
+  expect(stored).toMatchObject([
+    { type: "manual", audience: "social", lengthRule: { limit: 63_206 } },
+    { type: "manual", audience: "community" },
+  ])
 })

@@ -2,10 +2,10 @@ import type { Channel } from "@domain/channel"
 import { HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
 import { openChannel } from "@functions/channels/openChannel"
 import { NOW } from "../../support/rows"
-import { Bakery, LINDNER, OWNER } from "./bakery"
+import { Bakery, LINDNER, OWNER, UNCONFIRMED } from "./bakery"
 
 const REPLY =
-  "@anna@social.example Ja, ab 7 Uhr!\n\nhttps://example.com/kaffee-und-kuchen/heute?np=k3&a=1"
+  "@anna@social.example Ja, ab 7 Uhr!\n\nhttps://example.com/kaffee-und-kuchen/heute?b=k3&a=1"
 let bakery: Bakery
 let channel: Channel
 beforeEach(async () => {
@@ -91,6 +91,22 @@ describe("a reply", () => {
     ])
   })
 
+  test("that its author forbids fails alone, and leaves the channel connected", async () => {
+    bakery.mastodon.failNextPosts(LINDNER, "forbids")
+    const draft = await bakery.publish(channel, { sourcePost: annaAsks(), text: REPLY })
+    expect(draft.failure?.translations.en).toContain("Replies are not allowed")
+    expect((await bakery.store.require(OWNER, "channels", channel.id)).state).toBe("connected")
+  })
+
+  test("carries its post's content warning, which counts toward the length", async () => {
+    const draft = await bakery.publish(channel, {
+      sourcePost: annaAsks({ warning: "Food" }),
+      text: REPLY,
+    })
+    expect(draft.lengthRule.limit).toBe(996)
+    expect(bakery.mastodon.sent()).toMatchObject([{ text: REPLY, warning: "Food" }])
+  })
+
   test("fails if its post was edited, and is drafted again with the new wording", async () => {
     const sourcePost = annaAsks()
     await bakery.approve(channel, { sourcePost, text: REPLY })
@@ -157,7 +173,7 @@ describe("looking for the post", () => {
     await bakery.publish(channel)
     bakery.mastodon.setFault(LINDNER, "outage")
     await bakery.wait(HOUR_MS)
-    expect((await bakery.draft()).failure?.reason).toBe("unconfirmed")
+    expect(await bakery.draft()).toMatchObject(UNCONFIRMED)
   })
 
   test("takes no older, differently worded or differently placed post for it", async () => {
@@ -169,7 +185,7 @@ describe("looking for the post", () => {
     bakery.mastodon.failNextPosts(LINDNER, "losesThen504")
     await bakery.publish(channel, { sourcePost, text: REPLY })
     await bakery.wait(MINUTE_MS)
-    expect((await bakery.draft()).failure?.reason).toBe("unconfirmed")
+    expect(await bakery.draft()).toMatchObject(UNCONFIRMED)
   })
 })
 
@@ -194,9 +210,10 @@ describe("pictures", () => {
     expect(await publishAgain()).toMatchObject({ status: "posted", mediaUrls: [] })
   })
 
-  test("a draft does without what isn't a picture", async () => {
+  test("an address that no longer serves a picture fails the draft", async () => {
     bakery.picture.type = "text/html"
-    const draft = await bakery.write(channel, { pictures: bakery.pictures })
-    expect(draft).toMatchObject({ mediaUrls: [], media: [] })
+    const draft = await bakery.publish(channel, { pictures: bakery.pictures })
+    expect(draft.failure?.reason).toBe("pictureGone")
+    expect(await publishAgain()).toMatchObject({ mediaUrls: [], media: [] })
   })
 })

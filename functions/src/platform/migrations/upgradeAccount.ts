@@ -2,9 +2,10 @@ import type { Account } from "@domain/account"
 import { addLessonIds } from "./addLessonIds"
 import { addStories } from "./addStories"
 import { migrateDocument, type Migration, type MigrationContext } from "./migration"
+import { moveSessions } from "./moveSessions"
 
 /** In order: the first leads from format 1 to format 2. Each is safe to repeat. */
-export const MIGRATIONS: Migration[] = [addLessonIds, addStories]
+export const MIGRATIONS: Migration[] = [addLessonIds, addStories, moveSessions]
 export const CURRENT_FORMAT = MIGRATIONS.length + 1
 
 /**

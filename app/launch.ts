@@ -1,14 +1,16 @@
 import { t } from "i18next"
 import { autorun } from "mobx"
 import { z } from "zod"
-import type { Announcement } from "@domain/push"
+import { announcedDrafts, type Announcement, isOutstanding } from "@domain/push"
 import { setLanguage } from "@/i18n"
 import { type DeviceState, DeviceStateModel } from "@/models/DeviceState"
+import { quietAtNight } from "@/services/push/quietAtNight"
 import type { Services } from "@/services/services"
 import { persistStores } from "@/services/storage/persistStores"
 import { ScopedStorage } from "@/services/storage/ScopedStorage"
 import { approveFromNotification } from "@/services/workspace/approveFromNotification"
 import { Sessions } from "@/services/workspace/Sessions"
+import type { Workspace } from "@/services/workspace/workspace"
 import { onAppState } from "@/utils/foreground"
 
 // A compiled parser costs more at start than it saves on lists of twenty rows.
@@ -27,7 +29,11 @@ async function restore(services: Services): Promise<Nodpost> {
 
   function applyLanguage(): void {
     setLanguage(state.language.locale)
-    void services.notifier.setLabels({ approve: t("draft.approve"), channel: t("push.channel") })
+    void services.notifier.setLabels({
+      approve: t("draft.approve"),
+      approveAll: t("push.approveAll"),
+      channels: t("push.channels", { returnObjects: true }),
+    })
   }
   autorun(applyLanguage)
   // Android changes the system's language without restarting the app.
@@ -36,6 +42,18 @@ async function restore(services: Services): Promise<Nodpost> {
   const sessions = new Sessions(services, state)
   await sessions.resume()
   return { services, state, sessions }
+}
+
+/** Of a story, the first draft that is known to need the owner. */
+function draftToOpen(
+  workspace: Workspace | undefined,
+  announcement: Announcement,
+): string | undefined {
+  const outstanding = announcedDrafts(announcement).find(({ draftId }) => {
+    const known = workspace?.server.lists.cache.find("drafts", draftId)
+    return known && isOutstanding(announcement, known)
+  })
+  return (outstanding ?? announcement).draftId
 }
 
 /** Starts all that needs no screen, so that a notification can be handled with none mounted. */
@@ -51,14 +69,18 @@ export function launch(services: Services): Promise<Nodpost> {
   push.onReceive(async (announcement) => {
     const app = await addressedTo(announcement)
     if (app?.sessions.workspace && app.state.notifications.enabled)
-      await notifier.show(announcement)
+      await notifier.show(quietAtNight(announcement))
   })
 
   push.onAction(async ({ action, announcement }) => {
     const app = await addressedTo(announcement)
     if (!app) return
-    if (action === "open") return app.state.review.askToOpen(announcement.draftId)
-    await approveFromNotification(app.sessions.workspace, announcement, notifier)
+    const { workspace } = app.sessions
+    if (action === "approve" && announcement.approvable) {
+      await approveFromNotification(workspace, announcement, notifier)
+    } else {
+      app.state.review.askToOpen(draftToOpen(workspace, announcement))
+    }
   })
 
   return launching

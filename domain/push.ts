@@ -1,17 +1,25 @@
 import { z } from "zod"
-import { approvableAtAGlance } from "./approval"
-import type { Draft, DraftKind } from "./draft"
-import { previewOf } from "./preview"
-import { idSchema, instantSchema, type Language, type Translations } from "./values"
+import { type Draft, isStopped } from "./draft"
+import type { SeenRevision } from "./operations/drafts"
+import { idSchema, instantSchema } from "./values"
 
-/** The category of the notifications that carry the Approve action. */
+/** The categories of the notifications that carry Approve, for one draft and for several. */
 export const NOTIFICATION_CATEGORY = "approvableDraft"
+export const STORY_CATEGORY = "approvableStory"
 
-const announcementSchema = z.object({
+const QUIET_HOURS = { from: "21:00", until: "07:00" }
+
+const revisionSchema = z.object({ draftId: idSchema, revision: z.int() })
+
+const announcementSchema = revisionSchema.partial().extend({
   /** Random, so it tells servers apart as well as users. */
   userId: idSchema,
-  draftId: idSchema,
-  revision: z.int(),
+  /** A notification takes the place of an earlier one with its id. Without one, that is `draftId`. */
+  id: z.string().optional(),
+  /** Without one, it is about a draft that waits. */
+  kind: z.enum(["problem", "reminder", "notice"]).optional().catch("notice"),
+  /** The story's other drafts that it is about. */
+  siblings: z.array(revisionSchema).optional(),
   heading: z.string(),
   text: z.string(),
   approvable: z.boolean(),
@@ -20,64 +28,80 @@ const announcementSchema = z.object({
 })
 export type Announcement = z.infer<typeof announcementSchema>
 
-export interface AnnouncementContext {
-  userId: string
-  projectName: string
-  language: Language
-  approveInline: boolean
-  now: Date
+export function notificationId({ id, draftId = "" }: Announcement): string {
+  return id ?? draftId
 }
 
-const HEADINGS: Record<DraftKind, Translations> = {
-  post: { de: "Neuer Entwurf", en: "New draft" },
-  community: { de: "Neuer Entwurf", en: "New draft" },
-  reply: { de: "Neuer Antwortentwurf", en: "New reply draft" },
+export function categoryOf({ approvable, siblings }: Announcement): string | undefined {
+  if (!approvable) return undefined
+  return siblings?.length ? STORY_CATEGORY : NOTIFICATION_CATEGORY
 }
 
-/**
- * A push holds 4,096 bytes. Ids and keys take up to 600, and on iOS the heading and the text
- * travel twice: in the alert and in the custom data.
- */
-const BYTES_FOR_WORDS = (4096 - 600) / 2
-
-/** The size inside JSON inside JSON, with the characters that the gateway writes as `\uXXXX`. */
-function bytesInTransit(words: string): number {
-  const escaped = JSON.stringify(JSON.stringify(words)).slice(3, -3)
-  return new TextEncoder().encode(escaped.replace(/[<>&\u2028\u2029]/g, "\\u0000")).length
+/** The fields that name these drafts, as they are now. */
+export function aboutDrafts(
+  drafts: Pick<Draft, "id" | "revision">[],
+): Pick<Announcement, "draftId" | "revision" | "siblings"> {
+  const [first, ...siblings] = drafts.map(({ id, revision }) => ({ draftId: id, revision }))
+  return { ...first, ...(siblings.length > 0 && { siblings }) }
 }
 
-function previewWithin(text: string, bytes: number): string {
-  let room = bytes - bytesInTransit("…")
-  return previewOf(text, (character) => (room -= bytesInTransit(character)) >= 0)
+export function announcedDrafts({
+  draftId,
+  revision = 0,
+  siblings = [],
+}: Announcement): SeenRevision[] {
+  return draftId ? [{ draftId, revision }, ...siblings] : []
 }
 
-/** What a notification says about a new draft, whether the server or the app raises it. */
-export function announcementFor(draft: Draft, context: AnnouncementContext): Announcement {
-  const { userId, projectName, language, approveInline, now } = context
-  const heading = [HEADINGS[draft.kind][language], projectName, draft.channel].join(" · ")
-  const text = previewWithin(draft.text, BYTES_FOR_WORDS - bytesInTransit(heading))
-  const showsAll = text === draft.text && draft.mediaUrls.length === 0
-  return {
-    userId,
-    draftId: draft.id,
-    revision: draft.revision,
-    heading,
-    text,
-    approvable: approveInline && showsAll && approvableAtAGlance(draft, now),
-    scheduledAt: draft.scheduledAt,
+/** Whether a draft still needs what the notification asks the owner for. */
+export function isOutstanding(
+  { kind }: Pick<Announcement, "kind">,
+  draft: Draft | undefined,
+): boolean {
+  switch (kind) {
+    case undefined:
+      return draft?.status === "waiting"
+    case "reminder":
+      return draft?.status === "approved"
+    case "problem":
+      return (
+        draft?.status === "approved" ||
+        (draft?.status === "failed" && !isStopped(draft) && !draft.dismissed && !draft.redraftedAs)
+      )
+    case "notice":
+      return true
   }
 }
 
+/** `clock` is the phone's, as `HH:mm`. */
+export function isQuietAt(clock: string): boolean {
+  return clock >= QUIET_HOURS.from || clock < QUIET_HOURS.until
+}
+
+// An app that knows no stories would approve only the first draft. So a story's Approve travels in
+// a field, as it does in a category, that such an app ignores.
+const travellingSchema = announcementSchema
+  .extend({ storyApprovable: z.boolean().optional() })
+  .transform(({ storyApprovable = false, ...announcement }) => ({
+    ...announcement,
+    approvable: announcement.approvable || storyApprovable,
+  }))
+
 /** A notification's custom data. It is text, which no platform converts on the way. */
 export function announcementData(announcement: Announcement): { announcement: string } {
-  return { announcement: JSON.stringify(announcement) }
+  const forStory = categoryOf(announcement) === STORY_CATEGORY
+  const travelling = {
+    ...announcement,
+    ...(forStory && { approvable: false, storyApprovable: true }),
+  }
+  return { announcement: JSON.stringify(travelling) }
 }
 
 const customDataSchema = z.object({ announcement: z.string() })
 
 export function readAnnouncement(data: unknown): Announcement | undefined {
   try {
-    return announcementSchema.parse(JSON.parse(customDataSchema.parse(data).announcement))
+    return travellingSchema.parse(JSON.parse(customDataSchema.parse(data).announcement))
   } catch {
     return undefined
   }

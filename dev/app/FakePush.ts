@@ -1,17 +1,22 @@
-import { observable, runInAction } from "mobx"
-import type { Announcement } from "@domain/push"
+import { observable, reaction, runInAction } from "mobx"
+import { type Announcement, notificationId } from "@domain/push"
 import type { Permission } from "@/models/NotificationStore"
-import type { LocalNotifier } from "@/services/push/LocalNotifier"
+import type { LocalNotice, LocalNotifier, Reminder } from "@/services/push/LocalNotifier"
 import type { Press, PushChannel } from "@/services/push/PushChannel"
+import type { Stop } from "@/utils/stop"
 
 /** A phone's notifications, for the browser and for tests. */
 export class FakePush implements PushChannel, LocalNotifier {
   readonly platform = "android"
-  /** By draft. */
-  readonly shown = observable.map<string, Announcement>({}, { deep: false })
+  /** By id, which is mostly the draft's. */
+  readonly shown = observable.map<string, LocalNotice>({}, { deep: false })
+  /** Those that have not been shown yet. */
+  readonly reminders = observable.array<Reminder>([], { deep: false })
   /** What the owner answers when the system asks. */
   answer: Permission = "granted"
   registered = false
+  /** In a browser a closed app keeps running, but like a real one it must withdraw nothing. */
+  isAppClosed = (): boolean => false
   private receiver?: (announcement: Announcement) => Promise<void>
   private actor?: (press: Press) => Promise<void>
 
@@ -23,12 +28,16 @@ export class FakePush implements PushChannel, LocalNotifier {
   }
 
   async press(action: Press["action"], announcement: Announcement): Promise<void> {
-    this.dismiss(announcement)
+    await this.withdraw(announcement)
     await this.actor?.({ action, announcement })
   }
 
-  dismiss({ draftId }: Announcement): void {
-    runInAction(() => this.shown.delete(draftId))
+  /** Shows the reminders that are due by that time. */
+  ring(time = new Date()): void {
+    for (const reminder of this.reminders.filter(({ at }) => new Date(at) <= time)) {
+      runInAction(() => this.reminders.remove(reminder))
+      void this.show(reminder)
+    }
   }
 
   async permission(): Promise<Permission> {
@@ -42,6 +51,7 @@ export class FakePush implements PushChannel, LocalNotifier {
 
   async reset(): Promise<void> {
     this.registered = false
+    await this.setReminders([])
     runInAction(() => this.shown.clear())
   }
 
@@ -53,8 +63,28 @@ export class FakePush implements PushChannel, LocalNotifier {
     this.actor = handler
   }
 
-  async show(announcement: Announcement): Promise<void> {
-    runInAction(() => this.shown.set(announcement.draftId, announcement))
+  async show(notice: LocalNotice): Promise<void> {
+    runInAction(() => this.shown.set(notificationId(notice), notice))
+  }
+
+  watchShown(report: (shown: Announcement[]) => void): Stop {
+    const seenByApp = (): Announcement[] => (this.isAppClosed() ? [] : [...this.shown.values()])
+    return reaction(seenByApp, (shown) => report(shown), { fireImmediately: true })
+  }
+
+  async withdraw(announcement: Announcement): Promise<void> {
+    runInAction(() => this.shown.delete(notificationId(announcement)))
+  }
+
+  async setReminders(reminders: Reminder[]): Promise<void> {
+    runInAction(() => {
+      const pending = this.reminders.map(notificationId)
+      this.reminders.replace(
+        reminders.filter(
+          (each) => new Date(each.at) > new Date() || pending.includes(notificationId(each)),
+        ),
+      )
+    })
   }
 
   /** The tray takes its words from the app's language. */

@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import type { Announcement } from "@domain/push"
-import { Button, Text, Touchable } from "@/components"
+import { Button, Caption, Link, Section, Text, Touchable } from "@/components"
 import { $card, $spreadRow, colors, spacing } from "@/theme"
 import type { FakePush } from "./FakePush"
 import { setPhone } from "./simulatedPhone"
@@ -21,21 +21,44 @@ export const NotificationTray = observer(function NotificationTray(props: {
 
   return (
     <View style={$tray}>
-      {[...push.shown.values()].map((each) => (
-        <View key={each.draftId} role="group" aria-label="Notification" style={$notification}>
+      {[...push.shown].map(([id, each]) => (
+        <View key={id} role="group" aria-label="Notification" style={$notification}>
           <Touchable onPress={() => open(each)}>
             <Text variant="smallStrong">{each.heading}</Text>
             <Text variant="small">{each.text}</Text>
           </Touchable>
           <View style={$spreadRow}>
-            <Button variant="quiet" label={t("common.close")} onPress={() => push.dismiss(each)} />
+            <Button variant="quiet" label={t("common.close")} onPress={() => push.withdraw(each)} />
+            {each.silent && <Text variant="small">Silent</Text>}
             {each.approvable && (
-              <Button label={t("draft.approve")} onPress={() => push.press("approve", each)} />
+              <Button
+                label={t(each.siblings ? "push.approveAll" : "draft.approve")}
+                onPress={() => push.press("approve", each)}
+              />
             )}
           </View>
         </View>
       ))}
     </View>
+  )
+})
+
+/** What the app has asked the phone to remind of. */
+export const ScheduledReminders = observer(function ScheduledReminders(props: {
+  push: FakePush
+}): ReactNode {
+  const { push } = props
+  return (
+    <Section title="Reminders on this phone">
+      {push.reminders.length === 0 && <Text>None</Text>}
+      {push.reminders.map((reminder) => (
+        <View key={reminder.id}>
+          <Text>{reminder.heading}</Text>
+          <Caption parts={[new Date(reminder.at).toLocaleString(), reminder.text]} />
+          <Link label="Remind now" onPress={() => push.show(reminder)} />
+        </View>
+      ))}
+    </Section>
   )
 })
 

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import express from "express"
 import { z } from "zod"
 import { type Announcement, readAnnouncement } from "@domain/push"
@@ -23,6 +24,7 @@ type Notification = z.infer<typeof notificationSchema>
 const requestSchema = z.object({ notifications: z.array(notificationSchema).min(1).max(100) })
 
 export interface DeliveredPush {
+  id: string
   token: string
   platform: "ios" | "android"
   /** What the app would read from it. */
@@ -79,7 +81,7 @@ export async function startPushGateway(place?: ListenOptions): Promise<PushGatew
           logs.push({ notif_id, type: "failed-push", platform, token: masked, message, error })
         } else {
           const announcement = announcementIn(notification)
-          pushes.unshift({ token, platform, announcement, notification })
+          pushes.unshift({ id: randomUUID(), token, platform, announcement, notification })
         }
       }
     }

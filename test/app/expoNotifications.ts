@@ -6,7 +6,7 @@ const untouched = () => ({
   permission: { status: "undetermined", granted: false, canAskAgain: true },
   lastResponse: null,
   shown: new Map<string, object>(),
-  scheduled: new Map<string, ReturnType<typeof setTimeout>>(),
+  scheduled: new Map<string, { content: object; timer: ReturnType<typeof setTimeout> }>(),
 })
 
 /** The system's notification centre. */
@@ -16,18 +16,30 @@ export function resetCentre() {
   Object.assign(centre, untouched())
 }
 
-export const AndroidImportance = { DEFAULT: 5 }
-export const SchedulableTriggerInputTypes = { TIME_INTERVAL: "timeInterval" }
+export const AndroidImportance = { LOW: 4, DEFAULT: 5, HIGH: 6 }
+export const SchedulableTriggerInputTypes = { DATE: "date" }
 
 export const scheduleNotificationAsync = jest.fn(async ({ identifier, content, trigger }) => {
-  const show = () => centre.shown.set(identifier, content)
-  if (trigger?.seconds) centre.scheduled.set(identifier, setTimeout(show, trigger.seconds * 1000))
-  else show()
+  await cancelScheduledNotificationAsync(identifier)
+  function show() {
+    centre.scheduled.delete(identifier)
+    centre.shown.set(identifier, content)
+  }
+  if (!trigger?.date) return show()
+  centre.scheduled.set(identifier, { content, timer: setTimeout(show, trigger.date - Date.now()) })
 })
 
 export async function cancelScheduledNotificationAsync(identifier: string) {
-  clearTimeout(centre.scheduled.get(identifier))
+  clearTimeout(centre.scheduled.get(identifier)?.timer)
+  centre.scheduled.delete(identifier)
 }
+
+export const getAllScheduledNotificationsAsync = async () =>
+  [...centre.scheduled].map(([identifier, { content }]) => ({ identifier, content }))
+export const getPresentedNotificationsAsync = async () =>
+  [...centre.shown].map(([identifier, content]) => ({ request: { identifier, content } }))
+export const dismissAllNotificationsAsync = async () => centre.shown.clear()
+export const unregisterForNotificationsAsync = async () => {}
 
 /** Takes a moment, as Android's broadcast does. */
 export async function dismissNotificationAsync(identifier: string) {

@@ -2,7 +2,7 @@ import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
-import { Section, Toggle } from "@/components"
+import { Caption, Section, Toggle } from "@/components"
 import { useNodpost } from "@/hooks/contexts"
 import { useEnableNotifications } from "@/hooks/useEnableNotifications"
 import { spacing } from "@/theme"
@@ -29,6 +29,7 @@ export const NotificationSettings = observer(function NotificationSettings(): Re
           style={$indented}
         />
       </View>
+      <Caption parts={[t("push.hint")]} />
     </Section>
   )
 })

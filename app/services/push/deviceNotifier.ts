@@ -1,63 +1,69 @@
 import * as Notifications from "expo-notifications"
 import { Platform } from "react-native"
-import { type Announcement, announcementData, NOTIFICATION_CATEGORY } from "@domain/push"
+import { type Announcement, notificationId, readAnnouncement } from "@domain/push"
+import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
+import { onAppState } from "@/utils/foreground"
+import { stopAll } from "@/utils/stop"
+import { setReminders } from "./deviceReminders"
 import type { LocalNotifier } from "./LocalNotifier"
-import { APPROVE_ACTION } from "./notificationEvents"
+import { setLabels } from "./notificationLabels"
 import { readPermission } from "./notificationPermission"
+import { scheduleNotification } from "./scheduleNotification"
 
-const ANDROID_CHANNEL = "drafts"
-const LATER_SECONDS = 60
+const watchers = new Set<(shown: Announcement[]) => void>()
 
-async function schedule(
-  announcement: Announcement,
-  trigger: Notifications.NotificationTriggerInput,
-): Promise<void> {
-  await Notifications.scheduleNotificationAsync({
-    identifier: announcement.draftId,
-    content: {
-      title: announcement.heading,
-      body: announcement.text,
-      data: announcementData(announcement),
-      ...(announcement.approvable && { categoryIdentifier: NOTIFICATION_CATEGORY }),
-    },
-    trigger,
+/** By the system's identifier, which for a push on iOS is not ours. */
+async function readShown(): Promise<[string, Announcement][]> {
+  return (await Notifications.getPresentedNotificationsAsync()).flatMap(({ request }) => {
+    const announcement = readAnnouncement(request.content.data)
+    return announcement ? [[request.identifier, announcement]] : []
   })
+}
+
+function reportShown(): void {
+  readShown()
+    .then((shown) => watchers.forEach((report) => report(shown.map(([, each]) => each))))
+    .catch(console.warn)
 }
 
 export const deviceNotifier: LocalNotifier = {
   platform: Platform.OS === "ios" ? "ios" : "android",
   permission: readPermission,
+  setLabels,
+  setReminders,
 
-  show: (announcement) =>
-    schedule(announcement, Platform.OS === "android" ? { channelId: ANDROID_CHANNEL } : null),
-  async showLater(announcement) {
-    const type = Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL
-    await schedule(announcement, { type, seconds: LATER_SECONDS, channelId: ANDROID_CHANNEL })
+  async show(notice) {
+    await scheduleNotification(notice)
+    // The system presents it a moment after it has taken it.
+    setTimeout(reportShown, SECOND_MS)
+  },
+  async showLater(notice) {
+    await scheduleNotification(notice, later(new Date(), MINUTE_MS))
     return {
       async cancel() {
-        await Notifications.cancelScheduledNotificationAsync(announcement.draftId)
-        await Notifications.dismissNotificationAsync(announcement.draftId)
+        await Notifications.cancelScheduledNotificationAsync(notificationId(notice))
+        await Notifications.dismissNotificationAsync(notificationId(notice))
       },
     }
   },
-  async setLabels({ approve, channel }) {
-    if (Platform.OS === "android") {
-      const importance = Notifications.AndroidImportance.DEFAULT
-      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
-        name: channel,
-        importance,
-      })
+
+  watchShown(report) {
+    watchers.add(report)
+    reportShown()
+    return stopAll(onAppState("active", reportShown), onAppState("background", reportShown), () =>
+      watchers.delete(report),
+    )
+  },
+  async withdraw(announcement) {
+    for (const [identifier, shown] of await readShown()) {
+      const isSame =
+        notificationId(shown) === notificationId(announcement) && shown.kind === announcement.kind
+      if (isSame) await Notifications.dismissNotificationAsync(identifier)
     }
-    await Notifications.setNotificationCategoryAsync(NOTIFICATION_CATEGORY, [
-      {
-        identifier: APPROVE_ACTION,
-        buttonTitle: approve,
-        options: { opensAppToForeground: false, isAuthenticationRequired: true },
-      },
-    ])
   },
 
   async reset() {
+    await setReminders([])
     await Notifications.dismissAllNotificationsAsync()
     // Android needs the network for this, and signing out must not wait for it.
     Notifications.unregisterForNotificationsAsync().catch(console.warn)

@@ -1,13 +1,20 @@
 import * as Notifications from "expo-notifications"
 import { defineTask } from "expo-task-manager"
 import { Platform } from "react-native"
-import { announcementData, NOTIFICATION_CATEGORY } from "@domain/push"
+import {
+  announcementData,
+  NOTIFICATION_CATEGORY,
+  readAnnouncement,
+  STORY_CATEGORY,
+} from "@domain/push"
+import { HOUR_MS, later } from "@domain/utils/days"
 import { anAnnouncement } from "../../../test/app/announcement"
 import { turnApp } from "../../../test/app/appState"
 import { TestPhone } from "../../../test/app/TestPhone"
-import { aDraft } from "../../../test/support/rows"
+import { aDraft, NOW } from "../../../test/support/rows"
 import { deviceNotifier } from "./deviceNotifier"
 import { devicePush } from "./devicePush"
+import { APPROVE_ACTION } from "./notificationLabels"
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }))
 jest.mock("expo-notifications", () => jest.requireActual("../../../test/app/expoNotifications"))
@@ -43,8 +50,8 @@ const runTask = (data) => jest.mocked(defineTask).mock.lastCall[1]({ data })
 
 /** Android tells the task, and the listener as well. iOS has no task. */
 function pressApprove() {
-  if (onAndroid) void runTask(press("approve", asText(anAnnouncement())))
-  tellListener(press("approve"))
+  if (onAndroid) void runTask(press(APPROVE_ACTION, asText(anAnnouncement())))
+  tellListener(press(APPROVE_ACTION))
   return pass()
 }
 
@@ -62,10 +69,10 @@ describe("a press", () => {
   test("that starts the app and is seen in every way makes one call", async () => {
     const phone = await notifying()
     await phone.app.services.notifier.show(anAnnouncement())
-    centre.lastResponse = press("approve")
+    centre.lastResponse = press(APPROVE_ACTION)
     const starting = start(phone, "background")
-    if (onAndroid) void runTask(press("approve", asText(anAnnouncement())))
-    tellListener(press("approve"))
+    if (onAndroid) void runTask(press(APPROVE_ACTION, asText(anAnnouncement())))
+    tellListener(press(APPROVE_ACTION))
     await starting
     await pass(120_000)
 
@@ -75,9 +82,9 @@ describe("a press", () => {
 
   test("is handled from what alone reaches a killed app, and not again at the next start", async () => {
     const phone = await notifying()
-    if (!onAndroid) centre.lastResponse = press("approve")
+    if (!onAndroid) centre.lastResponse = press(APPROVE_ACTION)
     await start(phone, "background")
-    if (onAndroid) void runTask(press("approve", asText(anAnnouncement())))
+    if (onAndroid) void runTask(press(APPROVE_ACTION, asText(anAnnouncement())))
     await pass()
     await start(phone)
     await pass()
@@ -165,12 +172,70 @@ describe("permission", () => {
   })
 })
 
-test("Approve needs the phone unlocked, opens no app and follows the language", async () => {
+test("Approve needs the phone unlocked, opens the app only on iOS, and follows the language", async () => {
   const phone = await notifying()
   phone.state.language.choose("de")
   await pass()
-  const options = { opensAppToForeground: false, isAuthenticationRequired: true }
-  expect(system.setNotificationCategoryAsync).toHaveBeenLastCalledWith(NOTIFICATION_CATEGORY, [
-    { identifier: "approve", buttonTitle: "Freigeben", options },
+  const options = { opensAppToForeground: !onAndroid, isAuthenticationRequired: true }
+  expect(system.setNotificationCategoryAsync.mock.calls.slice(-2)).toEqual([
+    [NOTIFICATION_CATEGORY, [{ identifier: APPROVE_ACTION, buttonTitle: "Freigeben", options }]],
+    [STORY_CATEGORY, [{ identifier: APPROVE_ACTION, buttonTitle: "Alle freigeben", options }]],
   ])
+})
+
+test("a background press that the app learns of only at a later start approves nothing", async () => {
+  const phone = await notifying()
+  centre.lastResponse = press("approve")
+  await start(phone)
+  await pass()
+  expect(phone.server.on.approveDraft).not.toHaveBeenCalled()
+  // Android has left the notification standing.
+  expect(phone.state.review.draftToOpen).toBe(onAndroid ? undefined : "dough")
+})
+
+test("a push that the system showed is withdrawn on return, if its draft was handled", async () => {
+  const phone = await notifying()
+  centre.shown.set("the-system's-id", parsed(anAnnouncement()))
+  turnApp("active")
+  await pass()
+  expect(centre.shown.size).toBe(1)
+  phone.server.put("drafts", { id: "dough", status: "dropped" })
+  await pass()
+  expect(centre.shown.size).toBe(0)
+})
+
+test("at night a notification has no sound, and on Android the channel without one", async () => {
+  await notifying()
+  jest.setSystemTime(later(NOW, 13 * HOUR_MS))
+  await pushToOpenApp(anAnnouncement())
+  expect(system.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    content: { sound: false },
+    trigger: onAndroid ? { channelId: "night" } : null,
+  })
+})
+
+test("the system gets the 60 nearest reminders, and loses those that are stopped or signed out of", async () => {
+  const phone = await notifying()
+  const posts = Array.from({ length: 70 }, (_, index) =>
+    aDraft({
+      id: `post${index}`,
+      channelType: "manual",
+      status: "approved",
+      scheduledAt: later(NOW, (index + 1) * HOUR_MS).toISOString(),
+    }),
+  )
+  const scheduledIds = () =>
+    [...centre.scheduled.values()].map(({ content }) => readAnnouncement(content.data).draftId)
+  phone.server.put("drafts", ...posts)
+  await pass()
+  phone.server.put("drafts", { id: "post0", status: "failed" })
+  await pass()
+  expect(scheduledIds()).toEqual(posts.slice(1, 61).map(({ id }) => id))
+
+  await pass(2 * HOUR_MS)
+  expect([...centre.shown.values()]).toMatchObject([
+    { title: "Time to post on Mastodon", sound: true },
+  ])
+  await phone.app.sessions.signOut()
+  expect(scheduledIds()).toEqual([])
 })

@@ -2,9 +2,9 @@ import * as Notifications from "expo-notifications"
 import { defineTask } from "expo-task-manager"
 import { Platform } from "react-native"
 import { type Announcement, readAnnouncement } from "@domain/push"
+import { APPROVE_ACTION } from "./notificationLabels"
 import type { Press } from "./PushChannel"
 
-export const APPROVE_ACTION = "approve"
 const BACKGROUND_TASK = "nodpost.notifications"
 
 export interface Handlers {
@@ -62,7 +62,7 @@ export function listenToNotifications(handlers: Handlers): () => void {
       return {
         shouldShowBanner: !isPush,
         shouldShowList: !isPush,
-        shouldPlaySound: false,
+        shouldPlaySound: Boolean(content.sound) && announcementIn(content)?.kind === "reminder",
         shouldSetBadge: false,
       }
     },
@@ -77,6 +77,8 @@ export function listenToNotifications(handlers: Handlers): () => void {
 
   return () => {
     const last = Notifications.getLastNotificationResponse()
-    if (last) void onPress(last)
+    // On Android, Approve reaches the task when it is pressed. Read here, it may be days old.
+    const isForTask = Platform.OS === "android" && last?.actionIdentifier === APPROVE_ACTION
+    if (last && !isForTask) void onPress(last)
   }
 }

@@ -2,9 +2,9 @@ import { PAGE_SIZE } from "@domain/lists"
 import { HOUR_MS, later } from "@domain/utils/days"
 import { anAnnouncement } from "../../../test/app/announcement"
 import { turnApp } from "../../../test/app/appState"
-import { UNREACHABLE } from "../../../test/app/MemoryServer"
+import { refused, UNREACHABLE } from "../../../test/app/MemoryServer"
 import { TestPhone } from "../../../test/app/TestPhone"
-import { aDraft, NOW } from "../../../test/support/rows"
+import { aDraft, aTask, NOW } from "../../../test/support/rows"
 
 const soon = () => jest.advanceTimersByTimeAsync(0)
 const shownIds = (phone) => [...phone.push.shown.keys()]
@@ -42,6 +42,12 @@ describe("Approve, with no screen mounted", () => {
       "Not approved",
       /edited/,
     ],
+    [
+      "a draft that is late only by the server's clock",
+      (phone) => phone.server.on.approveDraft.mockReturnValueOnce(refused({ reason: "late" })),
+      "Not approved",
+      /overdue/,
+    ],
     ["a draft that has turned late", hoursLater, "Not approved", /overdue/],
     [
       "a late draft that is out already",
@@ -76,6 +82,40 @@ describe("Approve, with no screen mounted", () => {
       return UNREACHABLE
     })
     expect(await pressOnClosedApp(phone)).toBeUndefined()
+  })
+
+  const sibling = aDraft({ id: "x", storyId: "dough", channel: "X", revision: 3 })
+
+  test("a story's press approves each revision that it showed, and no later sibling", async () => {
+    const phone = await notifying((each) =>
+      each.server.put("drafts", sibling, { ...sibling, id: "later" }),
+    )
+    expect(await pressOnClosedApp(phone, anAnnouncement({}, [sibling]))).toBeUndefined()
+    expect(phone.server.on.approveDraft.mock.calls).toEqual([
+      [{ draftId: "dough", revision: 1 }],
+      [{ draftId: "x", revision: 3 }],
+    ])
+  })
+
+  test("a story's press says so when one draft was refused", async () => {
+    const phone = await notifying((each) => each.server.put("drafts", { ...sibling, revision: 4 }))
+    await pressOnClosedApp(phone, anAnnouncement({}, [sibling]))
+    await soon()
+    expect(phone.push.shown.get("dough")).toMatchObject({
+      heading: "Approved 1 of 2",
+      text: expect.stringMatching(/has changed/),
+    })
+    expect(phone.server.rows("drafts")).toMatchObject([
+      { status: "approved" },
+      { status: "waiting" },
+    ])
+  })
+
+  test("“Already handled” is not withdrawn", async () => {
+    const phone = await notifying(change({ status: "dropped" }))
+    await pressOnClosedApp(phone)
+    await soon()
+    expect(shownIds(phone)).toEqual(["dough"])
   })
 
   test("the notice is in the saved language", async () => {
@@ -141,11 +181,66 @@ describe("a new draft", () => {
     expect(shownIds(phone)).toEqual([])
   })
 
+  test("shares its story's notification, which goes when the last of them is handled", async () => {
+    const phone = await notifying(noGateway)
+    const [a, b, c] = ["a", "b", "c"].map((id) => aDraft({ id, channel: id, storyId: "rye" }))
+    phone.server.put("drafts", a, b, aDraft({ id: "own", askedFor: true }))
+    await soon()
+    phone.server.put("drafts", c, { id: "a", status: "approved" })
+    await soon()
+    expect([...phone.push.shown.values()]).toMatchObject([
+      { heading: "New draft · Bakery Lindner · 2 channels" },
+    ])
+
+    phone.server.put("drafts", { id: "b", status: "dropped" })
+    await soon()
+    expect(shownIds(phone)).toEqual([])
+  })
+
+  test("arrives without sound at night", async () => {
+    const phone = await notifying()
+    await phone.push.receive(anAnnouncement())
+    expect(phone.push.shown.get("dough").silent).toBe(false)
+    jest.setSystemTime(later(NOW, 12 * HOUR_MS))
+    await phone.push.receive(anAnnouncement())
+    expect(phone.push.shown.get("dough").silent).toBe(true)
+  })
+
   test("stays silent while notifications are off", async () => {
     const phone = await TestPhone.signedIn(noGateway)
     phone.server.put("drafts", aDraft({ id: "new" }))
     await phone.push.receive(anAnnouncement())
     await soon()
+    expect(shownIds(phone)).toEqual([])
+  })
+})
+
+describe("a failed post", () => {
+  async function fail(phone) {
+    phone.server.put("drafts", { id: "dough", status: "failed", dismissed: false })
+    phone.server.put(
+      "tasks",
+      aTask({ id: "seeFailure-dough", title: "Not published", createdAt: NOW }),
+    )
+    await soon()
+  }
+
+  test("is announced by the app where there is no gateway, until it is dismissed", async () => {
+    const phone = await notifying((each) => (each.server.pushes = false))
+    await fail(phone)
+    expect(phone.push.shown.get("dough")).toMatchObject({
+      heading: "Needs a look · Bakery Lindner",
+      text: "Not published",
+    })
+    phone.server.put("drafts", { id: "dough", dismissed: true })
+    await soon()
+    await phone.start()
+    expect(shownIds(phone)).toEqual([])
+  })
+
+  test("is left to the push where one can come", async () => {
+    const phone = await notifying()
+    await fail(phone)
     expect(shownIds(phone)).toEqual([])
   })
 })

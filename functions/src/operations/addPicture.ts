@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto"
 import { cleanPicture } from "@functions/pictures/cleanPicture"
 import { requireRoom, storePicture } from "@functions/pictures/storePicture"
 import type { Handler } from "./handler"
@@ -13,7 +12,7 @@ export const addPicture: Handler<"addPicture"> = async (runtime, { uid }, input)
     runtime.store.require(uid, "projects", projectId),
     requireRoom(runtime.store, uid, 1),
   ])
-  const entry = { id: randomUUID(), projectId, origin: "photo", alt, inLibrary } as const
+  const entry = { projectId, origin: "photo", alt, inLibrary } as const
   const picture = await storePicture(runtime, uid, entry, copies)
   return { pictureId: picture.id, picture }
 }

@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto"
+import { createHash, randomUUID } from "node:crypto"
 import type { Picture } from "@domain/picture"
 import { stableId } from "@functions/platform/hashing"
 import { allowanceUsedUp } from "@functions/platform/limits/allowances"
@@ -11,8 +11,8 @@ import type { PictureCopies } from "./cleanPicture"
 import { requestExpiry } from "./expirePicturesJob"
 import { pictureFiles } from "./pictureFiles"
 
-type Entry = Pick<Picture, "id" | "projectId" | "origin" | "alt" | "inLibrary"> &
-  Partial<Pick<Picture, "agentMayUse" | "poster" | "sourceUrl">>
+type Entry = Pick<Picture, "projectId" | "origin" | "alt" | "inLibrary"> &
+  Partial<Pick<Picture, "id" | "agentMayUse" | "poster" | "sourceUrl">>
 
 function sha256Of({ full }: PictureCopies): string {
   return createHash("sha256").update(full.bytes).digest("hex")
@@ -33,7 +33,7 @@ export async function requireRoom(store: Store, uid: string, further: number): P
   if (stored.data().count + further > limit) throw allowanceUsedUp("pictures", limit)
 }
 
-/** Returns the picture that has this id already, if there is one. */
+/** Where the entry has an id that is taken, the picture that has it is returned instead. */
 export async function storePicture(
   runtime: Runtime,
   uid: string,
@@ -41,20 +41,21 @@ export async function storePicture(
   copies: PictureCopies,
 ): Promise<Picture> {
   const { store, now } = runtime
-  const { id, projectId } = entry
+  const { id = randomUUID(), projectId } = entry
   const { full, small } = copies
   const [rowRef, fileRef] = [store.doc(uid, "pictures", id), pictureFiles(store, uid).doc(id)]
-  const [existing, earlierFile] = await Promise.all([
-    store.read(uid, "pictures", id),
-    fileRef.get(),
-  ])
+  const [existing, earlierFile] = entry.id
+    ? await Promise.all([store.read(uid, "pictures", id), fileRef.get()])
+    : []
   if (existing) return existing
 
   // One that had expired gets its addresses back, since old posts still show its small copy.
-  const key = earlierFile.data()?.key ?? newPictureKey()
+  const earlier = earlierFile?.data()
+  const key = earlier?.key ?? newPictureKey()
   const picture: Picture = {
     agentMayUse: true,
     ...entry,
+    id,
     ...pictureAddresses(runtime, key),
     width: full.width,
     height: full.height,
@@ -70,7 +71,6 @@ export async function storePicture(
   // Counted after the write, so that racing calls can't pass the allowance together.
   await requireRoom(store, uid, 0).catch(async (error: unknown) => {
     const undo = store.db.batch().delete(rowRef)
-    const earlier = earlierFile.data()
     await (earlier ? undo.set(fileRef, earlier) : undo.delete(fileRef)).commit()
     throw error
   })

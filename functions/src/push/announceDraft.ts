@@ -1,5 +1,5 @@
 import type { Draft } from "@domain/draft"
-import { announcementFor } from "@domain/push"
+import { announcementFor } from "@domain/pushContent"
 import { storyIdOf } from "@domain/story"
 import type { Runtime } from "@functions/platform/runtime"
 import { pushOnce } from "./pushOnce"
@@ -10,6 +10,12 @@ export async function announceDraft(runtime: Runtime, uid: string, draft: Draft)
   await pushOnce(runtime, uid, {
     id: storyIdOf(draft),
     projectId: draft.projectId,
-    prepare: async () => (context) => announcementFor(draft, context),
+    async prepare() {
+      const story = draft.storyId
+        ? await runtime.store.list(uid, "story", { id: draft.storyId })
+        : []
+      const siblings = story.filter(({ id, status }) => id !== draft.id && status === "waiting")
+      return (context) => announcementFor(draft, context, siblings)
+    },
   })
 }

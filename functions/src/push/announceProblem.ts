@@ -1,30 +1,34 @@
-import type { Translations } from "@domain/values"
+import type { DocumentSnapshot } from "firebase-admin/firestore"
+import { isOutstanding } from "@domain/push"
+import { problemAnnouncement, problemOf } from "@domain/pushContent"
 import type { Runtime } from "@functions/platform/runtime"
+import { rowOf } from "@functions/platform/store/store"
 import { pushOnce } from "./pushOnce"
 
-interface Problem {
-  /** Each id is announced once. */
-  id: string
-  projectId: string
-  draftId?: string
-  title: Translations
+interface TaskWrite {
+  before: DocumentSnapshot
+  after: DocumentSnapshot
+  params: Record<"uid", string>
 }
 
-/** Call it from a trigger that binds PUSH_URL: like `pushOnce`, it throws in order to be retried. */
-export function announceProblem(runtime: Runtime, uid: string, problem: Problem): Promise<void> {
-  const { id, projectId, draftId = "", title } = problem
-  return pushOnce(runtime, uid, {
-    id: `problem ${id}`,
+/** Every problem becomes a task, so this follows the writes to tasks. */
+export async function announceProblem(
+  runtime: Runtime,
+  { before, after, params: { uid } }: TaskWrite,
+): Promise<void> {
+  const task = rowOf("tasks", after)
+  const problem = task && problemOf(task)
+  if (!problem || before.get("createdAt") === task.createdAt) return
+
+  const { id, projectId, draftId } = problem
+  await pushOnce(runtime, uid, {
+    id,
     projectId,
-    prepare:
-      async () =>
-      ({ userId, projectName, language }) => ({
-        userId,
-        draftId,
-        revision: 0,
-        heading: projectName,
-        text: title[language],
-        approvable: false,
-      }),
+    async prepare() {
+      const isSolved =
+        draftId !== undefined &&
+        !isOutstanding({ kind: "problem" }, await runtime.store.read(uid, "drafts", draftId))
+      return isSolved ? undefined : (context) => problemAnnouncement(problem, context)
+    },
   })
 }

@@ -1,6 +1,6 @@
 import * as logger from "firebase-functions/logger"
 import type { Device } from "@domain/device"
-import { type Announcement, announcementData, NOTIFICATION_CATEGORY } from "@domain/push"
+import { type Announcement, announcementData, categoryOf } from "@domain/push"
 import type { Settings } from "@functions/platform/settings"
 
 const PLATFORM_NUMBERS = { ios: 1, android: 2 }
@@ -21,7 +21,12 @@ export interface Push {
   category?: string
 }
 
-export function pushFor(settings: Settings, device: Device, announcement: Announcement): Push {
+export function pushFor(
+  settings: Settings,
+  device: Device,
+  announcement: Announcement,
+  { silent }: { silent: boolean },
+): Push {
   const target = {
     notif_id: device.id,
     tokens: [device.deviceToken],
@@ -43,7 +48,7 @@ export function pushFor(settings: Settings, device: Device, announcement: Announ
     topic,
     title: announcement.heading,
     message: announcement.text,
-    sound: "default",
-    category: announcement.approvable ? NOTIFICATION_CATEGORY : undefined,
+    sound: silent ? undefined : "default",
+    category: categoryOf(announcement),
   }
 }

@@ -1,7 +1,10 @@
 import { Timestamp } from "firebase-admin/firestore"
 import { z } from "zod"
-import type { Announcement, AnnouncementContext } from "@domain/push"
-import { DAY_MS, later } from "@domain/utils/days"
+import { type Announcement, isQuietAt } from "@domain/push"
+import type { AnnouncementContext } from "@domain/pushContent"
+import { clockIn, DAY_MS, later } from "@domain/utils/days"
+import { timeZoneSchema } from "@domain/values"
+import { listPushableDevices } from "@functions/accounts/sessions/devices"
 import { stableId } from "@functions/platform/hashing"
 import type { Runtime } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
@@ -11,8 +14,6 @@ import { sendPushes } from "./gateway"
 import { pushFor } from "./pushFor"
 import { removeToken } from "./removeToken"
 
-/** As many as gorush takes in one request. */
-const MOST_DEVICES = 100
 /** Longer than a trigger is retried. */
 const REMEMBERED_MS = 8 * DAY_MS
 
@@ -23,8 +24,8 @@ interface Occasion {
   /** Names what happened within its account. */
   id: string
   projectId: string
-  /** Reads what there is to say, and returns how to say it to one phone. */
-  prepare: () => Promise<(context: AnnouncementContext) => Announcement>
+  /** Reads what there is to say, if anything, and returns how to say it to one phone. */
+  prepare: () => Promise<((context: AnnouncementContext) => Announcement) | undefined>
 }
 
 /**
@@ -36,8 +37,7 @@ export async function pushOnce(runtime: Runtime, uid: string, occasion: Occasion
   const gatewayUrl = settings.optional("PUSH_URL")
   if (!gatewayUrl) return
 
-  const withToken = { filters: [["deviceToken", ">", ""]], limit: MOST_DEVICES } as const
-  const { docs } = await store.query(store.collection(uid, "devices"), withToken).get()
+  const docs = await listPushableDevices(runtime, uid)
   const devices = docs
     .flatMap((snapshot) => rowOf("devices", snapshot) ?? [])
     .filter(({ enabled, platform }) => enabled && platform)
@@ -47,16 +47,20 @@ export async function pushOnce(runtime: Runtime, uid: string, occasion: Occasion
     store.read(uid, "projects", occasion.projectId),
     occasion.prepare(),
   ])
-  if (!project) return
+  if (!project || !announcementIn) return
   const pushes = devices.map((device) => {
+    const timeZone = timeZoneSchema.safeParse(device.timeZone).data ?? project.timeZone
     const context = {
       userId: uid,
       projectName: project.name,
       language: device.language ?? project.language,
+      timeZone,
       approveInline: device.approveInline,
       now: now(),
     }
-    return pushFor(settings, device, announcementIn(context))
+    return pushFor(settings, device, announcementIn(context), {
+      silent: isQuietAt(clockIn(now(), timeZone)),
+    })
   })
 
   const claims = privateCollection(store.db, "announcements", claimSchema)

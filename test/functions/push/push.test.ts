@@ -1,12 +1,12 @@
 import type { RequestListener } from "node:http"
 import * as logger from "firebase-functions/logger"
 import { listen } from "@dev/standIns/listen"
-import { startPushGateway, type PushGateway } from "@dev/standIns/pushGateway"
-import { NOTIFICATION_CATEGORY } from "@domain/push"
+import { type PushGateway, startPushGateway } from "@dev/standIns/pushGateway"
+import { NOTIFICATION_CATEGORY, STORY_CATEGORY } from "@domain/push"
 import { announceDraft } from "@functions/push/announceDraft"
 import { claimDeviceToken } from "@functions/push/claimDeviceToken"
 import { fieldOverrides } from "../../../firestore.indexes.json"
-import { aDraft, aProject } from "../../support/rows"
+import { aDraft, aProject, aTask, NOW } from "../../support/rows"
 import { World } from "../support/world"
 
 jest.mock("firebase-functions/logger")
@@ -95,6 +95,86 @@ test("a draft that is handled already, or whose project is gone, is not announce
   await announce({ status: "approved" })
   await announce({ projectId: "deleted" })
   expect(gateway.pushes).toEqual([])
+})
+
+test("a story is announced once, with each revision, and not if the owner asked for it", async () => {
+  await register("iphone")
+  const story = ["a", "b", "c"].map((id, revision) =>
+    aDraft({ id, revision, channel: id, storyId: "rye" }),
+  )
+  await world.put("owner", "drafts", ...story, aDraft({ id: "own", askedFor: true }))
+  await world.fire("followDraft")
+  const siblings = [
+    { draftId: "b", revision: 1 },
+    { draftId: "c", revision: 2 },
+  ]
+  expect(gateway.pushes).toMatchObject([
+    {
+      announcement: { draftId: "a", revision: 0, siblings, approvable: true },
+      notification: { category: STORY_CATEGORY },
+    },
+  ])
+})
+
+test("a story of twenty channels still fits into a push", async () => {
+  await register("iphone")
+  const story = Array.from({ length: 20 }, (_, index) =>
+    aDraft({ id: String(index).padEnd(128, "d"), storyId: "rye", text: "&".repeat(300) }),
+  )
+  await world.put("owner", "drafts", ...story)
+  await announce(story[0])
+  expect(gateway.pushes).toMatchObject([{ announcement: { approvable: false } }])
+})
+
+test("an iPhone's push has no sound at night, by the phone's own clock", async () => {
+  await register("berlin")
+  await register("new-york", { timeZone: "America/New_York" })
+  await register("nowhere", { timeZone: "Mars/Olympus" })
+  await announce()
+  const sounds = ["berlin", "new-york", "nowhere"].map((token) => pushTo(token).notification.sound)
+  expect(sounds).toEqual(["default", undefined, "default"])
+})
+
+describe("a problem", () => {
+  const translations = { de: "Nicht veröffentlicht", en: "Not published" }
+  async function addTask(fields: object) {
+    await world.put("owner", "tasks", aTask({ translations, createdAt: NOW, ...fields }))
+    await world.fire("announceProblem")
+  }
+  beforeEach(() => register("iphone", { language: "de" }))
+
+  test.each([
+    ["seeFailure", "failed"],
+    ["confirmSend", "approved"],
+    ["checkApproved", "approved"],
+  ] as const)("of the kind %s is announced once, and opens its draft", async (kind, status) => {
+    await world.put("owner", "drafts", aDraft({ status }))
+    for (const done of [false, true, false]) await addTask({ id: `${kind}-dough`, done })
+    const announcement = {
+      kind: "problem",
+      draftId: "dough",
+      text: translations.de,
+      approvable: false,
+    }
+    expect(gateway.pushes).toMatchObject([{ announcement }])
+  })
+
+  test("with a channel is announced each time that it arises", async () => {
+    const reconnect = { id: "reconnect-social", targetType: "web", targetId: "channels" }
+    await addTask(reconnect)
+    await addTask({ ...reconnect, createdAt: "2027-01-09T08:00:00.000Z" })
+    expect(gateway.pushes.map(({ announcement }) => announcement?.draftId)).toEqual([
+      undefined,
+      undefined,
+    ])
+  })
+
+  test("is not announced once it is solved, and an ordinary task is none", async () => {
+    await world.put("owner", "drafts", aDraft({ status: "posted" }))
+    await addTask({ id: "confirmSend-dough" })
+    await addTask({ id: "lookOverPlan-bakery", targetType: "plan" })
+    expect(gateway.pushes).toEqual([])
+  })
 })
 
 test("the app learns whether the server announces drafts", async () => {

@@ -1,0 +1,103 @@
+import { QueryObserver } from "@tanstack/react-query"
+import i18next, { t } from "i18next"
+import { dueTime } from "@domain/approval"
+import { CHANNEL_TYPES } from "@domain/channel"
+import type { Draft } from "@domain/draft"
+import { previewOf } from "@domain/preview"
+import { aboutDrafts } from "@domain/push"
+import { groupByStory, storyIdOf } from "@domain/story"
+import { ALL_PROJECTS } from "@domain/values"
+import { autorunWithCleanup } from "@/utils/autorunWithCleanup"
+import { type Stop, stopAll } from "@/utils/stop"
+import { listKey } from "../lists/ListCache"
+import type { Reminder } from "../push/LocalNotifier"
+import { quietAtNight } from "../push/quietAtNight"
+import type { Workspace } from "./workspace"
+
+const EVERYWHERE = { scope: ALL_PROJECTS }
+const APPROVED_KEY = listKey("scheduled", EVERYWHERE)
+
+/** One for a story's by-hand channels that are due together. */
+function remindersFor({ identity }: Workspace, drafts: Draft[]): Reminder[] {
+  const byHand = drafts
+    .filter(
+      ({ status, channelType }) => status === "approved" && CHANNEL_TYPES[channelType].postedByHand,
+    )
+    .map((draft) => ({ ...draft, storyId: `${storyIdOf(draft)}-${dueTime(draft).getTime()}` }))
+
+  return groupByStory(byHand).flatMap((together): Reminder[] => {
+    const [first] = together
+    if (!first) return []
+    const channels = together.map(({ channel }) => channel).join(", ")
+    return [
+      {
+        userId: identity.userId,
+        kind: "reminder",
+        id: `reminder-${first.storyId}`,
+        ...aboutDrafts(together),
+        heading: t("push.reminder", { channels }),
+        text: previewOf(first.text),
+        approvable: false,
+        at: dueTime(first).toISOString(),
+      },
+    ]
+  })
+}
+
+/** Otherwise it was due on its approval, and the app led straight to the hand-over. */
+function wasApprovedForLater({ scheduledAt = "", approvedAt = "" }: Draft): boolean {
+  return scheduledAt > approvedAt
+}
+
+function scheduleReminders(workspace: Workspace, approved: Draft[]): Promise<void> {
+  return workspace.notifier.setReminders(
+    remindersFor(workspace, approved.filter(wasApprovedForLater)),
+  )
+}
+
+/** Follows the cache, which has the saved list while offline and this phone's changes at once. */
+function followApproved(workspace: Workspace): Stop {
+  const { lists } = workspace.server
+
+  const cached = new QueryObserver<Draft[]>(lists.cache.client, {
+    queryKey: APPROVED_KEY,
+    enabled: false,
+    notifyOnChangeProps: ["data"],
+  })
+  function update(): void {
+    const { data } = cached.getCurrentResult()
+    if (data) void scheduleReminders(workspace, data)
+  }
+  update()
+  i18next.on("languageChanged", update)
+  return stopAll(cached.subscribe(update), lists.follow("scheduled", EVERYWHERE), () =>
+    i18next.off("languageChanged", update),
+  )
+}
+
+/** Keeps the phone's own reminders in step with the approved posts and the language. */
+export function remindOfHandPosts(workspace: Workspace): Stop {
+  return autorunWithCleanup(() => {
+    if (workspace.state.notifications.enabled) return followApproved(workspace)
+    void workspace.notifier.setReminders([])
+    return stopAll()
+  })
+}
+
+/**
+ * For approvals from a notification, after which the app may be suspended before any listener has
+ * reported. No screen led to the hand-over either, so what is due already is reminded of now.
+ */
+export async function remindOfApproved(workspace: Workspace, draftIds: string[]): Promise<void> {
+  const { server, notifier } = workspace
+  const approved = await server.request((connection) => connection.read("scheduled", EVERYWHERE))
+  if (approved.kind !== "ok") return
+  server.lists.cache.client.setQueryData(APPROVED_KEY, approved.value)
+  await scheduleReminders(workspace, approved.value)
+
+  const approvedAt = new Date().toISOString()
+  const due = approved.value
+    .filter((draft) => draftIds.includes(draft.id) && !wasApprovedForLater(draft))
+    .map((draft) => ({ ...draft, scheduledAt: approvedAt, approvedAt }))
+  for (const reminder of remindersFor(workspace, due)) await notifier.show(quietAtNight(reminder))
+}

@@ -1,11 +1,52 @@
-import { wordsOf } from "../text/words"
-import { findUnsupportedClaims } from "./findUnsupportedClaims"
+import { isSupported } from "./isSupported"
+import type { Claim } from "./readClaims"
+import { readSource } from "./readSource"
+import { nameOtherVariants, overlap } from "./sameSubject"
+import { nameSameThing } from "./terms"
+import { type Reading, shareReading } from "./values/value"
+
+/** A business can have several of these at once. */
+const NEVER_EXCLUSIVE = ["link", "code", "award"]
+
+const unitOf = ({ unit }: Claim): string => (unit === "free" ? "price" : unit)
+const daysOf = ({ days }: Claim): Reading[] => days.flatMap(({ needs }) => needs.flat())
+
+/** Stricter than for support: most of one subject must be in the other. */
+function aboutOneThing(one: Claim, other: Claim): boolean {
+  if (one.opening === "stated" && other.opening === "stated") return true
+  if (one.unit === "address") return true
+  const { ours, theirs } = overlap(one, other, nameSameThing)
+  const sizes = [one, other].map(({ subject }) => new Set(subject.flat()).size)
+  const isMost = [ours, theirs].some(({ size }, side) => 2 * size > (sizes[side] ?? 0))
+  const shareHead =
+    one.head.length === 0 ||
+    other.head.length === 0 ||
+    one.head.some((term) => other.head.some((head) => nameSameThing(term, head)))
+  return (
+    (isMost || sizes.every((size) => size === 0)) && shareHead && !nameOtherVariants(one, other)
+  )
+}
+
+/** Two days only clash where one is open and the other closed, and two hours only on the same day. */
+function canClash(one: Claim, other: Claim): boolean {
+  if (unitOf(one) !== unitOf(other) || NEVER_EXCLUSIVE.includes(one.unit)) return false
+  if (one.denied !== other.denied) return shareReading(one.needs.flat(), other.needs.flat())
+  if (one.denied || one.unit === "day") return false
+  return one.days.length + other.days.length === 0 || shareReading(daysOf(one), daysOf(other))
+}
 
 /** Whether two statements give different values about the same thing. */
 export function disagree(one: string, other: string): boolean {
-  const types = findUnsupportedClaims(one, [other]).map(({ type }) => type)
-  return (
-    wordsOf(one).some((word) => word.length > 3 && wordsOf(other).includes(word)) &&
-    findUnsupportedClaims(other, [one]).some(({ type }) => types.includes(type))
+  const [ours = [], theirs = []] = [one, other].map((text) =>
+    readSource(text).flatMap(({ claims }) => claims),
+  )
+  return ours.some((claim) =>
+    theirs.some(
+      (rival) =>
+        canClash(claim, rival) &&
+        aboutOneThing(claim, rival) &&
+        (claim.denied || !isSupported(claim, theirs)) &&
+        (rival.denied || !isSupported(rival, ours)),
+    ),
   )
 }

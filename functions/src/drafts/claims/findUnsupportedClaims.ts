@@ -1,42 +1,81 @@
 import type { Flag } from "@domain/draft"
-import { pageKey, replaceLinks } from "../text/links"
-import { CONTACTS } from "./contacts"
-import { DATES } from "./dates"
-import type { ClaimPattern, Key } from "./pattern"
-import { LOOSE_PRICES, PRICES } from "./prices"
-import { LOOSE_TIMES, TIMES } from "./times"
+import { LONGEST_NOTE } from "@domain/note"
+import { clip } from "@functions/platform/text"
+import { isSupported } from "./isSupported"
+import { quotationsIn, unsupportedQuotations } from "./quotations"
+import { type Claim, readClaims, type ReadStatement } from "./readClaims"
+import { readSource } from "./readSource"
+import { refersTo } from "./terms"
+import { isMisdated } from "./values/dates"
+import { readingsOf, shareReading } from "./values/value"
 
-/** In order: what one has found, the later ones no longer see. */
-const CLAIM_PATTERNS = [...CONTACTS, ...PRICES, ...DATES, ...TIMES]
+/** Bounds the work and the flags. The first claim beyond these is flagged without a look. */
+const MOST_CHECKED = 60
 
-interface Claim extends Flag {
-  keys: Key[]
+function nearness(claim: Claim, { terms, claims }: ReadStatement): number {
+  const peers = claims.filter(
+    ({ unit, type }) => unit === claim.unit || (type === "date" && claim.type === type),
+  )
+  const shared = claim.subject.flat().filter((term) => terms.some((other) => refersTo(term, other)))
+  const values = [claim, ...claim.days].flatMap(({ needs }) => needs.flat())
+  const sharesValue = peers.some((peer) => shareReading(values, readingsOf(peer)))
+  const sharesDay = peers.some((peer) =>
+    shareReading(claim.days.flatMap(readingsOf), readingsOf(peer)),
+  )
+  const isSameKind = peers.some(
+    ({ opening, unit }) =>
+      (claim.opening && opening === "stated") || ["phone", "address", "rating"].includes(unit),
+  )
+  return (
+    shared.length * (peers.length > 0 ? 3 : 1) +
+    2 * [sharesValue, sharesDay, isSameKind].filter(Boolean).length
+  )
 }
 
-function claimsIn(text: string, patterns: ClaimPattern[]): Claim[] {
-  const claims: Claim[] = []
-  let rest = replaceLinks(text, (link, url) => {
-    claims.push({ type: "link", text: link, keys: [pageKey(url)] })
-    return "…"
-  })
-  for (const { type, pattern, keys } of patterns) {
-    for (const [whole, ...groups] of rest.matchAll(pattern)) {
-      claims.push({ type, text: whole, keys: keys(whole, ...groups) })
-    }
-    rest = rest.replace(pattern, "…")
+function flagOf(claim: Claim, statements: ReadStatement[]): Flag {
+  const scores = statements.map((statement) => nearness(claim, statement))
+  const best = scores.reduce((most, score) => Math.max(most, score), 1)
+  const nearest = statements[scores.indexOf(best)]
+  return {
+    type: claim.type,
+    text: claim.text,
+    ...(nearest && { nearest: clip(nearest.text, LONGEST_NOTE) }),
   }
-  return claims
 }
 
-/** The prices, dates, links and mentions in a text that none of the sources states. */
-export function findUnsupportedClaims(text: string, sources: string[]): Flag[] {
-  const supported = new Set(
-    sources
-      .flatMap((source) => claimsIn(source, [...CLAIM_PATTERNS, ...LOOSE_PRICES, ...LOOSE_TIMES]))
-      .flatMap((claim) => claim.keys.flat()),
-  )
-  const unsupported = claimsIn(text, CLAIM_PATTERNS).filter(
-    ({ keys }) => !keys.every((key) => [key].flat().some((reading) => supported.has(reading))),
-  )
-  return [...new Map(unsupported.map(({ type, text }) => [text, { type, text }])).values()]
+/** The same words can mean something else after another sentence, so the subjects count too. */
+function fingerprint({ text, claims }: ReadStatement): string {
+  return `${text}\n${claims.map(({ subject }) => subject).join("\n")}`
+}
+
+/**
+ * The numbers, days, offers, awards, ratings, quotations, addresses and links in a text that no
+ * statement of a source supports. `goesOutOn` gives "today" and its like their day.
+ */
+export function findUnsupportedClaims(text: string, sources: string[], goesOutOn?: string): Flag[] {
+  if (sources.includes(text)) return []
+  const own = readClaims(text, goesOutOn).filter(({ claims }) => claims.length > 0)
+  const statements = own.length > 0 ? sources.flatMap(readSource) : []
+  const copied = new Set(statements.map(fingerprint))
+  const known = statements.flatMap(({ claims }) => claims)
+
+  const claims = own
+    .filter((statement) => !copied.has(fingerprint(statement)))
+    .flatMap((statement) => statement.claims)
+    .filter((claim) => !claim.incidental && claim.text !== goesOutOn?.slice(0, 4))
+  const unsupported = claims
+    .slice(0, MOST_CHECKED + 1)
+    .filter(
+      (claim, index) =>
+        index === MOST_CHECKED ||
+        !isSupported(claim, known) ||
+        (goesOutOn && isMisdated(claim, goesOutOn)),
+    )
+  const quotations = quotationsIn(text)
+  const flags = [
+    ...unsupported.map((claim) => flagOf(claim, statements)),
+    ...unsupportedQuotations(quotations.slice(0, MOST_CHECKED), sources),
+    ...quotations.slice(MOST_CHECKED, MOST_CHECKED + 1),
+  ]
+  return [...new Map(flags.map((flag) => [flag.text, flag])).values()]
 }

@@ -2,8 +2,9 @@ import type { Flag } from "@domain/draft"
 import { shiftDay } from "@domain/utils/days"
 import type { Language } from "@domain/values"
 import { replaceLinks } from "../text/links"
-import { MONTHS, WEEKDAYS } from "./calendarWords"
-import { anyOf, indexIn, wholeWords } from "./pattern"
+import { LONG_WEEKDAY, MONTHS, weekdayOf, WEEKDAYS } from "./values/calendarWords"
+import { namesOf, wholeWords } from "./values/pattern"
+import type { FoundValue, Reading } from "./values/value"
 
 type Span = [first: string, last: string]
 /** The days that the words mean when they are said on `day`. */
@@ -15,7 +16,6 @@ interface RelativeDay {
   meansOn: (day: string) => Span
 }
 
-const weekdayOf = (day: string): number => (new Date(day).getUTCDay() + 6) % 7
 const spanOf = (day: string, first: number, last = first): Span => [
   shiftDay(day, first),
   shiftDay(day, last),
@@ -23,24 +23,25 @@ const spanOf = (day: string, first: number, last = first): Span => [
 const weekSpan = (day: string, weeks: number, firstWeekday: number): Span =>
   spanOf(shiftDay(day, 7 * weeks - weekdayOf(day)), firstWeekday, 6)
 const comingWeekday: Meaning = (day, name) =>
-  spanOf(day, (indexIn(WEEKDAYS, name) - weekdayOf(day) + 7) % 7)
+  spanOf(day, ((WEEKDAYS.keyOf(name) ?? 0) - weekdayOf(day) + 7) % 7)
 
-const STEPS = [
-  "last|(?:letzt|vergangen)e[mnrs]?",
-  "this|diese[mnrs]?",
-  "next|(?:nächst|kommend)e[mnrs]?",
-]
-const STEP = `(?<!(?:the|our|im|zum) )${anyOf(STEPS)}`
-const stepOf = (word: string): number => indexIn(STEPS, word) - 1
-const WEEKDAY = anyOf(WEEKDAYS)
-const UNDATED = `(?!,? (?:the |de[mn] )?(?:\\d\\d?(?:\\.|st|nd|rd|th| (?:${MONTHS.join("|")}))|(?:${MONTHS.join("|")}) \\d))`
+const STEPS = namesOf([
+  [-1, "last|(?:letzt|vergangen)e[mnrs]?"],
+  [0, "this|diese[mnrs]?"],
+  [1, "next|(?:nächst|kommend)e[mnrs]?"],
+])
+const STEP = `(?<!(?:the|our|im|zum) )(${STEPS.source})`
+const stepOf = (word: string): number => STEPS.keyOf(word) ?? 0
+/** Not "on Saturdays", which means every one. */
+const WEEKDAY = `(${LONG_WEEKDAY})(?<!s)`
+const UNDATED = `(?!,? (?:the |de[mn] )?(?:\\d\\d?(?:\\.(?!\\d\\d(?!\\.))|st|nd|rd|th| ${MONTHS.source})|${MONTHS.source} \\d))`
 
 /** Where two overlap, the earlier row counts. */
 const PHRASES = (
   [
     ["(?:the )?day after tomorrow|übermorgen", (day) => spanOf(day, 2)],
     ["(?:the )?day before yesterday|vorgestern", (day) => spanOf(day, -2)],
-    ["tomorrow|morgen|morgige[mnrs]?", (day) => spanOf(day, 1)],
+    ["tomorrow|morgen(?! für morgen)|morgige[mnrs]?", (day) => spanOf(day, 1)],
     ["yesterday|last night|gestern|gestrige[mnrs]?", (day) => spanOf(day, -1)],
     [
       "today|tonight|this (?:morning|afternoon|evening)|heute|heutige[mnrs]?(?! Zeit)",
@@ -48,7 +49,11 @@ const PHRASES = (
     ],
     [`${STEP} (?:weekend|wochenende)`, (day, step) => weekSpan(day, stepOf(step), 5)],
     [`${STEP} (?:week|woche)`, (day, step) => weekSpan(day, stepOf(step), 0)],
-    [`(?:this|next|(?:dies|nächst|kommend)e[mnr]) (?:coming )?${WEEKDAY}${UNDATED}`, comingWeekday],
+    [`(?:this|diese[mnr]) (?:coming )?${WEEKDAY}${UNDATED}`, comingWeekday],
+    [
+      `(?:next|(?:nächst|kommend)e[mnr]) ${WEEKDAY}${UNDATED}`,
+      (day, name) => comingWeekday(shiftDay(day, 1), name),
+    ],
   ] satisfies [string, Meaning][]
 ).map(([source, meaning]): [RegExp, Meaning] => [wholeWords(source), meaning])
 
@@ -104,6 +109,26 @@ export function findWrongDays(text: string, relativeTo: string, goesOutOn: strin
     ({ meansOn }) => meansOn(relativeTo)[0] !== meansOn(goesOutOn)[0],
   )
   return wordingsOf(wrong).map((words) => ({ type: "relativeDay", text: words }))
+}
+
+/** Any day will do to count how far off "tomorrow" is. */
+const SOME_DAY = "2000-01-03"
+const NAMES_A_WEEKDAY = new RegExp(`${LONG_WEEKDAY}|weekend|wochenende`, "i")
+
+/** The relative days as values for the check of claims. They have a date only with `readOn`. */
+export function relativeDayValues(text: string, readOn?: string): FoundValue[] {
+  return relativeDaysIn(text)
+    .filter((day) => !NAMES_A_WEEKDAY.test(day.text))
+    .map(({ meansOn, ...found }) => {
+      const [first, last] = meansOn(SOME_DAY)
+      const readings: Reading[] = [["relative", first, last]]
+      if (readOn) {
+        const day = new Date(meansOn(readOn)[0])
+        readings.push(["date", day.getUTCDate(), day.getUTCMonth(), day.getUTCFullYear()])
+        if (first === last) readings.push(["weekday", weekdayOf(day.getTime())])
+      }
+      return { ...found, type: "date", unit: "day", needs: [readings], vague: first <= SOME_DAY }
+    })
 }
 
 const NAMING: Record<Language, { locale: string; until: string }> = {

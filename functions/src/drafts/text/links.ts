@@ -16,10 +16,13 @@ function urlOf(link: string): URL | undefined {
   return isLink && URL.canParse(address) ? new URL(address) : undefined
 }
 
-export function replaceLinks(text: string, replace: (link: string, url: URL) => string): string {
-  return text.replace(ANY_LINK, (link) => {
+export function replaceLinks(
+  text: string,
+  replace: (link: string, url: URL, at: number) => string,
+): string {
+  return text.replace(ANY_LINK, (link, at: number) => {
     const url = urlOf(link)
-    return url ? replace(link, url) : link
+    return url ? replace(link, url, at) : link
   })
 }
 

@@ -1,0 +1,24 @@
+import type { Flag } from "@domain/draft"
+import { wordsOf } from "../text/words"
+
+const QUOTATION =
+  /(?<![\p{L}\p{N}])(?:["„“»«]([^"„“”»«]{2,600})["“”»«]|[‘‚']((?:[^‘‚'’\n]|(?<=\p{L})['’](?=\p{L})){2,600})['‘’](?!\p{L}))/gu
+/** Fewer words in quotation marks are a name or an emphasis, unless they are a sentence. */
+const FEWEST_WORDS = 3
+
+const spaced = (text: string): string => ` ${wordsOf(text).join(" ")} `
+
+/** What a text gives as somebody's words. */
+export function quotationsIn(text: string): Flag[] {
+  return Array.from(text.matchAll(QUOTATION), ([, double, single]) =>
+    (double ?? single ?? "").trim(),
+  )
+    .filter((words) => wordsOf(words).length >= (/[.!]$/.test(words) ? 1 : FEWEST_WORDS))
+    .map((words) => ({ type: "quote", text: words }))
+}
+
+/** The quotations that no source holds word for word. */
+export function unsupportedQuotations(quotations: Flag[], sources: string[]): Flag[] {
+  const known = quotations.length > 0 ? sources.map(spaced).join("\n") : ""
+  return quotations.filter(({ text }) => !known.includes(spaced(text)))
+}

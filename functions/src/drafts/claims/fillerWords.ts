@@ -18,6 +18,7 @@ export const FILLER_WORDS = wordSet(`
   gönnen heißt holen inklusive kaufen kommen kosten kostet kriegen lassen liegt lieben los machen nehmen nimm
   preis probieren sagen schauen schreiben sehen sichern sparen starten stehen vergessen verpassen vorbei
   vorbeikommen warten willkommen zahlen zurück zusammen
-  beliebt beste einfach endlich frisch ganze gut herrlich herzlich lecker nächste neu perfekt schön toll
+  beliebt beste direkt einfach endlich frisch ganze gut herrlich herzlich lecker nächste neu perfekt schön toll
+  knapp komplett höchstens maximal mindestens insgesamt völlig
   tag woche monat jahr zeit stück kunde
 `)

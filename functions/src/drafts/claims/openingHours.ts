@@ -40,9 +40,9 @@ export function statesOpening(scope: Token[]): boolean {
 }
 
 /** "We cut hair until 6pm" can be opening hours in other words. */
-export function mayMeanOpening(scope: Token[]): boolean {
-  const hasStartOrEnd = scope.some(
+export function mayMeanOpening(clause: Token[]): boolean {
+  const hasStartOrEnd = clause.some(
     ({ value }) => value?.unit === "time" && value.needs[0]?.[0]?.[2],
   )
-  return hasStartOrEnd && SAYS_WE.test(wordsIn(scope))
+  return hasStartOrEnd && SAYS_WE.test(wordsIn(clause))
 }

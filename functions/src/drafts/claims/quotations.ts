@@ -3,8 +3,11 @@ import { wordsOf } from "../text/words"
 
 const QUOTATION =
   /(?<![\p{L}\p{N}])(?:["„“»«]([^"„“”»«]{2,600})["“”»«]|[‘‚']((?:[^‘‚'’\n]|(?<=\p{L})['’](?=\p{L})){2,600})['‘’](?!\p{L}))/gu
-/** Fewer words in quotation marks are a name or an emphasis, unless they are a sentence. */
-const FEWEST_WORDS = 3
+/** A word or two in quotation marks are a name or an emphasis, and a question praises nothing. */
+function isSaying(words: string): boolean {
+  const fewest = /[.!]$/.test(words) ? 1 : /^\p{Lu}/u.test(words) ? 3 : 4
+  return wordsOf(words).length >= fewest && !words.endsWith("?")
+}
 
 const spaced = (text: string): string => ` ${wordsOf(text).join(" ")} `
 
@@ -13,7 +16,7 @@ export function quotationsIn(text: string): Flag[] {
   return Array.from(text.matchAll(QUOTATION), ([, double, single]) =>
     (double ?? single ?? "").trim(),
   )
-    .filter((words) => wordsOf(words).length >= (/[.!]$/.test(words) ? 1 : FEWEST_WORDS))
+    .filter(isSaying)
     .map((words) => ({ type: "quote", text: words }))
 }
 

@@ -10,7 +10,7 @@ import type { FoundValue } from "./values/value"
 export interface Claim extends FoundValue {
   /** Phrases of terms. */
   subject: string[][]
-  /** The terms that it directly counts or qualifies: "six engineers", "free parking". */
+  /** The part of the subject that must agree: "six engineers", "free parking", "4.9 on Google". */
   head: string[]
   /** The statement says that it does not hold: "closed on Sunday", "instead of 28 €". */
   denied: boolean
@@ -32,23 +32,32 @@ const DENIAL =
   /(?:^| )(?:not|no|\S+n['’]t|no longer|instead of|except(?: on)?|nicht|nicht mehr|kein\S*|(?:an)?statt|bisher|vorher|früher|außer(?: am)?)$/
 const REFERS_BACK =
   /(?:^| )(?:it|they|them|their|one|yours|that['’]s|er|(?<!gibt )es(?! gibt)|ihn|sie|eins|dafür|davon)(?:['’ ]|$)/
-const UNITS_WITH_HEAD = ["count", "rank", "free"]
+const GIVEN_BY = /(?:^| )(?:on|by|at|auf|beim?|vo[mn])(?: the| de[mnr])?$/
+const STANDS_BEFORE_NOUN = /^(?:free|complimentary|gratis|kosten\S+e[mnrs]?)$/i
 const NEIGHBOURS = 2
 
+const wordsBefore = (tokens: Token[], at: number): string =>
+  wordsIn(tokens.slice(Math.max(0, at - 2), at))
 const hasUnit = (tokens: Token[], unit: string): boolean =>
   tokens.some(({ value }) => value?.unit === unit)
 
 function headOf(tokens: Token[], at: number, { unit, text }: FoundValue): string[] {
-  if (unit === "rating") {
-    // Where it was given: "on Google".
-    return tokens.flatMap(({ term }, index) =>
-      term && /^(?:on|bei|auf)$/.test(tokens[index - 1]?.word ?? "") ? term : [],
+  if (unit === "rating" || unit === "award") {
+    const scope = scopeOf(tokens, at, unit)
+    return scope.flatMap(({ term }, index) =>
+      term && GIVEN_BY.test(wordsBefore(scope, index)) ? term : [],
     )
   }
-  const standsBeforeNoun =
-    UNITS_WITH_HEAD.includes(unit) &&
-    (unit !== "free" || /^(?:free|complimentary|gratis|kosten\S+e[mnrs]?)$/i.test(text))
-  return standsBeforeNoun && tokens[at + 1]?.term ? (phrasesIn(tokens.slice(at + 1))[0] ?? []) : []
+  if (!(unit === "free" ? STANDS_BEFORE_NOUN.test(text) : ["count", "rank"].includes(unit)))
+    return []
+  // In "40 seats inside and 24 on the terrace", the second number counts what the first does.
+  const counter = tokens.findLastIndex(
+    ({ value }, index) =>
+      (index === at || (index < at && unit === "count" && value?.unit === unit)) &&
+      tokens[index + 1]?.term,
+  )
+  const noun = counter < 0 ? [] : (phrasesIn(tokens.slice(counter + 1))[0] ?? [])
+  return counter === at ? noun : noun.slice(0, 1)
 }
 
 /** What "Only 4 €!" is about: the statements before it, back to one with a value of its unit. */
@@ -61,19 +70,24 @@ function borrowedSubject(statements: Statement[], index: number, unit: string): 
 }
 
 function isDenied(tokens: Token[], at: number, { type, unit }: FoundValue): boolean {
-  if (DENIAL.test(wordsIn(tokens.slice(Math.max(0, at - 2), at)))) return true
+  if (DENIAL.test(wordsBefore(tokens, at))) return true
   if (unit === "price") return tokens[at - 1]?.word === "was"
   return type === "date" && isClosed(clauseAround(tokens, at), scopeOf(tokens, at, unit))
 }
 
 /** What only days and hours have. A day with hours is checked as a part of those. */
-function timing(value: FoundValue, scope: Token[], denied: Set<FoundValue>): Partial<Claim> {
+function timing(
+  value: FoundValue,
+  clause: Token[],
+  scope: Token[],
+  denied: Set<FoundValue>,
+): Partial<Claim> {
   const partners = scope.flatMap(({ value: other }) =>
     other?.type === "date" && other.unit !== value.unit && denied.has(other) === denied.has(value)
       ? other
       : [],
   )
-  const possible = denied.has(value) || mayMeanOpening(scope) ? "possible" : undefined
+  const possible = denied.has(value) || mayMeanOpening(clause) ? "possible" : undefined
   const opening = statesOpening(scope) ? "stated" : possible
   if (value.unit === "time") return { opening, days: partners }
   return { opening, incidental: partners.length > 0 || (value.vague && !saysOpenOrClosed(scope)) }
@@ -88,7 +102,9 @@ function claimsOf(statements: Statement[], index: number, tokens: Token[]): Clai
     if (!value) return []
     const scope = scopeOf(tokens, at, value.unit)
     const named = termsIn(value.about ?? "")
-    const own = [...phrasesIn(scope, value.unit), ...(named.length > 0 ? [named] : [])]
+    const head = named.length > 0 ? named : headOf(tokens, at, value)
+    const phrases = phrasesIn(scope, value.unit)
+    const own = head.every((term) => phrases.flat().includes(term)) ? phrases : [head, ...phrases]
     const isTiming = value.type === "date"
     // An event is often named in one sentence and dated in the next.
     const borrows =
@@ -98,10 +114,10 @@ function claimsOf(statements: Statement[], index: number, tokens: Token[]): Clai
     return {
       ...value,
       subject: borrows ? [...own, ...borrowedSubject(statements, index, value.unit)] : own,
-      head: named.length > 0 ? named : headOf(tokens, at, value),
+      head,
       denied: denied.has(value),
       days: [],
-      ...(isTiming && timing(value, scope, denied)),
+      ...(isTiming && timing(value, clauseAround(tokens, at), scope, denied)),
     }
   })
 }

@@ -56,7 +56,7 @@ export function sameSubject(claim: Claim, source: Claim): boolean {
     head.length > 0 && !head.some((term) => shared.has(term))
   if (lacksHead(claim, ours)) return false
   if (SELF_EXPLAINING.includes(claim.unit)) return true
-  if (lacksHead(source, theirs) && source.unit !== "rating") return false
+  if (lacksHead(source, theirs) && !["rating", "award"].includes(source.unit)) return false
   if (claim.opening && source.opening === "stated") return true
 
   // "Say that it's 4 €" is about whatever the draft is about. A mere "free" is too little for that.

@@ -1,4 +1,5 @@
 import type { Token } from "./statements"
+import { termsIn } from "./terms"
 
 /** The clause around a token. */
 export function clauseAround(tokens: Token[], at: number): Token[] {
@@ -40,7 +41,12 @@ export function phrasesIn(tokens: Token[], exceptUnit?: string): string[][] {
   for (const { term, value } of tokens) {
     // "Since" says what a year means, and qualifies no word beside it.
     if (term && !value && term !== "since") phrases.at(-1)?.push(term)
-    else phrases.push(term && value?.unit !== exceptUnit ? [term] : [], [])
+    else
+      phrases.push(
+        term && value?.unit !== exceptUnit ? [term] : [],
+        termsIn(value?.about ?? ""),
+        [],
+      )
   }
   return phrases.filter((phrase) => phrase.length > 0)
 }

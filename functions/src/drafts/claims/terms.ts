@@ -17,15 +17,17 @@ const SYNONYMS = namesOf(
   }),
 )
 const ENDING =
-  /(?<=...)(?:([bdgmnpt])(?<=\1\1)(?:ing|ed)|ungen|ung|innen|ing?|ied?|ern|est|e[dmnrst]|ly|st|[esy])$/
+  /(?<=...)(?:([bdgmnpt])(?<=\1\1)(?:ing|ed)|ungen|ung|innen|ing?|ied?|ern|est|e[dmnrst]|ly|st|[ey])$/
 const SHORTEST_PART = 4
 
+/** Twice, since "ordered" has one ending more than "order". */
 function stem(word: string): string {
   const plain = word.normalize("NFD").replace(/\P{L}/gu, "").replaceAll("ß", "ss")
   return plain
     .replace(/(?<=..[^s])s$/, "")
     .replace(ENDING, "")
-    .replace(/(?<=...[^aeiou])t$/, "")
+    .replace(ENDING, "")
+    .replace(/(?<=..[^aeiou])t$/, "")
 }
 
 const FILLER_STEMS = new Set([...FILLER_WORDS].map(stem))

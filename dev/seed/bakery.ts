@@ -1,4 +1,5 @@
-import { words, type Business, type SampleChannel } from "./business"
+import type { Place } from "@domain/place"
+import { type Business, type SampleChannel, words } from "./business"
 
 const mastodon: SampleChannel = {
   type: "mastodon",
@@ -8,6 +9,28 @@ const mastodon: SampleChannel = {
   time: "07:30",
 }
 
+const byHand = (place: Place, name: string): SampleChannel => ({
+  ...mastodon,
+  type: "manual",
+  place,
+  name: words(name, name),
+})
+const instagram = byHand("instagram", "Instagram")
+const facebook = byHand("facebook", "Facebook")
+const forum: SampleChannel = {
+  type: "manual",
+  place: "forum",
+  audience: "community",
+  name: words("Neighbours' forum", "Nachbarschaftsforum"),
+  weekdays: [],
+  time: "18:00",
+}
+
+const loaf = {
+  file: "loaf.jpg",
+  alt: words("A rye loaf on a wooden board", "Ein Roggenbrot auf einem Holzbrett"),
+}
+
 const craft = words("How we bake", "Wie wir backen")
 const counter = words("At the counter", "In der Theke")
 const tips = words("Tips for home", "Tipps für zu Hause")
@@ -15,6 +38,7 @@ const tips = words("Tips for home", "Tipps für zu Hause")
 export const BAKERY: Business = {
   id: "bakery",
   handle: "lindner",
+  color: "#7a3b1d",
   name: words("Bakery Lindner", "Bäckerei Lindner"),
   description: words(
     "A family bakery in Leipzig. We bake rye sourdough, rolls and cinnamon buns.",
@@ -39,12 +63,14 @@ export const BAKERY: Business = {
     words("Every dough rests overnight.", "Jeder Teig ruht über Nacht."),
   ],
   hashtag: words("sourdough", "Sauerteig"),
-  channels: [mastodon],
+  channels: [mastodon, instagram, facebook, forum],
   visitors: 38,
   history: [
     {
       channel: mastodon,
       topic: counter,
+      alsoOn: [instagram, facebook],
+      poster: words("The cinnamon buns are back", "Die Zimtschnecken sind zurück"),
       title: words("Cinnamon buns are back", "Zimtschnecken sind zurück"),
       text: words(
         "You asked, and kept asking. The cinnamon buns are back, and the first tray is still warm.",
@@ -152,10 +178,33 @@ export const BAKERY: Business = {
         "Posts from the bakehouse brought the most visitors this month.",
         "Beiträge aus der Backstube haben in diesem Monat die meisten Besucher gebracht.",
       ),
-      picture: {
-        file: "loaf.jpg",
-        alt: words("A rye loaf on a wooden board", "Ein Roggenbrot auf einem Holzbrett"),
-      },
+      picture: loaf,
+    },
+  ],
+  approved: [
+    {
+      id: "pure-rye",
+      inDays: 2,
+      channel: mastodon,
+      alsoOn: [instagram, facebook],
+      topic: counter,
+      picture: loaf,
+      title: words("Rye, no wheat", "Roggen ohne Weizen"),
+      text: words(
+        "Rye flour, water, salt and time. Our rye sourdough has no wheat in it. #sourdough",
+        "Roggenmehl, Wasser, Salz und Zeit. Unser Roggenbrot kommt ohne Weizen aus. #Sauerteig",
+      ),
+      reason: words("People keep asking what is in it.", "Danach wird an der Theke oft gefragt."),
+    },
+  ],
+  notes: [
+    {
+      kind: "closed",
+      inDays: 5,
+      text: words(
+        "We're closed, the oven is being serviced.",
+        "Wir haben zu, der Ofen wird gewartet.",
+      ),
     },
   ],
   ideas: [

@@ -1,4 +1,4 @@
-import { words, type Business, type SampleChannel } from "./business"
+import { type Business, type SampleChannel, words } from "./business"
 
 const mastodon: SampleChannel = {
   type: "mastodon",
@@ -9,6 +9,7 @@ const mastodon: SampleChannel = {
 }
 const forum: SampleChannel = {
   type: "webhook",
+  place: "forum",
   audience: "community",
   name: words("Town forum", "Stadtforum"),
   weekdays: [6],
@@ -16,6 +17,7 @@ const forum: SampleChannel = {
 }
 const instagram: SampleChannel = {
   type: "manual",
+  place: "instagram",
   audience: "social",
   name: words("Instagram", "Instagram"),
   weekdays: [0],
@@ -28,6 +30,7 @@ const workshop = words("In the workshop", "Aus der Werkstatt")
 export const BIKE_SHOP: Business = {
   id: "bikes",
   handle: "kanalrad",
+  color: "#14532d",
   name: words("Canal Cycles", "Kanalrad"),
   description: words(
     "A bike workshop in Leipzig. We offer repairs, inspections and second-hand bikes.",
@@ -135,7 +138,7 @@ export const BIKE_SHOP: Business = {
         "Most flat tyres we see start with too little air. The right pressure is printed on the side of the tyre, and a floor pump from 25 € soon pays for itself.",
         "Die meisten Platten beginnen mit zu wenig Luft. Der richtige Druck steht auf der Reifenflanke, und eine Standpumpe ab 25 € macht sich schnell bezahlt.",
       ),
-      flags: [{ type: "price", text: "25 €" }],
+
       reason: words(
         "The forum's readers like advice that they can use at home.",
         "Im Forum kommen Tipps gut an, die man zu Hause umsetzen kann.",
@@ -146,6 +149,7 @@ export const BIKE_SHOP: Business = {
       id: "second-life",
       inDays: 3,
       channel: instagram,
+      poster: words("Every bike deserves a second life", "Jedes Rad verdient ein zweites Leben"),
       topic: workshop,
       title: words("A second life", "Ein zweites Leben"),
       text: words(
@@ -158,6 +162,8 @@ export const BIKE_SHOP: Business = {
       ),
     },
   ],
+  approved: [],
+  notes: [],
   ideas: [
     words("The right saddle height", "Die richtige Sattelhöhe"),
     words("What an inspection covers", "Was zur Inspektion gehört"),

@@ -1,5 +1,5 @@
 import type { Channel } from "@domain/channel"
-import type { Flag } from "@domain/draft"
+import type { Note } from "@domain/note"
 import type { Rhythm } from "@domain/strategy"
 import type { Translations } from "@domain/values"
 
@@ -8,7 +8,7 @@ export function words(en: string, de: string): Translations {
 }
 
 export interface SampleChannel
-  extends Pick<Channel, "type" | "audience">, Omit<Rhythm, "channelId"> {
+  extends Pick<Channel, "type" | "audience" | "place">, Omit<Rhythm, "channelId"> {
   name: Translations
 }
 
@@ -16,6 +16,10 @@ export interface SamplePost {
   title: Translations
   text: Translations
   channel: SampleChannel
+  /** Makes it a story, with a link to the website where a place takes one. */
+  alsoOn?: SampleChannel[]
+  picture?: { file: string; alt: Translations }
+  poster?: Translations
   topic?: Translations
   /** Makes it a reply. */
   question?: { handle: string; text: Translations }
@@ -26,14 +30,14 @@ export interface SampleDraft extends SamplePost {
   /** Zero is in a few hours. Any other day's time is its channel's. */
   inDays: number
   reason: Translations
-  flags?: Flag[]
-  picture?: { file: string; alt: Translations }
+
   task?: { title: Translations; minutes: number }
 }
 
 export interface Business {
   id: string
   handle: string
+  color: string
   name: Translations
   description: Translations
   audience: Translations
@@ -47,6 +51,9 @@ export interface Business {
   /** Newest first, spread over four weeks. */
   history: SamplePost[]
   waiting: SampleDraft[]
+  approved: SampleDraft[]
+  /** Each holds on one day, counted from today. */
+  notes: { kind: Note["kind"]; text: Translations; inDays: number }[]
   /** For the week's slots that have no draft yet. */
   ideas: Translations[]
   lesson: Translations

@@ -1,7 +1,8 @@
-import type { Channel } from "@domain/channel"
+import { later } from "@domain/utils/days"
 import { saveToken } from "@functions/channels/credentials"
 import type { Access } from "@functions/channels/driver/driver"
 import { driverFor } from "@functions/channels/drivers"
+import { composeChannel } from "@functions/channels/newChannel"
 import type { SampleChannel } from "./business"
 import { channelId, type Channels, put, type SeedContext } from "./seedContext"
 
@@ -18,16 +19,17 @@ export async function seedChannels(seed: SeedContext): Promise<Channels> {
   const channels: Channels = new Map()
   for (const sample of business.channels) {
     const access = openStandIn(seed, sample)
-    const channel: Channel = {
-      ...(await driverFor(sample.type).identify(stack.runtime, access)),
+    const { type, place, audience } = sample
+    const chosen = {
       id: channelId(business, sample),
       projectId: project.id,
-      type: sample.type,
       name: sample.name[project.language],
-      audience: sample.audience,
-      state: "connected",
-      createdAt: project.createdAt,
+      type,
+      place,
+      audience,
     }
+    const identity = await driverFor(type).identify(stack.runtime, access)
+    const channel = composeChannel(identity, chosen, later(project.createdAt, channels.size))
     put(seed, "channels", channel)
     if (access.token) saveToken(batch, stack.runtime, uid, channel, access.token)
     channels.set(sample, channel)

@@ -19,8 +19,8 @@ export interface SeedContext {
 
 export type Channels = Map<SampleChannel, Channel>
 
-export function channelId({ id }: Business, { type }: SampleChannel): string {
-  return `${id}-${type}`
+export function channelId({ id }: Business, { type, place }: SampleChannel): string {
+  return `${id}-${type === "manual" ? place : type}`
 }
 
 export function put<Name extends CollectionName>(

@@ -1,69 +1,55 @@
+import { dueTime } from "@domain/approval"
 import type { Draft } from "@domain/draft"
 import { DAY_MS, dayIn, HOUR_MS, instantAt, later, MINUTE_MS, shiftDay } from "@domain/utils/days"
-import { composeDraft, type NewDraft } from "@functions/drafts/createDraft"
-import type { SamplePost } from "./business"
+import { requestJob } from "@functions/platform/jobs/job"
+import type { SampleDraft } from "./business"
 import { type Channels, put, type SeedContext } from "./seedContext"
+import { composeSample } from "./seedStory"
 
 const HISTORY_DAYS = 28
 
-type DraftFields = Pick<NewDraft, "id" | "scheduledAt"> & Partial<NewDraft>
-
-async function draftOf(
-  { stack, project }: SeedContext,
-  channels: Channels,
-  sample: SamplePost,
-  written: Date,
-  particulars: DraftFields,
-): Promise<Draft> {
-  const { language } = project
-  const { question } = sample
-  const channel = channels.get(sample.channel)
-  if (!channel) throw new Error(`${project.name} lacks the channel of "${sample.title.en}"`)
-  const draft = await composeDraft(stack.runtime, {
-    ...particulars,
-    project,
-    channel,
-    title: sample.title[language],
-    text: sample.text[language],
-    topic: sample.topic?.[language],
-    sourcePost:
-      question &&
-      stack.mastodon.addStrangerPost({
-        handle: question.handle,
-        text: question.text[language],
-        postedAt: later(written, -11 * MINUTE_MS),
-      }),
+function receiptOf({ stack, handle }: SeedContext, draft: Draft, postedAt: string): Partial<Draft> {
+  const { text, sourcePost, channelType } = draft
+  if (channelType === "manual") return {}
+  if (channelType === "webhook")
+    return { postUrl: stack.webhooks.addPost({ name: `${handle}_forum`, text, postedAt }).url }
+  const reactions = text.length % 17
+  const post = stack.mastodon.addPost({
+    handle,
+    text,
+    postedAt,
+    reactions,
+    inReplyToId: sourcePost?.id,
   })
-  return { ...draft, createdAt: written.toISOString(), updatedAt: written.toISOString() }
+  return { postUrl: post.url, remoteId: post.id, reactions }
 }
 
-/** Four weeks of posts, each of which can be read on its stand-in channel. */
-export function seedHistory(seed: SeedContext, channels: Channels): Promise<Draft[]> {
-  const { stack, business, project, handle, today } = seed
+/** Four weeks of posts. Those that were sent can be read on their stand-in channel. */
+export async function seedHistory(seed: SeedContext, channels: Channels): Promise<Draft[]> {
+  const { business, project, today } = seed
   const gap = (HISTORY_DAYS - 1) / (business.history.length - 1)
-  const seeded = business.history.map(async (sample, index) => {
+  const stories = business.history.map((sample, index) => {
     const day = shiftDay(today, -1 - Math.floor(index * gap))
-    const postedAt = instantAt(day, sample.channel.time, project.timeZone).toISOString()
-    const particulars = { id: `${project.id}-past-${index}`, scheduledAt: postedAt }
-    const draft = await draftOf(seed, channels, sample, later(postedAt, -DAY_MS / 4), particulars)
-    const { text, sourcePost } = draft
-    const reactions = text.length % 17
-    const post =
-      draft.channelType === "webhook"
-        ? stack.webhooks.addPost({ name: `${handle}_forum`, text, postedAt })
-        : stack.mastodon.addPost({ handle, text, postedAt, reactions, inReplyToId: sourcePost?.id })
+    const scheduledAt = instantAt(day, sample.channel.time, project.timeZone)
+    const timing = {
+      id: `${project.id}-past-${index}`,
+      scheduledAt,
+      writtenAt: later(scheduledAt, -DAY_MS / 4),
+    }
+    return composeSample(seed, channels, sample, timing)
+  })
+  return (await Promise.all(stories)).flat().map((draft) => {
+    const { scheduledAt: postedAt = "", createdAt: approvedAt } = draft
     const posted: Draft = {
       ...draft,
+      ...receiptOf(seed, draft, postedAt),
       status: "posted",
-      approvedAt: draft.createdAt,
+      approvedAt,
       postedAt,
-      postUrl: post.url,
-      remoteId: post.id,
     }
     put(seed, "drafts", posted)
     return posted
   })
-  return Promise.all(seeded)
 }
 
 /** On the hour, and not at night. */
@@ -73,26 +59,41 @@ function inAFewHours(timeZone: string): Date {
   return soon < morning ? morning : soon
 }
 
-export function seedWaiting(seed: SeedContext, channels: Channels): Promise<Draft[]> {
-  const { stack, business, project, today } = seed
-  const { language, timeZone } = project
-  const seeded = business.waiting.map(async (sample) => {
-    const { id, inDays, channel, flags, picture } = sample
-    const written = later(new Date(), -(sample.question ? 25 : 95) * MINUTE_MS)
-    const draft = await draftOf(seed, channels, sample, written, {
-      id,
-      planItemId: id,
-      scheduledAt: inDays
-        ? instantAt(shiftDay(today, inDays), channel.time, timeZone)
-        : inAFewHours(timeZone),
-      reason: sample.reason[language],
-      flags,
-      pictures: picture && [
-        { url: `${stack.websites.publicUrl}/pictures/${picture.file}`, alt: picture.alt[language] },
-      ],
-    })
-    put(seed, "drafts", draft)
-    return draft
+async function composeComing(
+  seed: SeedContext,
+  channels: Channels,
+  samples: SampleDraft[],
+): Promise<Draft[]> {
+  const { timeZone } = seed.project
+  const drafts: Draft[] = []
+  for (const sample of samples) {
+    const { id, inDays, channel, question } = sample
+    const writtenAt = later(new Date(), -(question ? 25 : 95) * MINUTE_MS)
+    const scheduledAt = inDays
+      ? instantAt(shiftDay(seed.today, inDays), channel.time, timeZone)
+      : inAFewHours(timeZone)
+    drafts.push(...(await composeSample(seed, channels, sample, { id, writtenAt, scheduledAt })))
+  }
+  return drafts
+}
+
+export async function seedWaiting(seed: SeedContext, channels: Channels): Promise<Draft[]> {
+  const drafts = await composeComing(seed, channels, seed.business.waiting)
+  for (const draft of drafts) put(seed, "drafts", draft)
+  return drafts
+}
+
+export async function seedApproved(seed: SeedContext, channels: Channels): Promise<Draft[]> {
+  const { stack, batch, uid, business } = seed
+  return (await composeComing(seed, channels, business.approved)).map((draft) => {
+    const approved: Draft = { ...draft, status: "approved", approvedAt: draft.createdAt }
+    put(seed, "drafts", approved)
+    requestJob(
+      batch,
+      stack.runtime.store,
+      { uid, kind: "publish", targetId: draft.id },
+      dueTime(draft),
+    )
+    return approved
   })
-  return Promise.all(seeded)
 }

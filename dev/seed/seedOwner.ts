@@ -14,7 +14,7 @@ import type { Business } from "./business"
 import { BUSINESSES } from "./businesses"
 import { seedChannels } from "./seedChannels"
 import { channelId, put, type SeedContext } from "./seedContext"
-import { seedHistory, seedWaiting } from "./seedDrafts"
+import { seedApproved, seedHistory, seedWaiting } from "./seedDrafts"
 import { seedPlan } from "./seedPlan"
 import { seedStats } from "./seedStats"
 import { seedFeed, seedTasks } from "./seedToday"
@@ -48,6 +48,9 @@ function projectOf(stack: Stack, business: Business, { language, timeZone }: See
     description: business.description[language],
     channelIds: business.channels.map((channel) => channelId(business, channel)),
     active: true,
+    color: business.color,
+    country: "DE",
+    region: "SN",
     language,
     timeZone,
     website: `${stack.websites.publicUrl}/${language}/${business.id}/`,
@@ -80,7 +83,7 @@ async function seedBusiness(stack: Stack, business: Business, options: SeedOptio
   const channels = await seedChannels(seed)
   const posted = await seedHistory(seed, channels)
   const waiting = await seedWaiting(seed, channels)
-  seedPlan(seed, channels, waiting)
+  seedPlan(seed, channels, [...waiting, ...(await seedApproved(seed, channels))])
   seedTasks(seed)
   seedFeed(seed, posted, waiting)
   seedStats(seed, posted)

@@ -35,7 +35,7 @@ export function seedFeed(seed: SeedContext, posted: Draft[], waiting: Draft[]): 
     put(seed, "activity", { id, projectId, summary: translations[language], translations, at })
   }
 
-  for (const draft of posted) {
+  for (const draft of posted.filter(({ id, storyId }) => id === storyId)) {
     add(draft, words(`Published “${draft.title}”`, `„${draft.title}“ veröffentlicht`))
   }
   for (const reply of waiting.filter(({ kind }) => kind === "reply")) {

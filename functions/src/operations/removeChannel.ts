@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore"
+import { wakeAgent } from "@functions/agent/wakeAgent"
 import { credentialsOf } from "@functions/channels/credentials"
 import { addActivity } from "@functions/feed/activity"
 import { taskId } from "@functions/feed/tasks"
@@ -28,6 +29,7 @@ export const removeChannel: Handler<"removeChannel"> = async (runtime, { uid }, 
   batch.update(store.doc(uid, "projects", project.id), {
     channelIds: FieldValue.arrayRemove(channelId),
   })
+  wakeAgent(batch, runtime, uid, project.id)
   addActivity(batch, runtime, uid, {
     event: `removed ${channelId}`,
     project,

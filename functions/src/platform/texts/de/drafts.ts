@@ -3,7 +3,7 @@ import type { Texts } from "../en"
 export const drafts: Texts["drafts"] = {
   // Without an article, so that a name fits every grammatical case.
   name: {
-    reply: (author) => `Antwort an ${author}`,
+    reply: (author) => (author ? `Antwort an ${author}` : "Antwort"),
     titled: (title) => `„${title}“`,
     untitled: "Beitrag",
   },

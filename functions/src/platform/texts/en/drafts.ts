@@ -1,6 +1,6 @@
 export const drafts = {
   name: {
-    reply: (author: string) => `the reply to ${author}`,
+    reply: (author: string) => (author ? `the reply to ${author}` : "the reply"),
     titled: (title: string) => `“${title}”`,
     untitled: "the post",
   },

@@ -83,6 +83,13 @@ describe("a stored picture", () => {
     expect(await colorAt(await gallery.load(url))).toEqual(near(color))
   })
 
+  test("may come from a camera that leaves stray bytes between the file's parts", async () => {
+    const file = await plainImage().jpeg().toBuffer()
+    const scan = file.indexOf("ffda", 0, "hex")
+    const untidy = Buffer.concat([file.subarray(0, scan), Buffer.alloc(3), file.subarray(scan)])
+    expect((await gallery.add(untidy)).sha256).toBe((await gallery.add(file)).sha256)
+  })
+
   test("is the same however its base64 is written", async () => {
     const file = await noise(40).png().toBuffer()
     const clean = file.toString("base64")

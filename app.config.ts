@@ -71,6 +71,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BLACK },
     // A backup would carry the session and the saved drafts to another phone.
     allowBackup: false,
+    // Without it, Android may show a reminder up to an hour late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     // WRITE_EXTERNAL_STORAGE stays, since the camera needs it before Android 10.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",

@@ -1,6 +1,6 @@
 import fc from "fast-check"
-import { someStats } from "../test/support/rows"
-import { figuresFor, figureValue, PERIODS } from "./figures"
+import { aDraft, someStats } from "../test/support/rows"
+import { figuresFor, figureValue, PERIODS, postVisitors } from "./figures"
 import { FIGURE_NAMES } from "./message"
 import { daysFrom, shiftDay } from "./utils/days"
 
@@ -66,7 +66,22 @@ describe("the change from the period before", () => {
   test("is absent after a period without visitors", () => {
     const firstVisitAt = "2026-01-01T00:00:00Z"
     expect(changeOf(site("bakery", week(3), { firstVisitAt }))).toBeUndefined()
-    expect(changeOf(site("bakery", [7, ...week(2)], { firstVisitAt }))).toBe(1)
+    expect(changeOf(site("bakery", [6, 0, ...week(2)], { firstVisitAt }))).toBe(1)
+  })
+
+  test("doesn't run low in the morning, since it compares whole days", () => {
+    const usual = [5, 10, 10, 10, 10, 20, 40]
+    expect(changeOf(site("bakery", [...usual, ...usual.slice(0, -1), 1]))).toBe(0)
+  })
+
+  test("is absent across a change of website", () => {
+    const changed = { ...steady, websiteChangedAt: "2027-01-03T10:00:00.000Z" }
+    expect(figuresFor([changed], "all", TODAY, 7)).toMatchObject({
+      reported: false,
+      total: 84,
+      change: undefined,
+    })
+    expect(changeOf({ ...changed, firstVisitAt: "2027-01-03T11:00:00.000Z" })).toBeUndefined()
   })
 
   test("ignores a project without a website", () => {
@@ -104,4 +119,66 @@ test("each figure card has its number", () => {
   const counts = { postsPublished: 3, repliesSent: 2, pendingApprovals: 1 }
   const figures = figuresFor([site("a", [4], counts), site("b", [5], counts)], "all", TODAY, 7)
   expect(FIGURE_NAMES.map((name) => figureValue(figures, name))).toEqual([9, 6, 4, 2])
+})
+
+test("a phone that is a day behind the project sees the project's today", () => {
+  const { total, days } = figuresFor([site("bakery", [1, 2, 30])], "all", "2027-01-06", 7)
+  expect([total, days.at(-1)]).toEqual([33, { date: TODAY, count: 30 }])
+})
+
+test("a channel has its posts, and the visitors of its posts and its profile", () => {
+  const channels = [
+    { id: "insta", name: "Instagram", posts: { 7: 3, 28: 9 } },
+    { id: "insta2", name: "Instagram", posts: { 7: 1, 28: 2 } },
+    { id: "masto", name: "Mastodon", posts: { 7: 2, 28: 5 } },
+  ]
+  const post = { title: "", at: "2027-01-05T09:00:00Z" }
+  const stats = someStats({
+    channels,
+    creditedPosts: [
+      { ...post, id: "a", channel: "Instagram", channelId: "insta" },
+      { ...post, id: "ofFormat1", channel: "Mastodon" },
+    ],
+    visitorsDaily: [
+      { date: TODAY, count: 20, posts: { a: 1, ofFormat1: 8 }, profiles: { insta: 4 } },
+    ],
+  })
+  const shown = (row: typeof stats, period: 7 | 28) =>
+    figuresFor([row], "all", TODAY, period).channels.map(({ id, posts, visitors }) => [
+      id,
+      posts,
+      visitors,
+    ])
+  expect(shown(stats, 7)).toEqual([
+    ["masto", 2, 8],
+    ["insta", 3, 5],
+    ["insta2", 1, 0],
+  ])
+  expect(shown(someStats({ channels }), 28)[0]).toEqual(["insta", 9, undefined])
+})
+
+describe("a post's visitors", () => {
+  const linked = {
+    id: "a",
+    linkTag: "k3x",
+    text: "See https://lindner.example/?np=k3x",
+    postedAt: "2027-01-05T09:00:00.000Z",
+  }
+  const counting = someStats({ firstVisitAt: "2026-06-01T00:00:00.000Z" })
+
+  test("are summed, and zero where nobody followed its link", () => {
+    const visitorsDaily = ["2027-01-06", TODAY].map((date) => ({ date, count: 5, posts: { a: 2 } }))
+    expect(postVisitors([someStats({ visitorsDaily })], aDraft(linked))).toBe(4)
+    expect(postVisitors([counting], aDraft(linked))).toBe(0)
+  })
+
+  test.each([
+    ["without a link", counting, { text: "No link" }],
+    ["where links can't be tapped", counting, { place: "instagram" }],
+    ["beyond the days kept", counting, { postedAt: "2026-11-01T09:00:00.000Z" }],
+    ["without the visitor line", someStats(), {}],
+    ["before the visitor line", someStats({ firstVisitAt: "2027-01-07T07:00:00.000Z" }), {}],
+  ] as const)("are unknown %s", (_, stats, fields) => {
+    expect(postVisitors([stats], aDraft({ ...linked, ...fields }))).toBeUndefined()
+  })
 })

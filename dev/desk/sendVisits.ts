@@ -13,11 +13,9 @@ const REFERRERS: Record<Source, string> = {
   other: "https://mail.google.com/",
 }
 
-/** An address from the range that is set aside for examples. */
+/** An address in a network of its own, from the range that is set aside for examples. */
 export function newVisitor(): string {
-  return `2001:db8::${randomBytes(6)
-    .toString("hex")
-    .replace(/.{4}(?=.)/g, "$&:")}`
+  return `2001:db8:${randomBytes(2).toString("hex")}:${randomBytes(2).toString("hex")}::1`
 }
 
 /** What the snippet on the project's website sends. */

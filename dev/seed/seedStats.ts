@@ -3,7 +3,7 @@ import { figuresFor, periodStart, WEEK } from "@domain/figures"
 import { type Stats, STATS_DAYS, type VisitorDay } from "@domain/stats"
 import { DAY_MS, dayIn, daysFrom } from "@domain/utils/days"
 import { registerSite } from "@functions/figures/sites"
-import { put, type SeedContext } from "./seedContext"
+import { channelId, put, type SeedContext } from "./seedContext"
 
 /** From Sunday on. */
 const BY_WEEKDAY = [0.7, 0.9, 1, 1.1, 1, 1.2, 1.15]
@@ -25,6 +25,11 @@ function visitorsOn(
     const visitors = Math.round((usual * (VISITORS_AFTER_POST[age] ?? 0) * text.length) / 100)
     return visitors > 0 ? [[id, visitors]] : []
   })
+  const profiles = Object.fromEntries(
+    business.channels
+      .filter(({ type, audience }) => type === "manual" && audience === "social")
+      .map((channel, at) => [channelId(business, channel), Math.floor((usual * 0.07) / 2 ** at)]),
+  )
   const sources = {
     search: Math.round(usual * 0.45),
     social: brought.reduce((sum, [, visitors]) => sum + visitors, Math.round(usual * 0.15)),
@@ -33,7 +38,7 @@ function visitorsOn(
     other: Math.round(usual * 0.03),
   }
   const count = Object.values(sources).reduce((sum, visitors) => sum + visitors)
-  return { date, count, sources, posts: Object.fromEntries(brought) }
+  return { date, count, sources, profiles, posts: Object.fromEntries(brought) }
 }
 
 /** Sample traffic that grows slowly and jumps after each post. The drafts are counted afterwards. */

@@ -54,14 +54,35 @@ test("the functions bundle needs exactly the packages that its folder declares",
   expect([...packages].sort()).toEqual(Object.keys(dependencies).sort())
 })
 
-test("every function has a cap on its instances, and binds only its own secrets", () => {
+function deployedEndpoints() {
   const script = `JSON.stringify(Object.entries(require("./${FUNCTIONS}")).map(([name, f]) => [name, f.__endpoint]))`
   const env = { ...EMULATOR_ENVIRONMENT, GCLOUD_PROJECT: PROJECT_ID }
   const printed = execFileSync(process.execPath, ["--print", script], { env, encoding: "utf8" })
-  const endpoints = Object.fromEntries(JSON.parse(printed))
+  return Object.fromEntries(JSON.parse(printed))
+}
+
+test("each lane is a function, and noteChange is deployed only with the own server", () => {
+  const endpoints = deployedEndpoints()
+  const lanes = ["runPublishingJob", "runAttendedJob", "runUnattendedJob"].map(
+    (name) => endpoints[name],
+  )
+  expect(
+    new Set(lanes.map((lane) => lane.eventTrigger.eventFilterPathPatterns.document)).size,
+  ).toBe(3)
+  expect(endpoints.runUnattendedJob.maxInstances).toBe(1)
+  expect(endpoints.noteChange.omit).toBe('params.OWN_SERVER != "on"')
+})
+
+test("every function fits into ten CPUs, and binds only its own secrets", () => {
+  const endpoints = deployedEndpoints()
 
   expect(Object.keys(endpoints)).toEqual(expect.arrayContaining(OPERATION_NAMES))
-  for (const { maxInstances } of Object.values(endpoints)) expect(maxInstances).toBeGreaterThan(0)
+  for (const { maxInstances, availableMemoryMb } of Object.values(endpoints)) {
+    expect(maxInstances).toBeGreaterThan(0)
+    expect(maxInstances).toBeLessThanOrEqual(10)
+    // More would come with a second CPU.
+    expect(availableMemoryMb).toBeLessThanOrEqual(2048)
+  }
   expect(endpoints.verifyCode.secretEnvironmentVariables).toEqual([{ key: "SERVER_SECRET" }])
   expect(endpoints.approveDraft.secretEnvironmentVariables).toEqual([])
 })

@@ -24,6 +24,14 @@ export const figuresEn = {
       repliesSent: "Replies",
       pendingApprovals: "Pending",
     },
+    allowanceReached:
+      "Counting stopped early on {{date}}: the website reached its allowance of {{allowance, number}} visitors a day.",
+    byChannel: "By channel",
+    byChannelHint:
+      "Counts the visitors who came through a post's link or the channel's profile link.",
+    posts_one: "{{count}} post",
+    posts_other: "{{count}} posts",
+    mostReactions: "Most reactions lately",
     whatWorked: "What worked",
     nothingWorked: "No post has brought visitors in this period.",
     silent: "No visitors counted yet",
@@ -58,6 +66,14 @@ export const figuresDe: typeof figuresEn = {
       repliesSent: "Antworten",
       pendingApprovals: "Offen",
     },
+    allowanceReached:
+      "Am {{date}} endete die Zählung früher: Die Website hat ihr Kontingent von {{allowance, number}} Besuchern pro Tag erreicht.",
+    byChannel: "Nach Kanal",
+    byChannelHint:
+      "Gezählt wird, wer über den Link eines Beitrags oder den Profil-Link des Kanals kam.",
+    posts_one: "{{count}} Beitrag",
+    posts_other: "{{count}} Beiträge",
+    mostReactions: "Zuletzt die meisten Reaktionen",
     whatWorked: "Was gewirkt hat",
     nothingWorked: "In diesem Zeitraum hat kein Beitrag Besucher gebracht.",
     silent: "Noch keine Besucher gezählt",

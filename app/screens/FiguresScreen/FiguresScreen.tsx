@@ -1,14 +1,16 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { PERIODS, WEEK, type Figures } from "@domain/figures"
+import { type Figures, PERIODS, WEEK } from "@domain/figures"
 import { isInScope } from "@domain/values"
 import { Link, NotLoaded, Page, Placeholder, Segments, Text } from "@/components"
 import { useFigures } from "@/hooks/useFigures"
 import { useLinks } from "@/hooks/useLinks"
 import { useProjects, useScope } from "@/hooks/useProjects"
-import { formatNumber } from "@/i18n/format"
+import { formatDate, formatNumber } from "@/i18n/format"
 import { StackFrame } from "@/navigators/frames"
+import { ByChannel } from "./ByChannel"
+import { MostReactions } from "./MostReactions"
 import { SourceBars } from "./SourceBars"
 import { VisitorsChart } from "./VisitorsChart"
 import { WhatWorked } from "./WhatWorked"
@@ -29,6 +31,16 @@ function Total({ figures: { total, change } }: { figures: Figures }): ReactNode 
   )
 }
 
+function AllowanceReached({
+  date,
+  allowance,
+}: NonNullable<Figures["allowanceReached"]>): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Text>{t("figures.allowanceReached", { date: formatDate(date, "shortDate"), allowance })}</Text>
+  )
+}
+
 function NeverReported(): ReactNode {
   const { t } = useTranslation()
   const { openSite } = useLinks()
@@ -45,12 +57,12 @@ export function FiguresScreen(): ReactNode {
   const { t } = useTranslation()
   const [period, setPeriod] = useState(WEEK)
   const { figures, loadedAt } = useFigures(period)
+  const hasVisitors = figures !== undefined && (figures.reported || figures.total > 0)
 
   return (
     <StackFrame title={t("figures.title")} loadedAt={loadedAt}>
       {!figures && <NotLoaded />}
-      {figures?.reported === false && <NeverReported />}
-      {figures?.reported && (
+      {figures && (
         <Page>
           <Segments
             label={t("figures.period")}
@@ -59,10 +71,18 @@ export function FiguresScreen(): ReactNode {
             labelOf={(count) => t("figures.days", { count })}
             onChoose={setPeriod}
           />
-          <Total figures={figures} />
-          <VisitorsChart days={figures.days} />
-          <SourceBars sources={figures.sources} />
-          <WhatWorked posts={figures.posts} />
+          {hasVisitors && (
+            <>
+              <Total figures={figures} />
+              <VisitorsChart days={figures.days} />
+              {figures.allowanceReached && <AllowanceReached {...figures.allowanceReached} />}
+              <SourceBars sources={figures.sources} />
+            </>
+          )}
+          <ByChannel figures={figures} />
+          {hasVisitors && <WhatWorked posts={figures.posts} />}
+          <MostReactions since={figures.days[0]?.date ?? ""} />
+          {!figures.reported && <NeverReported />}
         </Page>
       )}
     </StackFrame>

@@ -1,5 +1,5 @@
 import type { Response } from "express"
-import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { DocumentReference, DocumentSnapshot } from "firebase-admin/firestore"
 import type { Request } from "firebase-functions/https"
 import { isbot } from "isbot"
 import { z } from "zod"
@@ -9,8 +9,9 @@ import { idSchema } from "@domain/values"
 import { webLinkSchema } from "@domain/webAddress"
 import { type Salt, type Site, SITE_CACHE_MS, siteRef } from "@functions/figures/sites"
 import { sourceOf } from "@functions/figures/sourceOf"
+import { todaysSalt } from "@functions/figures/todaysSalt"
 import { recordVisit } from "@functions/figures/visits"
-import { watchSite } from "@functions/figures/watchSite"
+import { countIfQuiet, watchSite } from "@functions/figures/watchSite"
 import { callerAddress } from "@functions/platform/http/callerAddress"
 import type { Runtime } from "@functions/platform/runtime"
 import { timedCache } from "@functions/platform/timedCache"
@@ -40,6 +41,17 @@ export function createVisitHandler(
   const cachedSite = timedCache<DocumentSnapshot<Site>>(now, SITE_CACHE_MS)
   const cachedSalt = timedCache<Salt | undefined>(now, SITE_CACHE_MS)
 
+  const cachedFirstVisit = timedCache<symbol>(now, SITE_CACHE_MS)
+  const cachedWatch = timedCache<void>(now, SITE_CACHE_MS)
+
+  /** Only the first of this instance's recent visits can be a quiet site's. */
+  async function haveCounted(ref: DocumentReference<Site>): Promise<void> {
+    const thisVisit = Symbol()
+    const isFirst = (await cachedFirstVisit(ref.id, async () => thisVisit)) === thisVisit
+    if (isFirst && (await countIfQuiet(runtime, ref))) return
+    await cachedWatch(ref.id, () => watchSite(runtime, ref))
+  }
+
   async function receive(request: Request): Promise<number> {
     if (request.method !== "POST") return STATUS.notPost
     const body: Buffer | undefined = request.rawBody
@@ -55,18 +67,17 @@ export function createVisitHandler(
     if (!userAgent || isbot(userAgent)) return STATUS.received
     if (!site.website || !isOnWebsite(url, site.website)) return STATUS.received
 
-    const watch = (): Promise<Salt | undefined> =>
-      cachedSalt(`${key} ${dayIn(now(), site.timeZone)}`, () => watchSite(runtime, snapshot))
-    const salt = await watch()
+    const today = dayIn(now(), site.timeZone)
+    if (site.fullOn === today) return STATUS.received
+    const salt = await cachedSalt(`${key} ${today}`, () => todaysSalt(snapshot, today))
     if (!salt) return STATUS.unknownSite
-    await recordVisit(runtime, key, salt, {
+    const isVisit = await recordVisit(runtime, key, salt, {
       address: callerAddress(request),
       userAgent,
       source: sourceOf(url, referrer ?? ""),
       tag: linkTagOf(url),
     })
-    // Renews the watch if it ran out during the write; otherwise this is cached.
-    await watch()
+    if (isVisit) await haveCounted(snapshot.ref)
     return STATUS.received
   }
 

@@ -29,7 +29,7 @@ export interface Trigger {
 export const LANES: Record<Lane, Trigger> = {
   publishing: {
     document: "lanes/publishing/jobs/{jobId}",
-    secrets: ["SERVER_SECRET", "PUSH_URL"],
+    secrets: ["SERVER_SECRET"],
     // By default 80 jobs share an instance. Each may hold copies of an 8 MB picture, and running
     // out of memory would cut off the others' posts while they are being sent.
     resources: {
@@ -42,7 +42,7 @@ export const LANES: Record<Lane, Trigger> = {
   },
   attended: {
     document: "lanes/attended/jobs/{jobId}",
-    secrets: ["SERVER_SECRET", "PUSH_URL", "MODEL_KEY"],
+    secrets: ["SERVER_SECRET", "MODEL_KEY"],
     resources: {
       timeoutSeconds: JOB_TIMEOUT_SECONDS,
       memory: "2GiB",
@@ -53,7 +53,7 @@ export const LANES: Record<Lane, Trigger> = {
   },
   unattended: {
     document: "lanes/unattended/jobs/{jobId}",
-    secrets: ["SERVER_SECRET", "PUSH_URL", "MODEL_KEY", "SMTP_URL"],
+    secrets: ["SERVER_SECRET", "MODEL_KEY", "SMTP_URL", "PUSH_URL"],
     // One instance, since it counts the model's slots. Most of its requests only wait for one.
     resources: {
       timeoutSeconds: SLOT_WAIT_SECONDS + JOB_TIMEOUT_SECONDS,
@@ -73,6 +73,12 @@ export const TRIGGERS = {
     document: "users/{uid}/drafts/{draftId}",
     secrets: ["PUSH_URL"],
     handle: async (...event) => (await import("./followDraft")).followDraft(...event),
+  },
+  announceProblem: {
+    document: "users/{uid}/tasks/{taskId}",
+    secrets: ["PUSH_URL"],
+    handle: async (...event) =>
+      (await import("@functions/push/announceProblem")).announceProblem(...event),
   },
   claimDeviceToken: {
     document: "users/{uid}/devices/{deviceId}",

@@ -2,7 +2,7 @@ import type { Draft, DraftStatus } from "@domain/draft"
 import type { Project } from "@domain/project"
 import type { CreditedPost } from "@domain/stats"
 import type { Store } from "@functions/platform/store/store"
-import { isReload, type Visit } from "./visits"
+import type { Visit } from "./visits"
 
 /** Firestore's limit for `in`. */
 const TAGS_PER_QUERY = 30
@@ -15,9 +15,11 @@ const MAYBE_PUBLIC: DraftStatus[] = ["failed", "approved", "posted"]
 export interface CreditedVisit extends Visit {
   /** The post whose link brought the visitor. */
   post?: CreditedPost
+  /** The channel whose profile link did. */
+  profile?: { id: string; name: string }
 }
 
-/** Names the post behind each visit's tag. A tag that none of the project's posts has earns nothing. */
+/** Names the post or channel behind each visit's tag. Any other tag earns nothing. */
 export async function creditVisits(
   store: Store,
   uid: string,
@@ -37,14 +39,20 @@ export async function creditVisits(
     for (const draft of ranked) posts.set(draft.linkTag, asPost(draft))
   }
 
-  return Promise.all(
-    visits.map(async (visit) => {
-      const post = posts.get(visit.tag)
-      return post && !(await isReload(store, project.siteKey, visit)) ? { ...visit, post } : visit
-    }),
-  )
+  const channels = tags.every((tag) => posts.has(tag))
+    ? []
+    : await store.list(uid, "channels", { scope: project.id })
+  return visits.map((visit) => {
+    const channel = visit.tag ? channels.find(({ linkTag }) => linkTag === visit.tag) : undefined
+    return {
+      ...visit,
+      post: posts.get(visit.tag),
+      profile: channel && { id: channel.id, name: channel.name },
+    }
+  })
 }
 
-function asPost({ id, title, channel, postedAt, scheduledAt, updatedAt }: Draft): CreditedPost {
-  return { id, title, channel, at: postedAt ?? scheduledAt ?? updatedAt }
+function asPost(draft: Draft): CreditedPost {
+  const { id, title, channel, channelId, postedAt, scheduledAt, updatedAt } = draft
+  return { id, title, channel, channelId, at: postedAt ?? scheduledAt ?? updatedAt }
 }

@@ -1,36 +1,38 @@
-import { type DocumentSnapshot, FieldValue } from "firebase-admin/firestore"
-import type { Project } from "@domain/project"
+import { type DocumentReference, FieldValue } from "firebase-admin/firestore"
 import { dayIn, HOUR_MS, later, nextMidnight } from "@domain/utils/days"
 import { addActivity } from "@functions/feed/activity"
+import { deleteExpiredRows } from "@functions/feed/deleteExpiredRows"
 import type { Worker } from "@functions/platform/jobs/job"
 import type { Runtime } from "@functions/platform/runtime"
+import { readActiveAccount } from "@functions/platform/store/activeAccount"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
-import { requireRow } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
-import { addVisits } from "./addVisits"
 import { countDrafts } from "./countDrafts"
-import { creditVisits } from "./creditVisits"
+import { countVisits } from "./countVisits"
 import { type Site, siteRef } from "./sites"
-import { readNewVisits } from "./visits"
 
-/** Keeps a project's Stats current. It runs while visits arrive, and otherwise at midnight. */
+/**
+ * Keeps a project's Stats current. It runs while many visits arrive, and at midnight. As the one
+ * daily job that a paused project has too, it also removes the account's expired rows.
+ */
 export const worker: Worker = {
   async run(runtime, { uid, targetId }) {
     const { store } = runtime
     const began = runtime.now()
-    const project = await store.readIntact(uid, "projects", targetId)
-    if (!project) return undefined
-    const [site, stats] = await Promise.all([
-      siteRef(store, project.siteKey).get(),
-      store.doc(uid, "stats", project.id).get(),
+    const [account, project] = await Promise.all([
+      readActiveAccount(store, uid),
+      store.readIntact(uid, "projects", targetId),
     ])
-    if (!site.exists || !stats.exists) return undefined
+    if (!account || !project) return undefined
+    const site = await siteRef(store, project.siteKey).get()
+    if (!site.exists) return undefined
 
-    const undisturbed =
-      (await deleteOldSalt(site, dayIn(began, project.timeZone))) &&
-      (await countVisits(runtime, uid, project, site, stats))
-    if (!undisturbed) return began
+    const today = dayIn(began, project.timeZone)
+    const outcome = await countVisits(runtime, account, project, site)
+    if (outcome !== "counted") return outcome === "lostRace" ? began : undefined
     await countDrafts(runtime, uid, project.id)
+    if (site.data()?.tidiedOn !== today && !(await tidyUp(runtime, uid, site.ref, today)))
+      return began
 
     const midnight = nextMidnight(began, project.timeZone)
     const watchEnd = new Date(site.data()?.watchedUntil ?? began)
@@ -51,29 +53,19 @@ export const worker: Worker = {
   },
 }
 
-/** Without its salt, nobody can tell whose a day's hashes were. False if the site just changed. */
-async function deleteOldSalt(site: DocumentSnapshot<Site>, today: string): Promise<boolean> {
-  const salt = site.data()?.salt
-  if (!salt || salt.day >= today) return true
-  return tryConditionalWrite(
-    site.ref.update({ salt: FieldValue.delete() }, { lastUpdateTime: site.updateTime }),
-  )
-}
-
-/** Stats and the bookmark move together. False if someone else wrote Stats meanwhile. */
-async function countVisits(
+/** False if the site just changed. */
+async function tidyUp(
   runtime: Runtime,
   uid: string,
-  project: Project,
-  site: DocumentSnapshot<Site>,
-  stats: DocumentSnapshot,
+  ref: DocumentReference<Site>,
+  today: string,
 ): Promise<boolean> {
-  const { store, now } = runtime
-  const { visits, bookmark } = await readNewVisits(runtime, site.id, site.data()?.bookmark)
-  const credited = await creditVisits(store, uid, project, visits)
-  const counted = addVisits(requireRow("stats", stats), credited, dayIn(now(), project.timeZone))
-  const batch = store.db.batch()
-  batch.update(stats.ref, counted, { lastUpdateTime: stats.updateTime })
-  batch.update(site.ref, { bookmark })
-  return tryConditionalWrite(batch.commit())
+  await deleteExpiredRows(runtime, uid)
+  const site = await ref.get()
+  // Without its salt, nobody can tell whose a day's hashes were.
+  const salt = (site.data()?.salt?.day ?? today) < today ? FieldValue.delete() : undefined
+  return (
+    site.exists &&
+    tryConditionalWrite(ref.update({ salt, tidiedOn: today }, { lastUpdateTime: site.updateTime }))
+  )
 }

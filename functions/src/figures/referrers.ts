@@ -1,4 +1,5 @@
 // A name stands for its subdomains too, and `.*` for any public suffix.
+// An Android app stands here under its package name, backwards.
 
 const names = (list: string): Set<string> => new Set(list.trim().split(/\s+/))
 
@@ -14,7 +15,8 @@ export const SEARCH_ENGINES = names(`
   search.brave.com search.yahoo.* search.aol.* suche.aol.* search.seznam.cz search.naver.com
   suche.web.de suche.gmx.* search.gmx.* suche.t-online.de suche.freenet.de suche.1und1.de
   search.google.* images.google.* maps.google.* lens.google.* cse.google.*
-  googlequicksearchbox.android.google.com maps.apps.android.google.com
+  googlequicksearchbox.android.google.com maps.apps.android.google.com android.ecosia.com bing.microsoft.com
+  search.ch etools.ch suche.mail.de suche.ionos.de
 `)
 
 export const NETWORKS = names(`
@@ -23,7 +25,10 @@ export const NETWORKS = names(`
   youtube.com youtu.be youtube.android.google.com tiktok.com snapchat.com pinterest.* pin.it
   reddit.com redd.it tumblr.com quora.com gutefrage.net news.ycombinator.com nebenan.de nextdoor.*
   jodel.com meetup.com t.me telegram.org telegram.me discord.com discordapp.com slack.com
-  twitch.tv vimeo.com flickr.com vk.com linktr.ee
+  twitch.tv vimeo.com flickr.com vk.com discord.gg ig.me m.me signal.me threema.id threema.ch
+  linktr.ee lnk.bio bio.link bio.site linkin.bio beacons.ai campsite.bio taplink.cc wonderl.ink
+  zhiliaoapp.com ugc.android.ss.com blueskyweb.xyz jodelapp.com tellm.com
+  social.tchncs.de wien.rocks fedi.at tooting.ch
   mastodon.* mstdn.* joinmastodon.org tusky.keylesspalace.com elk.zone mas.to troet.cafe
   hachyderm.io fosstodon.org infosec.exchange pixelfed.* lemmy.* feddit.*
 `)
@@ -33,7 +38,8 @@ export const WEB_MAIL = names(`
   outlook.office365.com outlook.cloud.microsoft outlook.office.microsoft.com hotmail.com icloud.com
   gmx.* web.de deref-gmx.* deref-web.de deref-web-02.de deref-1und1.de deref-mail.com mail.com
   mail.de posteo.de mailbox.org protonmail.* tuta.com tutanota.com fastmail.com app.hey.com
-  list-manage.com
+  list-manage.com exchange.ionos.* exchange2019.ionos.*
+  communicator.strato.* rich-v01.bluewin.ch
 `)
 
 export const ADVERTISING = names(`
@@ -41,3 +47,11 @@ export const ADVERTISING = names(`
   adsensecustomsearchads.com amazon-adsystem.com criteo.* taboola.com outbrain.com adform.net
   adnxs.com adroll.com awin1.com
 `)
+
+/** What owners and link tools put in `utm_source`, where adding `.com` doesn't give the host. */
+export const NETWORK_NAMES = names(`
+  ig insta igstory fb meta bluesky bsky mastodon fediverse pixelfed telegram signal threema wa yt
+  li tt linktree lnkbio linkinbio nebenan twitch
+`)
+
+export const SEARCH_NAMES = names(`ecosia ddg gmb gbp googlemybusiness`)

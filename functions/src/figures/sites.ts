@@ -2,6 +2,7 @@ import { setTimeout as pause } from "node:timers/promises"
 import { type DocumentReference, FieldValue } from "firebase-admin/firestore"
 import { z } from "zod"
 import { periodStart, WEEK } from "@domain/figures"
+import { isOnWebsite } from "@domain/linkTag"
 import type { Project } from "@domain/project"
 import { SOURCES, type Stats } from "@domain/stats"
 import { dayIn, nextMidnight, SECOND_MS } from "@domain/utils/days"
@@ -36,6 +37,10 @@ const siteSchema = z.object({
   /** The figures job is going to count whatever arrives before this. */
   watchedUntil: instantSchema.optional(),
   bookmark: bookmarkSchema.optional(),
+  /** The last day on which its allowance of visitors was reached. */
+  fullOn: daySchema.optional(),
+  /** The last day on which the figures job deleted what had expired. */
+  tidiedOn: daySchema.optional(),
 })
 export type Site = z.infer<typeof siteSchema>
 
@@ -72,16 +77,29 @@ export function registerSite(
   writer.set(store.doc(uid, "stats", projectId), stats, {})
 }
 
+/** Once a project has another website, or none, it no longer counts as reporting. */
+export function noteWebsiteChange(
+  writer: Writer,
+  { store, now }: Runtime,
+  uid: string,
+  { id, website: former }: Pick<Project, "id" | "website">,
+  website: string | undefined,
+): void {
+  if (!former || (website && isOnWebsite(new URL(website), former))) return
+  const unreported = { firstVisitAt: FieldValue.delete(), websiteChangedAt: now().toISOString() }
+  writer.set(store.doc(uid, "stats", id), unreported, { merge: true })
+}
+
 /** Erases a project's key, salt, visits and Stats. Safe to repeat. */
 export async function deleteSite(
-  { store, now }: Runtime,
+  { store }: Runtime,
   uid: string,
   project: Pick<Project, "id" | "siteKey">,
 ): Promise<void> {
   const ref = siteRef(store, project.siteKey)
   const site = (await ref.get()).data()
   await Promise.all([ref.delete(), store.doc(uid, "stats", project.id).delete()])
-  // Instances that remember a busy site go on writing its visits for a moment.
-  if ((site?.watchedUntil ?? "") > now().toISOString()) await pause(SITE_CACHE_MS + SECOND_MS)
+  // Instances that remember a visited site go on writing its visits for a moment.
+  if (site?.salt) await pause(SITE_CACHE_MS + SECOND_MS)
   await store.db.recursiveDelete(ref)
 }

@@ -12,7 +12,8 @@ const REFERRERS = {
     search.yahoo.co.jp suche.web.de suche.gmx.net suche.gmx.at suche.t-online.de search.aol.co.uk
     yandex.ru m.baidu.com kagi.com www.mojeek.com www.perplexity.ai
     android-app://com.google.android.googlequicksearchbox/
-    android-app://com.google.android.googlequicksearchbox/https/www.google.com`,
+    android-app://com.google.android.googlequicksearchbox/https/www.google.com
+    android-app://com.ecosia.android/ android-app://com.duckduckgo.mobile.android/ tel.search.ch`,
   social: `
     x.com t.co mobile.twitter.com l.facebook.com lm.facebook.com m.facebook.com l.instagram.com
     l.threads.net www.linkedin.com lnkd.in www.xing.com www.youtube.com youtu.be www.tiktok.com
@@ -22,7 +23,9 @@ const REFERRERS = {
     android-app://com.linkedin.android/ android-app://org.telegram.messenger/
     android-app://com.reddit.frontpage/ android-app://com.pinterest/ android-app://m.facebook.com/
     android-app://org.joinmastodon.android/ android-app://com.google.android.youtube/
-    android-app://com.Slack/`,
+    android-app://com.Slack/ android-app://com.zhiliaoapp.musically/ android-app://xyz.blueskyweb.app/
+    android-app://com.ss.android.ugc.trill/ android-app://ch.threema.app/ lnk.bio discord.gg
+    android-app://com.tellm.android.app/ wonderl.ink wien.rocks`,
   other: `
     mail.google.com outlook.live.com outlook.office.com mail.yahoo.com de.mail.yahoo.com
     mail.aol.com mail.proton.me www.icloud.com navigator.gmx.net 3c.gmx.net deref-gmx.net
@@ -31,6 +34,8 @@ const REFERRERS = {
     owa.firma.example android-app://com.google.android.gm/ android-app://de.gmx.mobile.android.mail/
     android-app://com.microsoft.office.outlook/ googleads.g.doubleclick.net www.googleadservices.com
     tpc.googlesyndication.com syndicatedsearch.goog paid.outbrain.com trc.taboola.com
+    mailbusiness.ionos.de webmailer.hosteurope.de communicator.strato.de webmail.a1.net
+    email.bluewin.ch android-app://de.web.mobile.android.mail/ android-app://de.telekom.mail/
     about:blank http://`,
   referral: `
     dropbox.com www.netflix.com wix.com www.fedex.com reddit.co notgoogle.com mybing.com plumbing.com
@@ -39,7 +44,7 @@ const REFERRERS = {
     https://google.com@blog.example/ docs.google.com sites.google.com news.yahoo.com brave.com
     www.t-online.de www.lvz.de www.dailymail.co.uk www.royalmail.com www.meinweb.de
     search.leipzig.de www.ycombinator.com de.wikipedia.org chatgpt.com shop.lindner.example
-    http://192.0.2.1:8080/ android-app://com.example.reader/`,
+    www.ionos.de www.bluewin.ch http://192.0.2.1:8080/ android-app://com.example.reader/`,
   direct: `www.lindner.example http://lindner.example/about`,
 }
 
@@ -60,6 +65,10 @@ test.each([
   ["?utm_source=flyer", "", "other"],
   ["?utm_source=Instagram", "", "social"],
   ["?utm_source=ig&utm_medium=social", "", "social"],
+  ["?utm_source=ig", "", "social"],
+  ["?utm_source=Bluesky", "", "social"],
+  ["?utm_source=ig_web_copy_link", "", "social"],
+  ["?utm_source=ecosia", "", "search"],
   ["?fbclid=abc", "", "social"],
   ["?fbclid=abc", "https://www.lvz.de/", "referral"],
   ["?utm_source=chatgpt.com", "", "referral"],

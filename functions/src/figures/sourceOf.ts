@@ -1,11 +1,19 @@
 import { parse } from "tldts"
 import { isOnWebsite } from "@domain/linkTag"
 import type { Source } from "@domain/stats"
-import { ADVERTISING, NETWORKS, SEARCH_ENGINES, SEARCH_PORTALS, WEB_MAIL } from "./referrers"
+import {
+  ADVERTISING,
+  NETWORK_NAMES,
+  NETWORKS,
+  SEARCH_ENGINES,
+  SEARCH_NAMES,
+  SEARCH_PORTALS,
+  WEB_MAIL,
+} from "./referrers"
 
 const AD_CLICK_IDS = ["gclid", "gbraid", "wbraid", "dclid", "gad_source", "msclkid", "ttclid"]
 const AD_OR_MAIL_MEDIUM = /^(cp[acmv]|ppc|paid.*|ads?|display|banner|e[-_ ]?mail|newsletter)$/
-const MAIL_LABEL = /^((web|e)?mail\d*|owa)$/
+const MAIL_LABEL = /^((web|e)?mail(er|business)?\d*|owa)$/
 
 /** Where a visitor came from, by the page's campaign parameters and then by its referrer. */
 export function sourceOf(page: URL, referrer: string): Source {
@@ -26,10 +34,13 @@ export function sourceOf(page: URL, referrer: string): Source {
 /** Most apps send no referrer, but some name themselves in the link. */
 function sourceWithoutReferrer(query: URLSearchParams): Source {
   if (query.has("fbclid")) return "social"
-  const named = query.get("utm_source")
+  const named = query.get("utm_source")?.trim().toLowerCase()
   if (!named) return "direct"
   if (named.includes(".")) return knownSource(named) ?? "referral"
-  return knownSource(`${named}.com`) ?? "other"
+  // As in `ig_web_copy_link` or `instagram-bio`.
+  const [name = ""] = named.split(/[\s_-]/)
+  if (NETWORK_NAMES.has(name)) return "social"
+  return SEARCH_NAMES.has(name) ? "search" : (knownSource(`${name}.com`) ?? "other")
 }
 
 function knownSource(hostname: string): Source | undefined {

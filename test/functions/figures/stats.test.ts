@@ -1,10 +1,10 @@
 import { Query } from "firebase-admin/firestore"
 import { STATS_DAYS } from "@domain/stats"
-import { DAY_MS, daysFrom, HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
+import { DAY_MS, daysFrom, HOUR_MS, later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
 import { countDrafts } from "@functions/figures/countDrafts"
 import { worker } from "@functions/figures/figuresJob"
 import { type Job, jobRef } from "@functions/platform/jobs/job"
-import { aDraft, NOW, someStats } from "../../support/rows"
+import { aChannel, aDraft, aPlanItem, aTask, NOW, someStats } from "../../support/rows"
 import { WebsiteWorld } from "./website"
 
 const job: Job = { uid: "owner", kind: "figures", targetId: "bakery" }
@@ -20,18 +20,54 @@ const nextRun = async () => (await jobRef(world.store, job).get()).get("dueAt")
 const stats = () => world.store.require("owner", "stats", "bakery")
 
 describe("the figures job", () => {
-  test("sleeps until midnight, unless a visit wakes it", async () => {
+  test("sleeps until midnight, unless visits come within a minute of each other", async () => {
     expect((await stats()).firstVisitAt).toBeUndefined()
+    await world.visit()
+    expect(await stats()).toMatchObject({ firstVisitAt: NOW })
     expect(await nextRun()).toBe(MIDNIGHT)
 
-    await world.visit()
-    expect(await world.statsAfter(0)).toMatchObject({ firstVisitAt: NOW })
+    await world.visit({ visitor: 2 })
+    await world.settle()
     world.advance(40 * SECOND_MS)
-    await world.visit({ visitor: 2, instance: 1 })
+    await world.visit({ visitor: 3, instance: 1 })
     expect(await nextRun()).toBe("2027-01-07T08:01:00.000Z")
 
-    expect((await world.statsAfter(20 * SECOND_MS)).visitorsDaily).toMatchObject([{ count: 2 }])
+    expect((await world.statsAfter(20 * SECOND_MS)).visitorsDaily).toMatchObject([{ count: 3 }])
     expect(await nextRun()).toBe(MIDNIGHT)
+  })
+
+  test("deletes done tasks, plan items and feed lines after 90 days, and no post or chat", async () => {
+    for (const [id, days] of [
+      ["old", 91],
+      ["recent", 88],
+    ] as const) {
+      const at = later(NOW, -days * DAY_MS).toISOString()
+      const dueDate = at.slice(0, 10)
+      await world.put(
+        "owner",
+        "tasks",
+        aTask({ id, dueDate, done: true }),
+        aTask({ id: `${id}-open`, dueDate }),
+      )
+      await world.put("owner", "planItems", aPlanItem({ id, at }))
+      const line = { id, at, projectId: "bakery", summary: "Planned" }
+      const message = { id, sentAt: at, projectId: "bakery", role: "user", text: "Hello" }
+      await world.put("owner", "activity", line)
+      await world.put("owner", "drafts", aDraft({ id, status: "posted", postedAt: at }))
+      await world.put("owner", "messages", message)
+    }
+    await world.statsAfter(DAY_MS)
+    const left = async (name) =>
+      (await world.store.collection("owner", name).get()).docs.map(({ id }) => id)
+    expect(
+      await Promise.all(["tasks", "planItems", "activity", "drafts", "messages"].map(left)),
+    ).toEqual([
+      ["old-open", "recent", "recent-open"],
+      ["recent"],
+      ["recent"],
+      ["old", "recent"],
+      ["old", "recent"],
+    ])
   })
 
   test("has counted every visit a minute later, however they are spaced", async () => {
@@ -47,12 +83,12 @@ describe("the figures job", () => {
   })
 
   test("counts a visit whose write landed behind newer ones", async () => {
-    await world.visit()
+    for (const visitor of [1, 2]) await world.visit({ visitor })
     await world.statsAfter(30 * SECOND_MS)
     await world.site
       .collection("visits")
       .add({ at: NOW, day: "2027-01-07", source: "search", expiresAt: world.time })
-    expect((await world.statsAfter(MINUTE_MS)).visitorsDaily).toMatchObject([{ count: 2 }])
+    expect((await world.statsAfter(MINUTE_MS)).visitorsDaily).toMatchObject([{ count: 3 }])
   })
 
   test("counts nothing twice when it repeats or races", async () => {
@@ -64,8 +100,8 @@ describe("the figures job", () => {
   test("reads the new visits, not the day's", async () => {
     await Promise.all(Array.from({ length: 30 }, (_, visitor) => world.visit({ visitor })))
     await world.statsAfter(HOUR_MS)
-    await world.visit({ visitor: 99 })
     const streams = jest.spyOn(Query.prototype, "stream")
+    await world.visit({ visitor: 99 })
     expect((await world.statsAfter(0)).visitorsDaily).toMatchObject([{ count: 31 }])
     const read = await Promise.all(streams.mock.contexts.map((query) => query.get()))
     expect(read.map((found) => found.size)).toEqual([1])
@@ -127,6 +163,38 @@ describe("the draft counts", () => {
     world.time = new Date(MIDNIGHT)
     await worker.run(world.runtime, job)
     expect(await stats()).toMatchObject({ ...counts, postsPublished: 1, periodStart: "2027-01-02" })
+  })
+
+  test("give each channel's posts in both periods", async () => {
+    await world.put(
+      "owner",
+      "channels",
+      aChannel({ id: "a" }),
+      aChannel({ id: "b", name: "Forum" }),
+    )
+    const posted = (id: string, days: number, fields = {}) =>
+      aDraft({
+        id,
+        channelId: "a",
+        status: "posted",
+        postedAt: later(NOW, -days * DAY_MS).toISOString(),
+        ...fields,
+      })
+    await world.put(
+      "owner",
+      "drafts",
+      posted("1", 0),
+      posted("2", 10),
+      posted("3", 30),
+      posted("4", 0, { kind: "reply" }),
+    )
+    await count()
+    await world.put("owner", "drafts", posted("5", 0, { channelId: "b", kind: "community" }))
+    await count()
+    expect((await stats()).channels).toEqual([
+      { id: "a", name: "Mastodon", posts: { 7: 1, 28: 2 } },
+      { id: "b", name: "Forum", posts: { 7: 1, 28: 1 } },
+    ])
   })
 
   test("end right when changes and counts race", async () => {

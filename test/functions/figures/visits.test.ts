@@ -1,8 +1,9 @@
 import { setTimeout } from "node:timers/promises"
 import { DocumentReference, WriteBatch } from "firebase-admin/firestore"
+import { figuresFor } from "@domain/figures"
 import { HOUR_MS, MINUTE_MS } from "@domain/utils/days"
 import { deleteSite, SITE_CACHE_MS } from "@functions/figures/sites"
-import { aDraft, aProject, NOW } from "../../support/rows"
+import { aChannel, aDraft, aProject, NOW } from "../../support/rows"
 import { BROWSER, HOME, WebsiteWorld } from "./website"
 
 jest.mock("node:timers/promises", () => ({ setTimeout: jest.fn() }))
@@ -53,6 +54,42 @@ describe("a visitor", () => {
     expect(await counted()).toMatchObject([{ count: 1 }])
   })
 
+  test.each([
+    ["an IPv4 address", () => "198.51.100.7"],
+    ["an IPv6 /64", (at: number) => `2001:db8::${at}`],
+  ])("is one of at most 50 a day from %s", async (_, addressOf) => {
+    await Promise.all(
+      Array.from({ length: 4 }, async (__, instance) => {
+        for (let at = instance; at < 60; at += 4) {
+          const headers = {
+            "x-forwarded-for": addressOf(at),
+            "user-agent": BROWSER.replace("18_1", `18_${at}`),
+          }
+          await world.visit({ headers, instance })
+        }
+      }),
+    )
+    await world.visit()
+    expect(await counted()).toMatchObject([{ count: 51 }])
+    expect(await world.storedVisits()).toHaveLength(51)
+  })
+
+  test("is neither counted nor stored past the site's allowance, until the next day", async () => {
+    await world.store.account("owner").update({ "allowances.visitorsPerDay": 3 })
+    for (const visitor of [1, 2, 3, 4]) await world.visit({ visitor })
+    expect(await counted()).toMatchObject([{ count: 3, allowanceReached: 3 }])
+    await world.visit({ visitor: 5 })
+    expect(await world.storedVisits()).toHaveLength(4)
+
+    world.advance(24 * HOUR_MS)
+    await world.visit()
+    const figures = figuresFor([await world.statsAfter(0)], "all", "2027-01-08", 7)
+    expect(figures).toMatchObject({
+      total: 4,
+      allowanceReached: { date: "2027-01-07", allowance: 3 },
+    })
+  })
+
   test("leaves no address, browser or page behind, and the day's salt goes at midnight", async () => {
     await world.visit({ url: `${HOME}secret-page`, referrer: "https://forum.example/thread" })
     const stored = [...(await world.storedVisits()), await world.site.get()]
@@ -88,8 +125,9 @@ test.each([
   expect(reads).toHaveBeenCalledTimes([204, 404].includes(status) ? 1 : 0)
 })
 
-test("a warm instance makes one write for a visit, and no read", async () => {
+test("a busy site's visit costs one write, and no read", async () => {
   await world.visit()
+  await world.visit({ visitor: 3 })
   const commits = jest.spyOn(WriteBatch.prototype, "commit")
   const reads = jest.spyOn(DocumentReference.prototype, "get")
   await world.visit({ visitor: 2, url: `${HOME}?np=k3x9qa` })
@@ -136,6 +174,23 @@ describe("a tagged link", () => {
     ])
   })
 
+  test("of a channel's profile is credited to that channel", async () => {
+    const profile = aChannel({ id: "insta", name: "Instagram", linkTag: "bio" })
+    await world.put("owner", "channels", profile, {
+      ...profile,
+      id: "x",
+      projectId: "catering",
+      linkTag: "foreign",
+    })
+    await world.visit({ url: `${HOME}?np=bio` })
+    await world.visit({ url: `${HOME}?np=foreign`, visitor: 2 })
+    const stats = await world.statsAfter(MINUTE_MS)
+    expect(stats.visitorsDaily).toMatchObject([{ sources: { social: 1, direct: 1 } }])
+    expect(figuresFor([stats], "all", "2027-01-07", 7).channels).toMatchObject([
+      { name: "Instagram", visitors: 1 },
+    ])
+  })
+
   test("adds nothing to Stats when it is forged, another project's or not yet public", async () => {
     const foreign = { ...posted, id: "soup", projectId: "catering", linkTag: "foreign" }
     const dropped = aDraft({ id: "buns", status: "dropped", linkTag: "dropped" })
@@ -163,6 +218,21 @@ test("a changed or removed website takes effect within seconds", async () => {
   expect(await counted()).toMatchObject([{ count: 2 }])
 })
 
+test("a changed website has not reported, whatever the former one still sends", async () => {
+  const reportingSince = async () => (await world.statsAfter(MINUTE_MS)).firstVisitAt
+  await world.visit()
+  await world.save({ ...world.project, website: "https://www.lindner.example/shop" })
+  expect(await reportingSince()).toBe(NOW)
+
+  await world.visit({ visitor: 2 })
+  await world.save({ ...world.project, website: "https://brot.example/" })
+  await world.visit({ visitor: 3 })
+  expect(await reportingSince()).toBeUndefined()
+  const at = world.time.toISOString()
+  await world.visit({ visitor: 4, url: "https://brot.example/" })
+  expect(await reportingSince()).toBe(at)
+})
+
 test("forgetting a site leaves nothing, not even a visit that arrived meanwhile", async () => {
   await world.visit()
   const pause = jest.mocked(setTimeout).mockImplementationOnce(async () => {
@@ -174,6 +244,7 @@ test("forgetting a site leaves nothing, not even a visit that arrived meanwhile"
 
   world.advance(SITE_CACHE_MS)
   expect(await world.visit({ visitor: 3 })).toBe(404)
+  world.advance(24 * HOUR_MS)
   await world.settle()
   expect(await world.storedVisits()).toEqual([])
   expect((await world.store.db.listCollections()).map(({ id }) => id)).toEqual(["users"])

@@ -1,5 +1,5 @@
 import { createVisitHandler } from "@functions/entry/createVisitHandler"
-import { registerSite, siteRef } from "@functions/figures/sites"
+import { noteWebsiteChange, registerSite, siteRef } from "@functions/figures/sites"
 import { aProject } from "../../support/rows"
 import { World } from "../support/world"
 
@@ -21,6 +21,8 @@ export class WebsiteWorld extends World {
 
   async save(project: ReturnType<typeof aProject>, isNew = false) {
     const batch = this.store.db.batch()
+    const former = await this.store.read("owner", "projects", project.id)
+    if (former) noteWebsiteChange(batch, this.runtime, "owner", former, project.website)
     batch.set(this.store.doc("owner", "projects", project.id), project)
     registerSite(batch, this.runtime, "owner", project, isNew)
     await batch.commit()
@@ -34,7 +36,7 @@ export class WebsiteWorld extends World {
       {
         method: "POST",
         rawBody: Buffer.from(JSON.stringify(body)),
-        headers: { "user-agent": BROWSER, "x-forwarded-for": `2001:db8::${visitor}`, ...headers },
+        headers: { "user-agent": BROWSER, "x-forwarded-for": `2001:db8:${visitor}::1`, ...headers },
         ...request,
       },
       response as any,

@@ -10,7 +10,7 @@ const MOST_SLOTS = 16
 export function modelSlotCount(settings: Settings): number {
   const typed = settings.optional("UNATTENDED_MODEL_CALLS") ?? DEFAULT_SLOTS
   const count = z.coerce.number().int().min(1).max(MOST_SLOTS).safeParse(typed).data
-  // A throw would stop the schedule, and with it every post.
+  // A throw would stop all planning over a typing error.
   if (!count) logger.error(`UNATTENDED_MODEL_CALLS must be a whole number from 1 to ${MOST_SLOTS}`)
   return count ?? DEFAULT_SLOTS
 }

@@ -36,7 +36,7 @@ export function findFlags(draft: Draft, { project, notes }: Knowledge, now: Date
     ...findWrongDays(wordingOf(draft), relativeTo ?? day, day).map((flag) =>
       text.includes(flag.text) ? flag : asPosterFlag(flag),
     ),
-    ...findUnsupportedClaims(text, sources),
+    ...findUnsupportedClaims(text, sources, day),
     ...posterWords(draft).flatMap((words) => posterFlags(words, text, sources)),
   ]
 }

@@ -1,4 +1,3 @@
-import * as logger from "firebase-functions/logger"
 import { Refusal } from "@domain/refusal"
 import type { Translations } from "@domain/values"
 import { FaultyAnswer, ModelDown } from "@functions/platform/model/askModel"
@@ -17,8 +16,10 @@ export const CRASH: AgentFailure = { cause: "crash", why: translate((t) => t.mod
 export function agentFailureOf(error: unknown): AgentFailure {
   if (error instanceof FaultyAnswer) return FAULTY
   if (error instanceof ModelDown) {
-    logger.warn(error.message, { status: error.status })
-    return { cause: "down", why: translate((t) => t.model.down) }
+    return {
+      cause: "down",
+      why: translate((t) => (error.kind === "refused" ? t.model.refused : t.model.down)),
+    }
   }
   if (!(error instanceof Refusal)) return CRASH
   const { reason, limit = 0, setting = "" } = error.details

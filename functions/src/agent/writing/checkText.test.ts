@@ -20,7 +20,9 @@ describe("repairs", () => {
     ["Für **Kund*innen** und *alle* _anderen_", "Für Kund*innen und alle anderen"],
     ["***Ganz*** `frisch`, __wirklich__", "Ganz frisch, wirklich"],
     ["## Neu\n> Brot\n* Roggen\n* Dinkel", "Neu\nBrot\n- Roggen\n- Dinkel"],
-    ["<think>Was nur?</think>Brot", "Brot"],
+    ["Brot&#10;Dazu", "Brot\nDazu"],
+    ["Brot<p>4 Sorten", "Brot\n\n4 Sorten"],
+    ["Bro\u0308tchen", "Brötchen"],
     ["```text\nBrot\n```", "Brot"],
     ["<p>Kaffee &amp; <b>Kuchen</b></p><p>f&uuml;r dich</p>", "Kaffee & Kuchen\n\nfür dich"],
     ["„Brot ist da.“", "Brot ist da."],
@@ -39,6 +41,11 @@ describe("repairs", () => {
     "Danke @_anna_ für https://blog.example/_a_/b_c_d?x=1&copy=2",
     "„Gut“, sagt sie, „sehr gut“",
     "Unser Team 👩‍🍳",
+    "Brot 3 €*, Kuchen 4 €*\n* nur im Laden",
+    "Brot* und Kuchen**\n* vom Vortag\n** nur im Laden",
+    "> 50 Sorten\n# 1 im Viertel",
+    'Die Pizza misst 12"',
+    "Süß (und salzig): 5 µm dünn, > 3 und < 5",
   ])("leave %j as it is", (text) => {
     expect(textOf(text)).toBe(text)
   })
@@ -54,20 +61,77 @@ describe("faults", () => {
     ["Besuch uns in [Stadt]!", /placeholder/],
     ["Mehr unter {{link}}", /placeholder/],
     ["Als KI kann ich kein Brot essen.", /Write as the business/],
+    ["Fresh sourdough, baked daily in Leipzig.", /in German/],
     ["Fresh sourdough, baked daily. #Brot #Bäckerei", /in German/],
     ["Notre pain est cuit tous les matins.", /in German/],
-    ["每天早上我们都在店里烤新鲜的面包", /in German/],
+    ["每天早上我们都在店里烤新鲜的面包", /another script/],
+    ["Unser Brot ist свежий und gut.", /another script/],
+    ['Komm vorbei."}', /JSON/],
+    ['Komm vorbei."', /JSON/],
+    ["Komm vorbei. }", /JSON/],
+    ["Br\\u00f6tchen", /escapes/],
+    ["Br\ufffdtchen", /broken/],
+    ["Br\u0002tchen", /broken/],
+    ["BrÃ¶tchen", /broken/],
+    ["Brot</s>", /markup/],
+    ["Brot<｜end▁of▁sentence｜>", /markup/],
+    ["Brot<end_of_turn>", /markup/],
+    ["Brot ~~4 €~~ 3 €", /markup/],
+    ["Brot <del>4 €</del> 3 €", /markup/],
+    ["Brot 4<sup>50</sup> €", /markup/],
+    ["<span>Menü 1</span><span>9 €</span>", /markup/],
+    ["<think>Was nur?</think>Brot", /reasoning/],
+    ["[THINK]Ich schreibe über Brot", /reasoning/],
+    ["◁think▷Hm◁/think▷ Brot", /reasoning/],
+    ["Brot ist da. (12 Zeichen)", /reasoning/],
+    [
+      "[Der Inhaber möchte einen Beitrag über Brot, also schreibe ich einen. Brot ist da.",
+      /in brackets/,
+    ],
+    ["Übermorgen haben wir zu.", /"Übermorgen".*Name the weekday/],
+    ["Nächste Woche gibt es Torte.", /Name the weekday/],
   ])("%j", (written, fault) => {
     expect(check(written).fault).toMatch(fault)
   })
 
   test.each([
     "Happy Weekend!",
+    "Heute gibt es bei uns frische Crêpes mit Zimt und Zucker. Komm doch vorbei, wir freuen uns auf dich!",
+    "Pain au chocolat, Café au lait",
     "Cold Brew, Flat White, Cheesecake: alles da.",
     "Coffee to go, jetzt auch vegan",
     "Neu bei The Bread and Butter Company",
   ])("%j is not certainly in another language", (text) => {
     expect(textOf(text)).toBe(text)
+  })
+
+  test.each([
+    ["Frisches Sauerteigbrot, täglich gebacken in Leeds.", /in English/],
+    ["KOMM VORBEI, WIR FREUEN UNS", /in English/],
+    ["Try our Schwarzwälder Kirschtorte and Käsespätzle at Zum Löwen.", /^$/],
+    ["Fresh sourdough, baked daily in Leipzig.", /^$/],
+  ])("where English is wanted, %j gives %s", (text, fault) => {
+    expect(check(text, { language: "en" }).fault ?? "").toMatch(fault)
+  })
+
+  test.each([
+    ["Unser Brot ist billig.", "billig"],
+    ["Die BILLIGSTEN Brötchen", "BILLIGSTEN"],
+    ["Brot #billig", "billig"],
+    ["Kaffee to-go für dich", "to-go"],
+    ["Süsses für dich", "Süsses"],
+    ["Brot 🔥", "🔥"],
+  ])("%j breaks a rule with %j", (text, word) => {
+    const rules = { forbiddenWords: ["Billig", "to go", "süß", "🔥", "ei", " ", "(.*"] }
+    expect(check(text, rules).fault).toContain(`"${word}", which the owner forbids`)
+    expect(textOf("Ein Eis, das wir zubilligen", rules)).toBeDefined()
+  })
+
+  test("the owner's 'today' is asked for again only where the post goes out on another day", () => {
+    const on = (goesOutOn) =>
+      check("Heute gibt es Torte.", { days: { relativeTo: "2027-01-07", goesOutOn } })
+    expect(on("2027-01-07").accepted.flags).toEqual([])
+    expect(on("2027-01-08").fault).toMatch(/"Heute"/)
   })
 
   test("the length counts as on the channel, with the mention and the link, and nothing is cut", () => {
@@ -102,6 +166,14 @@ test.each([
   ["Nicht https://lindner.de.evil.com/", "Nicht https://lindner.de.evil.com/"],
 ])("only links to the owner's site get the tag: %s", (written, tagged) => {
   expect(textOf(written)).toBe(tagged)
+})
+
+test("a tagged link keeps its umlauts", () => {
+  const rules = { website: "https://xn--bckerei-mller-bfb28a.de/" }
+  expect(textOf("Mehr auf bäckerei-müller.de/brötchen", rules)).toBe(
+    "Mehr auf https://bäckerei-müller.de/brötchen?np=k3x",
+  )
+  expect(check("Mehr auf https://bäckerei-müller.de", rules).accepted.flags).toEqual([])
 })
 
 test.each([

@@ -3,6 +3,9 @@ import type { LengthRule } from "@domain/lengthRule"
 import { postLength } from "@domain/postLength"
 import type { Language } from "@domain/values"
 import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
+import { findOtherDays, findWrongDays } from "@functions/drafts/claims/relativeDays"
+import { findDebris } from "@functions/drafts/text/debris"
+import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
 import { withoutHashtags } from "@functions/drafts/text/hashtags"
 import { certainLanguage, LANGUAGE_NAMES, proseOf } from "@functions/drafts/text/language"
 import { tagLinks } from "@functions/drafts/text/links"
@@ -10,11 +13,6 @@ import { addressTo } from "@functions/drafts/text/mentions"
 import { repairText, tidySpaces } from "@functions/drafts/text/repairText"
 import { isNearDuplicate, wordsOf } from "@functions/drafts/text/words"
 import type { CheckResult } from "../run/askWithRetry"
-
-const WRAPPER = /^[{[]\s*["{]|"\w+"\s*:\s*(?:["[{]|\w+\s*[,}])|<\|\w+\|>|<\/?\w+_\w+>|\[\/?INST\]/g
-const PLACEHOLDER = /\[\p{L}[^\]\n]{2,40}\]|\{+\s?\p{L}[^}\n]{1,40}\}+|<\p{L}[\p{L} ]{2,40}>/gu
-const NOT_A_POST =
-  /\b(?:as an? (?:AI|(?:AI )?(?:language model|assistant)),? I|als (?:KI|Sprachmodell) \w+ ich|I (?:cannot|can['’]t) (?:assist|fulfill?|comply))\b/gi
 
 /** What one draft's text is held to. */
 export interface TextRules {
@@ -47,13 +45,10 @@ export interface CheckedText {
 
 function faultInWording(text: string, rules: TextRules): string | undefined {
   const prose = proseOf(text)
-  // An owner may well write "[Werbung]" themselves.
-  const adds = (pattern: RegExp): boolean =>
-    (text.match(pattern) ?? []).some((found) => !rules.trustedSources.join().includes(found))
+
   if (wordsOf(prose).length === 0) return "The text was empty."
-  if (adds(WRAPPER)) return 'The field "text" held JSON or markup. Put only the words there.'
-  if (adds(PLACEHOLDER)) return "The text held a placeholder. Leave out what you don't know."
-  if (adds(NOT_A_POST)) return "The text spoke about you. Write as the business."
+  const debris = findDebris(text, rules.trustedSources)
+  if (debris) return debris
 
   const found = certainLanguage(text.replaceAll(rules.businessName, ""))
   if (rules.language && found && found !== rules.language) {
@@ -63,6 +58,21 @@ function faultInWording(text: string, rules: TextRules): string | undefined {
     return "The text repeated an earlier post. Say something else, in other words."
   }
   return undefined
+}
+
+function faultInContent(
+  text: string,
+  { forbiddenWords = [], days }: TextRules,
+): string | undefined {
+  const [forbidden] = findForbiddenWords(text, forbiddenWords)
+  if (forbidden)
+    return `The text said ${JSON.stringify(forbidden)}, which the owner forbids. Leave it out.`
+  const wrongDays = days ? findWrongDays(text, days.relativeTo, days.goesOutOn) : []
+  const relative = findOtherDays(text)[0] ?? wrongDays[0]?.text
+  return (
+    relative &&
+    `The text said "${relative}", but may be read on another day. Name the weekday and date instead.`
+  )
 }
 
 function faultInLength(text: string, rule: LengthRule): string | undefined {
@@ -80,10 +90,17 @@ export function checkText(written: string, rules: TextRules): CheckResult<Checke
 
   const fault =
     faultInWording(repaired, rules) ??
+    faultInContent(repaired, rules) ??
     faultInLength(text, rules.lengthRule) ??
     rules.findFault?.(text)
   if (fault) return { fault }
 
   const trustedSources = [...rules.trustedSources, website ?? "", replyTo ?? ""]
-  return { accepted: { text, linkTag, flags: findUnsupportedClaims(text, trustedSources) } }
+  return {
+    accepted: {
+      text,
+      linkTag,
+      flags: findUnsupportedClaims(text, trustedSources, rules.days?.goesOutOn),
+    },
+  }
 }

@@ -1,3 +1,4 @@
+import { domainToUnicode } from "node:url"
 import { parse } from "tldts"
 import { isOnWebsite, LINK_TAG_PARAMETER } from "@domain/linkTag"
 import { LINK } from "@domain/postLength"
@@ -38,6 +39,9 @@ export function tagLinks(text: string, website: string, linkTag: string): string
   return replaceLinks(text, (link, url) => {
     if (!isOnWebsite(url, website)) return link
     url.searchParams.set(LINK_TAG_PARAMETER, linkTag)
-    return url.href
+    // `url.href` would turn umlauts into punycode and percent signs.
+    const [, path = "/"] = /^(?:https?:\/\/)?[^/?#]*(\/[^?#]*)?/i.exec(link) ?? []
+    const host = domainToUnicode(url.hostname) + (url.port && `:${url.port}`)
+    return `${url.protocol}//${host}${path}${url.search}${url.hash}`
   })
 }

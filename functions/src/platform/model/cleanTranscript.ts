@@ -1,5 +1,5 @@
-const MARKERS = /\[[^\]]*\]|[♪♫]/g
-const NOISES = /\([^)]*\)|\*[^*]*\*/g
+const MARKERS = /\[[^[\]]*\]|[♪♫]/g
+const NOISES = /\([^()]*\)|\*[^*]*\*/g
 
 /** Whisper learned from subtitled films, and hears their credits in silence. */
 const CREDITS = [

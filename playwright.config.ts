@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test"
-import { LOCAL } from "./dev/addresses"
+import { LOCAL, LOOPBACK, TEMPORARY_STACK_PORT } from "./dev/addresses"
 import { chromiumOptions } from "./scripts/chromium"
 
 export default defineConfig<{ mode: "hosted" | "self" }>({
@@ -34,8 +34,8 @@ export default defineConfig<{ mode: "hosted" | "self" }>({
     },
   ],
   webServer: {
-    command: "exec node --import tsx dev/run.ts --built",
-    url: `${LOCAL.desk}/mail`,
+    command: "exec node --import tsx dev/run.ts --built --temporary",
+    url: `http://${LOOPBACK}:${TEMPORARY_STACK_PORT}`,
     timeout: 600_000,
     reuseExistingServer: !process.env.CI,
     gracefulShutdown: { signal: "SIGTERM", timeout: 60_000 },

@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process"
+import { type ChildProcess, spawn } from "node:child_process"
 import { once } from "node:events"
 import { createInterface } from "node:readline"
 import { stripVTControlCharacters } from "node:util"
@@ -16,6 +16,7 @@ interface ChildOptions {
 }
 
 const running = new Set<() => Promise<unknown>>()
+let lastStep = (): Promise<void> => Promise.resolve()
 let leaving: Promise<void> | undefined
 
 /** Starts a program and settles when it is ready. `stopChildren` ends it. */
@@ -30,6 +31,7 @@ export function startChild(program: string, args: string[], options: ChildOption
     return ended
   }
   running.add(stop)
+  stopWhenKilled(child)
 
   return new Promise((resolve, reject) => {
     let ready = false
@@ -53,6 +55,20 @@ export function startChild(program: string, args: string[], options: ChildOption
   })
 }
 
+/** A killed runner can't stop a child, which would keep its ports. This waits for the runner's end. */
+function stopWhenKilled(child: ChildProcess): void {
+  const guard = spawn("sh", ["-c", `read line; kill ${child.pid}`], {
+    detached: true,
+    stdio: ["pipe", "ignore", "ignore"],
+  })
+  child.on("exit", () => guard.kill())
+}
+
+/** Sets what to do before leaving, while the children still run. */
+export function beforeExit(step: () => Promise<void>): void {
+  lastStep = step
+}
+
 async function stopChildren(): Promise<void> {
   const stops = [...running]
   running.clear()
@@ -61,7 +77,9 @@ async function stopChildren(): Promise<void> {
 
 /** Ends this process, after its children. */
 export function exitAfterChildren(exitCode: number): void {
-  leaving ??= stopChildren().then(() => process.exit(exitCode))
+  leaving ??= lastStep()
+    .then(stopChildren)
+    .then(() => process.exit(exitCode))
 }
 
 /** Runs a script that starts children, and leaves none behind however it ends. */

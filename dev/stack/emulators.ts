@@ -23,7 +23,9 @@ const CLI_ENVIRONMENT = {
 
 interface EmulatorOptions {
   /** Without it, only Auth and Firestore start. */
-  functions?: { entry: string; settings: Record<string, string | undefined> }
+  functions?: { entry: string; port: number; settings: Record<string, string | undefined> }
+  /** The folder of an earlier export to start from. */
+  importFrom?: string
   lanHost?: string
 }
 
@@ -49,12 +51,17 @@ async function bundleFunctions(entry: string): Promise<void> {
   await bundler.watch()
 }
 
-export async function startEmulators({ functions, lanHost }: EmulatorOptions = {}): Promise<void> {
+export async function startEmulators({
+  functions,
+  importFrom,
+  lanHost,
+}: EmulatorOptions = {}): Promise<void> {
   requirePrograms()
-  await requireFreePorts([...Object.values(EMULATOR_PORTS), FIRESTORE_SOCKET_PORT])
+  const ports = { ...EMULATOR_PORTS, ...(functions && { functions: functions.port }) }
+  await requireFreePorts([...Object.values(ports), FIRESTORE_SOCKET_PORT])
   await rm(FOLDER, { recursive: true, force: true })
 
-  const places = Object.entries(EMULATOR_PORTS).map(([name, port]) => {
+  const places = Object.entries(ports).map(([name, port]) => {
     const host = OPEN_TO_PHONES.includes(name) ? bindHost({ lanHost }) : LOOPBACK
     return [name, { host, port }]
   })
@@ -69,10 +76,15 @@ export async function startEmulators({ functions, lanHost }: EmulatorOptions = {
   if (functions) await bundleFunctions(functions.entry)
 
   const only = functions ? "auth,firestore,functions" : "auth,firestore"
-  await startChild("firebase", ["emulators:start", "--only", only, "--project", PROJECT_ID], {
-    cwd: FOLDER,
-    env: { ...CLI_ENVIRONMENT, ...functions?.settings },
-    readyOn: /All emulators ready/,
-    show: /^(⚠(?!.*(drop support|requested "node" version))|>(?!.*"severity":"DEBUG"))/,
-  })
+  const imported = importFrom ? ["--import", importFrom] : []
+  await startChild(
+    "firebase",
+    ["emulators:start", "--only", only, "--project", PROJECT_ID, ...imported],
+    {
+      cwd: FOLDER,
+      env: { ...CLI_ENVIRONMENT, ...functions?.settings },
+      readyOn: /All emulators ready/,
+      show: /^(⚠(?!.*(drop support|requested "node" version))|>(?!.*"severity":"DEBUG"))/,
+    },
+  )
 }

@@ -4,3 +4,6 @@ export const ROOT = path.join(__dirname, "../..")
 
 /** All that the dev stack writes. Git ignores it. */
 export const SCRATCH = path.join(ROOT, ".cache")
+
+/** What `npm run dev` keeps between runs. */
+export const DATA = path.join(SCRATCH, "data")

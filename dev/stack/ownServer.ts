@@ -1,12 +1,12 @@
 import { existsSync } from "node:fs"
 import { mkdir, readFile, writeFile } from "node:fs/promises"
-import { request as forward } from "node:http"
 import { createServer } from "node:https"
 import path from "node:path"
 import { generate } from "selfsigned"
 import { LOCAL, LOOPBACK, PORTS } from "../addresses"
 import { open } from "../standIns/listen"
 import { SCRATCH } from "./folders"
+import { forwardTo } from "./functionsFront"
 
 const IP_ADDRESS_NAME = 7
 
@@ -30,12 +30,9 @@ async function certificateFor(host: string): Promise<string> {
 /** Puts https in front of the emulator's `api` function, as Google's front end does. */
 export async function startOwnServer(lanHost?: string): Promise<void> {
   const pem = await certificateFor(lanHost ?? LOOPBACK)
-  const server = createServer({ key: pem, cert: pem }, (request, response) => {
-    const { url, method, headers } = request
-    const onward = forward(`${LOCAL.functions}/api${url}`, { method, headers }, (answer) => {
-      answer.pipe(response.writeHead(answer.statusCode ?? 502, answer.headers))
-    })
-    request.pipe(onward).on("error", () => response.destroy())
-  })
+  const server = createServer(
+    { key: pem, cert: pem },
+    forwardTo((route) => `${LOCAL.functions}/api${route}`),
+  )
   await open(server, "https", { port: PORTS.ownServer, lanHost })
 }

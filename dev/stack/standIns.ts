@@ -1,16 +1,16 @@
 import { randomUUID } from "node:crypto"
-import { addressesAt, LOOPBACK } from "../addresses"
-import { startMastodon, type MastodonStandIn } from "../standIns/channels/startMastodon"
+import { addressesAt, LOOPBACK, STAND_IN_PORTS } from "../addresses"
+import { type MastodonStandIn, startMastodon } from "../standIns/channels/startMastodon"
 import {
   startWebhookReceiver,
   type WebhookStandIn,
 } from "../standIns/channels/startWebhookReceiver"
-import type { Running } from "../standIns/listen"
-import { startMailbox, type Mailbox, type ReceivedMail } from "../standIns/mailbox"
-import { startModel, type StandInModel } from "../standIns/model/startModel"
-import { startPushGateway, type PushGateway } from "../standIns/pushGateway"
+import { type ForumStandIn, startForum } from "../standIns/forum"
+import { type Mailbox, type ReceivedMail, startMailbox } from "../standIns/mailbox"
+import { type StandInModel, startModel } from "../standIns/model/startModel"
+import { type PushGateway, startPushGateway } from "../standIns/pushGateway"
 import { startTranscriber, type Transcriber } from "../standIns/transcriber"
-import { startWebsites } from "../standIns/websites"
+import { startWebsites, type WebsitesStandIn } from "../standIns/websites"
 
 export interface StandIns {
   mailbox: Mailbox
@@ -19,23 +19,45 @@ export interface StandIns {
   gateway: PushGateway
   mastodon: MastodonStandIn
   webhooks: WebhookStandIn
-  websites: Running
+  websites: WebsitesStandIn
+  forum: ForumStandIn
   /** The server's settings that lead to them. */
   settings: Record<string, string | undefined>
+}
+
+/** What the stored data depends on. */
+export interface SavedStandIns {
+  serverSecret?: string
+  mastodon: ReturnType<MastodonStandIn["save"]>
+  webhooks: ReturnType<WebhookStandIn["save"]>
+}
+
+export function saveStandIns({ settings, mastodon, webhooks }: StandIns): SavedStandIns {
+  return {
+    serverSecret: settings.SERVER_SECRET,
+    mastodon: mastodon.save(),
+    webhooks: webhooks.save(),
+  }
 }
 
 export async function startStandIns(
   lanHost: string | undefined,
   onMail?: (mail: ReceivedMail) => void,
+  saved?: SavedStandIns,
 ): Promise<StandIns> {
   const standIns = {
     mailbox: await startMailbox({ onMail }),
     model: await startModel(),
     transcriber: await startTranscriber(),
     gateway: await startPushGateway(),
-    mastodon: await startMastodon({ lanHost }),
-    webhooks: await startWebhookReceiver({ lanHost }),
-    websites: await startWebsites({ lanHost }),
+    mastodon: await startMastodon({ lanHost, port: STAND_IN_PORTS.mastodon }),
+    webhooks: await startWebhookReceiver({ lanHost, port: STAND_IN_PORTS.webhooks }),
+    websites: await startWebsites({ lanHost, port: STAND_IN_PORTS.websites }),
+    forum: await startForum({ lanHost, port: STAND_IN_PORTS.forum }),
+  }
+  if (saved) {
+    standIns.mastodon.restore(saved.mastodon)
+    standIns.webhooks.restore(saved.webhooks)
   }
   // Long enough to see "Rewriting" and the typing indicator.
   standIns.model.thinkingMs = 1500
@@ -43,7 +65,7 @@ export async function startStandIns(
   const { TRANSCRIBE_URL, TRANSCRIBE_MODEL, TRANSCRIBE_KEY } = process.env
   const settings = {
     LAN_HOST: lanHost,
-    SERVER_SECRET: randomUUID(),
+    SERVER_SECRET: saved?.serverSecret ?? randomUUID(),
     SITE_URL: addressesAt(lanHost ?? LOOPBACK).site,
     SIGN_UP: "all",
     OWN_SERVER: "on",

@@ -18,6 +18,12 @@ export interface Running {
   close: () => Promise<void>
 }
 
+/** A stand-in whose contents the dev stack keeps between runs. */
+export interface Restorable<Saved> {
+  save: () => Saved
+  restore: (saved: Saved) => void
+}
+
 export function bindHost({ lanHost }: ListenOptions): string {
   return lanHost ? "0.0.0.0" : LOOPBACK
 }

@@ -17,6 +17,7 @@ interface Parts {
 
 const newStatusSchema = z.object({
   status: z.string(),
+  spoiler_text: z.string().default(""),
   visibility: z.string().optional(),
   language: z.string().optional(),
   in_reply_to_id: z.string().optional(),
@@ -117,10 +118,16 @@ function uploading({ network }: Parts): Router {
 function posting({ network, faults, sentPosts, lengthRule }: Parts): Router {
   return express.Router().post("/v1/statuses", express.json(), (request, response) => {
     const fields = newStatusSchema.safeParse(request.body).data
-    if (!fields || textProblem(fields.status, lengthRule)) {
+    if (!fields || textProblem(fields.spoiler_text + fields.status, lengthRule)) {
       return response.status(422).json({ error: "Validation failed: Text is blank or too long" })
     }
-    const { status: text, in_reply_to_id: inReplyToId, media_ids: mediaIds, ...settings } = fields
+    const {
+      status: text,
+      in_reply_to_id: inReplyToId,
+      media_ids: mediaIds,
+      spoiler_text: warning,
+      ...settings
+    } = fields
     if (inReplyToId && !network.posts.has(inReplyToId)) return notFound(response)
 
     const { handle } = caller(response)
@@ -128,7 +135,14 @@ function posting({ network, faults, sentPosts, lengthRule }: Parts): Router {
       .flatMap((id) => network.uploads.get(id) ?? [])
       .map(({ url, alt }) => ({ url, alt }))
     return faults.answerPost(handle, response, () => {
-      const post = network.addPost({ ...settings, handle, text, inReplyToId, pictures })
+      const post = network.addPost({
+        ...settings,
+        handle,
+        text,
+        inReplyToId,
+        pictures,
+        warning: warning || undefined,
+      })
       sentPosts.add(post)
       return statusEntity(post)
     })

@@ -40,6 +40,7 @@ export function statusEntity(post: StandInPost): object {
     url: post.url,
     account: accountEntity(post.account),
     content: contentOf(post.text),
+    spoiler_text: post.warning ?? "",
     visibility: post.visibility,
     language: post.language ?? null,
     created_at: post.postedAt,

@@ -23,11 +23,14 @@ export interface NewPost {
   reactions?: number
   visibility?: string
   language?: string
+  /** Its content warning. */
+  warning?: string
   inReplyToId?: string
   pictures?: ShownPost["pictures"]
 }
 
-export interface StandInPost extends ShownPost, Pick<NewPost, "language" | "inReplyToId"> {
+export interface StandInPost
+  extends ShownPost, Pick<NewPost, "language" | "warning" | "inReplyToId"> {
   /** `@handle`, which makes a post fit to be a draft's `sourcePost`. */
   author: string
   account: StandInAccount
@@ -43,13 +46,15 @@ interface Upload {
   content: Buffer
 }
 
+export type SavedNetwork = Pick<Network, "accounts" | "posts" | "uploads" | "lastId">
+
 /** The accounts and posts that the stand-in Mastodon knows. */
 export class Network {
   /** By handle. */
-  readonly accounts = new Map<string, StandInAccount>()
-  readonly posts = new Map<string, StandInPost>()
-  readonly uploads = new Map<string, Upload>()
-  private lastId = 0
+  accounts = new Map<string, StandInAccount>()
+  posts = new Map<string, StandInPost>()
+  uploads = new Map<string, Upload>()
+  lastId = 0
 
   constructor(
     readonly publicUrl: string,
@@ -98,6 +103,11 @@ export class Network {
   latest(wanted: (post: StandInPost) => boolean): StandInPost[] {
     const posts = [...this.posts.values()].filter(wanted).reverse()
     return posts.sort((a, b) => b.postedAt.localeCompare(a.postedAt))
+  }
+
+  save(): SavedNetwork {
+    const { accounts, posts, uploads, lastId } = this
+    return { accounts, posts, uploads, lastId }
   }
 
   reset(): void {

@@ -43,8 +43,8 @@ export class SentPosts {
     for (const listener of this.listeners) listener(post)
   }
 
-  reset(): void {
-    this.posts = []
+  reset(posts: ShownPost[] = []): void {
+    this.posts = posts
   }
 }
 

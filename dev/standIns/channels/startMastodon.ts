@@ -1,6 +1,6 @@
 import express from "express"
 import { MASTODON_LENGTH } from "@domain/lengthRule"
-import { listen, type ListenOptions } from "../listen"
+import { listen, type ListenOptions, type Restorable } from "../listen"
 import { Faults } from "./faults"
 import { mastodonApi } from "./mastodonApi"
 import { mastodonPages } from "./mastodonPages"
@@ -8,12 +8,19 @@ import {
   Network,
   type NewAccount,
   type NewPost,
+  type SavedNetwork,
   type StandInAccount,
   type StandInPost,
 } from "./network"
-import { type ChannelStandIn, SentPosts } from "./sentPosts"
+import { type ChannelStandIn, SentPosts, type ShownPost } from "./sentPosts"
 
-export interface MastodonStandIn extends ChannelStandIn {
+interface SavedMastodon {
+  network: SavedNetwork
+  members: StandInAccount[]
+  sent: ShownPost[]
+}
+
+export interface MastodonStandIn extends ChannelStandIn, Restorable<SavedMastodon> {
   /** An account that can be connected as a channel. */
   addAccount: (account: NewAccount) => StandInAccount
   accounts: () => StandInAccount[]
@@ -65,6 +72,16 @@ export async function startMastodon(
       if (post) network.posts.set(id, { ...post, text, editedAt: now().toISOString() })
     },
     deletePost: (id) => void network.posts.delete(id),
+    save: () => ({
+      network: network.save(),
+      members: [...members.values()],
+      sent: sentPosts.controls.sent(),
+    }),
+    restore(saved) {
+      Object.assign(network, saved.network)
+      for (const account of saved.members) members.set(account.handle, account)
+      sentPosts.reset(saved.sent)
+    },
     reset() {
       members.clear()
       for (const part of [network, faults, sentPosts]) part.reset()

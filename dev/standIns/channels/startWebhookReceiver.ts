@@ -2,7 +2,7 @@ import { createHmac, randomBytes, randomUUID } from "node:crypto"
 import express, { type Request } from "express"
 import { z } from "zod"
 import { html, page } from "../html"
-import { listen, type ListenOptions } from "../listen"
+import { listen, type ListenOptions, type Restorable } from "../listen"
 import { Faults } from "./faults"
 import { type ChannelStandIn, postCard, SentPosts, type ShownPost } from "./sentPosts"
 
@@ -16,7 +16,13 @@ export interface Hook {
   url: string
 }
 
-export interface WebhookStandIn extends ChannelStandIn {
+interface SavedWebhooks {
+  hooks: Hook[]
+  pastPosts: ShownPost[]
+  sent: ShownPost[]
+}
+
+export interface WebhookStandIn extends ChannelStandIn, Restorable<SavedWebhooks> {
   addHook: (hook: { name: string; token?: string }) => Hook
   hooks: () => Hook[]
   /** A post that was there before; it doesn't count as sent. */
@@ -91,6 +97,12 @@ export async function startWebhookReceiver(place?: ListenOptions): Promise<Webho
       const post = { id, url, name, text, postedAt: new Date(postedAt).toISOString(), pictures: [] }
       pastPosts.push(post)
       return post
+    },
+    save: () => ({ hooks: [...hooks.values()], pastPosts, sent: sentPosts.controls.sent() }),
+    restore(saved) {
+      for (const hook of saved.hooks) hooks.set(hook.name, hook)
+      pastPosts.push(...saved.pastPosts)
+      sentPosts.reset(saved.sent)
     },
     reset() {
       pastPosts.length = 0

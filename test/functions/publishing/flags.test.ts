@@ -76,7 +76,7 @@ test("what the owner types is theirs, and what they leave standing is not", asyn
   await write("Our rye loaf is £4. A cake is £9.")
   await bakery.ask("reviseDraft", {
     ...seen(),
-    text: "Our fine rye loaf is £4. A big cake is £9. A bun is £1.",
+    text: "Our fine rye loaf is £4. A big cake is £9. A bun is £1. Am 7. Februar gibt es ca. 20 Torten.",
   })
   expect(await flagged()).toEqual(["price £9"])
   await setFacts("A rye loaf costs £5.")

@@ -8,7 +8,7 @@ import { sentencesOf } from "./sources"
  */
 export function statedByEdit({ text, flags }: Draft, edited: string): string[] {
   return sentencesOf(edited)
-    .filter((sentence) => !text.includes(sentence.trim()))
+    .filter((sentence) => !text.includes(sentence))
     .map((sentence) => withoutFlagged(sentence, flags))
     .filter((sentence) => findUnsupportedClaims(sentence, [text]).length > 0)
 }
@@ -16,5 +16,5 @@ export function statedByEdit({ text, flags }: Draft, edited: string): string[] {
 function withoutFlagged(sentence: string, flags: Flag[]): string {
   return findUnsupportedClaims(sentence, [])
     .filter((claim) => flags.some(({ text }) => text === claim.text))
-    .reduce((rest, claim) => rest.replaceAll(claim.text, "…"), sentence.trim())
+    .reduce((rest, claim) => rest.replaceAll(claim.text, "…"), sentence)
 }

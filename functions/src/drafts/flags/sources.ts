@@ -3,6 +3,7 @@ import { holdsOn, type Note } from "@domain/note"
 import type { Project } from "@domain/project"
 import { dayIn } from "@domain/utils/days"
 import { disagree } from "../claims/disagree"
+import { readSource } from "../claims/readSource"
 import { nameRelativeDays } from "../claims/relativeDays"
 
 /** What is known about a business. */
@@ -11,10 +12,8 @@ export interface Knowledge {
   notes: Note[]
 }
 
-const SENTENCES = new Intl.Segmenter("en", { granularity: "sentence" })
-
 export function sentencesOf(text: string): string[] {
-  return Array.from(SENTENCES.segment(text), ({ segment }) => segment)
+  return readSource(text).map((statement) => statement.text)
 }
 
 /** A closure can be announced before it begins. A rule states nothing. */
@@ -25,8 +24,8 @@ function statesSomethingOn(note: Note, day: string): boolean {
 
 function withoutSentences(text: string, isOutdated: (sentence: string) => boolean): string {
   return sentencesOf(text)
-    .filter((sentence) => !isOutdated(sentence))
-    .join("")
+    .filter(isOutdated)
+    .reduce((rest, sentence) => rest.replace(sentence, ""), text)
 }
 
 function isOverruledBy(notes: Note[], sentence: string): boolean {

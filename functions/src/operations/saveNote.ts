@@ -1,3 +1,43 @@
+import { MOST_NOTES, type Note } from "@domain/note"
+import { Refusal } from "@domain/refusal"
+import {
+  addNotes,
+  followNotes,
+  isSameNote,
+  readProjectNotes,
+} from "@functions/agent/notes/storeNotes"
 import type { Handler } from "./handler"
 
-export const saveNote: Handler<"saveNote"> = () => Promise.reject(new Error("UNBUILT"))
+/** Adds a note, or replaces the one with `noteId`. */
+export const saveNote: Handler<"saveNote"> = async (runtime, { uid }, { noteId, ...input }) => {
+  const { store, now } = runtime
+  if (input.from && input.until && input.until < input.from) {
+    throw new Refusal("The last day is before the first", { reason: "invalid", field: "until" })
+  }
+  const note: Note = {
+    ...input,
+    id: noteId ?? store.collection(uid, "notes").doc().id,
+    words: input.kind === "rule" ? (input.words ?? []) : [],
+    updatedAt: now().toISOString(),
+  }
+
+  return store.db.runTransaction(async (transaction) => {
+    const current = await readProjectNotes(transaction, store, uid, note.projectId)
+    if (noteId) {
+      if (!current.stored.some(({ id }) => id === noteId)) {
+        throw new Refusal(`The project has no note ${noteId}`, { reason: "notFound" })
+      }
+      transaction.set(store.doc(uid, "notes", noteId), note)
+      followNotes(transaction, runtime, uid, note.projectId)
+      return { noteId }
+    }
+
+    // The same note again is a retry after a lost answer.
+    const saved =
+      current.stored.find((stored) => isSameNote(stored, note)) ??
+      addNotes(transaction, runtime, uid, current, [note])[0]
+    if (saved) return { noteId: saved.id }
+    const details = { reason: "tooLong", field: "notes", limit: MOST_NOTES } as const
+    throw new Refusal(`A project holds ${MOST_NOTES} notes`, details)
+  })
+}

@@ -80,9 +80,11 @@ export class AgentRun {
     addActivity(writer, this.runtime, this.uid, { event, project: this.project, summary })
   }
 
-  /** Shows the progress on the Strategy page. */
-  async reportProgress(step: AgentReport["step"], problem?: Translations): Promise<void> {
+  /** Shows the progress on the site. A problem stays through the retries, until the model answers. */
+  async reportProgress(step: AgentReport["step"], newProblem?: Translations): Promise<void> {
     const { agent } = this.project
+    const problem =
+      newProblem ?? (this.memory.setback && step !== "idle" ? agent.problem : undefined)
     if (agent.step === step && agent.problem?.en === problem?.en) return
     this.project = { ...this.project, agent: { ...agent, step, problem } }
     const shown = { "agent.step": step, "agent.problem": problem ?? FieldValue.delete() }

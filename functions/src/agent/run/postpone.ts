@@ -26,5 +26,6 @@ export async function postpone(run: AgentRun, { cause, why }: AgentFailure): Pro
 export async function clearAgentFailure(run: AgentRun): Promise<void> {
   if (!run.memory.setback) return
   await run.commit((batch) => run.updateMemory(batch, { setback: null }))
-  if (run.project.agent.step === "delayed") await run.reportProgress("idle")
+  const { step } = run.project.agent
+  await run.reportProgress(step === "delayed" ? "idle" : step)
 }

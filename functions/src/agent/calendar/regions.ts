@@ -1,0 +1,47 @@
+import Holidays from "date-holidays"
+import type { Project } from "@domain/project"
+
+export type Region = Pick<Project, "country" | "region">
+
+/** The library holds every country's rules, so it loads on first use. */
+export async function holidaysOf({ country, region }: Region = {}): Promise<Holidays> {
+  const { default: Calendar } = await import("date-holidays")
+  return country ? new Calendar({ country, state: region }) : new Calendar()
+}
+
+async function codesInZone(
+  codes: string[],
+  regionOf: (code: string) => Region,
+  timeZone: string,
+): Promise<string[]> {
+  const found: string[] = []
+  for (const code of codes) {
+    const zones = (await holidaysOf(regionOf(code))).getTimezones()
+    if (zones.includes(timeZone)) found.push(code)
+  }
+  return found
+}
+
+const guesses = new Map<string, Region>()
+
+/** The zone's country, and its region where only one lies in that zone. */
+export async function guessRegion(timeZone: string): Promise<Region> {
+  const known = guesses.get(timeZone)
+  if (known) return known
+
+  const all = await holidaysOf()
+  const [country] = await codesInZone(
+    Object.keys(all.getCountries()),
+    (code) => ({ country: code }),
+    timeZone,
+  )
+  if (!country) return {}
+  const regions = await codesInZone(
+    Object.keys(all.getStates(country) ?? {}),
+    (region) => ({ country, region }),
+    timeZone,
+  )
+  const guess = { country, region: regions.length === 1 ? regions[0] : undefined }
+  guesses.set(timeZone, guess)
+  return guess
+}

@@ -1,34 +1,32 @@
 import type { Draft } from "@domain/draft"
 import { recentRewriteRequests } from "@functions/drafts/rewriteRequests"
 import type { AgentRun } from "../run/AgentRun"
-import type { Signal } from "../run/memory"
-import { type Preferences, preferencesFrom } from "./preferences"
-import { mergeSignals, signalsOfDraft, signalsOfWish } from "./signals"
 
-const RECENT_DRAFTS = 100
-const RECENT_WISHES = 20
+const RECENT_DRAFTS = 60
+const RECENT_WISHES = 10
 
+/** What was written and wished lately, newest first. */
 export interface History {
-  /** Newest first, like the wishes. */
   drafts: Draft[]
   wishes: string[]
-  /** Those in memory, and those that the recent drafts and wishes add. */
-  signals: Signal[]
-  preferences: Preferences
+}
+
+export function recentDrafts({ runtime, uid, project }: AgentRun, limit: number): Promise<Draft[]> {
+  return runtime.store.find(uid, "drafts", {
+    filters: [["projectId", "==", project.id]],
+    order: ["createdAt", "desc"],
+    limit,
+  })
 }
 
 /** Reads as much after a year as after a month: what is older lives on in the remembered signals. */
-export async function readHistory({ runtime, uid, project, memory }: AgentRun): Promise<History> {
+export async function readHistory(run: AgentRun): Promise<History> {
   const [drafts, requests] = await Promise.all([
-    runtime.store.find(uid, "drafts", {
-      filters: [["projectId", "==", project.id]],
-      order: ["createdAt", "desc"],
-      limit: RECENT_DRAFTS,
-    }),
-    recentRewriteRequests(runtime.store, uid, project.id, RECENT_WISHES),
+    recentDrafts(run, RECENT_DRAFTS),
+    recentRewriteRequests(run.runtime.store, run.uid, run.project.id, RECENT_WISHES),
   ])
-  const seen = [...drafts.flatMap(signalsOfDraft), ...requests.flatMap(signalsOfWish)]
-  const signals = mergeSignals(memory.signals, seen)
-  const wishes = requests.map(({ wish }) => wish)
-  return { drafts, wishes, signals, preferences: preferencesFrom(signals, memory.endorsements) }
+  return {
+    drafts,
+    wishes: requests.map(({ wish }) => wish),
+  }
 }

@@ -1,11 +1,12 @@
-import { preferencesFrom } from "./preferences"
+import { preferencesOf } from "./preferences"
 import { mergeSignals, signalsOfWish } from "./signals"
 
 const signalsOf = (wishes) =>
   wishes.flatMap((wish, minute) =>
     signalsOfWish({ draftId: "dough", wish, createdAt: new Date(minute * 60_000).toISOString() }),
   )
-const tasteAfter = (...wishes) => preferencesFrom(mergeSignals([], signalsOf(wishes)), [])
+const tasteAfter = (...wishes) =>
+  preferencesOf({ signals: mergeSignals([], signalsOf(wishes)), endorsements: [] })
 
 test("a wish counts once, however often it is seen", () => {
   const signals = signalsOf(["shorter", "shorter"])

@@ -24,10 +24,10 @@ export interface Preferences {
   unwantedTopics: string[]
 }
 
-export function preferencesFrom(
-  signals: Signal[],
-  endorsements: Memory["endorsements"],
-): Preferences {
+export function preferencesOf({
+  signals,
+  endorsements,
+}: Pick<Memory, "signals" | "endorsements">): Preferences {
   const standing = signals.filter(
     (signal) =>
       !endorsements.some(({ subject, at }) => subject === signal.subject && at >= signal.at),

@@ -1,7 +1,8 @@
+import { type Channel, CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
+import { postVisitors } from "@domain/figures"
 import { STATS_DAYS } from "@domain/stats"
 import { clockIn, DAY_MS, later } from "@domain/utils/days"
-import { sum } from "@domain/utils/sum"
 import { catchChannelProblem } from "@functions/channels/driver/problem"
 import { openChannel } from "@functions/channels/openChannel"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
@@ -9,42 +10,74 @@ import type { AgentRun } from "../run/AgentRun"
 import type { PostResult } from "./comparePosts"
 
 const MOST_READ = 150
-const MOST_COMPARED = 40
+/** Reactions come in the first days. */
+const FRESH_DAYS = 7
 
-/** The posts that the figures still cover, newest first. */
-export async function recentPosts({ runtime, uid, project }: AgentRun): Promise<Draft[]> {
-  const since = later(runtime.now(), -STATS_DAYS * DAY_MS).toISOString()
-  const posted = await runtime.store.list(uid, "posted", { scope: project.id, limit: MOST_READ })
-  return posted
-    .filter(({ kind, postedAt = "" }) => kind !== "reply" && postedAt >= since)
-    .slice(0, MOST_COMPARED)
-}
-
-/** Asks the channel. If it can't tell, the last known count stands. */
-async function reactionsTo({ runtime, uid }: AgentRun, post: Draft): Promise<number> {
-  const { id, channelId, remoteId, reactions: known = 0 } = post
-  if (!remoteId) return known
-  const reactions = await catchChannelProblem(
-    openChannel(runtime, uid, { id: channelId }).then((client) => client.reactions(remoteId)),
-  )
-  if (typeof reactions !== "number") return known
-  if (reactions !== post.reactions)
-    await tryConditionalWrite(runtime.store.doc(uid, "drafts", id).update({ reactions }))
-  return reactions
-}
-
-export async function readResults(run: AgentRun, posts: Draft[]): Promise<PostResult[]> {
+/** The posts of the last days, newest first, each with its reactions as of now. */
+async function postsWithReactions(run: AgentRun, days: number): Promise<Draft[]> {
   const { runtime, uid, project } = run
-  const days = (await runtime.store.read(uid, "stats", project.id))?.visitorsDaily ?? []
-  return Promise.all(
-    posts.map(async (post) => {
-      const visitors = sum(days, (day) => day.posts[post.id])
-      return {
-        channelId: post.channelId,
-        topic: post.topic,
-        time: clockIn(post.postedAt ?? post.updatedAt, project.timeZone),
-        points: visitors + (await reactionsTo(run, post)),
-      }
+  const posted = await runtime.store.find(uid, "drafts", {
+    filters: [
+      ["projectId", "==", project.id],
+      ["status", "==", "posted"],
+      ["postedAt", ">=", later(runtime.now(), -days * DAY_MS).toISOString()],
+    ],
+    order: ["postedAt", "desc"],
+    limit: MOST_READ,
+  })
+  const counts = new Map<string, number>()
+  for (const channel of readableChannels(run)) {
+    const posts = posted.filter(({ channelId, remoteId }) => channelId === channel.id && remoteId)
+    if (posts.length > 0) await catchChannelProblem(countReactions(run, channel, posts, counts))
+  }
+  // Where the channel can't tell, the last known count stands.
+  return posted.map((post) => ({ ...post, reactions: counts.get(post.id) ?? post.reactions }))
+}
+
+function readableChannels({ channels }: AgentRun): Channel[] {
+  return channels.filter(
+    ({ type, state }) => CHANNEL_TYPES[type].readsMentions && state === "connected",
+  )
+}
+
+async function countReactions(
+  { runtime, uid }: AgentRun,
+  channel: Channel,
+  posts: Draft[],
+  counts: Map<string, number>,
+): Promise<void> {
+  const client = await openChannel(runtime, uid, { id: channel.id })
+  await Promise.all(
+    posts.map(async ({ id, remoteId = "", reactions: known }) => {
+      const reactions = await catchChannelProblem(client.reactions(remoteId))
+      if (typeof reactions !== "number" || reactions === known) return
+      counts.set(id, reactions)
+      await tryConditionalWrite(runtime.store.doc(uid, "drafts", id).update({ reactions }))
     }),
   )
+}
+
+/** Keeps the counts on the latest Posted cards current. */
+export async function collectReactions(run: AgentRun): Promise<void> {
+  if (readableChannels(run).length > 0) await postsWithReactions(run, FRESH_DAYS)
+}
+
+/** The results of the posts that the figures still cover, as far as they can be measured. */
+export async function readResults(run: AgentRun): Promise<PostResult[]> {
+  const { runtime, uid, project } = run
+  const [posts, stats] = await Promise.all([
+    postsWithReactions(run, STATS_DAYS),
+    runtime.store.read(uid, "stats", project.id),
+  ])
+  return posts.flatMap((post) => {
+    const { kind, reactions, channelId, topic, postedAt = post.updatedAt } = post
+    const visitors = stats && postVisitors([stats], post)
+    if (kind === "reply" || (visitors ?? reactions) === undefined) return []
+    return {
+      channelId,
+      topic,
+      time: clockIn(postedAt, project.timeZone),
+      points: (visitors ?? 0) + (reactions ?? 0),
+    }
+  })
 }

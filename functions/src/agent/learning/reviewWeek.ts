@@ -1,24 +1,29 @@
-import { shiftDay } from "@domain/utils/days"
 import type { Translations } from "@domain/values"
 import { addTask } from "@functions/feed/tasks"
 import type { Writer } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
+import { mondayOf } from "../calendar/dayNames"
 import type { AgentRun } from "../run/AgentRun"
 import type { TopicWeights } from "../run/memory"
 import { reviseProject } from "../run/reviseProject"
 import { shiftTime, weighTopics } from "./comparePosts"
 import { timeLesson, topicLesson } from "./lessons"
-import { readResults, recentPosts } from "./readResults"
+import { collectReactions, readResults } from "./readResults"
 
 const FEWEST_POSTS = 6
 
-/** Once a week, compares the posts by visitors and reactions, and shifts topics and times. */
+/**
+ * On Mondays, compares the posts by visitors and reactions, and shifts topics and times. On other
+ * days it only collects reactions.
+ */
 export async function reviewWeek(run: AgentRun): Promise<void> {
   const { memory, channels, today } = run
-  if ((memory.reviewedOn ?? "") > shiftDay(today, -7)) return
-  const posts = await recentPosts(run)
-  if (posts.length < FEWEST_POSTS) return
-  const results = await readResults(run, posts)
+  if ((memory.reviewedOn ?? "") >= mondayOf(today)) return collectReactions(run)
+  const results = await readResults(run)
+  if (results.length < FEWEST_POSTS) {
+    await run.commit((batch) => run.updateMemory(batch, { reviewedOn: today, reviewChanges: [] }))
+    return
+  }
 
   await reviseProject(run, ({ strategy, agent }, batch) => {
     if (!strategy) return {}
@@ -32,8 +37,8 @@ export async function reviewWeek(run: AgentRun): Promise<void> {
       lessons.push(timeLesson(channel.name, shift))
       return { ...rhythm, time: shift.time }
     })
-    run.updateMemory(batch, { reviewedOn: today, topicWeights })
-    reportReview(batch, run, posts.length, lessons)
+    run.updateMemory(batch, { reviewedOn: today, reviewChanges: lessons, topicWeights })
+    reportReview(batch, run, results.length, lessons)
     return { strategy: { ...strategy, rhythms }, lessons }
   })
 }
@@ -63,7 +68,7 @@ function reportReview(writer: Writer, run: AgentRun, count: number, changes: Tra
     kind: "lookOverPlan",
     subjectId: project.id,
     project,
-    title: { de: "Den angepassten Plan ansehen", en: "Look over the adjusted plan" },
+    title: translate((t) => t.learning.planTask),
     targetType: "plan",
   })
 }

@@ -14,20 +14,20 @@ export function signalsOfWish({ draftId, wish, createdAt }: RewriteRequest): Sig
   return kindsOfWish(wish).map((subject) => ({ kind: "wish", subject, source, at: createdAt }))
 }
 
-/** A draft that was dropped along with its channel has lost its topic. */
-export function isRejected(draft: Draft): draft is Draft & { topic: string } {
-  return draft.status === "dropped" && draft.topic !== undefined
+/** Whether the owner dropped it for what it says. One that went with its channel has lost its topic. */
+export function isRejected({ status, topic, dropReason }: Draft): boolean {
+  return status === "dropped" && topic !== undefined && dropReason !== "wrongTime"
 }
 
 export function signalsOfDraft(draft: Draft): Signal[] {
   const { text, agentText, updatedAt } = draft
-  // "Draft again" copies an edit into a new draft of the same plan item.
-  const source = draft.planItemId ?? draft.id
+  // A story counts once, however many channels it has and however often it is drafted again.
+  const source = draft.storyId ?? draft.planItemId ?? draft.id
   const signals: Signal[] = []
   const note = (kind: Signal["kind"], subject: string): void => {
     signals.push({ kind, subject, source, at: updatedAt })
   }
-  if (isRejected(draft)) note("droppedTopic", draft.topic)
+  if (draft.dropReason === "topic" && draft.topic) note("droppedTopic", draft.topic)
   if (agentText) {
     const kept = hashtagsIn(text)
     for (const hashtag of hashtagsIn(agentText)) {

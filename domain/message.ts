@@ -42,6 +42,10 @@ export const messageSchema = z.object({
   /** The rest are on the owner's messages only. */
   mediaUrls: z.array(z.string()).optional(),
   media: z.array(mediaSchema).optional(),
+  /** The task whose question it answers. */
+  questionId: idSchema.optional(),
+  /** It only answered what the agent had asked back. */
+  continues: z.boolean().optional(),
   answer: answerProgressSchema.optional(),
   locale: languageSchema.optional(),
   timeZone: z.string().optional(),

@@ -17,6 +17,8 @@ export const planItemSchema = z.object({
   title: z.string(),
   topic: z.string().optional(),
   reason: z.string().optional(),
+  /** The holiday or the return from a closure that its story is for, as a sentence. */
+  occasion: z.string().optional(),
   status: z.enum(["planned", "waiting", "posted"]),
   draftId: idSchema.optional(),
   /** Follows the draft, so that the plan reads no drafts. A dropped slot stays stored, unshown. */

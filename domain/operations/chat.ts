@@ -27,16 +27,22 @@ const audioTypeSchema = z
 
 export const chatOperations = {
   sendMessage: {
-    input: z.strictObject({
-      id: z.guid(),
-      projectId: idSchema,
-      text: z.string().trim().min(1).max(LONGEST_MESSAGE),
-      locale: languageSchema,
-      timeZone: timeZoneSchema,
-      pictureIds: pictureIdsSchema.optional(),
-      /** The task whose question this answers. */
-      questionId: idSchema.optional(),
-    }),
+    input: z
+      .strictObject({
+        id: z.guid(),
+        projectId: idSchema,
+        /** May be empty where there is a picture. */
+        text: z.string().trim().max(LONGEST_MESSAGE),
+        locale: languageSchema,
+        timeZone: timeZoneSchema,
+        pictureIds: pictureIdsSchema.optional(),
+        /** The task whose question this answers. */
+        questionId: idSchema.optional(),
+      })
+      .refine(({ text, pictureIds = [] }) => text !== "" || pictureIds.length > 0, {
+        path: ["text"],
+        message: "Is empty",
+      }),
     result: done,
   },
   transcribe: {

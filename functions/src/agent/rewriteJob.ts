@@ -1,82 +1,43 @@
-import { FieldValue } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
-import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
-import type { Translations } from "@domain/values"
-import { tryMoveDraft } from "@functions/drafts/moveDraft"
+import { dayIn } from "@domain/utils/days"
+import { nameRelativeDays } from "@functions/drafts/claims/relativeDays"
 import { latestRewriteRequest } from "@functions/drafts/rewriteRequests"
-import type { Job, Worker } from "@functions/platform/jobs/job"
-import type { Runtime } from "@functions/platform/runtime"
 import { translate } from "@functions/platform/texts"
-import { readHistory } from "./learning/history"
+import { awaitedTextsWorker } from "./awaitedTexts"
 import { learnFromOwner } from "./learning/learnFromOwner"
+import { signalsOfDraft, signalsOfWish } from "./learning/signals"
 import { LONGEST_REWRITTEN } from "./prompts/rewrite"
-import { agentFailureOf, CRASH, FAULTY } from "./run/agentFailure"
-import { AgentRun } from "./run/AgentRun"
-import type { CheckedText } from "./writing/checkText"
-import { rewriteText } from "./writing/rewriteText"
-
-const TIMEOUT_MS = 2 * MINUTE_MS
-const PAUSE_MS = 20 * SECOND_MS
+import { CRASH, FAULTY } from "./run/agentFailure"
+import { rewriteTexts, shortenWhereTooLong } from "./writing/rewriteTexts"
+import { channelNames } from "./writing/storyOrder"
 
 const TOO_LONG = translate((t) => t.writing.tooLongToRewrite)
 
-/** Ends every rewrite: with a new text, or with the earlier one and the reason. */
-export const worker: Worker = {
-  async run(runtime, job) {
-    const { store, now } = runtime
-    const draft = await store.readIntact(job.uid, "drafts", job.targetId)
-    if (draft?.status !== "rewriting") return undefined
-    const [run, request] = await Promise.all([
-      AgentRun.open(runtime, job.uid, draft.projectId),
-      latestRewriteRequest(store, job.uid, draft.id),
-    ])
-    if (!run || !request) return failRewrite(runtime, job, CRASH.why)
-    if (JSON.stringify(draft.text).length > LONGEST_REWRITTEN)
-      return failRewrite(runtime, job, TOO_LONG)
+/** Rewrites a draft, and the siblings that its request lists, as the owner wishes. */
+export const worker = awaitedTextsWorker(async ({ store, now }, { uid, targetId }) => {
+  const request = await latestRewriteRequest(store, uid, targetId)
+  const listed = await Promise.all(
+    [targetId, ...(request?.siblingIds ?? [])].map((id) => store.readIntact(uid, "drafts", id)),
+  )
+  const drafts = listed.filter((draft): draft is Draft => draft?.status === "rewriting")
 
-    // The new text will replace the owner's edit, so this is the last chance to learn from it.
-    const history = await readHistory(run)
-    await learnFromOwner(run, history)
+  return {
+    drafts,
+    askedAt: request?.createdAt ?? now().toISOString(),
+    summary: translate((t) => t.writing.rewritten(channelNames(drafts))),
+    async write(run, knowledge, deadline) {
+      if (!request) return CRASH.why
+      if (JSON.stringify(drafts[0]?.text).length > LONGEST_REWRITTEN) return TOO_LONG
 
-    const deadline = later(request.createdAt, TIMEOUT_MS)
-    try {
-      const written = await rewriteText(run, history.preferences, draft, { ...request, deadline })
-      return await (written
-        ? storeRewrite(run, draft, written)
-        : failRewrite(runtime, job, FAULTY.why))
-    } catch (error) {
-      const { cause, why } = agentFailureOf(error)
-      if (cause === "crash") throw error
-      if (cause !== "down" || now() >= deadline) return failRewrite(runtime, job, why)
-      return new Date(Math.min(later(now(), PAUSE_MS).getTime(), deadline.getTime()))
-    }
-  },
+      // The new text will replace the owner's edit, so this is the last chance to learn from it.
+      await learnFromOwner(run, [...drafts.flatMap(signalsOfDraft), ...signalsOfWish(request)])
 
-  giveUp: (runtime, job) => failRewrite(runtime, job, CRASH.why),
-}
-
-async function storeRewrite(run: AgentRun, { id }: Draft, written: CheckedText): Promise<void> {
-  const { runtime, uid } = run
-  await tryMoveDraft(runtime, { uid }, id, "endRewrite", ({ revision, channel }, batch) => {
-    run.logActivity(
-      batch,
-      `rewrote ${id} ${revision}`,
-      translate((t) => t.writing.rewritten(channel)),
-    )
-    return {
-      ...written,
-      revision: revision + 1,
-      agentText: FieldValue.delete(),
-      rewriteFailure: FieldValue.delete(),
-    }
-  })
-}
-
-async function failRewrite(
-  runtime: Runtime,
-  { uid, targetId }: Job,
-  why: Translations,
-): Promise<void> {
-  const rewriteFailure = translate((t, language) => `${why[language]} ${t.writing.unchanged}`)
-  await tryMoveDraft(runtime, { uid }, targetId, "endRewrite", () => ({ rewriteFailure }))
-}
+      const { timeZone, language } = run.project
+      const wish = nameRelativeDays(request.wish, dayIn(request.createdAt, timeZone), language)
+      const rewritten = await rewriteTexts(run, knowledge, drafts, wish, deadline)
+      if (!rewritten) return FAULTY.why
+      const fitted = await shortenWhereTooLong(run, knowledge, rewritten, deadline)
+      return new Map(fitted.map(({ id, text }) => [id, { writtenText: text, sources: [wish] }]))
+    },
+  }
+})

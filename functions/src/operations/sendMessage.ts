@@ -1,7 +1,10 @@
 import type { AnswerProgress } from "@domain/message"
+import { attachmentsOf } from "@domain/picture"
 import { later, MINUTE_MS } from "@domain/utils/days"
 import { ALL_PROJECTS } from "@domain/values"
 import { nextSentAt, type OwnerMessage } from "@functions/agent/chat/thread"
+import { completeTask } from "@functions/feed/tasks"
+import { markPicturesUsed, requirePictures } from "@functions/pictures/attachPictures"
 import { requestJob } from "@functions/platform/jobs/job"
 import { requireRow, rowOf } from "@functions/platform/store/store"
 import type { Handler } from "./handler"
@@ -12,7 +15,11 @@ export const ANSWER_DUE_MS = 2 * MINUTE_MS
 export const sendMessage: Handler<"sendMessage"> = async (runtime, { uid }, input) => {
   const { store, now } = runtime
   const ref = store.doc(uid, "messages", input.id)
-  const sentAt = await nextSentAt(runtime, uid, input.projectId)
+  const { pictureIds = [], ...content } = input
+  const [sentAt, pictures] = await Promise.all([
+    nextSentAt(runtime, uid, input.projectId),
+    requirePictures(store, uid, input.projectId, pictureIds),
+  ])
 
   await store.db.runTransaction(async (transaction) => {
     if (input.projectId !== ALL_PROJECTS) {
@@ -22,7 +29,8 @@ export const sendMessage: Handler<"sendMessage"> = async (runtime, { uid }, inpu
     if (stored && !mayRetry(stored.answer, now())) return
 
     const message: OwnerMessage = {
-      ...input,
+      ...content,
+      ...(pictures.length > 0 && attachmentsOf(pictures)),
       role: "user",
       cards: [],
       state: "sent",
@@ -32,8 +40,12 @@ export const sendMessage: Handler<"sendMessage"> = async (runtime, { uid }, inpu
       answer: { state: "pending", dueBy: later(now(), ANSWER_DUE_MS).toISOString() },
     }
     transaction.set(ref, message)
+    markPicturesUsed(transaction, runtime, uid, pictureIds)
     requestJob(transaction, store, { uid, kind: "answer", targetId: message.id }, now())
   })
+
+  const question = input.questionId && (await store.read(uid, "tasks", input.questionId))
+  if (question && question.question) await completeTask(runtime, uid, question.id)
   return {}
 }
 

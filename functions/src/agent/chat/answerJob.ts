@@ -2,19 +2,25 @@ import type { DocumentSnapshot } from "firebase-admin/firestore"
 import * as logger from "firebase-functions/logger"
 import type { ChatMessage } from "@domain/message"
 import type { Translations } from "@domain/values"
+import { findDebris } from "@functions/drafts/text/debris"
+import { repairText } from "@functions/drafts/text/repairText"
 import { stableId } from "@functions/platform/hashing"
 import type { Worker } from "@functions/platform/jobs/job"
-import { askModel } from "@functions/platform/model/askModel"
+import { askModel, FaultyAnswer } from "@functions/platform/model/askModel"
 import type { Runtime } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { rowOf } from "@functions/platform/store/store"
+import { TEXTS } from "@functions/platform/texts"
 import { agentFailureOf, CRASH } from "../run/agentFailure"
-import { answerWithNews, type Reply } from "./answerWithNews"
 import { chosenCards } from "./cards"
+import { carryOut } from "./carryOut"
 import { chatPrompt } from "./chatPrompt"
 import { readChatContext } from "./readChatContext"
 import { nextSentAt, type OwnerMessage } from "./thread"
+import { understandAnswer } from "./understandAnswer"
 import { writeBriefing } from "./writeBriefing"
+
+type Reply = Pick<ChatMessage, "text" | "cards" | "noted" | "continues">
 
 /** Answers one message. The owner is waiting, so a failure is shown at once, not waited out. */
 export const worker: Worker = {
@@ -46,10 +52,35 @@ async function composeReply(runtime: Runtime, uid: string, message: OwnerMessage
   const context = await readChatContext(runtime, uid, message)
   const { question, briefing } = chatPrompt(writeBriefing(context, message), message)
   const answer = await askModel(runtime, uid, question)
-  if (answer.newsText) return answerWithNews(runtime, uid, message, context, answer)
+  if (findDebris(repairText(answer.text), [question.prompt]))
+    throw new FaultyAnswer("The chat answer held debris")
+
+  const understood = understandAnswer(answer, message, context)
+  const { cards, noted, problems } = await carryOut(
+    runtime,
+    uid,
+    message,
+    understood,
+    context.question,
+  )
+  // Where nothing came of it, the model's words would promise what isn't there.
+  const isEmptyPromise =
+    problems.length > 0 && cards.length === 0 && (noted.length === 0 || answer.stories.length > 0)
+  const { paused, noDraft } = TEXTS[message.locale].chat
+  const { project } = understood
+  const remarks =
+    project && !project.active && !problems.includes(noDraft.paused)
+      ? [...problems, paused(project.name)]
+      : problems
+
   return {
-    text: answer.text,
-    cards: chosenCards(answer.cards, briefing, context, message.locale),
+    text: [...(isEmptyPromise ? [] : [answer.text]), ...new Set(remarks)].join("\n\n"),
+    cards:
+      cards.length > 0 || isEmptyPromise
+        ? cards
+        : chosenCards(answer.cards, briefing, context, message.locale),
+    noted: noted.length > 0 ? noted : undefined,
+    continues: answer.continues || undefined,
   }
 }
 
@@ -58,7 +89,7 @@ async function storeAnswer(
   runtime: Runtime,
   uid: string,
   { id, projectId }: OwnerMessage,
-  reply: Reply,
+  { continues, ...reply }: Reply,
 ): Promise<void> {
   const { store } = runtime
   const answer: ChatMessage = {
@@ -71,7 +102,7 @@ async function storeAnswer(
   }
   const batch = store.db.batch()
   batch.create(store.doc(uid, "messages", answer.id), answer)
-  batch.update(store.doc(uid, "messages", id), { "answer.state": "given" })
+  batch.update(store.doc(uid, "messages", id), { "answer.state": "given", continues })
   await tryConditionalWrite(batch.commit())
 }
 

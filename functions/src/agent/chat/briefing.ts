@@ -22,7 +22,15 @@ export interface Briefing {
   }
   visitors?: { today: number; yesterday: number; last28Days: number }
   openTasks: { count: number; minutes: number }
-  projects: { id: string; name: string; language: Language; paused?: true }[]
+  projects: { id: string; name: string; language: Language; channels: string[]; paused?: true }[]
+  /** The question of the week, where the message answers it. */
+  yourQuestion?: string
+  /** How many the message brings. */
+  photos?: number
+  /** With several projects, each of these three begins with its project's id. */
+  ownerRules: string[]
+  notes: string[]
+  facts: string[]
   strategies: {
     project: string
     about: string
@@ -57,11 +65,14 @@ export interface Briefing {
   earlierMessages: { from: "owner" | "you"; text: string; cards?: string[] }[]
 }
 
-/** How the room is shared out when not everything fits. */
+/** How the room is shared out when not everything fits. The first two are cut last. */
 const SHARES = {
-  projects: 12,
+  ownerRules: 1e6,
+  projects: 1e6,
   waiting: 6,
   earlierMessages: 4,
+  notes: 4,
+  facts: 4,
   plan: 3,
   strategies: 2,
   tasks: 2,
@@ -71,11 +82,14 @@ type ListName = keyof typeof SHARES
 
 /** Drops whole entries, each from the list furthest over its share, until the JSON fits. */
 export function shortenBriefing(briefing: Briefing, longest: number): Briefing {
-  if (JSON.stringify(briefing).length <= longest) return briefing
-  const load = (name: ListName): number => JSON.stringify(briefing[name]).length / SHARES[name]
-  const [fullest] = (Object.keys(SHARES) as ListName[])
-    .filter((name) => briefing[name].length > 0)
-    .sort((a, b) => load(b) - load(a))
-  if (!fullest) return briefing
-  return shortenBriefing({ ...briefing, [fullest]: briefing[fullest].slice(0, -1) }, longest)
+  const shortened = { ...briefing }
+  const load = (name: ListName): number => JSON.stringify(shortened[name]).length / SHARES[name]
+  while (JSON.stringify(shortened).length > longest) {
+    const [fullest] = (Object.keys(SHARES) as ListName[])
+      .filter((name) => shortened[name].length > 0)
+      .sort((a, b) => load(b) - load(a))
+    if (!fullest) break
+    Object.assign(shortened, { [fullest]: shortened[fullest].slice(0, -1) })
+  }
+  return shortened
 }

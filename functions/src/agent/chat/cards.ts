@@ -1,5 +1,6 @@
 import type { Draft } from "@domain/draft"
-import { type Card, FIGURE_NAMES } from "@domain/message"
+import { type Card, FIGURE_NAMES, type FigureName } from "@domain/message"
+import { groupByStory } from "@domain/story"
 import type { Language } from "@domain/values"
 import { TEXTS } from "@functions/platform/texts"
 import type { Briefing } from "./briefing"
@@ -7,6 +8,11 @@ import type { ChatContext } from "./readChatContext"
 
 export const MOST_CARDS = 5
 
+export function figureCard(name: FigureName, locale: Language): Card {
+  return { type: "figure", refId: name, title: TEXTS[locale].chat.figure[name], actions: ["open"] }
+}
+
+/** It stands for the draft's whole story. */
 export function draftCard({ id, title, channel }: Draft): Card {
   return {
     type: "draft",
@@ -27,23 +33,20 @@ export function chosenCards(
 
   function cardFor(id: string): Card | undefined {
     const figure = FIGURE_NAMES.find((name) => name === id && briefing.week[name] !== null)
-    if (figure) {
-      return {
-        type: "figure",
-        refId: figure,
-        title: TEXTS[locale].chat.figure[figure],
-        actions: ["open"],
-      }
-    }
+    if (figure) return figureCard(figure, locale)
     if (!offered.has(id)) return undefined
     const task = context.tasks.get(id)
     if (task) {
       const title = task.translations?.[locale] ?? task.title
       return { type: "task", refId: task.id, title, actions: ["done", "open"] }
     }
-    const draft = context.waiting.get(id)
+    const draft = context.waiting.get(id)?.[0]
     return draft && draftCard(draft)
   }
 
   return [...new Set(ids)].flatMap((id) => cardFor(id) ?? []).slice(0, MOST_CARDS)
+}
+
+export function storyCards(drafts: Draft[]): Card[] {
+  return groupByStory(drafts).flatMap((story) => story.slice(0, 1).map(draftCard))
 }

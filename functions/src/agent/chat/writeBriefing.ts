@@ -2,20 +2,27 @@ import { isUndecided } from "@domain/draftStates"
 import { figuresFor, WEEK } from "@domain/figures"
 import type { Card } from "@domain/message"
 import type { Stats } from "@domain/stats"
+import { groupByStory } from "@domain/story"
 import { minutesLeft } from "@domain/todaysTasks"
 import { clockIn, dayIn, daysFrom, shiftDay } from "@domain/utils/days"
 import { clip } from "@functions/platform/text"
+import { namedDay } from "../calendar/dayNames"
+import { factsOn, notesFor } from "../writing/knowledge"
+import { channelNames } from "../writing/storyOrder"
 import type { Briefing } from "./briefing"
 import type { ChatContext } from "./readChatContext"
 import type { OwnerMessage } from "./thread"
 
 const LONGEST = { name: 80, remark: 180, post: 240, message: 600 }
 
-const weekdays = new Intl.DateTimeFormat("en", { weekday: "long", timeZone: "UTC" })
-
 /** Describes the owner's data for the model, in the message's language and time zone. */
 export function writeBriefing(context: ChatContext, message: OwnerMessage): Briefing {
-  const { now, projects, waiting, tasks } = context
+  const { now, projects, tasks } = context
+  const waiting = new Map(
+    [...context.waiting].flatMap(([id, story]) =>
+      oneRow(story).map((draft) => [id, draft] as const),
+    ),
+  )
   const { locale, timeZone } = message
   const today = dayIn(now, timeZone)
   const when = (instant: Date | string): string =>
@@ -33,12 +40,18 @@ export function writeBriefing(context: ChatContext, message: OwnerMessage): Brie
       count: tasks.size,
       minutes: minutesLeft([...tasks.values()]),
     },
-    projects: [...projects].map(([id, { name, language, active }]) => ({
+    projects: [...projects].map(([id, project]) => ({
       id,
-      name,
-      language,
-      paused: !active || undefined,
+      name: project.name,
+      language: project.language,
+      channels: context.channels
+        .filter(({ projectId }) => projectId === project.id)
+        .map(({ name }) => name),
+      paused: !project.active || undefined,
     })),
+    yourQuestion: context.question?.question?.[locale],
+    photos: message.media?.length,
+    ...describeKnowledge(context, message.text, today),
     strategies: [...projects].map(([project, { description, strategy, agent }]) => ({
       project,
       about: clip(description, LONGEST.remark),
@@ -68,7 +81,13 @@ export function writeBriefing(context: ChatContext, message: OwnerMessage): Brie
       title: clip(task.translations?.[locale] ?? task.title, LONGEST.name),
       minutes: task.minutes,
     })),
-    plan: context.plan
+    plan: groupByStory(
+      context.plan.filter(
+        ({ draftStatus, status }) =>
+          !isUndecided(draftStatus ?? status) && draftStatus !== "dropped",
+      ),
+    )
+      .flatMap(oneRow)
       .map((item) => ({
         project: projectOf(item),
         due: when(item.at),
@@ -76,8 +95,7 @@ export function writeBriefing(context: ChatContext, message: OwnerMessage): Brie
         title: clip(item.title, LONGEST.name),
         status: item.draftStatus ?? item.status,
         reason: remark(item.reason),
-      }))
-      .filter(({ status }) => !isUndecided(status) && status !== "dropped"),
+      })),
     recentWork: context.activity.map(({ translations, summary }) =>
       clip(translations?.[locale] ?? summary, LONGEST.remark),
     ),
@@ -94,12 +112,18 @@ function describeFigures(
   scope: string,
   today: string,
 ): Pick<Briefing, "week" | "visitors"> {
-  const { reported, total, change, days, sources, posts, ...counts } = figuresFor(
-    stats,
-    scope,
-    today,
-    WEEK,
-  )
+  const {
+    reported,
+    total,
+    change,
+    days,
+    sources,
+    posts,
+    postsPublished,
+    repliesSent,
+    pendingApprovals,
+  } = figuresFor(stats, scope, today, WEEK)
+  const counts = { postsPublished, repliesSent, pendingApprovals }
   if (!reported) return { week: { visitors: null, ...counts } }
   const [best] = posts
   return {
@@ -118,8 +142,41 @@ function describeFigures(
   }
 }
 
-function namedDay(day: string): string {
-  return `${weekdays.format(new Date(day))} ${day}`
+/** The notes that hold or are still to come, and the facts that fit the message. */
+function describeKnowledge(
+  { projects, notes }: ChatContext,
+  subject: string,
+  today: string,
+): Pick<Briefing, "ownerRules" | "notes" | "facts"> {
+  const known = [...projects].map(([id, project]) => {
+    const own = notes.filter(
+      ({ projectId, until = today }) => projectId === project.id && until >= today,
+    )
+    return {
+      id,
+      ...notesFor(project, own, subject),
+      facts: factsOn({ project, notes: own }, today, subject),
+    }
+  })
+  // In turns, so that shortening the lists takes from every project alike.
+  const listed = (part: "rules" | "others" | "facts"): string[] =>
+    known
+      .flatMap((project) =>
+        project[part].map((text, rank) => ({
+          rank,
+          line: projects.size > 1 ? `${project.id}: ${text}` : text,
+        })),
+      )
+      .sort((a, b) => a.rank - b.rank)
+      .map(({ line }) => line)
+  return { ownerRules: listed("rules"), notes: listed("others"), facts: listed("facts") }
+}
+
+/** One row for each story, which names all its channels. */
+function oneRow<Row extends { channel: string }>(story: Row[]): Row[] {
+  return story
+    .slice(0, 1)
+    .map((row) => ({ ...row, channel: clip(channelNames(story), LONGEST.name) }))
 }
 
 function remark(text: string | undefined): string | undefined {

@@ -1,60 +1,86 @@
-import type { Channel } from "@domain/channel"
+import { FieldValue, type WriteBatch } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
 import type { PlanItem } from "@domain/planItem"
+import { groupByStory } from "@domain/story"
+import { rowOf } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
-import type { History } from "../learning/history"
+import { type History, readHistory } from "../learning/history"
 import type { AgentRun } from "../run/AgentRun"
-import { storeDraft } from "../writing/storeDraft"
-import { writePost } from "../writing/writePost"
-import { lacksDraft, readPlan } from "./readPlan"
+import { draftStory } from "../writing/draftStory"
+import type { Knowledge } from "../writing/knowledge"
+import { orderForItems, type StoryOrder } from "../writing/storyOrder"
+import { lacksDraft, readPlan, readStoryItems } from "./readPlan"
 import { DRAFTED_DAYS } from "./slots"
 import { hasTooManyWaiting } from "./workload"
 
-/** Writes the drafts of the next three days, the soonest first. */
-export async function draftDueItems(run: AgentRun, history: History): Promise<void> {
-  const drafts = [...history.drafts]
-  for (const item of await readPlan(run, 0, DRAFTED_DAYS)) {
-    const channel = run.channels.find(({ id }) => id === item.channelId)
-    if (!channel || !lacksDraft(item) || item.unwrittenOn === run.today) continue
-    if (!(await run.isStillActive()) || (await hasTooManyWaiting(run))) return
+/** Writes the stories of the next three days, the soonest first. */
+export async function draftDueItems(run: AgentRun, knowledge: Knowledge): Promise<void> {
+  const isDue = (item: PlanItem): boolean => lacksDraft(item) && item.unwrittenOn !== run.today
+  let history: History | undefined
 
+  for (const [item] of groupByStory((await readPlan(run, 0, DRAFTED_DAYS)).filter(isDue))) {
+    if (!item || !(await run.isStillActive()) || (await hasTooManyWaiting(run))) return
     await run.reportProgress("writingDrafts")
-    const draft = await draftItem(run, { ...history, drafts }, item, channel)
-    if (draft) drafts.unshift(draft)
+    history ??= await readHistory(run)
+    history.drafts.unshift(...(await draftPlannedStory(run, knowledge, item, history)))
   }
 }
 
-async function draftItem(
+/** A channel that joins a written story takes its text and pictures, with no model call. */
+async function writtenPart({ runtime, uid }: AgentRun, id: string): Promise<Partial<StoryOrder>> {
+  const story = await runtime.store.list(uid, "story", { id })
+  const draft = story.find(({ status, writing }) => status !== "dropped" && !writing)
+  if (!draft) return {}
+  const { text, mediaUrls, media } = draft
+  return { proposed: { text, poster: "" }, attachments: { mediaUrls, media } }
+}
+
+/** Drafts all of this item's story that is still to be written. */
+export async function draftPlannedStory(
   run: AgentRun,
-  history: History,
+  knowledge: Knowledge,
   item: PlanItem,
-  channel: Channel,
-): Promise<Draft | undefined> {
-  const { id, title, topic, reason, at } = item
-  const itemRef = run.runtime.store.doc(run.uid, "planItems", id)
-  const written = await writePost(run, history, item, channel)
-  if (written) {
-    const content = {
-      ...written,
-      id,
-      planItemId: id,
-      channel,
-      title,
-      topic,
-      reason,
-      scheduledAt: at,
-    }
-    return storeDraft(run, content, (batch) =>
-      batch.update(itemRef, { draftId: id, status: "waiting", draftStatus: "waiting" }),
-    )
+  history: History,
+  wishes: Partial<StoryOrder> = {},
+): Promise<Draft[]> {
+  const {
+    runtime: { store },
+    uid,
+  } = run
+  const story = await readStoryItems(store, uid, item)
+  const stored = await Promise.all(
+    story.filter(lacksDraft).map(({ id }) => store.doc(uid, "planItems", id).get()),
+  )
+  const order = orderForItems(
+    stored.flatMap((one) => rowOf("planItems", one) ?? []).filter(lacksDraft),
+    run.channels,
+  )
+  if (!order) return []
+
+  // Fails the batch if the owner has skipped the story meanwhile.
+  const updateItems = (batch: WriteBatch, unwrittenOn: string | FieldValue): void => {
+    for (const { ref, updateTime } of stored)
+      batch.update(ref, { unwrittenOn }, { lastUpdateTime: updateTime })
   }
-  await run.commit((batch) => {
-    batch.update(itemRef, { unwrittenOn: run.today })
-    run.logActivity(
-      batch,
-      `unwritten ${id}`,
-      translate((t) => t.writing.failed(title)),
-    )
-  })
-  return undefined
+  const written = story.some(({ draftId }) => draftId) ? await writtenPart(run, order.id) : {}
+  const drafts = await draftStory(
+    run,
+    knowledge,
+    { ...order, ...written, ...wishes },
+    {
+      history,
+      alongWith: (batch) => updateItems(batch, FieldValue.delete()),
+    },
+  )
+  if (drafts === "unwritten") {
+    await run.commit((batch) => {
+      updateItems(batch, run.today)
+      run.logActivity(
+        batch,
+        `unwritten ${order.id}`,
+        translate((t) => t.writing.failed(order.title)),
+      )
+    })
+  }
+  return Array.isArray(drafts) ? drafts : []
 }

@@ -1,64 +1,72 @@
+import { audienceSchema } from "@domain/channel"
 import type { PlanItem } from "@domain/planItem"
 import type { Language } from "@domain/values"
-import { repairText } from "@functions/drafts/text/repairText"
-import { LONGEST_REASON, LONGEST_TITLE, sameWords } from "@functions/drafts/text/words"
-import { clip } from "@functions/platform/text"
 import { TEXTS } from "@functions/platform/texts"
-import { type IdeasAnswer, type IdeasBrief, ideasQuestion } from "../prompts/ideas"
+import { seasonOn } from "../calendar/seasons"
+import { ideasQuestion } from "../prompts/ideas"
 import type { AgentRun } from "../run/AgentRun"
-import { askWithRetry, type CheckResult } from "../run/askWithRetry"
+import { askWithRetry } from "../run/askWithRetry"
 import type { Idea } from "../run/memory"
-import type { Slot } from "./slots"
-import { nextTopics } from "./topics"
+import { breaksRule, type Knowledge, voiceOn } from "../writing/knowledge"
+import { checkIdeas } from "./checkIdeas"
+import { readPlan } from "./readPlan"
+import { PLANNED_DAYS } from "./slots"
+import { nextTopics, topicsInOrder } from "./topics"
 
 const IDEAS_PER_CALL = 12
+/** No title comes back within this many days. */
+const REMEMBERED_DAYS = 42
 
-type Wanted = Pick<IdeasBrief, "place" | "topics" | "usedTitles">
-
-function checkIdeas(
-  answer: IdeasAnswer,
-  { place, topics, usedTitles }: Wanted,
-): CheckResult<Idea[]> {
-  const ideas: Idea[] = []
-  for (const [at, given] of answer.ideas.slice(0, topics.length).entries()) {
-    // Small models reword the topic, but keep to the order.
-    const topic = topics.find((asked) => sameWords(asked, given.topic)) ?? topics[at]
-    const title = clip(repairText(given.title), LONGEST_TITLE)
-    const reason = clip(repairText(given.reason), LONGEST_REASON)
-    const taken = [...usedTitles, ...ideas.map((idea) => idea.title)]
-    if (!topic || !title || !reason || taken.some((other) => sameWords(other, title))) continue
-    ideas.push({ audience: place, topic, title, reason })
-  }
-  if (ideas.length > 0) return { accepted: ideas }
-  return { fault: "It held no new idea with a title and a reason." }
+/** The ideas that suit that day's season and rules. */
+export function usableIdeas(ideas: Idea[], knowledge: Knowledge, day: string): Idea[] {
+  const current = seasonOn(day, knowledge.project.country)
+  return ideas.filter(
+    ({ season = current, title }) => season === current && !breaksRule(knowledge, day, title),
+  )
 }
 
-/** Asks for a dozen more ideas wherever the remembered ones won't fill the slots. */
+/** Asks for a dozen more ideas wherever the remembered ones won't do for the new stories. */
 export async function refillIdeas(
   run: AgentRun,
-  slots: Slot[],
+  knowledge: Knowledge,
+  stories: PlanItem[],
   topics: string[],
-  items: PlanItem[],
 ): Promise<void> {
-  for (const place of new Set(slots.map(({ channel }) => channel.audience))) {
-    const { project, memory } = run
-    const kept = memory.ideas.filter(({ topic }) => topics.includes(topic))
-    const inStock = kept.filter(({ audience }) => audience === place)
-    const needed = slots.filter(({ channel }) => channel.audience === place).length
-    // One to spare, since a slot can't take its neighbour's topic.
-    if (inStock.length > needed) continue
+  for (const place of audienceSchema.options) {
+    const { project, channels, memory } = run
+    const needed = stories.filter(({ channelId }) =>
+      channels.some(({ id, audience }) => id === channelId && audience === place),
+    )
+    // Such a story has no idea, and is planned under its topic's name.
+    const day = needed.find(({ title, topic }) => title === topic)?.date
+    if (!day || topics.length === 0) continue
 
-    const used = [...items, ...inStock].flatMap(({ topic }) => topic ?? [])
-    const wanted = {
+    const kept = [
+      ...new Set(
+        [run.today, day].flatMap((usedOn) => usableIdeas(memory.ideas, knowledge, usedOn)),
+      ),
+    ].filter(({ topic }) => topics.includes(topic))
+    const items = await readPlan(run, -REMEMBERED_DAYS, PLANNED_DAYS)
+    const inStock = usableIdeas(kept, knowledge, day).filter(({ audience }) => audience === place)
+    const used = [...topicsInOrder(items), ...inStock.map(({ topic }) => topic)]
+    // Ideas are kept for weeks, so none may rest on a note that ends.
+    const lasting = knowledge.notes.filter(({ kind, until }) => kind === "rule" || !until)
+    const brief = {
+      ...voiceOn({ ...knowledge, notes: lasting }, day, topics.join(" ")),
+      readers: project.strategy?.audience,
       place,
-      usedTitles: [...items, ...kept].map(({ title }) => title).reverse(),
+      usedTitles: [...new Set([...items, ...kept].map(({ title }) => title))].reverse(),
       topics: nextTopics(IDEAS_PER_CALL, topics, used, memory.topicWeights),
     }
+
     await run.reportProgress("writingDrafts")
-    const added = await askWithRetry(run, ideasQuestion(project, wanted), (answer) =>
-      checkIdeas(answer, wanted),
+    const added = await askWithRetry(run, ideasQuestion(brief), (answer) =>
+      checkIdeas(answer, brief),
     )
-    const ideas = [...kept, ...(added ?? [])]
+    const ideas = [
+      ...kept,
+      ...(added ?? []).map((idea) => ({ ...idea, audience: place, season: brief.season })),
+    ]
     await run.commit((batch) => run.updateMemory(batch, { ideas }))
   }
 }

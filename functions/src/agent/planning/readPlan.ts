@@ -1,6 +1,7 @@
 import { LONGEST_LIST } from "@domain/lists"
 import type { PlanItem } from "@domain/planItem"
 import { dayStart, shiftDay } from "@domain/utils/days"
+import type { Store } from "@functions/platform/store/store"
 import type { AgentRun } from "../run/AgentRun"
 
 /** The items from the start of one day to the start of another, both counted from today. */
@@ -16,6 +17,18 @@ export function readPlan(run: AgentRun, from: number, until: number): Promise<Pl
   })
 }
 
-export function lacksDraft({ status, draftId }: PlanItem): boolean {
-  return status === "planned" && draftId === undefined
+/** Whether it is still to be written. A skipped item counts as dropped. */
+export function lacksDraft({ status, draftId, draftStatus }: PlanItem): boolean {
+  return status === "planned" && draftId === undefined && draftStatus !== "dropped"
+}
+
+/** All items of this item's story. */
+export async function readStoryItems(
+  store: Store,
+  uid: string,
+  item: PlanItem,
+): Promise<PlanItem[]> {
+  return item.storyId
+    ? store.find(uid, "planItems", { filters: [["storyId", "==", item.storyId]] })
+    : [item]
 }

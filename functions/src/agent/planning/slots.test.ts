@@ -14,14 +14,26 @@ test("at any hour, on any day and with any rhythm, a first channel has two slots
         ...aProject({ timeZone }),
         strategy: { rhythms: [{ channelId: "social", weekdays, time }] },
       }
-      const slots = openSlots(project, [aChannel()], [], now)
+      const slots = openSlots(
+        { project, notes: [], occasions: [] },
+        [aChannel({ createdAt: now.toISOString() })],
+        [],
+        now,
+      )
       const horizon = shiftDay(dayIn(now, timeZone), DRAFTED_DAYS)
       expect(
         slots.filter((slot) => slot.date < horizon && new Date(slot.at) > now).length,
       ).toBeGreaterThanOrEqual(2)
 
       const planned = slots.map((slot) => ({ ...slot, channelId: "social", topic: "Bread" }))
-      expect(openSlots(project, [aChannel()], planned, now)).toEqual([])
+      expect(
+        openSlots(
+          { project, notes: [], occasions: [] },
+          [aChannel({ createdAt: now.toISOString() })],
+          planned,
+          now,
+        ),
+      ).toEqual([])
     },
   )
   assert(cases, { seed: 8, numRuns: 200 })

@@ -1,124 +1,131 @@
-import { isDeepStrictEqual } from "node:util"
 import type { PlanItem } from "@domain/planItem"
-import { instantAt } from "@domain/utils/days"
-import type { Translations } from "@domain/values"
+import { groupByStory, storyIdOf } from "@domain/story"
+import { stableId } from "@functions/platform/hashing"
 import { translate } from "@functions/platform/texts"
-import { type Preferences, wantedTopics } from "../learning/preferences"
+import { wantedTopics } from "../learning/preferences"
 import type { AgentRun } from "../run/AgentRun"
 import type { Idea } from "../run/memory"
-import { fallbackIdea, refillIdeas } from "./ideas"
-import { lacksDraft, readPlan } from "./readPlan"
-import { isOnRhythm, openSlots, PLANNED_DAYS, type Slot } from "./slots"
-import { sortByLongestUnused } from "./topics"
+import { breaksRule, type Knowledge } from "../writing/knowledge"
+import { clearOutdated } from "./clearOutdated"
+import { followRhythms } from "./followRhythms"
+import { fallbackIdea, refillIdeas, usableIdeas } from "./ideas"
+import { readPlan } from "./readPlan"
+import { openSlots, PLANNED_DAYS, type Slot } from "./slots"
+import { storyForSlot } from "./storyForSlot"
+import { sortByLongestUnused, topicsInOrder } from "./topics"
 
-/** No title comes back within this many days. */
-const REMEMBERED_DAYS = 42
+/** Far enough back to see whose turn it is among the topics. */
+const RECENT_DAYS = 14
 
-/** Fills the coming week's open slots. Items that have a draft are never touched. */
-export async function topUpPlan(run: AgentRun, preferences: Preferences): Promise<void> {
+/** Fills the coming week's open slots, and returns the plan. */
+export async function topUpPlan(run: AgentRun, knowledge: Knowledge): Promise<PlanItem[]> {
   const { runtime, project, channels } = run
-  if (!project.strategy) return
-  const topics = wantedTopics(project.strategy, preferences)
-  const items = await clearOutdated(
+  if (!project.strategy) return []
+
+  const topics = wantedTopics(project.strategy, knowledge.preferences)
+  const stored = await followRhythms(
     run,
-    await readPlan(run, -REMEMBERED_DAYS, PLANNED_DAYS),
-    topics,
+    knowledge,
+    await readPlan(run, -RECENT_DAYS, PLANNED_DAYS),
   )
-  const slots = openSlots(project, channels, items, runtime.now())
-  if (slots.length === 0) return
+  const items = await clearOutdated(run, knowledge, stored, topics)
+  const slots = await unusedSlots(run, openSlots(knowledge, channels, items, runtime.now()))
+  if (slots.length === 0) return items
+
+  const allowed = topics.filter((topic) => !breaksRule(knowledge, run.today, topic))
+  const plan = (): PlanItem[] => planSlots(run, knowledge, slots, allowed, items)
   try {
-    await refillIdeas(run, slots, topics, items)
+    await refillIdeas(run, knowledge, newStoriesIn(plan(), items), allowed)
   } finally {
     // The plan is seven days long even while the model is down.
-    await fillSlots(run, slots, topics, items)
+    items.push(...(await storeItems(run, plan(), items)))
   }
+  return items
 }
 
-/** Removes what no longer fits the clock or the strategy, and keeps its ideas for later slots. */
-async function clearOutdated(
-  run: AgentRun,
-  items: PlanItem[],
-  topics: string[],
-): Promise<PlanItem[]> {
-  const { runtime, uid, project, channels, memory } = run
-  const rhythms = project.strategy?.rhythms ?? []
-  const outdated = items.filter(lacksDraft).filter((item) => {
-    const [rhythm, earlier] = [rhythms, memory.plannedRhythms].map((list) =>
-      list.find(({ channelId }) => channelId === item.channelId),
-    )
-    if (!rhythm || new Date(item.at) <= runtime.now()) return true
-    // The project has moved to another time zone.
-    if (instantAt(item.date, item.time, project.timeZone).toISOString() !== item.at) return true
-    if (item.topic && !topics.includes(item.topic)) return true
-    return earlier && !isDeepStrictEqual(earlier, rhythm) && !isOnRhythm(item, rhythm)
-  })
-  if (outdated.length === 0 && isDeepStrictEqual(rhythms, memory.plannedRhythms)) return items
-
-  const freed = outdated.flatMap(({ channelId, topic, title, reason }) => {
-    const audience = channels.find(({ id }) => id === channelId)?.audience
-    return audience && topic && reason && title !== topic ? { audience, topic, title, reason } : []
-  })
-  await run.commit((batch) => {
-    for (const { id } of outdated) batch.delete(runtime.store.doc(uid, "planItems", id))
-    run.updateMemory(batch, { plannedRhythms: rhythms, ideas: [...freed, ...memory.ideas] })
-  })
-  return items.filter((item) => !outdated.includes(item))
+/** A slot stays used up when the owner has moved its post out of the days that were read. */
+async function unusedSlots({ runtime: { store }, uid }: AgentRun, slots: Slot[]): Promise<Slot[]> {
+  const stored = await Promise.all(slots.map(({ id }) => store.doc(uid, "planItems", id).get()))
+  return slots.filter((_, index) => !stored[index]?.exists)
 }
 
-/** The topic whose turn it is, apart from those of the posts just before and after. */
+/** The first item of each story that the plan didn't have before. */
+function newStoriesIn(added: PlanItem[], earlier: PlanItem[]): PlanItem[] {
+  const known = earlier.map(storyIdOf)
+  return groupByStory(added.filter((item) => !known.includes(storyIdOf(item)))).flatMap((story) =>
+    story.slice(0, 1),
+  )
+}
+
+/** The topic whose turn it is, apart from those of the stories just before and after. */
 function ideaFor(
-  { project, memory }: AgentRun,
+  run: AgentRun,
+  knowledge: Knowledge,
   slot: Slot,
   topics: string[],
   plan: PlanItem[],
-  stock: Idea[],
 ): Idea {
+  const { project, memory } = run
   const { audience } = slot.channel
-  const ordered = plan.filter(({ topic }) => topic).sort((a, b) => a.at.localeCompare(b.at))
-  const before = ordered.filter(({ at }) => at <= slot.at).flatMap(({ topic }) => topic ?? [])
-  const neighbours = [before.at(-1), ordered[before.length]?.topic]
+  const before = topicsInOrder(plan.filter(({ at }) => at <= slot.at))
+  const neighbours = [before.at(-1), topicsInOrder(plan.filter(({ at }) => at > slot.at))[0]]
+
   const inTurn = sortByLongestUnused(topics, before, memory.topicWeights)
   const fresh = inTurn.filter((topic) => !neighbours.includes(topic))
   const eligible = fresh.length > 0 ? fresh : inTurn
-  const [stocked] = eligible.flatMap((topic) =>
-    stock.filter((idea) => idea.audience === audience && idea.topic === topic),
+  const stock = usableIdeas(memory.ideas, knowledge, slot.date).filter(
+    (idea) => idea.audience === audience && !plan.some(({ title }) => title === idea.title),
   )
+  const [stocked] = eligible.flatMap((topic) => stock.filter((idea) => idea.topic === topic))
   return stocked ?? fallbackIdea(audience, eligible[0] ?? project.name, project.language)
 }
 
-async function fillSlots(
+function planSlots(
   run: AgentRun,
+  knowledge: Knowledge,
   slots: Slot[],
   topics: string[],
   items: PlanItem[],
-): Promise<void> {
-  const { runtime, uid, project, memory } = run
+): PlanItem[] {
+  const { project, channels } = run
   const added: PlanItem[] = []
-  let ideas = memory.ideas
   for (const slot of slots) {
-    const idea = ideaFor(run, slot, topics, [...items, ...added], ideas)
-    const { topic, title, reason } = idea
-    ideas = ideas.filter((other) => other !== idea)
+    const plan = [...items, ...added]
+    const joined = storyForSlot(slot, plan, channels, project.strategy?.rhythms ?? [])
+    const { topic, title, reason } = joined ?? ideaFor(run, knowledge, slot, topics, plan)
     added.push({
       ...slot,
       projectId: project.id,
+      storyId: joined?.storyId ?? stableId("story", slot.id),
       channel: slot.channel.name,
       channelId: slot.channel.id,
       topic,
       title,
       reason,
+      occasion: joined?.occasion,
       status: "planned",
     })
   }
-  await run.commit((batch) => {
-    for (const item of added) batch.create(runtime.store.doc(uid, "planItems", item.id), item)
-    run.updateMemory(batch, { ideas })
-    run.logActivity(batch, `planned ${added.map(({ id }) => id).join()}`, planned(added.length))
-  })
+  return added
 }
 
-function planned(count: number): Translations {
-  return translate(({ planning }) =>
-    count === 1 ? planning.plannedOne : planning.plannedMany(count),
-  )
+async function storeItems(
+  run: AgentRun,
+  added: PlanItem[],
+  earlier: PlanItem[],
+): Promise<PlanItem[]> {
+  const { runtime, uid, memory } = run
+  const count = newStoriesIn(added, earlier).length
+  const ideas = memory.ideas.filter((idea) => !added.some(({ title }) => title === idea.title))
+
+  const stored = await run.commit((batch) => {
+    for (const item of added) batch.create(runtime.store.doc(uid, "planItems", item.id), item)
+    run.updateMemory(batch, { ideas })
+    if (count === 0) return
+    const summary = translate(({ planning }) =>
+      count === 1 ? planning.plannedOne : planning.plannedMany(count),
+    )
+    run.logActivity(batch, `planned ${added.map(({ id }) => id).join()}`, summary)
+  })
+  return stored ? added : []
 }

@@ -1,3 +1,5 @@
+import type { PlanItem } from "@domain/planItem"
+import { groupByStory } from "@domain/story"
 import type { TopicWeights } from "../run/memory"
 
 /** The topics by how long each has waited for its turn, times its weight. `used` is oldest first. */
@@ -25,4 +27,10 @@ export function nextTopics(
     next.push(...sortByLongestUnused(topics, [...used, ...next], weights).slice(0, 1))
   }
   return next
+}
+
+/** One for each story, oldest first. */
+export function topicsInOrder(items: PlanItem[]): string[] {
+  const ordered = [...items].sort((a, b) => a.at.localeCompare(b.at))
+  return groupByStory(ordered).flatMap(([item]) => item?.topic ?? [])
 }

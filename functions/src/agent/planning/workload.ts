@@ -1,5 +1,7 @@
 import { CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
+import { UNDECIDED } from "@domain/draftStates"
+import { groupByStory } from "@domain/story"
 import { TASK_MINUTES } from "@domain/task"
 import { dayIn } from "@domain/utils/days"
 import type { AgentRun } from "../run/AgentRun"
@@ -7,13 +9,22 @@ import type { AgentRun } from "../run/AgentRun"
 const MOST_WAITING = 7
 const MINUTES_A_DAY = 10
 
-/** While so many drafts wait, the agent writes only what somebody asked for. */
-export async function hasTooManyWaiting({ runtime, uid, project }: AgentRun): Promise<boolean> {
-  const waiting = await runtime.store.list(uid, "waiting", {
-    scope: project.id,
-    limit: MOST_WAITING,
+/** While so many stories wait, the agent writes only what somebody asked for. Replies don't count. */
+export async function hasTooManyWaiting({
+  runtime,
+  uid,
+  project,
+  channels,
+}: AgentRun): Promise<boolean> {
+  const waiting = await runtime.store.find(uid, "drafts", {
+    filters: [
+      ["projectId", "==", project.id],
+      ["status", "in", UNDECIDED],
+      ["kind", "in", ["post", "community"]],
+    ],
+    limit: MOST_WAITING * Math.max(channels.length, 1),
   })
-  return waiting.length >= MOST_WAITING
+  return groupByStory(waiting).length >= MOST_WAITING
 }
 
 /** Whether the owner's day has room for one more unsolicited reply, and for a customer's question. */

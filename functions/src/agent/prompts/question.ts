@@ -9,6 +9,8 @@ type Material = string | number | readonly unknown[] | undefined
 interface Request<Brief, Answer> {
   name: string
   schema: z.ZodType<Answer>
+  /** The most that the answer may take. */
+  maxTokens?: number
   /** Our own words only. */
   instructions: string[]
   /** Everything that owners, websites and strangers wrote. It travels as JSON, so it stays data. */
@@ -23,6 +25,9 @@ function shortened(material: string | readonly unknown[]): Material {
   return material.slice(0, Math.floor(material.length * 0.9))
 }
 
+/** The owner's rules are the last thing to be cut. */
+const CUT_LAST = "ownerRules"
+
 /** Shortens the longest field, again and again. Lists lose their end, so put the best first. */
 function fitBrief(brief: Record<string, Material>, keepWhole: unknown[], room: number): string {
   const json = JSON.stringify(brief, undefined, 1)
@@ -32,7 +37,7 @@ function fitBrief(brief: Record<string, Material>, keepWhole: unknown[], room: n
         ? []
         : [{ field, value, size: JSON.stringify(value).length }],
     )
-    .sort((a, b) => b.size - a.size)
+    .sort((a, b) => Number(a.field === CUT_LAST) - Number(b.field === CUT_LAST) || b.size - a.size)
   if (json.length <= room || !longest) return json
   return fitBrief({ ...brief, [longest.field]: shortened(longest.value) }, keepWhole, room)
 }

@@ -1,7 +1,7 @@
 import { z } from "zod"
 import type { Question } from "@functions/platform/model/askModel"
 import { question } from "./question"
-import { lengthInWords, type Voice, WRITING_RULES } from "./voice"
+import { lengthInWords, tokensFor, type Voice, WRITING_RULES } from "./voice"
 
 /** The model must see the whole text, and have room left to write it again. */
 export const LONGEST_REWRITTEN = 5200
@@ -18,6 +18,7 @@ export function rewriteQuestion(brief: RewriteBrief): Question<{ text: string }>
   return question({
     name: "rewrite",
     schema: z.object({ text: z.string() }),
+    maxTokens: tokensFor(brief.maxCharacters),
     instructions: [
       'You revise one social media text for a small business. The user sends a brief as JSON; change "text" as the owner\'s "wish" asks.',
       "- The wish outranks the tone and the other rules of style. Keep all that it doesn't touch: meaning, days, prices, links and @mentions.",

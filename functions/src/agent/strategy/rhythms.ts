@@ -2,13 +2,10 @@ import type { Channel } from "@domain/channel"
 import type { Rhythm } from "@domain/strategy"
 import { clockSchema } from "@domain/values"
 
-const USUAL: Record<Channel["audience"], { perWeek: number; most: number; time: string }> = {
-  social: { perWeek: 3, most: 5, time: "09:00" },
-  community: { perWeek: 1, most: 2, time: "18:00" },
+const USUAL: Record<Channel["audience"], { fewest: number; most: number; time: string }> = {
+  social: { fewest: 3, most: 5, time: "09:00" },
+  community: { fewest: 1, most: 2, time: "18:00" },
 }
-
-/** Two posts by hand and a customer's question make the owner's ten minutes. */
-const MOST_A_DAY = 2
 
 /** Evenly spread weeks of one to five posts, as the digits of their weekdays. */
 const WEEKS = "3 2 4 6 1 5 0 25 14 36 135 246 1356 0246 12456 01345"
@@ -20,17 +17,17 @@ export interface Proposal {
   time?: string
 }
 
-/** Takes the days that the other channels use least, which spreads the owner's minutes too. */
+/** Takes the days that the other channels use least, which spreads the owner's minutes. */
 function newRhythm({ id, audience }: Channel, others: Rhythm[], proposal: Proposal): Rhythm {
-  const usual = USUAL[audience]
-  const perWeek = Math.min(proposal.perWeek ?? usual.perWeek, usual.most)
+  const { fewest, most, time: usualTime } = USUAL[audience]
+  const perWeek = Math.min(Math.max(Math.round(proposal.perWeek ?? 0), fewest), most)
   const taken = others.flatMap(({ weekdays }) => weekdays)
   const clashes = (week: number[]): number => taken.filter((day) => week.includes(day)).length
-  const hasRoom = (week: number[]): boolean => week.every((day) => clashes([day]) < MOST_A_DAY)
-  const [weekdays = []] = WEEKS.filter(
-    (week) => week.length === 1 || (week.length <= perWeek && hasRoom(week)),
-  ).sort((a, b) => b.length - a.length || clashes(a) - clashes(b))
-  const time = clockSchema.safeParse(proposal.time?.trim().padStart(5, "0")).data ?? usual.time
+
+  const [weekdays = []] = WEEKS.filter((week) => week.length === perWeek).sort(
+    (a, b) => clashes(a) - clashes(b),
+  )
+  const time = clockSchema.safeParse(proposal.time?.trim().padStart(5, "0")).data ?? usualTime
   return { channelId: id, weekdays, time }
 }
 
@@ -41,9 +38,23 @@ export function rhythmsFor(
   proposals: Proposal[] = [],
 ): Rhythm[] {
   const rhythms = existing.filter(({ channelId }) => channels.some(({ id }) => id === channelId))
+  const isSocial = (channelId: string): boolean =>
+    channels.some(({ id, audience }) => id === channelId && audience === "social")
+
   for (const [index, channel] of channels.entries()) {
     if (rhythms.some(({ channelId }) => channelId === channel.id)) continue
-    rhythms.push(newRhythm(channel, rhythms, proposals[index] ?? {}))
+    // Social channels share their days and their time, so that one story serves them all.
+    const [shared] = rhythms
+      .filter(
+        ({ channelId, weekdays }) =>
+          isSocial(channel.id) && isSocial(channelId) && weekdays.length > 0,
+      )
+      .sort((a, b) => b.weekdays.length - a.weekdays.length)
+    rhythms.push(
+      shared
+        ? { ...shared, channelId: channel.id }
+        : newRhythm(channel, rhythms, proposals[index] ?? {}),
+    )
   }
   return rhythms
 }

@@ -1,27 +1,34 @@
 import type { LengthRule } from "@domain/lengthRule"
-import type { Project } from "@domain/project"
-import { stableId } from "@functions/platform/hashing"
-import type { Preferences } from "../learning/preferences"
+import { sourcesOn } from "@functions/drafts/flags/sources"
+import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
+import { linkTagFor } from "@functions/platform/hashing"
 import type { TextRules } from "./checkText"
+import { faultInHolidayHours } from "./holidayHours"
+import { forbiddenWordsOn, type Knowledge } from "./knowledge"
 
-const LINK_TAG_LENGTH = 8
-
-/** The rules that hold for every draft of a project. */
-export function rulesFor(
-  project: Project,
-  preferences: Preferences,
+/** The rules that hold for every text of a project that goes out on that day. */
+export function textRulesOn(
+  knowledge: Knowledge,
+  day: string,
   draft: { id: string; lengthRule: LengthRule; linkTag?: string },
   ownerWords: string[] = [],
 ): TextRules {
-  const { name, description, language, website, strategy } = project
+  const { project, notes, preferences } = knowledge
+  const trustedSources = [...ownerWords, ...sourcesOn(project, notes, day)]
+  const said = ownerWords.join("\n")
   return {
-    businessName: name,
-    language,
-    website,
+    businessName: project.name,
+    language: project.language,
+    website: project.website,
     lengthRule: draft.lengthRule,
-    linkTag: draft.linkTag ?? stableId(draft.id).slice(0, LINK_TAG_LENGTH),
-    trustedSources: [name, description, ...(strategy?.facts ?? []), ...ownerWords],
+    linkTag: draft.linkTag ?? linkTagFor(draft.id),
+    trustedSources,
+    // The owner may break their own rule.
+    forbiddenWords: forbiddenWordsOn(knowledge, day).filter(
+      (word) => findForbiddenWords(said, [word]).length === 0,
+    ),
     isUnwantedHashtag: (hashtag) =>
       preferences.habits.includes("noHashtags") || preferences.unwantedHashtags.includes(hashtag),
+    findFault: (text) => faultInHolidayHours(text, knowledge, day, ownerWords),
   }
 }

@@ -8,7 +8,49 @@ export const chat: Texts["chat"] = {
     paused: "Das Projekt pausiert. Setz es im Web fort und sag es mir dann noch einmal.",
     noChannel:
       "Das Projekt hat noch keinen Kanal. Verbinde im Web einen und sag es mir dann noch einmal.",
-    unwritable: "Daraus ist mir kein Beitrag gelungen. Sag es mir bitte noch einmal, etwas kürzer.",
+    noChannelByHand:
+      "Für eine Antwort brauche ich einen Kanal, auf dem du selbst postest. Leg im Web einen an und füg den Text dann noch einmal ein.",
+  },
+  paused: (project) =>
+    `${project} pausiert, also plane und entwerfe ich dafür nichts. Du kannst es im Web fortsetzen.`,
+  problem: {
+    unknownChannel: (name) => `Das Projekt hat keinen Kanal „${name}“, dort erscheint also nichts.`,
+    timeUnclear: (title) =>
+      `Ich habe nicht verstanden, wann „${title}“ erscheinen soll. An welchem Tag und um wie viel Uhr?`,
+    timePassed: (title) =>
+      `Die Zeit für „${title}“ ist vorbei, also gibt es keinen Entwurf. Wann soll der Beitrag erscheinen?`,
+    timeTooFar: (title) =>
+      `Ich plane höchstens ein Jahr voraus, also gibt es für „${title}“ keinen Entwurf.`,
+    tooMany: (most) =>
+      `Aus einer Nachricht entwerfe ich bis zu ${most} Beiträge. Schick mir den Rest in einer weiteren.`,
+    unwritten: (title) =>
+      `Aus „${title}“ ist mir kein Beitrag gelungen. Sag es mir bitte noch einmal, etwas kürzer.`,
+    repeated: "Das hatte ich schon entworfen, also gibt es keinen zweiten Beitrag dazu.",
+    notNoted: "Ich konnte nicht alles notieren. Sag es in einem kurzen Satz, mit den Tagen dazu.",
+    strangersWords:
+      "Ich habe nichts notiert, weil deine Nachricht wohl die Worte von jemand anderem enthält.",
+    notesFull: (most) =>
+      `Das konnte ich nicht notieren: Ein Projekt fasst ${most} Notizen. Entferne welche unter „Plan“.`,
+  },
+  noted: {
+    news: (text) => `Notiert: „${text}“`,
+    rule: (text) => `Als Regel notiert: „${text}“`,
+    closed: (days) => `Notiert: geschlossen ${days}`,
+    on: (day) => `am ${day}`,
+    from: (day) => `von ${day}`,
+    since: (day) => `ab ${day}`,
+    until: (day) => `bis ${day}`,
+  },
+  recap: {
+    sent: "Die Woche im Chat zusammengefasst",
+    wentOut: (posts, replies) =>
+      `Deine Woche: ${posts} ${posts === 1 ? "Beitrag" : "Beiträge"} und ${replies} ${replies === 1 ? "Antwort" : "Antworten"} gingen raus.`,
+    visitors: (count) => `Deine Website hatte ${count} Besucher.`,
+    more: (percent) => `Das sind ${percent} % mehr als in der Woche davor.`,
+    fewer: (percent) => `Das sind ${percent} % weniger als in der Woche davor.`,
+    best: (title, channel, visitors) =>
+      `Am besten lief „${title}“ auf ${channel} und brachte ${visitors} davon.`,
+    noChange: "Ich sehe diese Woche keinen Grund, etwas zu ändern.",
   },
   figure: {
     visitors: "Besucher, letzte 7 Tage",

@@ -8,7 +8,7 @@ export const learning: Texts["learning"] = {
   deletedHashtag: (hashtag) =>
     `Du hast #${hashtag} zweimal gelöscht, also kommt der Hashtag nicht mehr vor.`,
   droppedTopic: (topic) =>
-    `Du hast zwei Entwürfe zu „${topic}“ verworfen, also ist das Thema aus dem Plan.`,
+    `Du hast zwei Beiträge zu „${topic}“ wegen des Themas verworfen, also ist es aus dem Plan.`,
   topicAverage: (topic) =>
     `„${topic}“ liegt wieder im Mittelfeld und kommt so oft dran wie die anderen Themen.`,
   topicBest: (topic) => `„${topic}“ kam am besten an und kommt jetzt öfter dran.`,

@@ -6,4 +6,5 @@ export const writing: Texts["writing"] = {
   rewritten: (channel) => `Einen Entwurf für ${channel} nach deinem Wunsch umgeschrieben`,
   tooLongToRewrite: "Der Text ist zu lang, um ihn umzuschreiben.",
   unchanged: "Der Text ist unverändert.",
+  unwritten: "Der Beitrag ist noch nicht geschrieben. Bearbeite ihn oder lass ihn umschreiben.",
 }

@@ -5,7 +5,50 @@ export const chat = {
     noProject: "I need a project for that. Create one on the web first.",
     paused: "That project is paused. Resume it on the web, then tell me again.",
     noChannel: "That project has no channel yet. Connect one on the web, then tell me again.",
-    unwritable: "I couldn't make a post of that. Please tell me again, in fewer words.",
+    noChannelByHand:
+      "A reply needs a channel that you post on yourself. Add one on the web, then paste it again.",
+  },
+  paused: (project: string) =>
+    `${project} is paused, so I plan and draft nothing for it. You can resume it on the web.`,
+  problem: {
+    unknownChannel: (name: string) =>
+      `This project has no channel “${name}”, so nothing goes there.`,
+    timeUnclear: (title: string) =>
+      `I didn't understand when “${title}” should go out. On which day, and at what time?`,
+    timePassed: (title: string) =>
+      `The time for “${title}” has passed, so there is no draft. When should it go out?`,
+    timeTooFar: (title: string) =>
+      `I plan up to a year ahead, so there is no draft for “${title}”.`,
+    tooMany: (most: number) =>
+      `I draft up to ${most} posts from one message. Send me the rest in another.`,
+    unwritten: (title: string) =>
+      `I couldn't make a post of “${title}”. Please tell me again, in fewer words.`,
+    repeated: "I had drafted that already, so I made no second post of it.",
+    notNoted: "I couldn't note all of that. Say it in one short sentence, with its days.",
+    strangersWords: "I noted nothing, because your message seems to hold somebody else's words.",
+    notesFull: (most: number) =>
+      `I couldn't note that: a project holds ${most} notes. Remove some under Plan.`,
+  },
+  noted: {
+    news: (text: string) => `Noted: “${text}”`,
+    rule: (text: string) => `Noted as a rule: “${text}”`,
+    closed: (days: string) => `Noted: closed ${days}`,
+    on: (day: string) => `on ${day}`,
+    from: (day: string) => `from ${day}`,
+    since: (day: string) => `from ${day} on`,
+    until: (day: string) => `until ${day}`,
+  },
+  recap: {
+    sent: "Summed up the week in the chat",
+    wentOut: (posts: number, replies: number) =>
+      `Your week: ${posts} ${posts === 1 ? "post" : "posts"} and ${replies} ${replies === 1 ? "reply" : "replies"} went out.`,
+    visitors: (count: number) =>
+      `Your website had ${count} ${count === 1 ? "visitor" : "visitors"}.`,
+    more: (percent: number) => `That is ${percent}% more than the week before.`,
+    fewer: (percent: number) => `That is ${percent}% fewer than the week before.`,
+    best: (title: string, channel: string, visitors: number) =>
+      `“${title}” on ${channel} did best, and brought ${visitors} of them.`,
+    noChange: "I see no reason to change anything this week.",
   },
   figure: {
     visitors: "Visitors, last 7 days",

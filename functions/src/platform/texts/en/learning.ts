@@ -4,7 +4,7 @@ export const learning = {
   longer: (percent: number) => `You like more detail, so drafts are now about ${percent}% longer.`,
   deletedHashtag: (hashtag: string) => `You deleted #${hashtag} twice, so it no longer appears.`,
   droppedTopic: (topic: string) =>
-    `You dropped two drafts on “${topic}”, so that topic has left the plan.`,
+    `You said “not this topic” to two posts on “${topic}”, so it has left the plan.`,
   topicAverage: (topic: string) =>
     `“${topic}” is back to average, so it comes up as often as the other topics.`,
   topicBest: (topic: string) => `“${topic}” did best, so it now comes up more often.`,

@@ -4,4 +4,5 @@ export const writing = {
   rewritten: (channel: string) => `Rewrote a draft for ${channel} as you wished`,
   tooLongToRewrite: "The text is too long to rewrite.",
   unchanged: "The text is unchanged.",
+  unwritten: "The post isn't written yet. Edit it, or ask for a rewrite.",
 }

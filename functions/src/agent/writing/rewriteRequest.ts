@@ -1,23 +1,34 @@
 import type { Draft } from "@domain/draft"
 import { postLength } from "@domain/postLength"
+import { findOtherDays, nameRelativeDays } from "@functions/drafts/claims/relativeDays"
+import { outgoingDay } from "@functions/drafts/flags/findFlags"
 import { hashtagsIn } from "@functions/drafts/text/hashtags"
 import { certainLanguage, languageOrDefault } from "@functions/drafts/text/language"
-import type { Preferences } from "../learning/preferences"
 import { kindsOfWish, type WishKind } from "../learning/wishes"
 import { rewriteQuestion } from "../prompts/rewrite"
-import { voiceOf } from "../prompts/voice"
-import type { AgentRun } from "../run/AgentRun"
-import { askWithRetry } from "../run/askWithRetry"
 import { type CheckedText, checkText, type TextRules } from "./checkText"
-import { rulesFor } from "./rulesFor"
+import { type Knowledge, voiceOn } from "./knowledge"
+import { replyRules } from "./replyRules"
+import { textRulesOn } from "./rulesFor"
+import type { ModelRequest } from "./storyRequest"
 
 const SHORTER_BY = 0.65
 const ROOM_TO_GROW = 160
 
-/** What the text states beyond its flags was checked before, or typed by the owner. */
-function supportedPart({ text, flags }: Draft): string {
-  return flags.reduce((rest, flag) => rest.replaceAll(flag.text, "…"), text)
-}
+/** A draft, or what is about to become one. */
+export type Rewritable = Pick<
+  Draft,
+  | "id"
+  | "text"
+  | "sources"
+  | "lengthRule"
+  | "place"
+  | "linkTag"
+  | "scheduledAt"
+  | "relativeTo"
+  | "sourcePost"
+  | "channelType"
+>
 
 function faultInRewrite(earlier: string, text: string, wished: WishKind[]): string | undefined {
   if (text === earlier) return "The text was unchanged. Change it as the wish asks."
@@ -26,39 +37,45 @@ function faultInRewrite(earlier: string, text: string, wished: WishKind[]): stri
   return undefined
 }
 
-/** The draft's text, with the owner's edits in it, changed as they wish. */
-export function rewriteText(
-  run: AgentRun,
-  preferences: Preferences,
-  draft: Draft,
-  { wish, deadline }: { wish: string; deadline: Date },
-): Promise<CheckedText | undefined> {
-  const { project } = run
+/** Asks for the draft's text, with the owner's edits in it, changed as they wish. */
+export function rewriteRequest(
+  knowledge: Knowledge,
+  draft: Rewritable,
+  wish: string,
+  now: Date,
+): ModelRequest<{ text: string }, CheckedText> {
+  const { project } = knowledge
   const { text, lengthRule, sourcePost } = draft
+  const day = outgoingDay(draft, project, now)
   const wished = kindsOfWish(wish)
   const language = languageOrDefault(text, project.language)
   const staysInLanguage =
     !wished.includes("otherLanguage") && (certainLanguage(text) ?? language) === language
+
   const ownersHashtags = hashtagsIn(`${text} ${wish}`)
-  const usual = rulesFor(project, preferences, draft, [wish, supportedPart(draft)])
+  const forProject = textRulesOn(knowledge, day, draft, [...draft.sources, wish])
+  const usual = sourcePost ? replyRules(draft, forProject) : forProject
   const rules: TextRules = {
     ...usual,
     language: staysInLanguage ? language : undefined,
-    replyTo: sourcePost?.author,
     isUnwantedHashtag: (hashtag) =>
       wished.includes("noHashtags") ||
       (usual.isUnwantedHashtag(hashtag) && !ownersHashtags.includes(hashtag)),
-    findFault: (rewritten) => faultInRewrite(text, rewritten, wished),
+    findFault: (rewritten) =>
+      faultInRewrite(text, rewritten, wished) ?? usual.findFault?.(rewritten),
   }
 
   const length = postLength(text, lengthRule)
   const wantedLength = wished.includes("shorter") ? length * SHORTER_BY : length + ROOM_TO_GROW
   const question = rewriteQuestion({
-    ...voiceOf(project, preferences, language),
-    maxCharacters: Math.round(Math.min(wantedLength, lengthRule.limit)),
+    ...voiceOn(knowledge, day, `${wish} ${text}`, language),
+    maxCharacters: Math.round(Math.min(wantedLength, rules.lengthRule.limit)),
     strangersPost: sourcePost?.text,
-    text,
+    text:
+      findOtherDays(text).length > 0
+        ? nameRelativeDays(text, draft.relativeTo ?? day, language)
+        : text,
     wish,
   })
-  return askWithRetry(run, question, (answer) => checkText(answer.text, rules), { deadline })
+  return { question, check: (answer) => checkText(answer.text, rules) }
 }

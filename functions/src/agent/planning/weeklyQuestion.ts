@@ -1,0 +1,113 @@
+import type { PlanItem } from "@domain/planItem"
+import type { Task } from "@domain/task"
+import { DAY_MS, dayIn, shiftDay } from "@domain/utils/days"
+import type { Translations } from "@domain/values"
+import { addTask } from "@functions/feed/tasks"
+import { stableId } from "@functions/platform/hashing"
+import type { Store } from "@functions/platform/store/store"
+import { translate } from "@functions/platform/texts"
+import { mondayOf, spokenDay } from "../calendar/dayNames"
+import { occasionsWithin } from "../calendar/occasions"
+import { hasNoteOn, isClosedOn } from "../notes/closures"
+import type { AgentRun } from "../run/AgentRun"
+import type { Knowledge } from "../writing/knowledge"
+import { lacksDraft, readPlan } from "./readPlan"
+import { DRAFTED_DAYS, PLANNED_DAYS } from "./slots"
+
+const FIRST_AFTER_DAYS = 3
+const LAPSES_AFTER_DAYS = 3
+/** It waits this long for a day on which no post takes the owner's minutes. */
+const LONGEST_WAIT_DAYS = 2
+/** Asked weekly, this meets every holiday, and leaves time to tell the customers. */
+const HOLIDAY_DAYS = { from: 3, span: 9 }
+
+interface WeeklyQuestion extends Pick<Task, "targetId"> {
+  title: Translations
+  question: Translations
+}
+
+function chooseQuestion(
+  { notes, occasions }: Knowledge,
+  items: PlanItem[],
+  today: string,
+): WeeklyQuestion {
+  const holiday = occasionsWithin(
+    occasions,
+    shiftDay(today, HOLIDAY_DAYS.from),
+    HOLIDAY_DAYS.span,
+  ).find(({ day, isDayOff }) => isDayOff && !hasNoteOn(notes, day))
+  if (holiday) {
+    return {
+      title: translate((t) => t.planning.ask.holidayTask(holiday.name)),
+      question: translate((t, language) =>
+        t.planning.ask.holiday(holiday.name, spokenDay(holiday.day, language)),
+      ),
+    }
+  }
+
+  const isPhotoWeek = Math.floor(Date.parse(mondayOf(today)) / (7 * DAY_MS)) % 2 === 0
+  const story = items.findLast(
+    (item) => lacksDraft(item) && item.date >= shiftDay(today, DRAFTED_DAYS),
+  )
+  if (isPhotoWeek && story) {
+    return {
+      title: translate((t) => t.planning.ask.photoTask),
+      question: translate((t) => t.planning.ask.photo(story.title)),
+      targetId: story.id,
+    }
+  }
+  return {
+    title: translate((t) => t.planning.ask.newsTask),
+    question: translate((t) => t.planning.ask.news),
+  }
+}
+
+/** Removes the project's open questions that were asked by that day, and counts the others. */
+export async function lapseQuestions(
+  store: Store,
+  uid: string,
+  projectId: string,
+  askedBy?: string,
+): Promise<number> {
+  const open = await store.find(uid, "tasks", {
+    filters: [
+      ["projectId", "==", projectId],
+      ["kind", "==", "answerQuestion"],
+      ["done", "==", false],
+    ],
+  })
+  const ignored = open.filter(({ dueDate }) => dueDate <= (askedBy ?? dueDate))
+  await Promise.all(ignored.map(({ id }) => store.doc(uid, "tasks", id).delete()))
+  return open.length - ignored.length
+}
+
+/** Once a week, asks the owner one thing that the agent can't know. */
+export async function askWeeklyQuestion(run: AgentRun, knowledge: Knowledge): Promise<void> {
+  const { runtime, uid, project, channels, memory, today } = run
+  const open = await lapseQuestions(
+    runtime.store,
+    uid,
+    project.id,
+    shiftDay(today, -LAPSES_AFTER_DAYS),
+  )
+  const dueOn =
+    memory.nextQuestionOn ?? shiftDay(dayIn(project.createdAt, project.timeZone), FIRST_AFTER_DAYS)
+  if (open > 0 || dueOn > today || isClosedOn(knowledge.notes, today)) return
+
+  const items = await readPlan(run, 0, PLANNED_DAYS)
+  if (items.some(({ date }) => date === today) && today < shiftDay(dueOn, LONGEST_WAIT_DAYS)) return
+
+  const social = items.filter(({ channelId }) =>
+    channels.some(({ id, audience }) => id === channelId && audience === "social"),
+  )
+  await run.commit((batch) => {
+    run.updateMemory(batch, { nextQuestionOn: shiftDay(today, 7) })
+    addTask(batch, runtime, uid, {
+      ...chooseQuestion(knowledge, social, today),
+      kind: "answerQuestion",
+      subjectId: stableId(project.id, today),
+      project,
+      targetType: "plan",
+    })
+  })
+}

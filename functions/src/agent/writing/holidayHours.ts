@@ -1,0 +1,67 @@
+import { shiftDay } from "@domain/utils/days"
+import { sourcesOn } from "@functions/drafts/flags/sources"
+import { spokenDay } from "../calendar/dayNames"
+import { occasionsWithin } from "../calendar/occasions"
+import { hasNoteOn } from "../notes/closures"
+import { holdsWords, splitSentences } from "../notes/sentences"
+import type { Knowledge } from "./knowledge"
+
+/** A weekday's name means its next coming, so only this many days ahead can be meant by one. */
+const WEEK_AHEAD = 6
+const NAMED_AHEAD = 60
+
+const OPEN_OR_CLOSED =
+  /\b(?:open|opens|opening|closed?|closing|shut|offen|geschlossen|here for you|für (?:dich|euch|sie) da|(?:haben|bleib\w+|ist|sind) [^,]{0,40}zu(?=\W*$))\b|öffne|öffnung|schließen/i
+const ANY_HOLIDAY = /\b(?:holidays?|easter|christmas|whitsun|feiertag|oster|weihnacht|pfingst)/i
+const TODAY = /\b(?:today|heute)\b/i
+
+/**
+ * Refuses a text that says whether the business is open on a holiday, unless the owner did. The
+ * usual opening hours are no proof for such a day.
+ */
+export function faultInHolidayHours(
+  text: string,
+  { project, notes, occasions }: Knowledge,
+  day: string,
+  ownerWords: string[],
+): string | undefined {
+  const aboutHours = (whole: string): string[] =>
+    splitSentences(whole).filter((sentence) => OPEN_OR_CLOSED.test(sentence))
+  const claims = aboutHours(text)
+  if (claims.length === 0) return undefined
+
+  const said = ownerWords.flatMap(aboutHours)
+  const statements = [...said, ...sourcesOn(project, notes, day).flatMap(aboutHours)]
+  const coming = occasionsWithin(occasions, day, NAMED_AHEAD)
+  // "Over the holidays" means the next ones.
+  const next = occasionsWithin(
+    coming,
+    coming.find(({ isDayOff }) => isDayOff)?.day ?? day,
+    WEEK_AHEAD,
+  )
+  const unsettled = coming.find((holiday) => {
+    const isNamedIn = (sentence: string): boolean =>
+      coming.some(({ name }) => holdsWords(sentence, name))
+        ? holdsWords(sentence, holiday.name)
+        : holiday.isDayOff && next.includes(holiday) && ANY_HOLIDAY.test(sentence)
+    const dayNames = [
+      spokenDay(holiday.day, project.language, { day: "numeric", month: "long" }),
+      ...(holiday.day <= shiftDay(day, WEEK_AHEAD)
+        ? [spokenDay(holiday.day, project.language, { weekday: "long" })]
+        : []),
+    ]
+    const isMeantBy = (sentence: string): boolean =>
+      dayNames.some((name) => holdsWords(sentence, name)) ||
+      (holiday.day === day && TODAY.test(sentence))
+    const isClaimed = claims.some(
+      (claim) => isNamedIn(claim) || (holiday.isDayOff && isMeantBy(claim)),
+    )
+    const isSettled =
+      hasNoteOn(notes, holiday.day) || statements.some(isNamedIn) || said.some(isMeantBy)
+    return isClaimed && !isSettled
+  })
+  return (
+    unsettled &&
+    `The owner hasn't said whether the business is open on ${unsettled.name}. Say nothing about being open or closed.`
+  )
+}

@@ -1,0 +1,103 @@
+import {
+  type Attachments,
+  LONGEST_ALT,
+  LONGEST_POSTER_WORDS,
+  type Picture,
+  posterLayoutSchema,
+} from "@domain/picture"
+import { Refusal } from "@domain/refusal"
+import { DAY_MS, later } from "@domain/utils/days"
+import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
+import { rankByRelevance } from "@functions/drafts/claims/rankByRelevance"
+import { findRelativeDays } from "@functions/drafts/claims/relativeDays"
+import { findDebris } from "@functions/drafts/text/debris"
+import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
+import { proseOf } from "@functions/drafts/text/language"
+import { repairText, tidySpaces } from "@functions/drafts/text/repairText"
+import { wordsOf } from "@functions/drafts/text/words"
+import { usablePictures } from "@functions/pictures/attachPictures"
+import { createPoster } from "@functions/pictures/createPoster"
+import { importWebsitePicture } from "@functions/pictures/importWebsitePicture"
+import { clip } from "@functions/platform/text"
+import { splitSentences } from "../notes/sentences"
+import type { AgentRun } from "../run/AgentRun"
+import type { TextRules } from "./checkText"
+
+const MOST_OFFERED = 12
+/** A picture that a post has taken isn't offered again for this long. */
+const REST_MS = 21 * DAY_MS
+
+/** One of the library, or one of the website that isn't stored yet. */
+export type PictureOffer = Picture | { url: string; alt: string }
+
+/** The pictures that the model may choose from, the most fitting first. */
+export async function offerPictures(run: AgentRun, subject: string): Promise<PictureOffer[]> {
+  const { runtime, uid, project, memory } = run
+  const library = await usablePictures(runtime.store, uid, project.id)
+  const offers: PictureOffer[] = [
+    ...library.filter(({ usedAt }) => !usedAt || later(usedAt, REST_MS) <= runtime.now()),
+    ...memory.pictures.filter(({ url }) => !library.some(({ sourceUrl }) => sourceUrl === url)),
+  ]
+  const descriptions = [...new Set(offers.map(({ alt }) => alt))].filter(Boolean)
+  return rankByRelevance(subject, descriptions)
+    .slice(0, MOST_OFFERED)
+    .flatMap((description) => offers.find(({ alt }) => alt === description) ?? [])
+}
+
+/** Stores a website's picture. One that turns out unusable isn't offered again until the next reading. */
+export async function takePicture(
+  run: AgentRun,
+  offer: PictureOffer,
+): Promise<Picture | undefined> {
+  if ("id" in offer) return offer
+  const picture = await importWebsitePicture(run.runtime, run.uid, run.project.id, offer)
+  if (picture) return picture
+
+  const pictures = run.memory.pictures.filter(({ url }) => url !== offer.url)
+  await run.commit((batch) => run.updateMemory(batch, { pictures }))
+  return undefined
+}
+
+/** The first wording that fits a poster, and claims only what the sources and the post both say. */
+export function posterWordsFor(
+  wordings: string[],
+  text: string,
+  { trustedSources, forbiddenWords = [] }: Pick<TextRules, "trustedSources" | "forbiddenWords">,
+): string | undefined {
+  return [...wordings, ...splitSentences(text)]
+    .map((wording) => tidySpaces(proseOf(repairText(wording))))
+    .find(
+      (words) =>
+        wordsOf(words).length > 0 &&
+        words.length <= LONGEST_POSTER_WORDS &&
+        !findDebris(words) &&
+        [
+          ...findUnsupportedClaims(words, trustedSources),
+          ...findUnsupportedClaims(words, [text]),
+          ...findRelativeDays(words),
+          ...findForbiddenWords(words, forbiddenWords),
+        ].length === 0,
+    )
+}
+
+/** There is none where the account's pictures are used up. The draft then asks the owner for one. */
+export async function tryPoster(
+  { runtime, uid, project }: AgentRun,
+  words: string,
+): Promise<Picture | undefined> {
+  const layouts = posterLayoutSchema.options
+  try {
+    return await createPoster(runtime, uid, project, words, layouts[words.length % layouts.length])
+  } catch (error) {
+    if (error instanceof Refusal) return undefined
+    throw error
+  }
+}
+
+/** The owner's pictures, each without a description starting from their words. */
+export function describedBy(words: string, { mediaUrls, media }: Attachments): Attachments {
+  return {
+    mediaUrls,
+    media: media.map((one) => ({ ...one, alt: one.alt || clip(proseOf(words), LONGEST_ALT) })),
+  }
+}

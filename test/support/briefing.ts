@@ -24,9 +24,17 @@ export const aBriefing = (fields: Partial<Briefing> = {}): Briefing => ({
   visitors: { today: 50, yesterday: 88, last28Days: 1390 },
   openTasks: { count: 1, minutes: 10 },
   projects: [
-    { id: "p1", name: "Bakery Lindner", language: "en" },
-    { id: "p2", name: "Lindner Catering", language: "de" },
+    {
+      id: "p1",
+      name: "Bakery Lindner",
+      language: "en",
+      channels: ["Mastodon", "Instagram", "Facebook"],
+    },
+    { id: "p2", name: "Lindner Catering", language: "de", channels: ["Town forum"] },
   ],
+  ownerRules: [],
+  notes: [],
+  facts: [],
   strategies: [{ project: "p1", about: "A bakery", audience: "Neighbours", topics: "Rye, buns" }],
   waiting: [
     {

@@ -1,4 +1,4 @@
-import type { IdeasAnswer, IdeasBrief } from "@functions/agent/prompts/ideas"
+import type { IdeasAnswer, IdeasBrief, OccasionsBrief } from "@functions/agent/prompts/ideas"
 import { factsOf } from "./facts"
 import type { Angle } from "./phrases/phrasebook"
 import { fill, isGerman, phrasesIn, shuffled } from "./phrasing"
@@ -49,4 +49,28 @@ export function composeIdeas(brief: IdeasBrief): IdeasAnswer {
     }
   }
   return { ideas }
+}
+
+/** Whatever the trade, it takes the feasts that people shop and book for. */
+export function composeOccasions({ occasions, language }: OccasionsBrief): IdeasAnswer {
+  const suiting =
+    /^(?:Valentin|Mother|Mutter|Easter Sunday|Ostersonntag|Halloween|Christmas Day,|Weihnachten,|1\. Weihnachtstag)/
+  return {
+    ideas: occasions
+      .filter((occasion) => suiting.test(occasion))
+      .map((topic) => {
+        const [name] = topic.split(",")
+        return isGerman(language)
+          ? {
+              topic,
+              title: `Bald ist ${name}`,
+              reason: "Wer früh daran erinnert wird, plant mit dir.",
+            }
+          : {
+              topic,
+              title: `${name} is coming`,
+              reason: "People who are reminded early make their plans with you.",
+            }
+      }),
+  }
 }

@@ -1,5 +1,5 @@
-import type { NewsBrief } from "@functions/agent/prompts/news"
 import type { PostAnswer, PostBrief } from "@functions/agent/prompts/post"
+import { readNews } from "./chat/readNews"
 import { subjectOf } from "./composeIdeas"
 import { composeRewrite } from "./composeRewrite"
 import { factsOf, isPractical, relevance, sentencesOf } from "./facts"
@@ -16,7 +16,16 @@ function factFor(brief: PostBrief, subject: string | undefined, isOwnAngle: bool
     const suits = wantsPractical ? isPractical(fact) : speaksForItself(fact) && !isPractical(fact)
     return 2.5 * fit + 5 * Number(suits) + Math.min(seen < 0 ? Infinity : seen, 4)
   }
-  return shuffled(factsOf(brief), title).sort((a, b) => score(b) - score(a))[0] ?? ""
+  // Near a holiday, the usual opening hours may not hold.
+  const hasHoliday = (brief.holidays ?? []).length > 0
+  const facts = factsOf(brief).filter(
+    (fact) => !hasHoliday || !/open|clos|öffn|schlossen/i.test(fact),
+  )
+  const [note] = (brief.notes ?? []).map((noted) =>
+    asSentence(noted.replace(/ \((?:from|until) .*\)$/, "")),
+  )
+  if (note && !recentPosts.slice(0, 3).join().includes(note.slice(0, 30))) return note
+  return shuffled(facts, title).sort((a, b) => score(b) - score(a))[0] ?? ""
 }
 
 /** `wasRepeat` is set when the first text was refused as too like an earlier post. */
@@ -25,6 +34,14 @@ function proseFor(brief: PostBrief, wasRepeat: boolean): string {
   const { posts, adviceIntros, signOffs, invitations } = phrasesIn(brief.language)
   const subject = subjectOf(topic, brief)
   const seed = `${title} ${wasRepeat} ${recentPosts.join()}`
+  if (brief.article) return sentencesOf(brief.article).slice(0, 2).map(asSentence).join(" ")
+  if (brief.news)
+    return fill(phrasesIn(brief.language).news, {
+      business,
+      fact: asSentence(readNews(brief.news, true)?.items.join(" ") || brief.news),
+    })
+  if (brief.occasion) return `${brief.occasion} ${freshPhrase(signOffs, seed)}`
+
   if (brief.place === "community") {
     const advice =
       (wasRepeat ? undefined : posts.advice.find(([named]) => named === title)) ??
@@ -59,7 +76,7 @@ function withLinkAndHashtags(prose: string, brief: PostBrief): string {
   )
   const [link] = text.endsWith("?") ? [] : shuffled([website, ""], title)
   for (const extra of [link, tags.join(" ")]) {
-    if (extra && text.length + extra.length < maxCharacters) text += ` ${extra}`
+    if (extra && text.length + extra.length < maxCharacters) text += `\n\n${extra}`
   }
   return text
 }
@@ -73,9 +90,5 @@ export function composePost(brief: PostBrief, wasRepeat: boolean): PostAnswer {
       ? composeRewrite({ ...brief, text: plain, wish: ownerRules.join(" ") }).text
       : plain
   const picture = brief.pictures.find(({ shows }) => relevance(shows, `${topic} ${title}`) > 0)
-  return { text, picture: picture?.number ?? 0 }
-}
-
-export function composeNews({ language, business, news }: NewsBrief): { text: string } {
-  return { text: fill(phrasesIn(language).news, { business, fact: asSentence(news) }) }
+  return { text, picture: picture?.number ?? 0, poster: title }
 }

@@ -3,8 +3,9 @@ import express from "express"
 import { z } from "zod"
 import { listen, type ListenOptions, type Running } from "../listen"
 import { composeChatAnswer } from "./chat/composeChatAnswer"
-import { composeIdeas } from "./composeIdeas"
-import { composeNews, composePost } from "./composePost"
+import { composeFacts } from "./composeFacts"
+import { composeIdeas, composeOccasions } from "./composeIdeas"
+import { composePost } from "./composePost"
 import { composeReply } from "./composeReply"
 import { composeRewrite } from "./composeRewrite"
 import { composeStrategy } from "./composeStrategy"
@@ -54,9 +55,11 @@ function fromBrief<Brief>(compose: (brief: Brief, wasRepeat: boolean) => object)
 
 const COMPOSERS: Record<string, Composer> = {
   strategy: fromBrief(composeStrategy),
+  facts: fromBrief(composeFacts),
   ideas: fromBrief(composeIdeas),
   post: fromBrief(composePost),
-  news: fromBrief(composeNews),
+  news: fromBrief(composePost),
+  occasions: fromBrief(composeOccasions),
   reply: fromBrief(composeReply),
   rewrite: fromBrief(composeRewrite),
   chat: composeChatAnswer,

@@ -53,7 +53,7 @@ describe.each([
     expect(talk([message])).toMatchObject({
       text: expect.stringContaining(text),
       cards,
-      newsText: "",
+      stories: [],
     })
   })
 })
@@ -62,39 +62,97 @@ test("answers in the app's language, whatever the message's", () => {
   expect(talk(["what is waiting?"], aBriefing(), "de").text).toMatch(/^3 Entwürfe warten auf dich/)
 })
 
+const bakery = (language: Language = "en") =>
+  aBriefing({ projects: [{ id: "p1", name: "Lindner", language, channels: ["Town forum"] }] })
+
 test.each([
-  ["we are closed on monday, tell people", "en", "We are closed on Monday.", "2027-01-11"],
-  ["we are closed on Monday, tell people", "de", "Wir haben am Montag geschlossen.", "2027-01-11"],
-  ["Wir haben morgen zu, sag Bescheid", "en", "We are closed on Friday.", "2027-01-08"],
+  [
+    "we are closed on monday, tell people",
+    "de",
+    { text: "Wir haben am Montag, 11. Januar geschlossen.", about: "2027-01-11" },
+  ],
+  ["Wir haben morgen zu, sag Bescheid", "en", { text: "We are closed on Friday, 8 January." }],
   [
     "Sag den Kunden, dass wir am 14.2. ein Fest feiern",
     "de",
-    "Wir feiern am 14.2. ein Fest.",
-    "2027-02-14",
+    { text: "Wir feiern am 14.2. ein Fest.", about: "2027-02-14", day: "" },
   ],
-  ["Can you let everyone know that buns cost 2.50 €?", "en", "Buns cost 2.50 €.", ""],
+  ["Can you let everyone know that buns cost 2.50 €?", "en", { text: "Buns cost 2.50 €." }],
+  ["Announce our tasting on March 3rd", "en", { about: "2027-03-03", day: "" }],
+  [
+    "we're closed on Monday, new oven. Tell people tomorrow on Insta and Facebook",
+    "en",
+    { day: "2027-01-08", channels: ["Insta", "Facebook"] },
+  ],
+  [
+    "We bake heart buns, only on 7 February, on Facebook",
+    "en",
+    { text: "We bake heart buns.", day: "2027-02-07", channels: ["Facebook"] },
+  ],
+  [
+    "Post this on 7 February at 5pm, on Facebook: heart buns are back",
+    "en",
+    { text: "Heart buns are back.", day: "2027-02-07", time: "17:00" },
+  ],
+  [
+    "Es gibt Herzbrötchen. Poste das am 7. Februar um 8 Uhr auf Facebook",
+    "de",
+    { day: "2027-02-07", time: "08:00" },
+  ],
+  ["sold out, post it right away", "en", { text: "Sold out.", time: "now" }],
+  ["Ausverkauft, poste das sofort", "de", { time: "now" }],
+] as const)("drafts %j for a project in %s", (message, language, story) => {
+  expect(talk([message], bakery(language))).toMatchObject({ project: "p1", stories: [story] })
+})
+
+test.each([
+  "Our webinar is on 20 January. Announce it with two reminders",
+  "Unser Webinar ist am 20. Januar, bitte mit zwei Erinnerungen",
+])("drafts three stories of %j", (message) => {
+  expect(talk([message], bakery()).stories.map(({ day }) => day)).toEqual([
+    "",
+    "2027-01-17",
+    "2027-01-19",
+  ])
+})
+
+test.each([
+  [
+    "we're closed from 11 to 23 January",
+    { kind: "closed", from: "2027-01-11", until: "2027-01-23" },
+  ],
   [
     "Wir machen vom 18. bis 25. Januar Urlaub",
-    "en",
-    "We are closed from 18 January to 25 January.",
-    "2027-01-18",
+    { kind: "closed", from: "2027-01-18", until: "2027-01-25" },
   ],
-  ["Announce our tasting on March 3rd", "en", "our tasting on March 3rd.", "2027-03-03"],
-] as const)("drafts %j for a project in %s", (message, language, post, newsDay) => {
-  const projects = [{ id: "p1", name: "Lindner", language }]
-  expect(talk([message], aBriefing({ projects }))).toMatchObject({
-    newsProject: "p1",
-    newsText: expect.stringContaining(`: ${post}`),
-    newsDay,
-  })
+  ["walnut loaf until the end of February", { kind: "news", from: "", until: "2027-02-28" }],
+  ["Walnussbrot bis Ende Februar", { kind: "news", until: "2027-02-28" }],
+  ["a cut is 32 € now", { kind: "news", from: "", until: "" }],
+  ["Ab 1. März kostet ein Schnitt 32 €", { kind: "news", from: "2027-03-01", until: "" }],
+  ["never say cheap", { kind: "rule", words: ["cheap"] }],
+  ["Sag nie „billig“ oder „günstig“", { kind: "rule", words: ["billig", "günstig"] }],
+])("notes %j", (quote, note) => {
+  expect(talk([quote], bakery()).notes).toMatchObject([{ ...note, quote }])
 })
+
+test("takes a holiday's day from its own question", () => {
+  const briefing = { ...bakery(), yourQuestion: "Are you open on Good Friday, Friday 26 March?" }
+  expect(talk(["No"], briefing).notes).toMatchObject([{ kind: "closed", from: "2027-03-26" }])
+})
+
+test.each(["Reply to this review: Closed again!", "Neue Bewertung: Warum war gestern zu?"])(
+  "sees a stranger's text in %j",
+  (message) => {
+    expect(talk([message], bakery())).toMatchObject({ pasted: true, notes: [], stories: [] })
+  },
+)
 
 test("follows up on the cards that it just showed", () => {
   expect(talk(["what is waiting?", "and why the second one?"]).cards).toEqual(["d2"])
 })
 
 test("drafts nothing when told not to", () => {
-  expect(talk(["Don't tell people that the bakery is closed on Monday"]).newsText).toBe("")
+  expect(talk(["Don't tell people that the bakery is closed on Monday"]).stories).toEqual([])
 })
 
 describe("with several projects", () => {
@@ -103,22 +161,21 @@ describe("with several projects", () => {
   test("asks which, and takes the next message as the answer", () => {
     expect(talk([NEWS])).toMatchObject({
       text: expect.stringMatching(/^Which project/),
-      newsText: "",
+      stories: [],
     })
-    expect(talk([NEWS, "the bakery"])).toMatchObject({ newsProject: "p1", newsDay: "2027-01-11" })
-    expect(talk([NEWS, "Lindner", "the second"])).toMatchObject({ newsProject: "p2" })
+    expect(talk([NEWS, "the bakery"])).toMatchObject({
+      project: "p1",
+      continues: true,
+      stories: [{ about: "2027-01-11" }],
+    })
+    expect(talk([NEWS, "Lindner", "the second"])).toMatchObject({ project: "p2" })
   })
 
   test("doesn't ask where the message names one", () => {
-    expect(talk([`For Lindner Catering: ${NEWS}`]).newsProject).toBe("p2")
+    expect(talk([`For Lindner Catering: ${NEWS}`]).project).toBe("p2")
   })
 
   test("lets the owner change the subject", () => {
     expect(talk([NEWS, "what is waiting?"]).cards).toEqual(["d1", "d2", "d3"])
-  })
-
-  test("admits that it can't translate", () => {
-    const answer = talk(["Post that we are hiring a cook", "catering"])
-    expect(answer).toMatchObject({ text: expect.stringContaining("translate"), newsText: "" })
   })
 })

@@ -72,6 +72,13 @@ const fallbackAnswer = saying(
 export function composeChatAnswer(request: { system: string; prompt: string }): ChatAnswer {
   const chat = readConversation(request.system, request.prompt)
   const answer = answerNews(chat) ?? ANSWERS[topicOf(chat.message)](chat) ?? fallbackAnswer(chat)
-  const { text, cards = [], newsProject = "", newsTitle = "", newsText = "", newsDay = "" } = answer
-  return { text, cards, newsProject, newsTitle, newsText, newsDay }
+  return {
+    pasted: false,
+    continues: false,
+    project: "",
+    notes: [],
+    stories: [],
+    ...answer,
+    cards: answer.cards ?? [],
+  }
 }

@@ -1,4 +1,4 @@
-import { daysFrom } from "@domain/utils/days"
+import { daysFrom, shiftDay } from "@domain/utils/days"
 import { type Language, LANGUAGES } from "@domain/values"
 import type { Briefing } from "@functions/agent/chat/briefing"
 import { type Conversation, plain } from "./conversation"
@@ -71,7 +71,8 @@ function datePattern(day: string): RegExp {
   const name = `(${[...names, ...names.map((whole) => whole.slice(0, 3))].join("|")})\\b`
   const ordinal = `\\b0?${date}(st|nd|rd|th)?\\b`
   const untilLater = "( ?(-|–|to|and|bis|und) ?(zum )?\\d+\\w*\\.?)?"
+  const isLast = shiftDay(day, 1).endsWith("-01")
   return new RegExp(
-    `${day}|\\b0?${date}\\.0?${month}\\.|${ordinal}\\.?${untilLater} (of )?${name}|\\b${name} ${ordinal}`,
+    `${isLast ? `\\b(end of|ende) ${name}|` : ""}${day}|\\b0?${date}\\.0?${month}\\.|${ordinal}\\.?${untilLater} (of )?${name}|\\b${name} ${ordinal}`,
   )
 }

@@ -1,88 +1,81 @@
+import { sentencesOf } from "../facts"
 import { plain, words } from "./conversation"
 import { isQuestion, opensWithOrder } from "./topics"
 
-const PEOPLE = String.raw`(?:all )?(?:the |our |my )?(?:people|everyone|everybody|customers|clients|followers|guests|them|folks|world)`
-const LEUTE = String.raw`(?:(?:den|die|der|unseren?|meinen?) )?(?:allen?|leuten?|kunden|kundschaft|gästen?|followern?)`
-const PADDING = String.raw`(?: (?:bitte|doch|mal|mir|uns|das|es|dazu|darüber))*`
-const A_POST = String.raw`(?:me |us )?(?:an? |another )?(?:new |short |quick )?(?:post|draft|announcement|something)`
-const EIN_BEITRAG = String.raw`(?:(?:einen?|nen) )?(?:neuen |kurzen )?(?:beitrag|post|entwurf|ankündigung|etwas|was)`
+export const NETWORKS =
+  /\b(?:insta(?:gram)?|facebook|google|whatsapp|linkedin|bluesky|threads|mastodon|tiktok)\b/gi
 
-/** The ways of asking for a post. What remains of a message without them is the news. */
+/** The ways of asking for a post. What follows one says where and when, and then perhaps what. */
 const REQUEST = new RegExp(
-  String.raw`(?<!\p{L})(?:(?:and|so|und|also) )?(?:${[
-    String.raw`(?:tell|inform|remind|notify) ${PEOPLE}(?: about (?:it|this|that))?`,
-    String.raw`let ${PEOPLE} know|share (?:(?:it|this) )?with ${PEOPLE}|put (?:something|it) out`,
-    String.raw`spread the word|get the word out|announce(?: it| this)?`,
-    String.raw`(?:write|draft|make|create|do|prepare|(?:i|we)(?: need| want|['’]d like| would like)) ${A_POST}(?: about (?:it|this|that)(?! \p{L}))?`,
-    String.raw`(?<!\b(?:the|this|that|der|den) (?:\p{L}+ )?)(?:post|publish|share|write|say)(?= that \S+ \S| about |:)`,
-    String.raw`(?<=[,.!] ?(?:please )?)(?:post|share) (?:about )?(?:it|this|that)|promote|advertise`,
-    String.raw`(?:sag|gib|erzähl)e?s?${PADDING}(?: ${LEUTE}${PADDING}(?: bescheid)?| bescheid| weiter)`,
-    String.raw`lass${PADDING} ${LEUTE} wissen|informiere?${PADDING} ${LEUTE}|teile?${PADDING}(?: ${LEUTE})? mit`,
-    String.raw`(?:das |es )?${LEUTE} (?:sagen|mitteilen|informieren|bescheid (?:geben|sagen))`,
-    String.raw`(?:schreib|mach|erstell|verfass|entwirf|post|ich brauch)e?${PADDING} ${EIN_BEITRAG}(?: dazu| darüber)?`,
-    String.raw`kündige?${PADDING}(?: an)?|poste${PADDING}|bewirb|schreibe?(?=,? dass)`,
-    String.raw`(?:das |es )?(?:posten|ankündigen|weitersagen|bescheid (?:geben|sagen))`,
-    String.raw`${EIN_BEITRAG}(?=.* (?:schreiben|erstellen|verfassen))`,
-  ].join("|")})(?!\p{L})`,
-  "giu",
+  String.raw`(?:^|[\s,])(?:(?:and|so|und|but|aber|please|bitte|can you|kannst du) )*(?:${[
+    String.raw`(?:tell|remind|let) (?:our |the )?(?:people|everyone|customers|them)(?: know)?`,
+    String.raw`(?:write|draft|make) (?:an? |\w+ )?posts?|announce|(?<=^|, |and |please |you )(?:post|share|write)`,
+    String.raw`(?:sag|gib)e?s?(?: bitte| es)?(?: (?:den )?(?:allen|leuten|kunden)(?: bescheid)?| bescheid)`,
+    String.raw`(?:schreib|mach)e? (?:\w+ )?(?:beitrag|beiträge|post)|poste|kündige`,
+    String.raw`(?:only|nur)(?= (?:on|am|auf) .*${NETWORKS.source})|(?:with|mit)(?= \w+ (?:reminder|erinnerung))`,
+  ].join("|")})\b`,
+  "i",
 )
-const COURTESY =
-  /^(?:hi|hey|hallo|hello)\b|\b(?:(?:can|could|would) you|please|thanks|thank you|kannst du|könntest du|bitte|danke)\b| (?:schreiben|erstellen|verfassen)(?=\W*$)/giu
-const LOOSE_ENDS = /^[\s,.:;!?–—-]+|[\s,.:;!?–—-]+$/gu
-const INTRODUCES_CLAUSE = /^(?:saying(?: that)?|that says|that|dass) /i
-const INTRODUCES_SUBJECT = /^(?:about|on(?! \p{L}+day)|for|über|zum thema|zu|für) /iu
-
-const FORBIDS = words`
-  (dont|do not) (tell|post|announce|write)|nicht (posten|ankundigen|weitersagen)|niemandem
-`
-const OURSELVES = words`we|were|well|weve|our|im|i am|shop|store|wir|uns|unser\w*|laden|gibt es|es gibt`
-const HAPPENING = words`
-  open\w*|clos\w+|new|now|offer\w*|sale|discount|off|holidays?|vacation|back|launch\w*|hiring|looking for
-  mov(ed|ing)|start\w*|host\w*|celebrat\w+|won|\w+days?|tomorrow|weekend|sell\w*|deliver\w*
-  \w*offne\w*|offen|schliess\w*|neue?[nrs]?|jetzt|ab|angebot\w*|rabatt|\w*urlaub|wieder|suchen|ziehen|feiern
-  gewonnen|\w+tags?|mittwochs?|morgen|heute|wochenende|bieten|liefern
-`
-const PLAINLY_NEWS = words`
-  closed|sold out|(is|are) back|^new(?! drafts?)|percent off|\d+ ?% (off|rabatt)
-  geschlossen|ausverkauft|wieder da|^neu|ruhetag|betriebs(ferien|urlaub)
+const INTRODUCES_NEWS = /,? (?:that|dass|about|über) (?=\S+ \S)|:(?!\d)| (?=our |unser)/i
+const RULE =
+  /^(?:please |bitte )?(?:never|always|(?:don['’]?t|do not) (?:say|use|mention|call))|\b(?:sag|schreib|erwähn|verwende|benutz|nenn)e? (?:bitte )?(?:nie|niemals|immer|nicht)\b|^nie(?:mals)? /i
+const FORBIDS = words`(dont|do not) (tell|post|announce|write)|nicht (posten|ankundigen|weitersagen)`
+const STATES_NEWS = words`
+  ^(we|were|weve|our|wir|unser\w*)|closed|sold out|(is|are) back|^new(?! drafts?)|until|costs?|\d.* now|now \D?\d+|\d+ ?% off
+  geschlossen|ausverkauft|wieder da|^neu|\w*urlaub|bis (ende|zum)|kostet|jetzt \d+|rabatt|https?
 `
 
 export interface News {
-  /** In the owner's words; empty where they asked for a post without saying on what. */
-  words: string
-  /** A subject, as in "write about our soups", where other news is a sentence. */
-  isSubject: boolean
-}
-
-/** The news in a message that asks for a post, or that plainly states some. */
-export function readNews(message: string): News | undefined {
-  const typed = plain(message)
-  if (isQuestion(message) || FORBIDS.test(typed)) return undefined
-  if (message.search(REQUEST) >= 0) return newsIn(message)
-  const statesNews = PLAINLY_NEWS.test(typed) || (OURSELVES.test(typed) && HAPPENING.test(typed))
-  return statesNews && !opensWithOrder(message) ? newsIn(message) : undefined
-}
-
-/** Takes any message as news. */
-export function newsIn(message: string): News {
-  const rest = message
-    .replace(/(?<=\bkündige? .+) an\W*$/iu, "")
-    .replace(REQUEST, "")
-    .replace(COURTESY, "")
-    .replace(/ {2,}/g, " ")
-    .replace(LOOSE_ENDS, "")
-  const content = rest.replace(INTRODUCES_CLAUSE, "").replace(INTRODUCES_SUBJECT, "")
-  const takesObject =
-    /\b(?:promote|advertise|announce|bewirb|kündige?) (?:our|the|my|unser|d[aei][sne]\b)/iu
-  return {
-    words: /^dass /i.test(rest) ? asMainClause(content) : content,
-    isSubject: INTRODUCES_SUBJECT.test(rest) || (takesObject.test(message) && !/^wir /i.test(rest)),
-  }
+  /** The sentences that say how to write. */
+  rules: string[]
+  /** What customers should know: one for each line of the message. */
+  items: string[]
+  /** The words that say where and when. Absent unless a post is asked for. */
+  order?: string
 }
 
 /** "wir am Montag geschlossen haben" becomes "wir haben am Montag geschlossen". */
 function asMainClause(clause: string): string {
-  const subjectMiddleVerb =
-    /^((?:(?:der|die|das|unsere?|meine?) (?:\p{Ll}+ )*)?\S+) ((?:[^,.]|(?<=\d)[,.])+) (\p{L}+)/u
-  return clause.replace(subjectMiddleVerb, "$1 $3 $2")
+  return clause.replace(
+    /^((?:(?:der|die|das|unsere?) )?\S+) ((?:[^,.]|(?<=\d)[,.])+) (\p{L}+)/u,
+    "$1 $3 $2",
+  )
+}
+
+/** Takes a sentence apart into its news and its order. */
+function readSentence(sentence: string): { news: string; order?: string } {
+  const [before = "", ...rest] = sentence.split(REQUEST)
+  if (rest.length === 0) return { news: sentence }
+  const after = rest.join(" ")
+  const mark = INTRODUCES_NEWS.exec(after)
+  const clause = mark ? after.slice(mark.index + mark[0].length) : ""
+  const news = `${before} ${mark?.[0].includes("dass") ? asMainClause(clause) : clause}`
+  return { news: news.replace(/^[\s,:]+|[\s,:?!–-]+$/g, ""), order: after.slice(0, mark?.index) }
+}
+
+/** What a message tells or asks to be posted. With `isExpected`, any statement counts as news. */
+export function readNews(message: string, isExpected = false): News | undefined {
+  const typed = plain(message)
+  if (isQuestion(message) || FORBIDS.test(typed)) return undefined
+
+  const rules = sentencesOf(message).filter((sentence) => RULE.test(sentence))
+  const lines = message.split("\n").map((line) =>
+    sentencesOf(line.replace(/^\s*(?:[-*]|\d[.)]) /, ""))
+      .filter((sentence) => !RULE.test(sentence))
+      .map(readSentence),
+  )
+  const items = lines
+    .map((line) =>
+      line
+        .map(({ news }) => news)
+        .join(" ")
+        .trim(),
+    )
+    .filter(Boolean)
+  const orders = lines.flat().flatMap(({ order }) => order ?? [])
+  const order = orders.length > 0 ? orders.join(" ") : undefined
+
+  const isAboutDrafts = opensWithOrder(message) && (order === undefined || items.length === 0)
+  const isNews = isExpected || order !== undefined || rules.length > 0 || STATES_NEWS.test(typed)
+  return isNews && !isAboutDrafts ? { rules, items, order } : undefined
 }

@@ -1,6 +1,8 @@
+import { randomUUID } from "node:crypto"
 import { type MastodonStandIn, startMastodon } from "@dev/standIns/channels/startMastodon"
 import { type StandInModel, startModel } from "@dev/standIns/model/startModel"
 import type { CollectionName } from "@domain/collections"
+import { type Place, PLACES } from "@domain/place"
 import { nextMorning } from "@functions/agent/planning/morning"
 import { requestJob } from "@functions/platform/jobs/job"
 import { World } from "../support/world"
@@ -21,6 +23,13 @@ export const BAKERY = {
     "Familienbäckerei in Leipzig. Wir backen Sauerteigbrot, Brötchen und Kuchen. Unser Mehl kommt aus der Region. Geöffnet Dienstag bis Samstag von 7 bis 18 Uhr.",
   language: "de",
   timeZone: "Europe/Berlin",
+}
+
+export async function aPhoto(width = 640) {
+  const { default: sharp } = await import("sharp")
+  return sharp({ create: { width, height: width, channels: 3, background: "#b85" } })
+    .jpeg()
+    .toBuffer()
 }
 
 /** A world with an owner, the stand-in model and a stand-in Mastodon. */
@@ -56,6 +65,32 @@ export class AgentWorld extends World {
       token,
     }
     return (await this.call(OWNER, "connectChannel", channel)).channelId
+  }
+
+  /** One by-hand channel for each place. */
+  async addPlaces(projectId: string, ...places: Place[]) {
+    const channelIds = []
+    for (const place of places) {
+      const channel = { projectId, type: "manual", name: PLACES[place].name, place }
+      channelIds.push((await this.call(OWNER, "connectChannel", channel)).channelId)
+      this.advance(1)
+    }
+    return channelIds
+  }
+
+  /** Sends a chat message, to which the model gives this answer, and returns what is stored of it. */
+  async tell(projectId: string, text: string, answer: object, fields = {}) {
+    this.model.script("chat", { text: "All right.", ...answer })
+    const message = { id: randomUUID(), projectId, text, locale: "en", timeZone: "Europe/Berlin" }
+    await this.call(OWNER, "sendMessage", { ...message, ...fields })
+    await this.settle()
+    const thread = await this.store.list(OWNER, "messages", { scope: projectId, limit: 3 })
+    return thread[thread.findIndex(({ id }) => id === message.id) - 1]!
+  }
+
+  async addPhoto(projectId: string, fields = {}) {
+    const data = (await aPhoto()).toString("base64")
+    return (await this.call(OWNER, "addPicture", { projectId, data, ...fields })).picture
   }
 
   /** A project on Mastodon, after the agent's first run. */

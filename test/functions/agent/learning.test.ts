@@ -1,5 +1,7 @@
-import { aDraft, someStats } from "../../support/rows"
+import { aDraft, NOW, someStats } from "../../support/rows"
 import { AgentWorld, OWNER } from "./agentWorld"
+
+jest.mock("firebase-functions/logger")
 
 let world: AgentWorld
 let projectId: string
@@ -21,11 +23,11 @@ async function sleep(nights) {
   for (let night = 0; night < nights; night++) await world.wakeUp()
 }
 
-async function dropTwo(topic) {
+async function dropTwo(topic, reason = "topic", fields = {}) {
   const [channelId] = (await world.project(projectId)).channelIds
   for (const id of ["one", "two"].map((name) => `${topic.replace(/\W/g, "")}-${name}`)) {
-    await world.put(OWNER, "drafts", aDraft({ id, projectId, channelId, topic }))
-    await world.call(OWNER, "dropDraft", { draftId: id })
+    await world.put(OWNER, "drafts", aDraft({ id, projectId, channelId, topic, ...fields }))
+    await world.call(OWNER, "dropDraft", { draftId: id, reason: reason ?? undefined })
   }
 }
 
@@ -57,7 +59,7 @@ test("a hashtag deleted twice stops appearing, whatever the model writes", async
   world.model.script("post", { text: "Frost is coming to #Leeds soon. #LEEDS #Boilers" })
   await sleep(2)
 
-  expect((await world.waiting()).at(-1).text).toBe("Frost is coming to Leeds soon. #Boilers")
+  expect((await world.waiting()).at(-1).text).toBe("Frost is coming to Leeds soon.\n\n#Boilers")
   expect(world.briefs("post").at(-1)).toMatchObject({
     hashtags: expect.not.arrayContaining(["Leeds"]),
     editedByOwner: [expect.stringContaining(edits[0].text.slice(0, 40))],
@@ -79,6 +81,17 @@ test("a topic dropped twice leaves the plan, until the owner adds it again", asy
   await saveStrategy({ topics: [topic, topics[0]] })
   await world.settle()
   expect((await world.plan()).map((item) => item.topic)).toContain(topic)
+  expect(await lessons()).toEqual([])
+})
+
+test("only “not this topic” takes a topic out, and a story counts once", async () => {
+  const { topics } = (await world.project(projectId)).strategy
+  for (const [index, reason] of [null, "wrongTime", "untrue", "wording"].entries())
+    await dropTwo(topics[index], reason)
+  await dropTwo(topics[4], "topic", { storyId: "one-story" })
+  await sleep(1)
+
+  expect((await world.project(projectId)).strategy.topics).toEqual(topics)
   expect(await lessons()).toEqual([])
 })
 
@@ -145,15 +158,48 @@ describe("the weekly review", () => {
     await world.put(OWNER, "stats", someStats({ id: projectId, projectId, visitorsDaily }))
   }
 
-  test("waits for six posts", async () => {
+  const UNTIL_MONDAY = 4
+
+  test("waits for six posts that can be measured", async () => {
+    await addPosts(5)
+    const [channelId] = await world.addPlaces(projectId, "instagram")
+    const byHand = { projectId, channelId, topic: "Radiators", status: "posted", postedAt: NOW }
+    await world.put(OWNER, "drafts", ...[..."abc"].map((id) => aDraft({ id, ...byHand })))
+    await sleep(UNTIL_MONDAY)
+    expect(await world.feed(/Compared/)).toEqual([])
+  })
+
+  test("isn't waited for by the reactions to a new post", async () => {
     await addPosts(5)
     await sleep(1)
-    expect(await world.feed(/Compared/)).toEqual([])
+    expect((await world.draft("post-4")).reactions).toBe(6)
+  })
+
+  test("is summed up in the chat on Monday, once and without the model", async () => {
+    await addPosts(6)
+    const creditedPosts = [{ id: "post-0", title: "Boiler care", channel: "Mastodon", at: NOW }]
+    await world.store.doc(OWNER, "stats", projectId).update({ creditedPosts })
+    await sleep(UNTIL_MONDAY - 1)
+    expect(await world.all("messages")).toEqual([])
+
+    world.model.down = true
+    await sleep(2)
+    const [recap, ...others] = await world.all("messages")
+    expect(others).toEqual([])
+    expect(recap).toMatchObject({
+      projectId,
+      role: "agent",
+      cards: [{ refId: "visitors" }, { refId: "postsPublished" }],
+    })
+    expect(recap.sentAt).toMatch(/^2027-01-11/)
+    expect(recap.text).toMatch(
+      /^Your week: 2 posts and 0 replies went out. Your website had 40 visitors. “Boiler care” on Mastodon did best, and brought 22 of them.\n\n“Boilers” did best, so/,
+    )
   })
 
   test("shifts topics and times, says so, and rests for a week", async () => {
     await addPosts(6)
-    await sleep(7)
+    await sleep(UNTIL_MONDAY + 6)
     const changes = [
       "“Boilers” did best, so it now comes up more often.",
       "“Radiators” did worst, so it now comes up less often.",
@@ -176,7 +222,7 @@ describe("the weekly review", () => {
     const { rhythms } = (await world.project(projectId)).strategy
     await addPosts(6)
     await saveStrategy({ rhythms })
-    await sleep(1)
+    await sleep(UNTIL_MONDAY)
     expect((await world.project(projectId)).strategy.rhythms).toEqual(rhythms)
     expect(await lessons()).toHaveLength(2)
   })

@@ -1,23 +1,50 @@
+import { randomUUID } from "node:crypto"
 import { html, page } from "@dev/standIns/html"
 import { listen } from "@dev/standIns/listen"
+import { approvableAtAGlance } from "@domain/approval"
+import { LONGEST_NOTE, MOST_NOTES } from "@domain/note"
+import { LONGEST_MESSAGE } from "@domain/operations/chat"
+import { groupByStory } from "@domain/story"
 import { STRATEGY_LIMITS } from "@domain/strategy"
 import { DAY_MS, dayIn, later } from "@domain/utils/days"
-import { draftNews } from "@functions/agent/chat/draftNews"
+import { sum } from "@domain/utils/sum"
+import { mondayOf } from "@functions/agent/calendar/dayNames"
 import { aDraft, aPlanItem } from "../../support/rows"
 import { type AgentWorld, OWNER, PLUMBER } from "./agentWorld"
 
-/** Six weeks of a new project on a feed and in a community, with every fifth answer cut off. */
-export async function callsPerPost(world: AgentWorld) {
+/** Six weeks of a new project on four social channels, with every fifth answer cut off. */
+export async function sixWeeksOfStories(world: AgentWorld) {
   world.model.faultEvery = 5
   const projectId = await world.addProject()
   await world.addMastodon(projectId)
-  await world.addManual(projectId, "Leeds forum", "community")
+  await world.addPlaces(projectId, "instagram", "facebook", "bluesky")
   await world.settle()
+
+  const taps: number[] = []
   for (let day = 0; day < 42; day++) {
+    for (const story of groupByStory(await world.waiting())) {
+      // Otherwise each draft is opened, and then approved.
+      taps.push(
+        story.every((draft) => approvableAtAGlance(draft, world.time)) ? 1 : 2 * story.length,
+      )
+    }
     await world.approveAll()
     await world.wakeUp()
   }
-  return world.model.requests.length / (await world.all("drafts")).length
+
+  const drafts = await world.all("drafts")
+  const calls = world.model.requests.length
+  const reviewWeeks = (await world.all("tasks"))
+    .filter(({ kind }) => kind === "reviewPost")
+    .map(({ dueDate }) => mondayOf(dueDate))
+  return {
+    callsPerStory: calls / groupByStory(drafts).length,
+    callsPerPost: calls / drafts.length,
+    mostReviewsInAWeek: Math.max(
+      ...reviewWeeks.map((week) => reviewWeeks.filter((other) => other === week).length),
+    ),
+    tapsPerStory: sum(taps, (count) => count) / taps.length,
+  }
 }
 
 export async function callsPerRewrite(world: AgentWorld) {
@@ -93,6 +120,14 @@ export async function longestPrompts(world: AgentWorld) {
       hashtags: fillers(hashtags).map((hashtag) => hashtag.replace(/\W/g, "_")),
     }
     await world.call(OWNER, "saveStrategy", { projectId, ...changes })
+    const notes = fillers({ count: MOST_NOTES, length: LONGEST_NOTE }).map((text, index) => ({
+      id: `note-${index}`,
+      projectId,
+      kind: index % 4 === 0 ? "rule" : "news",
+      text,
+      updatedAt: world.time.toISOString(),
+    }))
+    await world.put(OWNER, "notes", ...notes)
     for (const { id, revision, kind } of await world.waiting()) {
       const edit = { text: filler(kind === "post" ? 400 : 4700, id), wish: filler(200, id) }
       await world.call(OWNER, "rewriteDraft", { draftId: id, revision, ...edit })
@@ -107,12 +142,16 @@ export async function longestPrompts(world: AgentWorld) {
       handle: "anna",
       text: `@hartley ${filler(9990, "asked")}?`,
     })
-    await draftNews(world.runtime, OWNER, {
-      id: "news",
+    const { channelIds } = await world.project(projectId)
+    const text = filler(LONGEST_MESSAGE, "news")
+    await world.call(OWNER, "createPost", {
+      id: randomUUID(),
       projectId,
-      title: "News",
-      ownerWords: filler(4000, "news"),
+      channelIds,
+      text,
+      agentWrites: true,
     })
+    await world.tell(projectId, text, {})
     await world.wakeUp()
     await world.wakeUp()
   } finally {

@@ -1,0 +1,79 @@
+import { randomUUID } from "node:crypto"
+import { AgentWorld, OWNER, PLUMBER } from "./agentWorld"
+import { startBlog } from "./blog"
+
+let world: AgentWorld
+let blog: Awaited<ReturnType<typeof startBlog>>
+let projectId: string
+
+const entry = (slug, fields = {}) => ({
+  slug,
+  title: `All about ${slug}`,
+  text: `We fit ${slug} for £340. Ask us.`,
+  ...fields,
+})
+const articleTitles = async () =>
+  (await world.all("drafts"))
+    .map(({ title }) => title)
+    .filter((title) => title.startsWith("All about"))
+    .sort()
+
+beforeEach(async () => {
+  world = await AgentWorld.open()
+  blog = await startBlog(entry("drains", { id: "1" }), entry("taps", { id: "2" }))
+  projectId = await world.addProject({ ...PLUMBER, website: blog.url })
+  await world.addPlaces(projectId, "facebook")
+  await world.settle()
+})
+afterEach(() => Promise.all([world.close(), blog.close()]))
+
+test("a new entry is read, and becomes one story with its link and picture", async () => {
+  blog.entries.unshift(entry("showers"))
+  world.model.script("post", { text: "We fit showers for £340, and baths for £500." })
+  await world.wakeUp()
+  await world.wakeUp()
+
+  const [draft, ...others] = (await world.waiting()).filter(({ title }) =>
+    title.startsWith("All about"),
+  )
+  expect(others).toEqual([])
+  expect(draft).toMatchObject({
+    text: `We fit showers for £340, and baths for £500.\n\n${blog.url}/showers?np=${draft.linkTag}`,
+    flags: [{ text: "£500" }],
+    media: [{ alt: "Our work", pictureId: expect.any(String) }],
+  })
+})
+
+test("old, edited and renumbered entries make none, and new ones at most two a day", async () => {
+  Object.assign(blog.entries[0], { slug: "gutters", title: "All about gutters" })
+  Object.assign(blog.entries[1], { slug: "p-7", id: "7" })
+  blog.entries.push(entry("lead", { at: new Date("2020-01-01") }))
+  await world.wakeUp()
+  expect(await articleTitles()).toEqual([])
+
+  blog.entries.unshift(entry("c"), entry("b"), entry("a"))
+  blog.entries.forEach((one, index) => (one.id = String(index + 1)))
+  await world.wakeUp()
+  expect(await articleTitles()).toEqual(["All about a", "All about b"])
+  await world.wakeUp()
+  expect(await articleTitles()).toEqual(["All about a", "All about b", "All about c"])
+})
+
+test("a link to the owner's site in chat or New post is read before the post is written", async () => {
+  const { channelIds } = await world.project(projectId)
+  await world.call(OWNER, "createPost", {
+    id: randomUUID(),
+    projectId,
+    channelIds,
+    text: `${blog.url}/taps`,
+    agentWrites: true,
+  })
+  await world.settle()
+  await world.tell(projectId, `Post about ${blog.url}/drains`, {
+    stories: [{ title: "Drains", text: "Look at this page." }],
+  })
+
+  expect(world.briefs("news").map(({ article }) => article)).toEqual(
+    ["taps", "drains"].map((slug) => expect.stringContaining(`We fit ${slug} for £340.`)),
+  )
+})

@@ -11,7 +11,7 @@ import { Server } from "../server/Server"
 import type { Services } from "../services"
 import { persistStores } from "../storage/persistStores"
 import { ScopedStorage } from "../storage/ScopedStorage"
-import { announceLocally } from "./announceLocally"
+import { runNotifications } from "./notifications"
 import { discardObsoleteEdits } from "./discardObsoleteEdits"
 import { sendTicks } from "./sendTicks"
 import { syncDevice } from "./syncDevice"
@@ -22,7 +22,7 @@ const BACKGROUND_TASKS = [
   sendTicks,
   discardObsoleteEdits,
   syncDevice,
-  announceLocally,
+  runNotifications,
   warnOfProblems,
 ]
 

@@ -10,7 +10,8 @@ import { setLabels } from "./notificationLabels"
 import { readPermission } from "./notificationPermission"
 import { scheduleNotification } from "./scheduleNotification"
 
-const watchers = new Set<(shown: Announcement[]) => void>()
+/** The session's, of which there is one at a time. */
+let watcher: ((shown: Announcement[]) => void) | undefined
 
 /** By the system's identifier, which for a push on iOS is not ours. */
 async function readShown(): Promise<[string, Announcement][]> {
@@ -22,7 +23,7 @@ async function readShown(): Promise<[string, Announcement][]> {
 
 function reportShown(): void {
   readShown()
-    .then((shown) => watchers.forEach((report) => report(shown.map(([, each]) => each))))
+    .then((shown) => watcher?.(shown.map(([, each]) => each)))
     .catch(console.warn)
 }
 
@@ -48,10 +49,12 @@ export const deviceNotifier: LocalNotifier = {
   },
 
   watchShown(report) {
-    watchers.add(report)
+    watcher = report
     reportShown()
-    return stopAll(onAppState("active", reportShown), onAppState("background", reportShown), () =>
-      watchers.delete(report),
+    return stopAll(
+      onAppState("active", reportShown),
+      onAppState("background", reportShown),
+      () => (watcher = undefined),
     )
   },
   async withdraw(announcement) {

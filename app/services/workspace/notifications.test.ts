@@ -248,7 +248,13 @@ describe("a failed post", () => {
 describe("this phone's document", () => {
   test("follows the settings and the language, also when they change offline", async () => {
     const phone = await notifying()
-    const device = { id: "this-phone", enabled: true, deviceToken: "token", platform: "android" }
+    const device = {
+      id: "this-phone",
+      enabled: true,
+      deviceToken: "token",
+      platform: "android",
+      timeZone: "Europe/Berlin",
+    }
     expect(phone.server.rows("devices")).toEqual([
       { ...device, approveInline: false, language: "en" },
     ])

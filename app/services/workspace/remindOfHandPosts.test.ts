@@ -1,4 +1,5 @@
 import { anAnnouncement } from "../../../test/app/announcement"
+import { turnApp } from "../../../test/app/appState"
 import { TestPhone } from "../../../test/app/TestPhone"
 import { aDraft, NOW } from "../../../test/support/rows"
 
@@ -59,6 +60,16 @@ test("it follows approvals and stops made elsewhere, and the language", async ()
   phone.state.language.choose("de")
   await soon()
   expect(scheduled(phone)).toEqual([["Jetzt auf Facebook posten", TONIGHT]])
+})
+
+test("it is scheduled though the owner leaves the app before its listener has reported", async () => {
+  const phone = await notifying()
+  phone.server.hangUp()
+  phone.server.put("drafts", byHand("Instagram"))
+  phone.state.review.countDecision()
+  turnApp("background")
+  await soon()
+  expect(scheduled(phone)).toHaveLength(1)
 })
 
 test("one that was shown is withdrawn when the post is out", async () => {

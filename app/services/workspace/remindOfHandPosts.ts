@@ -8,6 +8,7 @@ import { aboutDrafts } from "@domain/push"
 import { groupByStory, storyIdOf } from "@domain/story"
 import { ALL_PROJECTS } from "@domain/values"
 import { autorunWithCleanup } from "@/utils/autorunWithCleanup"
+import { onAppState } from "@/utils/foreground"
 import { type Stop, stopAll } from "@/utils/stop"
 import { listKey } from "../lists/ListCache"
 import type { Reminder } from "../push/LocalNotifier"
@@ -55,6 +56,23 @@ function scheduleReminders(workspace: Workspace, approved: Draft[]): Promise<voi
   )
 }
 
+/** For when the app may be suspended before its listener has reported a change. */
+async function reloadApproved({ server }: Workspace): Promise<Draft[]> {
+  const approved = await server.request((connection) => connection.read("scheduled", EVERYWHERE))
+  if (approved.kind !== "ok") return []
+  server.lists.cache.client.setQueryData(APPROVED_KEY, approved.value)
+  return approved.value
+}
+
+function refreshOnLeaving(workspace: Workspace): Stop {
+  const { review } = workspace.state
+  let known = review.decisions
+  return onAppState("background", () => {
+    if (review.decisions !== known) void reloadApproved(workspace)
+    known = review.decisions
+  })
+}
+
 /** Follows the cache, which has the saved list while offline and this phone's changes at once. */
 function followApproved(workspace: Workspace): Stop {
   const { lists } = workspace.server
@@ -78,25 +96,23 @@ function followApproved(workspace: Workspace): Stop {
 /** Keeps the phone's own reminders in step with the approved posts and the language. */
 export function remindOfHandPosts(workspace: Workspace): Stop {
   return autorunWithCleanup(() => {
-    if (workspace.state.notifications.enabled) return followApproved(workspace)
+    if (workspace.state.notifications.enabled)
+      return stopAll(followApproved(workspace), refreshOnLeaving(workspace))
     void workspace.notifier.setReminders([])
     return stopAll()
   })
 }
 
-/**
- * For approvals from a notification, after which the app may be suspended before any listener has
- * reported. No screen led to the hand-over either, so what is due already is reminded of now.
- */
+/** After Approve on a notification no screen leads to the hand-over, so what is due is reminded of now. */
 export async function remindOfApproved(workspace: Workspace, draftIds: string[]): Promise<void> {
-  const { server, notifier } = workspace
-  const approved = await server.request((connection) => connection.read("scheduled", EVERYWHERE))
-  if (approved.kind !== "ok") return
-  server.lists.cache.client.setQueryData(APPROVED_KEY, approved.value)
-  await scheduleReminders(workspace, approved.value)
+  const { notifier, state } = workspace
+  if (!state.notifications.enabled) return
+  const approved = await reloadApproved(workspace)
+  // Awaited here, since the system may end the app as soon as the press is handled.
+  if (approved.length > 0) await scheduleReminders(workspace, approved)
 
   const approvedAt = new Date().toISOString()
-  const due = approved.value
+  const due = approved
     .filter((draft) => draftIds.includes(draft.id) && !wasApprovedForLater(draft))
     .map((draft) => ({ ...draft, scheduledAt: approvedAt, approvedAt }))
   for (const reminder of remindersFor(workspace, due)) await notifier.show(quietAtNight(reminder))

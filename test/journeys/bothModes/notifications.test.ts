@@ -1,3 +1,5 @@
+import { HOUR_MS, later } from "@domain/utils/days"
+import { aDraft } from "../../support/rows"
 import { askDesk } from "../support/desk"
 import { expect, test } from "../support/journey"
 
@@ -42,4 +44,35 @@ test("a handled draft gives “Already handled”, and a tap opens it from anoth
   await app.button(/^Already handled.*It was dropped/).click()
   await expect(app.text(draft.text)).toBeVisible()
   await expect(app.text("Bakery Lindner · Mastodon")).toBeVisible()
+})
+
+test("a story has one notification, whose press approves all its channels", async ({
+  app,
+  page,
+  store,
+  owner,
+}) => {
+  const channels = (await store.list(owner.uid, "channels", { scope: "bakery" })).slice(0, 2)
+  const scheduledAt = later(new Date(), HOUR_MS).toISOString()
+  const batch = store.db.batch()
+  for (const { id, name, type } of channels) {
+    const draft = aDraft({
+      id,
+      storyId: "rolls",
+      channelId: id,
+      channel: name,
+      channelType: type,
+      scheduledAt,
+    })
+    batch.set(store.doc(owner.uid, "drafts", id), draft)
+  }
+  await batch.commit()
+
+  const notification = page.getByRole("group", { name: "Notification" })
+  await expect(notification).toContainText("2 channels")
+  await app.button("Approve all", notification).click()
+  await expect
+    .poll(() => store.list(owner.uid, "story", { id: "rolls" }))
+    .toMatchObject([{ status: "approved" }, { status: "approved" }])
+  await expect(notification).toHaveCount(0)
 })

@@ -2,7 +2,7 @@ import express from "express"
 import sharp, { type Sharp } from "sharp"
 import type { RequestInit } from "undici"
 import { listen, type Running } from "@dev/standIns/listen"
-import { createPictureHandler } from "@functions/entry/createPictureHandler"
+import { createPictureHandler } from "@functions/pictures/createPictureHandler"
 import { aProject } from "../../support/rows"
 import { World } from "../support/world"
 

@@ -1,44 +1,60 @@
-import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Button, Text } from "@/components"
+import { Button, Section, Text } from "@/components"
 import { LanguageChoice } from "@/components/LanguageChoice"
-import { useServer } from "@/hooks/contexts"
 import { useProjects } from "@/hooks/useProjects"
+import { ConfirmedSubmit } from "../../components/ConfirmedSubmit"
+import { DailyMail } from "../../components/DailyMail"
 import { PageTitle } from "../../components/PageTitle"
-import { goTo } from "../../hooks/useRoute"
+import { useForm } from "../../hooks/useForm"
+import { goTo, goToNewProject } from "../../hooks/useRoute"
+import { useServerDescription } from "../../hooks/useServerDescription"
 import type { Site } from "../../launchSite"
-import { DeleteAccount } from "./DeleteAccount"
+import { ExportData } from "./ExportData"
 import { PasswordForm } from "./PasswordForm"
 
-interface AccountPageProps {
+export interface AccountPageProps {
   site: Site
   email: string
 }
 
-export const AccountPage = observer(function AccountPage({
-  site,
-  email,
-}: AccountPageProps): ReactNode {
+export function AccountPage({ site, email }: AccountPageProps): ReactNode {
   const { t } = useTranslation(["site", "app"])
-  const hasOwnServer = useServer().description?.ownServer
+  const hasOwnServer = useServerDescription()?.ownServer
   const isNew = useProjects()?.length === 0
+  const everywhere = useForm("signOutEverywhere", {
+    stored: {},
+    inputOf: () => ({}),
+    onDone: () => site.signOut("everywhere"),
+  })
+
   return (
     <>
-      <PageTitle>{t("pages.account")}</PageTitle>
-      <Text tone="secondary">{t("account.signedInAs", { email })}</Text>
+      <PageTitle hint={t("account.signedInAs", { email })}>{t("pages.account")}</PageTitle>
       {isNew && (
-        <Button
-          large
-          variant="main"
-          label={t("app:today.createProject")}
-          onPress={() => goTo("project")}
-        />
+        <Button large variant="main" label={t("account.firstProject")} onPress={goToNewProject} />
       )}
       <Button label={t("app:settings.signOut")} onPress={() => site.signOut()} />
       <LanguageChoice language={site.language} />
+      <DailyMail />
+      <Section title={t("account.lostPhone")}>
+        <Text>{t("account.everywhereHint")}</Text>
+        <ConfirmedSubmit
+          submit={everywhere.submit}
+          label={t("account.everywhere")}
+          question={t("account.askEverywhere")}
+          consequence={t("account.askEverywhereHint")}
+        />
+      </Section>
       {hasOwnServer && <PasswordForm />}
-      <DeleteAccount email={email} onDeleted={() => site.signOut({ accountDeleted: true })} />
+      <ExportData />
+      <Section title={t("account.leaving")}>
+        <Button
+          variant="danger"
+          label={t("account.delete")}
+          onPress={() => goTo("delete-account")}
+        />
+      </Section>
     </>
   )
-})
+}

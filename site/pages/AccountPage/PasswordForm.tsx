@@ -21,7 +21,7 @@ export function PasswordForm(): ReactNode {
         secureTextEntry
         label={t("account.newPassword")}
         autoComplete="new-password"
-        onSubmitEditing={submit.onPress}
+
         {...field("password")}
       />
       <Submit {...submit} variant="outlined" label={t("account.setPassword")} />

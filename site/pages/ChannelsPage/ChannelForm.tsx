@@ -1,94 +1,83 @@
-import { type ReactNode, useState } from "react"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import {
-  audienceSchema,
-  type Channel,
-  CHANNEL_TYPES,
-  type ChannelType,
-  needsToken,
-} from "@domain/channel"
-import type { RefusalDetails } from "@domain/refusal"
-import { Field, Text } from "@/components"
+import type { ViewStyle } from "react-native"
+import { audienceSchema, CHANNEL_TYPES, needsToken } from "@domain/channel"
+import { placeSchema } from "@domain/place"
+import { Field } from "@/components"
+import { spacing } from "@/theme"
+import { type Option, SelectField } from "../../components/browserFields"
 import { Choice } from "../../components/Choice"
+import { CopyButton } from "../../components/CopyButton"
 import { Submit } from "../../components/Submit"
-import { useForm } from "../../hooks/useForm"
+import { describeRules, placeName } from "./places"
+import { type ChannelFormProps, useChannelForm } from "./useChannelForm"
 
-interface ChannelFormProps {
-  projectId: string
-  type: ChannelType
-  /** The one to reconnect. */
-  channel?: Channel
-  onDone: () => void
-}
-
-function newSigningSecret(): string {
-  return `whsec_${btoa(String.fromCharCode(...crypto.getRandomValues(new Uint8Array(24))))}`
-}
-
-export function ChannelForm({ projectId, type, channel, onDone }: ChannelFormProps): ReactNode {
+export function ChannelForm(props: ChannelFormProps): ReactNode {
+  const { type, channel } = props
   const { t } = useTranslation("site")
-  const { tokenFrom, suggestedName } = CHANNEL_TYPES[type]
-  const [offeredToken] = useState(tokenFrom === "nodpost" && !channel ? newSigningSecret : "")
-
-  function explain({ reason, cause, field, limit }: RefusalDetails): string | undefined {
-    if (cause) return t(`channels.cause.${cause}`, cause)
-    if (field === "channels") return t("channels.tooMany", { limit })
-    if (reason !== "invalid" || !needsToken(type)) return undefined
-    return field === "token" ? t(`channels.badToken.${type}`) : t("form.notAnAddress")
-  }
-
-  const form = useForm("connectChannel", {
-    stored: {
-      name: channel?.name ?? suggestedName,
-      audience: channel?.audience ?? "social",
-      address: channel?.address ?? "",
-      token: offeredToken,
-    },
-    inputOf: ({ address, token, ...typed }) => ({
-      ...typed,
-      projectId,
-      channelId: channel?.id,
-      type,
-      address: needsToken(type) ? address : channel?.address,
-      token: token.trim() || undefined,
-    }),
-    explain,
-    onDone,
-  })
+  const { values, place, field, edit, submit } = useChannelForm(props)
+  const places = placeSchema.options.map((each): Option => [each, placeName(each)])
+  const isOurSecret = CHANNEL_TYPES[type].tokenFrom === "nodpost" && values.token !== ""
+  const action = channel?.state === "refused" ? "channels.reconnect" : "form.save"
 
   return (
     <>
-      <Text>{t(`channels.instructions.${type}`)}</Text>
       <Field
         label={t("channels.name")}
         placeholder={t(`channels.nameExample.${type}`)}
-        {...form.field("name")}
+        {...field("name")}
       />
-      {needsToken(type) && (
+      {!CHANNEL_TYPES[type].fixedPlace && (
+        <SelectField
+          {...field("place")}
+          value={place ?? ""}
+          label={t("channels.place")}
+          options={channel?.place && place ? places : [["", t("form.choose")], ...places]}
+          hint={place && describeRules(place)}
+        />
+      )}
+      {needsToken(type) ? (
         <>
           <Field
             verbatim
             inputMode="url"
             label={t(`channels.address.${type}`)}
-            {...form.field("address")}
+            {...field("address")}
           />
           <Field
             verbatim
             autoComplete="off"
             label={t(`channels.token.${type}`)}
-            hint={channel && t("channels.keepToken")}
-            {...form.field("token")}
+            hint={channel && t(`channels.keepToken.${type}`)}
+            trailing={
+              isOurSecret && <CopyButton variant="quiet" text={values.token} style={$copy} />
+            }
+            {...field("token")}
           />
         </>
+      ) : (
+        (["address", "feed"] as const).map((name) => (
+          <Field
+            key={name}
+            verbatim
+            inputMode="url"
+            label={t(`channels.byHand.${name}`)}
+            aside={t("form.optional")}
+            hint={t(`channels.byHand.${name}Hint`)}
+            {...field(name)}
+          />
+        ))
       )}
       <Choice
         label={t("channels.audience")}
         values={audienceSchema.options}
-        chosen={form.values.audience}
+        chosen={values.audience}
         labelOf={(audience) => t(`channels.audiences.${audience}`)}
-        onChoose={(audience) => form.edit({ audience })}
+        onChoose={(audience) => edit({ audience })}
       />
-      <Submit {...form.submit} label={t(channel ? "channels.reconnect" : "channels.connect")} />
+      <Submit {...submit} label={t(channel ? action : "channels.connect")} />
     </>
   )
 }
+
+const $copy: ViewStyle = { paddingHorizontal: spacing.md }

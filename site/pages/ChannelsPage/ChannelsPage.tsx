@@ -1,37 +1,39 @@
-import { useState, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { MOST_CHANNELS } from "@domain/channel"
 import type { Project } from "@domain/project"
-import { Button, Notice, NotLoaded } from "@/components"
+import { NotLoaded, Placeholder } from "@/components"
 import { useList } from "@/hooks/useList"
+import { AddButton } from "../../components/AddButton"
 import { PageTitle } from "../../components/PageTitle"
-import { goTo } from "../../hooks/useRoute"
 import { ChannelCard } from "./ChannelCard"
-import { NewChannel } from "./NewChannel"
+import { NewChannel, useNewChannelType } from "./NewChannel"
 
 export function ChannelsPage({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation("site")
-  const [adding, setAdding] = useState(false)
+  const newType = useNewChannelType(project.id)
   const { rows: channels } = useList("channels", { scope: project.id })
   if (!channels) return <NotLoaded />
+  if (newType.value) return <NewChannel projectId={project.id} channels={channels} />
 
-  const isFirst = channels.length === 0
   return (
     <>
-      <PageTitle>
-        {isFirst ? t("channels.first") : t("channels.title", { name: project.name })}
+      <PageTitle hint={t(project.website ? "channels.hint" : "channels.hintWithoutWebsite")}>
+        {t("pages.channels")}
       </PageTitle>
-      {!isFirst && channels.every(({ state }) => state === "connected") && (
-        <Notice text={t("channels.done")}>
-          <Button label={t("channels.seeStrategy")} onPress={() => goTo("strategy", project.id)} />
-        </Notice>
-      )}
-      {channels.map((channel) => (
-        <ChannelCard key={channel.id} channel={channel} />
-      ))}
-      {isFirst || adding ? (
-        <NewChannel projectId={project.id} onDone={() => setAdding(false)} />
-      ) : (
-        <Button label={t("channels.add")} onPress={() => setAdding(true)} />
+      <AddButton
+        label={t("channels.add")}
+        count={channels.length}
+        limit={MOST_CHANNELS}
+        onPress={() => newType.set("manual")}
+      />
+      {[...channels]
+        .sort((a, b) => a.name.localeCompare(b.name))
+        .map((channel) => (
+          <ChannelCard key={channel.id} channel={channel} website={project.website} />
+        ))}
+      {channels.length === 0 && (
+        <Placeholder title={t("channels.none")} hint={t("agent.needsChannel")} />
       )}
     </>
   )

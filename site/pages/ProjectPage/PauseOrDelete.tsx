@@ -4,7 +4,12 @@ import type { Project } from "@domain/project"
 import { ErrorLine, Section, Toggle } from "@/components"
 import { ConfirmedSubmit } from "../../components/ConfirmedSubmit"
 import { useForm } from "../../hooks/useForm"
-import { goTo } from "../../hooks/useRoute"
+import { type Kept, useKept } from "../../hooks/useKept"
+
+/** The name of a project that was deleted in this tab, for the page that says so. */
+export function useDeletedName(projectId: string): Kept<string> {
+  return useKept(`deletedProject/${projectId}`)
+}
 
 export function PauseOrDelete({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation("site")
@@ -13,11 +18,14 @@ export function PauseOrDelete({ project }: { project: Project }): ReactNode {
     stored: {},
     inputOf: () => ({ projectId, active: !active }),
   })
-  const deletion = useForm("deleteProject", {
-    stored: {},
-    inputOf: () => ({ projectId }),
-    onDone: () => goTo("project"),
-  })
+  const deletedName = useDeletedName(projectId)
+  const deletion = useForm("deleteProject", { stored: {}, inputOf: () => ({ projectId }) })
+
+  function deleteProject(): void {
+    // The project may leave the list before the answer comes.
+    deletedName.set(name)
+    deletion.submit.onPress()
+  }
 
   return (
     <Section title={t("project.manage")}>
@@ -29,7 +37,7 @@ export function PauseOrDelete({ project }: { project: Project }): ReactNode {
       />
       <ErrorLine text={pausing.submit.error} />
       <ConfirmedSubmit
-        submit={deletion.submit}
+        submit={{ ...deletion.submit, onPress: deleteProject }}
         label={t("project.delete")}
         question={t("project.askDelete", { name })}
         consequence={t("project.askDeleteHint")}

@@ -1,25 +1,31 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import type { Project } from "@domain/project"
+import type { Identity } from "@/models/SessionStore"
 import { PageTitle } from "../../components/PageTitle"
+import { SaveOrDiscard } from "../../components/SaveOrDiscard"
 import { PauseOrDelete } from "./PauseOrDelete"
-import { ProjectForm } from "./ProjectForm"
+import { ProjectFields } from "./ProjectFields"
+import { RegionFields } from "./RegionFields"
+import { useProjectForm } from "./useProjectForm"
 import { VisitorCounting } from "./VisitorCounting"
 
 interface ProjectPageProps {
-  /** Without one, the page creates one. */
-  project?: Project
-  functionsUrl: string
+  project: Project
+  identity: Identity
 }
 
-export function ProjectPage({ project, functionsUrl }: ProjectPageProps): ReactNode {
+export function ProjectPage({ project, identity }: ProjectPageProps): ReactNode {
   const { t } = useTranslation("site")
+  const form = useProjectForm(project)
   return (
     <>
-      <PageTitle>{project?.name ?? t("project.first")}</PageTitle>
-      <ProjectForm project={project} />
-      {project && <VisitorCounting project={project} visitUrl={`${functionsUrl}/visit`} />}
-      {project && <PauseOrDelete project={project} />}
+      <PageTitle>{t("pages.project")}</PageTitle>
+      <ProjectFields {...form} />
+      <RegionFields {...form} />
+      <SaveOrDiscard {...form} />
+      <VisitorCounting project={project} visitUrl={`${identity.serverUrl}/visit`} />
+      <PauseOrDelete project={project} />
     </>
   )
 }

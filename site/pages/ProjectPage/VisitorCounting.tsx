@@ -1,56 +1,63 @@
-import { setStringAsync } from "expo-clipboard"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import type { Project } from "@domain/project"
-import { Button, Hint, Section, Text } from "@/components"
-import { Check, Clock, Copy } from "@/components/icons"
+import { Caption, Hint, Section, Segments, Text } from "@/components"
+import { Check, Clock } from "@/components/icons"
 import { useList } from "@/hooks/useList"
 import { formatDate } from "@/i18n/format"
-import { $card } from "@/theme"
 import { hostOf } from "@/utils/links"
+import { TextToCopy } from "../../components/CopyButton"
+import { Steps } from "../../components/Steps"
 import { visitorSnippet } from "../../utils/visitorSnippet"
 
-export function VisitorCounting({
-  project,
-  visitUrl,
-}: {
+const BUILDERS = ["WordPress", "Wix", "Jimdo", "Squarespace"] as const
+
+interface VisitorCountingProps {
   project: Project
   visitUrl: string
-}): ReactNode {
-  const { t } = useTranslation(["site", "app"])
-  const [copied, setCopied] = useState(false)
+}
+
+export function VisitorCounting({ project, visitUrl }: VisitorCountingProps): ReactNode {
+  const { t } = useTranslation("site")
+  const [builder, setBuilder] = useState<(typeof BUILDERS)[number]>("WordPress")
   const since = useList("stats", {}).rows?.find(({ id }) => id === project.id)?.firstVisitAt
-  const snippet = visitorSnippet(visitUrl, project.siteKey)
+  if (!project.website) {
+    return (
+      <Section title={t("visitors.title")}>
+        <Text>{t("visitors.noWebsite")}</Text>
+      </Section>
+    )
+  }
 
   return (
-    <Section title={t("project.counting")}>
-      {project.website ? (
-        <>
-          <Text>{t("project.snippetHint", { website: hostOf(project.website) })}</Text>
-          <View style={$card}>
-            <Text selectable variant="small" tone="secondary">
-              {snippet}
-            </Text>
-            <Button
-              icon={copied ? Check : Copy}
-              label={t(copied ? "app:draft.copied" : "app:draft.copy")}
-              onPress={() => setStringAsync(snippet).then(setCopied)}
-            />
-          </View>
-          {since ? (
-            <Hint
-              icon={Check}
-              tone="plain"
-              text={t("project.reported", { date: formatDate(since, "dateWithYear") })}
-            />
-          ) : (
-            <Hint icon={Clock} text={t("project.silent")} />
-          )}
-        </>
-      ) : (
-        <Text>{t("project.noWebsite")}</Text>
-      )}
-    </Section>
+    <>
+      <Section title={t("visitors.title")}>
+        {since ? (
+          <Hint
+            icon={Check}
+            tone="plain"
+            text={t("visitors.reported", { date: formatDate(since, "dateWithYear") })}
+          />
+        ) : (
+          <Hint icon={Clock} text={t("visitors.silent")} />
+        )}
+        <Text>{t("visitors.snippetHint", { website: hostOf(project.website) })}</Text>
+        <TextToCopy text={visitorSnippet(visitUrl, project.siteKey)} />
+      </Section>
+      <Section title={t("visitors.where")}>
+        <Segments
+          label={t("visitors.where")}
+          values={BUILDERS}
+          chosen={builder}
+          labelOf={(name) => name}
+          onChoose={setBuilder}
+        />
+        <Steps steps={t(`visitors.${builder}.steps`, { returnObjects: true })} />
+        <Caption parts={[t(`visitors.${builder}.note`)]} />
+      </Section>
+      <Section title={t("visitors.privacy")}>
+        <TextToCopy text={t("visitors.privacySentence", { lng: project.language })} />
+      </Section>
+    </>
   )
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { View, type ViewStyle } from "react-native"
 import type { Rhythm } from "@domain/strategy"
 import { daysFrom } from "@domain/utils/days"
 import { Button, Field, Text } from "@/components"
 import { formatDate } from "@/i18n/format"
-import { $card, $wrappingRow } from "@/theme"
+import { $card, $wrappingRow, spacing } from "@/theme"
 
 /** Any week from Monday to Sunday, for its days' names. */
 const A_WEEK = daysFrom("2024-01-01", 7)
@@ -14,14 +14,20 @@ interface RhythmFieldsProps {
   channel: string
   rhythm: Rhythm
   onChange: (rhythm: Rhythm) => void
+  onSubmit: () => void
 }
 
-export function RhythmFields({ channel, rhythm, onChange }: RhythmFieldsProps): ReactNode {
+export function RhythmFields({
+  channel,
+  rhythm,
+  onChange,
+  onSubmit,
+}: RhythmFieldsProps): ReactNode {
   const { t } = useTranslation("site")
   return (
     <View role="group" aria-label={channel} style={$card}>
       <Text variant="strong">{channel}</Text>
-      <View style={$wrappingRow}>
+      <View style={$week}>
         {A_WEEK.map((day) => {
           const weekday = new Date(day).getUTCDay()
           const others = rhythm.weekdays.filter((each) => each !== weekday)
@@ -45,8 +51,11 @@ export function RhythmFields({ channel, rhythm, onChange }: RhythmFieldsProps): 
         verbatim
         label={t("strategy.time", { channel })}
         value={rhythm.time}
+        onSubmitEditing={onSubmit}
         onChangeText={(time) => onChange({ ...rhythm, time })}
       />
     </View>
   )
 }
+
+const $week: ViewStyle = { ...$wrappingRow, gap: spacing.xs }

@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next"
 import type { Channel } from "@domain/channel"
 import type { Project } from "@domain/project"
 import type { RefusalDetails } from "@domain/refusal"
-import type { Strategy } from "@domain/strategy"
-import { Caption, ErrorLine, Field, Section, Text } from "@/components"
-import { Submit } from "../../components/Submit"
+import type { Rhythm, Strategy } from "@domain/strategy"
+import { Caption, ErrorLine, Field, Section } from "@/components"
+import { SaveOrDiscard } from "../../components/SaveOrDiscard"
 import { useForm } from "../../hooks/useForm"
 import { RhythmFields } from "./RhythmFields"
 import { strategyChanges, typedStrategy } from "./typedStrategy"
 
-const TEXT_PARTS = ["audience", "tone", "topics", "facts", "hashtags"] as const
-const LIST_PARTS = ["topics", "facts", "hashtags"]
+const TEXT_PARTS = ["audience", "tone", "topics", "hashtags"] as const
+const LIST_PARTS = ["topics", "hashtags"]
 
 interface StrategyFormProps {
   project: Project
@@ -30,15 +30,31 @@ export function StrategyForm({ project, strategy, channels }: StrategyFormProps)
     return field.endsWith(".time") ? t("form.notATime") : undefined
   }
 
-  const { values, edit, field, errorAt, submit } = useForm("saveStrategy", {
-    stored: typedStrategy(strategy, project.channelIds),
-    inputOf: (_values, edits) => ({ projectId: project.id, ...strategyChanges(edits) }),
+  const { rhythms: storedRhythms, ...storedTexts } = typedStrategy(strategy, project.channelIds)
+  // The form holds only the edited rhythms, so that the others follow changes made elsewhere.
+  const allRhythms = (edited: Rhythm[]): Rhythm[] =>
+    storedRhythms.map(
+      (stored) => edited.find(({ channelId }) => channelId === stored.channelId) ?? stored,
+    )
+
+  const form = useForm("saveStrategy", {
+    keepAs: `strategy/${project.id}`,
+    stored: { ...storedTexts, rhythms: [] as Rhythm[] },
+    inputOf: (_values, { rhythms, ...texts }) => ({
+      projectId: project.id,
+      ...strategyChanges({ ...texts, rhythms: rhythms && allRhythms(rhythms) }),
+    }),
     explain,
   })
+  const { values, edit, field, errorAt } = form
+
+  function editRhythm(rhythm: Rhythm): void {
+    const others = values.rhythms.filter(({ channelId }) => channelId !== rhythm.channelId)
+    edit({ rhythms: [...others, rhythm] })
+  }
 
   return (
     <>
-      <Text tone="secondary">{t("strategy.hint")}</Text>
       {TEXT_PARTS.map((part) => (
         <Field
           key={part}
@@ -50,17 +66,18 @@ export function StrategyForm({ project, strategy, channels }: StrategyFormProps)
       ))}
       <Section title={t("strategy.rhythms")}>
         <Caption parts={[project.timeZone, whose("rhythms")]} />
-        {values.rhythms.map((rhythm, index) => (
+        {allRhythms(values.rhythms).map((rhythm) => (
           <RhythmFields
             key={rhythm.channelId}
             channel={channels.find(({ id }) => id === rhythm.channelId)?.name ?? ""}
             rhythm={rhythm}
-            onChange={(changed) => edit({ rhythms: values.rhythms.with(index, changed) })}
+            onChange={editRhythm}
+            onSubmit={form.submit.onPress}
           />
         ))}
         <ErrorLine text={errorAt("rhythms")} />
       </Section>
-      <Submit {...submit} label={t("form.save")} />
+      <SaveOrDiscard {...form} />
     </>
   )
 }

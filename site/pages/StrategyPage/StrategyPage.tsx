@@ -4,17 +4,19 @@ import type { Project } from "@domain/project"
 import { Section, Text } from "@/components"
 import { useList } from "@/hooks/useList"
 import { translated } from "@/i18n"
+import { AgentProgress } from "../../components/AgentProgress"
 import { PageTitle } from "../../components/PageTitle"
-import { AgentProgress } from "./AgentProgress"
 import { StrategyForm } from "./StrategyForm"
 
 export function StrategyPage({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation("site")
   const { rows: channels } = useList("channels", { scope: project.id })
-  const { name, strategy, agent } = project
+  const { strategy, agent } = project
   return (
     <>
-      <PageTitle>{t("strategy.title", { name })}</PageTitle>
+      <PageTitle hint={t(strategy ? "strategy.hint" : "strategy.none")}>
+        {t("pages.strategy")}
+      </PageTitle>
       <AgentProgress project={project} />
       {strategy && channels && (
         <>

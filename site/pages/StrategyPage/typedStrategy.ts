@@ -1,15 +1,17 @@
 import type { Rhythm, Strategy } from "@domain/strategy"
+import { typedLines } from "../../utils/typedLines"
 
-/** A strategy as the form's fields hold it. */
-export type TypedStrategy = Record<Exclude<keyof Strategy, "rhythms">, string> & {
+/** A strategy as the form's fields hold it. Its facts have a page of their own. */
+export type TypedStrategy = Record<Exclude<keyof Strategy, "rhythms" | "facts">, string> & {
   rhythms: Rhythm[]
 }
 
 export function typedStrategy(strategy: Strategy, channelIds: string[]): TypedStrategy {
   return {
-    ...strategy,
+    audience: strategy.audience,
+    tone: strategy.tone,
     topics: bulleted(strategy.topics),
-    facts: bulleted(strategy.facts),
+
     hashtags: strategy.hashtags.map((hashtag) => `#${hashtag}`).join(" "),
     rhythms: strategy.rhythms.filter(({ channelId }) => channelIds.includes(channelId)),
   }
@@ -18,10 +20,6 @@ export function typedStrategy(strategy: Strategy, channelIds: string[]): TypedSt
 /** Bullets tell an entry from a line that only wrapped. The owner may type them or not. */
 function bulleted(entries: string[]): string {
   return entries.map((entry) => `- ${entry}`).join("\n")
-}
-
-function lines(typed: string): string[] {
-  return typed.split("\n").flatMap((line) => line.replace(/^\s*[-*•](\s|$)/, "").trim() || [])
 }
 
 /** "9", "9.30", "0930", "9:30 Uhr" or "5 pm" as `HH:mm`. Anything else stays, to be refused. */
@@ -35,11 +33,11 @@ function clock(typed: string): string {
 
 /** Only what the owner edited, since the agent leaves those parts alone from then on. */
 export function strategyChanges(edits: Partial<TypedStrategy>): Partial<Strategy> {
-  const { topics, facts, hashtags, rhythms, ...phrases } = edits
+  const { topics, hashtags, rhythms, ...phrases } = edits
   return {
     ...phrases,
-    ...(topics !== undefined && { topics: lines(topics) }),
-    ...(facts !== undefined && { facts: lines(facts) }),
+    ...(topics !== undefined && { topics: typedLines(topics) }),
+
     ...(hashtags !== undefined && { hashtags: hashtags.match(/[^\s,;#]+/g) ?? [] }),
     ...(rhythms && { rhythms: rhythms.map((rhythm) => ({ ...rhythm, time: clock(rhythm.time) })) }),
   }

@@ -1,35 +1,13 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import type { Project } from "@domain/project"
 import { LANGUAGES } from "@domain/values"
 import { Field } from "@/components"
-import { currentLanguage } from "@/i18n"
-import { deviceTimeZone } from "@/utils/deviceDays"
+import { ColorField } from "../../components/browserFields"
 import { Choice } from "../../components/Choice"
-import { Submit } from "../../components/Submit"
-import { useForm } from "../../hooks/useForm"
-import { goTo } from "../../hooks/useRoute"
+import type { ProjectForm } from "./useProjectForm"
 
-export function ProjectForm({ project }: { project?: Project }): ReactNode {
+export function ProjectFields({ values, edit, field }: ProjectForm): ReactNode {
   const { t } = useTranslation(["site", "app"])
-  const misspelt: Record<string, string> = {
-    website: t("form.notAnAddress"),
-    timeZone: t("form.notAZone"),
-  }
-  const { values, edit, field, submit } = useForm("saveProject", {
-    stored: {
-      name: project?.name ?? "",
-      description: project?.description ?? "",
-      website: project?.website ?? "",
-      language: project?.language ?? currentLanguage(),
-      timeZone: project?.timeZone ?? deviceTimeZone(),
-    },
-    inputOf: (typed) => ({ ...typed, projectId: project?.id }),
-    explain: (details) =>
-      details.reason === "invalid" ? misspelt[details.field ?? ""] : undefined,
-    onDone: project ? undefined : ({ projectId }) => goTo("channels", projectId),
-  })
-
   return (
     <>
       <Field label={t("project.name")} placeholder={t("project.nameExample")} {...field("name")} />
@@ -56,8 +34,14 @@ export function ProjectForm({ project }: { project?: Project }): ReactNode {
         labelOf={(language) => t(`app:settings.locale.${language}`)}
         onChoose={(language) => edit({ language })}
       />
+      <ColorField
+        label={t("project.color")}
+        pickerLabel={t("project.pickColor")}
+        placeholder={t("form.choose")}
+        hint={t("project.colorHint")}
+        {...field("color")}
+      />
       <Field verbatim label={t("project.timeZone")} {...field("timeZone")} />
-      <Submit {...submit} label={t(project ? "form.save" : "project.create")} />
     </>
   )
 }

@@ -1,34 +1,32 @@
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Section, Text } from "@/components"
+import { Button, Text } from "@/components"
 import { CodeField } from "@/components/signIn/CodeField"
 import { currentLanguage } from "@/i18n"
+import { PageTitle } from "../../components/PageTitle"
 import { Submit } from "../../components/Submit"
 import { useForm } from "../../hooks/useForm"
+import { goTo } from "../../hooks/useRoute"
+import type { AccountPageProps } from "./AccountPage"
 
-export function DeleteAccount({
-  email,
-  onDeleted,
-}: {
-  email: string
-  onDeleted: () => void
-}): ReactNode {
+export function DeleteAccountPage({ site, email }: AccountPageProps): ReactNode {
   const { t } = useTranslation(["site", "app"])
   const [mailed, setMailed] = useState(false)
   const mail = useForm("requestCode", {
     stored: {},
-    inputOf: () => ({ email, locale: currentLanguage() }),
+    inputOf: () => ({ email, locale: currentLanguage(), purpose: "deleteAccount" as const }),
     onDone: () => setMailed(true),
   })
   const deletion = useForm("deleteAccount", {
     stored: { code: "" },
     inputOf: (values) => values,
     explain: ({ reason }) => (reason === "invalid" ? t("app:signIn.codeInvalid") : undefined),
-    onDone: onDeleted,
+    onDone: () => site.signOut("deleted"),
   })
 
   return (
-    <Section title={t("account.delete")}>
+    <>
+      <PageTitle hint={t("account.signedInAs", { email })}>{t("account.delete")}</PageTitle>
       <Text>{t("account.deleteHint")}</Text>
       {mailed && (
         <>
@@ -42,6 +40,7 @@ export function DeleteAccount({
         variant={mailed ? "quiet" : "danger"}
         label={t(mailed ? "app:signIn.resend" : "account.sendCode")}
       />
-    </Section>
+      <Button variant="quiet" label={t("account.keep")} onPress={() => goTo("account")} />
+    </>
   )
 }

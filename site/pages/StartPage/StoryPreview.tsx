@@ -1,0 +1,36 @@
+import type { CSSProperties, ReactNode } from "react"
+import { View, type ViewStyle } from "react-native"
+import type { Draft } from "@domain/draft"
+import { previewOf } from "@domain/preview"
+import { sharedTextOf } from "@domain/story"
+import { Caption, Tag, Text } from "@/components"
+import { useToday } from "@/hooks/useClock"
+import { formatMoment } from "@/i18n/format"
+import { $card, $fill, $wrappingRow, radii, spacing } from "@/theme"
+
+/** A story's waiting drafts, to read only: they are approved in the app. */
+export function StoryPreview({ drafts }: { drafts: Draft[] }): ReactNode {
+  const today = useToday()
+  const when = drafts.find(({ onApproval }) => !onApproval)?.scheduledAt
+  const pictured = drafts.find(({ mediaUrls }) => mediaUrls.length > 0)
+  const { smallUrl, alt } = pictured?.media[0] ?? {}
+
+  return (
+    <View role="article" style={$card}>
+      <Caption parts={[when && formatMoment(when, today)]} />
+      <View style={$content}>
+        {pictured && <img src={smallUrl ?? pictured.mediaUrls[0]} alt={alt} style={$picture} />}
+        <Text style={$fill}>{previewOf(sharedTextOf(drafts))}</Text>
+      </View>
+      <View style={$wrappingRow}>
+        {drafts.map(({ id, channel }) => (
+          <Tag key={id} label={channel} />
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const $content: ViewStyle = { flexDirection: "row", alignItems: "flex-start", gap: spacing.md }
+
+const $picture: CSSProperties = { width: 104, borderRadius: radii.button }

@@ -1,8 +1,8 @@
 import { SOURCES } from "@domain/stats"
 import type { Stack } from "../stack/stack"
 import { FAULTS } from "../standIns/channels/faults"
-import { postCard, type ChannelStandIn, type ShownPost } from "../standIns/channels/sentPosts"
-import { html, page, type Markup } from "../standIns/html"
+import { type ChannelStandIn, postCard, type ShownPost } from "../standIns/channels/sentPosts"
+import { html, type Markup, page } from "../standIns/html"
 
 const SHOWN = 10
 
@@ -16,6 +16,10 @@ function select(name: string, choices: readonly Choice[], chosen?: string): Mark
   return html`<select name="${name}" aria-label="${name}">
     ${options}
   </select>`
+}
+
+function textField(name: string, example: string): Markup {
+  return html`<input name="${name}" aria-label="${name}" placeholder="${example}" required />`
 }
 
 function form(action: string, button: string, ...fields: Markup[]): Markup {
@@ -68,12 +72,7 @@ export async function deskPage(stack: Stack): Promise<string> {
     "project",
     docs.map((doc): Choice => [`${doc.ref.parent.parent?.id}/${doc.id}`, doc.get("name")]),
   )
-  const question = html`<input
-    name="text"
-    aria-label="question"
-    placeholder="When do you open?"
-    required
-  />`
+  const question = textField("text", "When do you open?")
   const count = html`<input
     name="count"
     aria-label="count"
@@ -97,6 +96,16 @@ export async function deskPage(stack: Stack): Promise<string> {
     form("due", "Make approved drafts due now"),
     form("tick", "Run the schedule once"),
     form("question", "Ask on Mastodon", project, question),
+    form("forum", "Ask in the forum", project, textField("text", "Who bakes rye without wheat?")),
+    form("price", "Change a price on the website", project, textField("price", "1,40 €")),
+    form(
+      "article",
+      "Add an article to the website",
+      project,
+      textField("title", "Our new oven"),
+      textField("text", "It bakes on stone."),
+    ),
+    form("morning", "Run the morning's work", project),
     form("visits", "Send visitors", project, select("source", SOURCES), count),
     form(
       "model",

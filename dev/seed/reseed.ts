@@ -17,5 +17,6 @@ export async function reseed(stack: Stack, language?: Language): Promise<void> {
   }
   stack.mastodon.reset()
   stack.webhooks.reset()
+  stack.websites.reset()
   await seedOwner(stack, { uid, language })
 }

@@ -6,8 +6,11 @@ import { composeChannel } from "@functions/channels/newChannel"
 import type { SampleChannel } from "./business"
 import { channelId, type Channels, put, type SeedContext } from "./seedContext"
 
-function openStandIn({ stack, handle, project }: SeedContext, { type }: SampleChannel): Access {
-  if (type === "manual") return {}
+function openStandIn(
+  { stack, handle, project }: SeedContext,
+  { type, place }: SampleChannel,
+): Access {
+  if (type === "manual") return place === "forum" ? { address: stack.forum.boardUrl(handle) } : {}
   if (type === "webhook") return stack.webhooks.addHook({ name: `${handle}_forum` })
   const { token } = stack.mastodon.addAccount({ handle, displayName: project.name })
   return { address: stack.mastodon.url, token }
@@ -27,6 +30,7 @@ export async function seedChannels(seed: SeedContext): Promise<Channels> {
       type,
       place,
       audience,
+      feed: type === "manual" && place === "forum" ? stack.forum.feedUrl(seed.handle) : undefined,
     }
     const identity = await driverFor(type).identify(stack.runtime, access)
     const channel = composeChannel(identity, chosen, later(project.createdAt, channels.size))

@@ -1,10 +1,8 @@
 import { createHash } from "node:crypto"
-import type { Draft } from "@domain/draft"
-import { FetchFailure, guardedFetch, MEGABYTE } from "@functions/platform/http/guardedFetch"
+import { LARGEST_PICTURE_BYTES } from "@domain/picture"
+import { FetchFailure, guardedFetch } from "@functions/platform/http/guardedFetch"
 import type { Runtime } from "@functions/platform/runtime"
 
-const MOST_PICTURES = 4
-const LARGEST_PICTURE = 8 * MEGABYTE
 /** What both the phones and Mastodon can show. */
 const MEDIA_TYPE = /^image\/(jpeg|png|gif|webp)\b/
 
@@ -18,27 +16,12 @@ export interface LoadedPicture {
 
 export type PictureLink = Pick<LoadedPicture, "url" | "alt">
 
-export function pictureLinks({ mediaUrls, media }: Draft): PictureLink[] {
-  return mediaUrls.map((url, index) => ({ url, alt: media[index]?.alt ?? "" }))
-}
-
-/** For a new draft, which does without the pictures that can't be loaded. */
-export async function loadAvailablePictures(
-  runtime: Runtime,
-  links: PictureLink[],
-): Promise<LoadedPicture[]> {
-  const loaded = await Promise.all(
-    links.slice(0, MOST_PICTURES).map((link) => loadPicture(runtime, link)),
-  )
-  return loaded.filter((picture) => typeof picture !== "string")
-}
-
-/** An `unavailable` picture may load later, a `gone` one won't. */
+/** For drafts of format 1, whose pictures lie outside. An `unavailable` picture may load later, a `gone` one won't. */
 export async function loadPicture(
   runtime: Runtime,
   { url, alt }: PictureLink,
 ): Promise<LoadedPicture | "gone" | "unavailable"> {
-  const answer = await guardedFetch(runtime, url, { maxBytes: LARGEST_PICTURE }).catch(
+  const answer = await guardedFetch(runtime, url, { maxBytes: LARGEST_PICTURE_BYTES }).catch(
     (error: unknown) => {
       if (!(error instanceof FetchFailure)) throw error
       return error.kind === "blocked" || error.kind === "tooLarge" ? "gone" : "unavailable"

@@ -84,7 +84,7 @@ export async function startEmulators({
       cwd: FOLDER,
       env: { ...CLI_ENVIRONMENT, ...functions?.settings },
       readyOn: /All emulators ready/,
-      show: /^(⚠(?!.*(drop support|requested "node" version))|>(?!.*"severity":"DEBUG"))/,
+      show: /^(⚠(?!.*(drop support|override detected|requested "node" version))|>(?!.*"severity":"DEBUG"))/,
     },
   )
 }

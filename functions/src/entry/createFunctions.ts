@@ -51,7 +51,9 @@ export function createFunctions(host: FunctionsHost): Record<string, unknown> {
       (await import("./ownServer/createApi")).createApi(host),
     ),
     picture: createHttpFunction(options(host), async () =>
-      (await import("./createPictureHandler")).createPictureHandler(runtimeFor(host)),
+      (await import("@functions/pictures/createPictureHandler")).createPictureHandler(
+        runtimeFor(host),
+      ),
     ),
     visit: createHttpFunction(options(host), async () =>
       (await import("./createVisitHandler")).createVisitHandler(runtimeFor(host)),

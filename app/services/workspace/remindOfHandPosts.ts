@@ -1,5 +1,6 @@
 import { QueryObserver } from "@tanstack/react-query"
 import i18next, { t } from "i18next"
+import { untracked } from "mobx"
 import { dueTime } from "@domain/approval"
 import { CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
@@ -66,7 +67,7 @@ async function reloadApproved({ server }: Workspace): Promise<Draft[]> {
 
 function refreshOnLeaving(workspace: Workspace): Stop {
   const { review } = workspace.state
-  let known = review.decisions
+  let known = untracked(() => review.decisions)
   return onAppState("background", () => {
     if (review.decisions !== known) void reloadApproved(workspace)
     known = review.decisions

@@ -24,8 +24,9 @@ module.exports = {
   // Jest would leave one of two cores idle.
   maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
-    onNode("unit", ["domain", "functions/src", "site", "dev", "scripts"]),
+    onNode("unit", ["domain", "functions/src", "site", "dev", "scripts", "test/fuzz"]),
     onNode("server", ["test/functions", "test/rules"]),
+    onNode("real", ["test/real"]),
     onNode("release", ["test/release"]),
     onPhone("ios"),
     onPhone("android"),

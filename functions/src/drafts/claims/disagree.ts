@@ -8,6 +8,9 @@ import { type Reading, shareReading } from "./values/value"
 /** A business can have several of these at once. */
 const NEVER_EXCLUSIVE = ["link", "code", "award"]
 
+/** More than a fact or a note can hold in sentences. */
+const MOST_CLAIMS = 30
+
 const unitOf = ({ unit }: Claim): string => (unit === "free" ? "price" : unit)
 const daysOf = ({ days }: Claim): Reading[] => days.flatMap(({ needs }) => needs.flat())
 
@@ -16,7 +19,7 @@ function aboutOneThing(one: Claim, other: Claim): boolean {
   if (one.opening === "stated" && other.opening === "stated") return true
   if (one.unit === "address") return true
   const { ours, theirs } = overlap(one, other, nameSameThing)
-  const sizes = [one, other].map(({ subject }) => new Set(subject.flat()).size)
+  const sizes = [one, other].map(({ terms }) => new Set(terms).size)
   const isMost = [ours, theirs].some(({ size }, side) => 2 * size > (sizes[side] ?? 0))
   const shareHead =
     one.head.length === 0 ||
@@ -38,15 +41,14 @@ function canClash(one: Claim, other: Claim): boolean {
 /** Whether two statements give different values about the same thing. */
 export function disagree(one: string, other: string): boolean {
   const [ours = [], theirs = []] = [one, other].map((text) =>
-    readSource(text).flatMap(({ claims }) => claims),
+    readSource(text)
+      .flatMap(({ claims }) => claims)
+      .slice(0, MOST_CLAIMS),
   )
-  return ours.some((claim) =>
-    theirs.some(
-      (rival) =>
-        canClash(claim, rival) &&
-        aboutOneThing(claim, rival) &&
-        (claim.denied || !isSupported(claim, theirs)) &&
-        (rival.denied || !isSupported(rival, ours)),
-    ),
-  )
+  const unmatched = (claims: Claim[], by: Claim[]): Claim[] =>
+    claims.filter((claim) => claim.denied || !isSupported(claim, by))
+  return ours.some((claim) => {
+    const rivals = theirs.filter((rival) => canClash(claim, rival) && aboutOneThing(claim, rival))
+    return unmatched(rivals, ours).length > 0 && unmatched([claim], theirs).length > 0
+  })
 }

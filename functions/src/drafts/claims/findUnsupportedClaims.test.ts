@@ -187,6 +187,7 @@ test.each([
   ["Dienstag von 9 bis 18 Uhr", [HOURS]],
   ["Mittwochs haben wir geöffnet.", [HOURS]],
   ["A large loaf is £4", ["Loaf £4", "Large loaf £6"]],
+  ["Montags ab 9 Uhr geöffnet.", ["Täglich 9–18 Uhr außer Montag"]],
   ["An Ostern haben wir geöffnet.", ["Täglich geöffnet"]],
   ["“Best bread in town!”, says Anna", ["Anna likes our bread, the best in town"]],
 ])("%j can't be pieced together from %j", (text, sources) => {

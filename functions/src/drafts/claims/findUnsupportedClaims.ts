@@ -12,28 +12,31 @@ import { readingsOf, shareReading } from "./values/value"
 /** Bounds the work and the flags. The first claim beyond these is flagged without a look. */
 const MOST_CHECKED = 60
 
-function nearness(claim: Claim, { terms, claims }: ReadStatement): number {
-  const peers = claims.filter(
-    ({ unit, type }) => unit === claim.unit || (type === "date" && claim.type === type),
-  )
-  const shared = claim.subject.flat().filter((term) => terms.some((other) => refersTo(term, other)))
-  const values = [claim, ...claim.days].flatMap(({ needs }) => needs.flat())
-  const sharesValue = peers.some((peer) => shareReading(values, readingsOf(peer)))
-  const sharesDay = peers.some((peer) =>
-    shareReading(claim.days.flatMap(readingsOf), readingsOf(peer)),
-  )
-  const isSameKind = peers.some(
+const ONE_OF_A_KIND = ["phone", "address", "rating"]
+
+/** Shared words count most where the statement has a value of the claim's kind. */
+function nearnessTo(claim: Claim): (statement: ReadStatement) => number {
+  const days = claim.days.flatMap(readingsOf)
+  const likenesses: ((peer: Claim) => boolean)[] = [
+    ({ gives }) => shareReading(claim.gives, gives),
+    ({ gives }) => shareReading(days, gives),
     ({ opening, unit }) =>
-      (claim.opening && opening === "stated") || ["phone", "address", "rating"].includes(unit),
-  )
-  return (
-    shared.length * (peers.length > 0 ? 3 : 1) +
-    2 * [sharesValue, sharesDay, isSameKind].filter(Boolean).length
-  )
+      ONE_OF_A_KIND.includes(unit) || (opening === "stated" && Boolean(claim.opening)),
+  ]
+  return ({ terms, claims }) => {
+    const peers = claims.filter(
+      ({ unit, type }) => unit === claim.unit || (type === "date" && claim.type === type),
+    )
+    const shared = claim.terms.filter((term) => terms.some((other) => refersTo(term, other)))
+    return (
+      shared.length * (peers.length > 0 ? 3 : 1) +
+      2 * likenesses.filter((isAlike) => peers.some(isAlike)).length
+    )
+  }
 }
 
 function flagOf(claim: Claim, statements: ReadStatement[]): Flag {
-  const scores = statements.map((statement) => nearness(claim, statement))
+  const scores = statements.map(nearnessTo(claim))
   const best = scores.reduce((most, score) => Math.max(most, score), 1)
   const nearest = statements[scores.indexOf(best)]
   return {

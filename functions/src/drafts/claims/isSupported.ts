@@ -2,15 +2,20 @@ import type { Claim } from "./readClaims"
 import { nameOtherVariants, overlap, sameSubject } from "./sameSubject"
 import { type Reading, readingsOf, shareReading } from "./values/value"
 
+/** As many as a project has facts and notes. Only a text that repeats one value has more. */
+const MOST_COMPARED = 300
+
+const isCount = ({ unit, head }: Claim): boolean => unit === "count" && head.length > 0
+
 function givesValue(source: Claim, claim: Claim, needed: Reading[]): boolean {
   // A bare number may be of any unit, but "14 loaves" is no price.
-  const counts = [claim, source].some(({ unit, head }) => unit === "count" && head.length > 0)
+  const counts = isCount(claim) || isCount(source)
   // "Instead of 28 €" may quote a price that a source still gives.
   const agrees = claim.denied === source.denied || (claim.denied && claim.type === "price")
   return (
     agrees &&
     (!counts || claim.unit === source.unit || source.unit === "year") &&
-    shareReading(needed, readingsOf(source))
+    shareReading(needed, source.gives)
   )
 }
 
@@ -33,9 +38,10 @@ function isOutdone(claim: Claim, supporter: Claim, rivals: Claim[]): boolean {
 /** Whether, for each value of a claim and each of its days, one claim of a source says the same. */
 export function isSupported(claim: Claim, sources: Claim[]): boolean {
   return claim.needs.every((needed) => {
-    const supporters = sources.filter(
-      (source) => givesValue(source, claim, needed) && sameSubject(claim, source),
-    )
+    const supporters = sources
+      .filter((source) => givesValue(source, claim, needed))
+      .slice(0, MOST_COMPARED)
+      .filter((source) => sameSubject(claim, source))
     if (claim.type === "date") {
       const days = supporters.flatMap((source) => source.days.flatMap(readingsOf))
       return (

@@ -88,13 +88,13 @@ function relativeDaysIn(text: string, phrases = PHRASES): RelativeDay[] {
   return found.sort((one, other) => one.at - other.at)
 }
 
-function wordingsOf(days: RelativeDay[]): string[] {
-  return [...new Set(days.map(({ text }) => text))]
+function distinct(days: RelativeDay[]): RelativeDay[] {
+  return [...new Map(days.map((day) => [day.text, day])).values()]
 }
 
 /** "Today", "tomorrow", "next week" and their like, as the text spells them. */
 export function findRelativeDays(text: string): string[] {
-  return wordingsOf(relativeDaysIn(text))
+  return distinct(relativeDaysIn(text)).map((day) => day.text)
 }
 
 /** The relative days that point away from the day of reading, which "today" and "this week" don't. */
@@ -105,10 +105,10 @@ export function findOtherDays(text: string): string[] {
 /** The relative days that were counted from `relativeTo`, and mean other days on `goesOutOn`. */
 export function findWrongDays(text: string, relativeTo: string, goesOutOn: string): Flag[] {
   if (relativeTo === goesOutOn) return []
-  const wrong = relativeDaysIn(text, [...PHRASES, NAMED_WEEKDAY]).filter(
+  const wrong = distinct(relativeDaysIn(text, [...PHRASES, NAMED_WEEKDAY])).filter(
     ({ meansOn }) => meansOn(relativeTo)[0] !== meansOn(goesOutOn)[0],
   )
-  return wordingsOf(wrong).map((words) => ({ type: "relativeDay", text: words }))
+  return wrong.map((day) => ({ type: "relativeDay", text: day.text }))
 }
 
 /** Any day will do to count how far off "tomorrow" is. */

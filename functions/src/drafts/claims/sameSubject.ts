@@ -13,8 +13,8 @@ export function overlap(
   matches: Matcher = refersTo,
 ): { ours: Set<string>; theirs: Set<string> } {
   const [ours, theirs] = [new Set<string>(), new Set<string>()]
-  const sourceTerms = source.subject.flat()
-  for (const term of claim.subject.flat()) {
+  const sourceTerms = source.terms
+  for (const term of claim.terms) {
     for (const sourceTerm of sourceTerms) {
       if (!matches(term, sourceTerm)) continue
       ours.add(term)
@@ -25,8 +25,8 @@ export function overlap(
 }
 
 /** The shared terms that have an unshared one beside them, on the side that `step` points to. */
-function qualified({ subject }: Claim, shared: Set<string>, step: number): string[] {
-  return subject.flatMap((phrase) =>
+function qualified({ phrases }: Claim, shared: Set<string>, step: number): string[] {
+  return phrases.flatMap((phrase) =>
     phrase.filter((term, at) => shared.has(term) && !shared.has(phrase[at + step] ?? term)),
   )
 }
@@ -60,14 +60,14 @@ export function sameSubject(claim: Claim, source: Claim): boolean {
   if (claim.opening && source.opening === "stated") return true
 
   // "Say that it's 4 €" is about whatever the draft is about. A mere "free" is too little for that.
-  if (source.subject.length === 0 && claim.type !== "date") {
-    return claim.subject.length === 0 || claim.type !== "offer" || /\d/.test(source.text)
+  if (source.terms.length === 0 && claim.type !== "date") {
+    return claim.terms.length === 0 || claim.type !== "offer" || /\d/.test(source.text)
   }
   if (ours.size === 0 || nameOtherVariants(claim, source)) return false
   if (!isForSale(claim) || claim.head.length + source.head.length > 0) return true
 
   // One shared word is too little where both name something else too: "students save on labour".
-  const isCovered = ({ subject }: Claim, shared: Set<string>): boolean =>
-    subject.every((phrase) => phrase.some((term) => shared.has(term)))
+  const isCovered = ({ phrases }: Claim, shared: Set<string>): boolean =>
+    phrases.every((phrase) => phrase.some((term) => shared.has(term)))
   return Math.max(ours.size, theirs.size) > 1 || isCovered(claim, ours) || isCovered(source, theirs)
 }

@@ -1,8 +1,8 @@
 import type { Token } from "./statements"
 import { termsIn } from "./terms"
+import type { FoundValue } from "./values/value"
 
-/** The clause around a token. */
-export function clauseAround(tokens: Token[], at: number): Token[] {
+function clauseAround(tokens: Token[], at: number): Token[] {
   const start = tokens.findLastIndex(({ endsClause }, index) => endsClause && index < at) + 1
   const end = tokens.findIndex(({ endsClause }, index) => endsClause && index > at)
   return tokens.slice(start, end < 0 ? undefined : end)
@@ -16,37 +16,58 @@ function partnersIn(tokens: Token[], unit: string): (token: Token) => boolean {
 }
 
 /**
- * The part of a statement that belongs to the value at `at`. Values of one unit divide the statement
- * among them, as in "rye 4 €, spelt 5 €", unless they form a list, as in "Monday and Friday".
+ * Where the values of one unit divide a statement among them, as in "rye 4 €, spelt 5 €". A list,
+ * such as "Monday and Friday", stays together.
  */
-export function scopeOf(tokens: Token[], at: number, unit: string): Token[] {
+function cutsIn(tokens: Token[], unit: string): number[] {
   const peers = tokens.flatMap(({ value }, index) => (value?.unit === unit ? index : []))
   const valuesLead = tokens.findIndex(partnersIn(tokens, unit)) > (peers[0] ?? 0)
-  const cuts = peers.slice(1).flatMap((next, index) => {
+  return peers.slice(1).flatMap((next, index) => {
     const first = (peers[index] ?? 0) + 1
     const between = tokens.slice(first, next)
     if (!between.some(({ term, value }) => term ?? value)) return []
     const breaks = between.flatMap(({ endsClause }, step) => (endsClause ? first + step : []))
     return valuesLead ? (breaks.at(-1) ?? next) : (breaks[0] ?? first)
   })
-  return tokens.slice(
-    cuts.findLast((cut) => cut <= at),
-    cuts.find((cut) => cut > at),
-  )
+}
+
+export interface PlacedValue {
+  value: FoundValue
+  /** The index of its token. */
+  at: number
+  clause: Token[]
+  /** The part of the statement that belongs to it. */
+  scope: Token[]
+}
+
+export function placeValues(tokens: Token[]): PlacedValue[] {
+  const cutsByUnit: Record<string, number[]> = {}
+  return tokens.flatMap(({ value }, at) => {
+    if (!value) return []
+    const cuts = (cutsByUnit[value.unit] ??= cutsIn(tokens, value.unit))
+    const scope = tokens.slice(
+      cuts.findLast((cut) => cut <= at),
+      cuts.find((cut) => cut > at),
+    )
+    return { value, at, scope, clause: clauseAround(tokens, at) }
+  })
 }
 
 /** The runs of neighbouring terms, such as "annual boiler service". */
 export function phrasesIn(tokens: Token[], exceptUnit?: string): string[][] {
-  const phrases: string[][] = [[]]
+  const phrases: string[][] = []
+  let run: string[] | undefined
   for (const { term, value } of tokens) {
     // "Since" says what a year means, and qualifies no word beside it.
-    if (term && !value && term !== "since") phrases.at(-1)?.push(term)
-    else
-      phrases.push(
-        term && value?.unit !== exceptUnit ? [term] : [],
-        termsIn(value?.about ?? ""),
-        [],
-      )
+    if (term && !value && term !== "since") {
+      if (!run) phrases.push((run = []))
+      run.push(term)
+      continue
+    }
+    run = undefined
+    if (term && value?.unit !== exceptUnit) phrases.push([term])
+    const named = value?.about ? termsIn(value.about) : []
+    if (named.length > 0) phrases.push(named)
   }
-  return phrases.filter((phrase) => phrase.length > 0)
+  return phrases
 }

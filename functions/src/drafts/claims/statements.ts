@@ -22,6 +22,11 @@ export function wordsIn(tokens: Token[]): string {
   return tokens.map(({ word }) => word || "…").join(" ")
 }
 
+/** The two words before a token. */
+export function wordsBefore(tokens: Token[], at: number): string {
+  return wordsIn(tokens.slice(Math.max(0, at - 2), at))
+}
+
 const ABBREVIATION = String.raw`(?<!\p{L})(?:\p{L}|[Cc]a|inkl|incl|zzgl|bzw|max|mind?|approx|[DN]r|Mrs?|St)`
 const FULL_STOP = String.raw`[!?…\n]|\.(?![\p{Ll}\0])(?<!${ABBREVIATION}\.)`
 const PIECE = new RegExp(
@@ -32,6 +37,8 @@ const CONJUNCTION = /^(?:and|but|or|plus|while|und|aber|oder|sowie|sondern)$/
 const CLOSED_ALONE = new RegExp(`^(?:${CLOSED})$`)
 /** No sentence is longer, and the work for each value grows with its statement. */
 const MOST_TOKENS = 80
+/** A longer list is cut between two entries, if one ends this near to the limit. */
+const LONG_CLAUSE = 20
 
 function givesHours(token?: Token): boolean {
   return token?.value?.unit === "time" || CLOSED_ALONE.test(token?.word ?? "")
@@ -81,7 +88,7 @@ export function splitStatements(text: string, rest: string, values: FoundValue[]
       if (!continues(last, token)) finish(lineEnd)
       lineEnd = undefined
     }
-    if (tokens.length >= MOST_TOKENS) finish(index)
+    if (tokens.length >= (endsClause ? MOST_TOKENS - LONG_CLAUSE : MOST_TOKENS)) finish(index)
     if (startsRow(tokens, token)) tokens.push({ word: ",", endsClause: true })
     tokens.push(token)
   }

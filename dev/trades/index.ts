@@ -1,15 +1,20 @@
 import { bakery } from "./bakery"
 import { bikeShop } from "./bikeShop"
+import { bookshop } from "./bookshop"
 import { dogGroomer } from "./dogGroomer"
+import { drivingSchool } from "./drivingSchool"
 import { florist } from "./florist"
+import { garage } from "./garage"
+import { guesthouse } from "./guesthouse"
 import { hairSalon } from "./hairSalon"
+import { photographer } from "./photographer"
 import { physiotherapy } from "./physiotherapy"
 import { plumber } from "./plumber"
 import { restaurant } from "./restaurant"
 import { software } from "./software"
 import { yogaStudio } from "./yogaStudio"
 
-/** In alphabetical order. */
+/** The check of claims was tuned on these. */
 export const TRADES = [
   bakery,
   bikeShop,
@@ -23,6 +28,5 @@ export const TRADES = [
   yogaStudio,
 ]
 
-/** Every other trade, so that the measured half shares no business with the tuned one. */
-export const TUNING_HALF = TRADES.filter((_, index) => index % 2 === 0)
-export const HELD_OUT_HALF = TRADES.filter((_, index) => index % 2 === 1)
+/** For measuring only. Whoever tunes on one of their sentences must write new ones. */
+export const HELD_OUT_TRADES = [bookshop, drivingSchool, garage, guesthouse, photographer]

@@ -2,8 +2,8 @@ import { aTask } from "../test/support/rows"
 import { minutesLeft, todaysTasks } from "./todaysTasks"
 
 const MIDNIGHT = "2027-01-06T23:00:00.000Z"
-const idsOf = (tasks, scope = "all") =>
-  todaysTasks(tasks.map(aTask), scope, "2027-01-07", MIDNIGHT).map(({ id }) => id)
+const idsOf = (tasks, scope = "all", sortedAsDone = {}) =>
+  todaysTasks(tasks.map(aTask), scope, "2027-01-07", MIDNIGHT, sortedAsDone).map(({ id }) => id)
 
 test.each([
   ["due today", {}, true],
@@ -16,10 +16,21 @@ test.each([
   expect(idsOf([fields])).toHaveLength(shown ? 1 : 0)
 })
 
-test("the longest due comes first, and a tick moves no row", () => {
-  const tasks = [{ id: "b" }, { id: "a" }, { id: "c", dueDate: "2027-01-06" }]
-  expect(idsOf(tasks)).toEqual(["c", "a", "b"])
-  expect(idsOf(tasks.with(1, { id: "a", done: true, doneAt: MIDNIGHT }))).toEqual(["c", "a", "b"])
+test("what is urgent comes first, then the longest due", () => {
+  const tasks = [
+    { id: "b" },
+    { id: "a" },
+    { id: "c", dueDate: "2027-01-06" },
+    { id: "z", kind: "postByHand" },
+    { id: "seeFailure-old" },
+  ]
+  expect(idsOf(tasks)).toEqual(["seeFailure-old", "z", "c", "a", "b"])
+})
+
+test("a done task comes last, unless it is held in its place", () => {
+  const tasks = [{ id: "a", kind: "postByHand", done: true, doneAt: MIDNIGHT }, { id: "b" }]
+  expect(idsOf(tasks)).toEqual(["b", "a"])
+  expect(idsOf(tasks, "all", { a: false })).toEqual(["a", "b"])
 })
 
 test("a project shows only its own tasks", () => {

@@ -7,6 +7,19 @@ import { colors, fonts, spacing, typography } from "@/theme"
 // An image would be fetched unasked, from an address that a stranger's post can put into an answer.
 const parser = MarkdownIt({ breaks: true }).disable(["image", "table"])
 
+// Between letters a star is part of the word, as in "Cut*n*Go" and "Kund*innen".
+parser.inline.ruler.before(
+  "emphasis",
+  "starInWord",
+  (state: { src: string; pos: number; pending: string }, silent: boolean) => {
+    const { src, pos } = state
+    if (!/^[\p{L}\p{N}]\*[\p{L}\p{N}]$/u.test(src.slice(pos - 1, pos + 2))) return false
+    if (!silent) state.pending += "*"
+    state.pos += 1
+    return true
+  },
+)
+
 export function AgentText({ markdown }: { markdown: string }): ReactNode {
   const { openLink } = useLinks()
 

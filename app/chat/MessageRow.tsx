@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import type { ChatMessage } from "@domain/message"
 import { Caption, Text } from "@/components"
+import { PictureRow } from "@/components/pictures/PictureRow"
 import { useToday } from "@/hooks/useClock"
 import { formatDay, formatTime } from "@/i18n/format"
 import { $stack, colors, radii, spacing } from "@/theme"
 import { AgentText } from "./AgentText"
 import { ChatCard } from "./cards/ChatCard"
+import { NotedLine } from "./NotedLine"
 import { Progress } from "./Progress"
 
 interface MessageRowProps {
@@ -34,14 +36,20 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           {message.cards.map((card) => (
             <ChatCard key={card.type + card.refId} card={card} />
           ))}
+          {message.noted?.map((noted) => (
+            <NotedLine key={noted.noteId} {...noted} thread={message.projectId} />
+          ))}
           <Caption parts={[time]} />
         </>
       ) : (
         <>
           <View style={$own}>
-            <View style={$bubble}>
-              <Text selectable>{message.text}</Text>
-            </View>
+            <PictureRow mediaUrls={message.mediaUrls} media={message.media} />
+            {message.text !== "" && (
+              <View style={$bubble}>
+                <Text selectable>{message.text}</Text>
+              </View>
+            )}
             <Caption parts={[message.state === "sending" && t("chat.sending"), time]} />
           </View>
           <Progress message={message} />

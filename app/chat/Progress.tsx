@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { ChatMessage } from "@domain/message"
 import { Button, Notice } from "@/components"
+import { TypingDots } from "@/components/TypingDots"
 import { useNodpost } from "@/hooks/contexts"
 import { useClock } from "@/hooks/useClock"
 import { useOnline } from "@/hooks/useOnline"
 import { translated } from "@/i18n"
 import { $wrappingRow } from "@/theme"
-import { TypingDots } from "./TypingDots"
 import { useSend } from "./useSend"
 
 function RetryNotice({ message, text }: { message: ChatMessage; text: string }): ReactNode {

@@ -18,7 +18,7 @@ export function Suggestions({ thread }: { thread: string }): ReactNode {
           key={question}
           label={question}
           disabled={!online}
-          onPress={() => send(thread, question)}
+          onPress={() => send({ projectId: thread, text: question })}
         />
       ))}
     </View>

@@ -14,7 +14,7 @@ import {
   tap,
   type,
 } from "../../test/app/screens"
-import { aDraft, NOW } from "../../test/support/rows"
+import { aDraft, NOW, someStats } from "../../test/support/rows"
 
 const COMPOSER = "Ask your agent"
 const CARDS = [
@@ -140,4 +140,27 @@ test("a flagged draft's card leads to the full view instead of approving", async
   expect(shows("Check this post")).toBe(true)
   expect(screen.queryByRole("button", { name: "Approve" })).toBeNull()
   expect(control("Open")).toBeEnabled()
+})
+
+test("a star inside a word stays, and emphasis still works", async () => {
+  await openChat({ text: "Cut*n*Go für Kund*innen und Freund*innen\n\n**bold**" })
+  expect(["Cut*n*Go für Kund*innen und Freund*innen", "bold"].map(shows)).toEqual([true, true])
+})
+
+test("Open on the posts card lands on Posted, with each post's reactions", async () => {
+  const { server } = await openChat({
+    cards: [{ type: "figure", refId: "postsPublished", title: "Posts", actions: ["open"] }],
+  })
+  server.put("drafts", aDraft({ status: "posted", postedAt: NOW, reactions: 7 }))
+  await settle(() => server.put("stats", someStats()))
+  await tap("Open")
+  expect(shows("7 reactions")).toBe(true)
+})
+
+test("text typed in a deleted project's thread no longer counts as unsent", async () => {
+  const { server, state } = await openChat()
+  await settle(() => state.review.chooseScope("bakery"))
+  await type(COMPOSER, "Hello")
+  await settle(() => server.remove("projects", "bakery"))
+  expect(state.outbox.typed.size).toBe(0)
 })

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { ActivityIndicator, type TextStyle, type ViewStyle } from "react-native"
-import { $row, colors, radii, sizes, spacing, tones, type Tone } from "@/theme"
+import { $row, colors, radii, sizes, spacing, type Tone, tones } from "@/theme"
 import { Icon } from "./Icon"
 import type { LucideIcon } from "./icons"
 import { Text } from "./Text"
@@ -11,6 +11,7 @@ const TONES = {
   outlined: "plain",
   danger: "danger",
   quiet: "secondary",
+  quietDanger: "danger",
 } satisfies Record<string, Tone>
 
 export interface ButtonProps extends Omit<TouchableProps, "children"> {
@@ -36,7 +37,7 @@ export function Button(props: ButtonProps): ReactNode {
       <Text
         variant={large ? "heading" : "strong"}
         tone={tone}
-        style={[$label, variant === "quiet" && $underlined]}
+        style={[$label, $variants[variant] === $quiet && $underlined]}
       >
         {label}
       </Text>
@@ -70,11 +71,13 @@ const $button: ViewStyle = {
 
 const $outlined: ViewStyle = { borderWidth: 1, borderColor: colors.outline }
 
+const $quiet: ViewStyle = { paddingHorizontal: spacing.xs }
 const $variants: Record<keyof typeof TONES, ViewStyle> = {
   main: { backgroundColor: colors.action },
   outlined: $outlined,
   danger: $outlined,
-  quiet: { paddingHorizontal: spacing.xs },
+  quiet: $quiet,
+  quietDanger: $quiet,
 }
 
 const $large: ViewStyle = { minHeight: sizes.bar }

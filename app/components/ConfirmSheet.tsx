@@ -13,10 +13,11 @@ interface ConfirmSheetProps {
   disabled?: boolean
   onConfirm: () => void
   onClose: () => void
+  children?: ReactNode
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
-  const { title, text, action, variant = "danger", disabled, onConfirm, onClose } = props
+  const { title, text, action, variant = "danger", disabled, onConfirm, onClose, children } = props
   const { t } = useTranslation()
   // The second tap of a double tap lands where this button has just appeared.
   const settled = useTapGuard(title)
@@ -29,6 +30,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
       <Text tone="secondary">{text}</Text>
+      {children}
       <Button
         large
         variant={variant}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { AccessibilityInfo, View, type ViewStyle } from "react-native"
 import { $card, $row, $shrink, colors, spacing, type Tone } from "@/theme"
 import { Icon } from "./Icon"
@@ -15,7 +15,7 @@ export function useAnnouncement(text: string | undefined): void {
 export function ErrorLine({ text }: { text: string | undefined }): ReactNode {
   useAnnouncement(text)
   return text ? (
-    <Text role="alert" variant="small" tone="danger">
+    <Text role="alert" variant="small" tone="danger" style={$shrink}>
       {text}
     </Text>
   ) : null

@@ -6,13 +6,13 @@ import { type TextStyle, View, type ViewStyle } from "react-native"
 import type { Card } from "@domain/message"
 import { SITE_PAGES } from "@domain/sitePages"
 import type { Task } from "@domain/task"
+import { hasKind } from "@domain/todaysTasks"
 import { useNodpost } from "@/hooks/contexts"
 import { useLinks } from "@/hooks/useLinks"
 import { useProjectLabel } from "@/hooks/useProjects"
 import { translated } from "@/i18n"
-import { $spreadRow, colors, radii, sizes, spacing } from "@/theme"
-import { Icon } from "./Icon"
-import { Check } from "./icons"
+import { $spreadRow, sizes, spacing } from "@/theme"
+import { CheckMark } from "./Checkbox"
 import { Caption, Text } from "./Text"
 import { Touchable } from "./Touchable"
 
@@ -20,22 +20,29 @@ interface TaskRowProps {
   task: Task
   /** What a chat card allows. Elsewhere a task can be both ticked and opened. */
   actions?: Card["actions"]
+  /** Gets the task as it was before. */
+  onTick?: (task: Task) => void
 }
 
 /** The box only ticks the task. The rest of the row opens what the task is about. */
 export const TaskRow = memo(function TaskRow({
   task,
   actions = ["done", "open"],
+  onTick,
 }: TaskRowProps): ReactNode {
   const { t } = useTranslation()
-  const { ticks } = useNodpost().state
+  const { ticks, handOvers } = useNodpost().state
   const navigation = useNavigation()
   const { openSite } = useLinks()
   const project = useProjectLabel(task.projectId)
   const title = translated(task.translations, task.title)
 
   function toggle(): void {
+    onTick?.(task)
     ticks.tick(task.id, !task.done)
+    if (task.targetId && hasKind(task, "postByHand", "postOrLetGo")) {
+      handOvers.setQuestion(task.targetId, !task.done)
+    }
     void selectionAsync()
   }
 
@@ -60,16 +67,20 @@ export const TaskRow = memo(function TaskRow({
         onPress={toggle}
         style={$boxTarget}
       >
-        <View style={[$box, task.done && $ticked]}>
-          {task.done && <Icon glyph={Check} tone="inverted" small />}
-        </View>
+        <CheckMark checked={task.done} />
       </Touchable>
       <Touchable disabled={!actions.includes("open")} onPress={open} style={$body}>
         <View style={$what}>
           <Text tone={task.done ? "secondary" : "plain"} style={task.done && $struck}>
             {title}
           </Text>
-          <Caption parts={[project]} />
+          <Caption
+            parts={[
+              !task.done && hasKind(task, "postByHand") && t("today.dueNow"),
+              (task.channelCount ?? 0) > 1 && t("story.channels", { count: task.channelCount }),
+              project,
+            ]}
+          />
         </View>
         <Caption parts={[t("today.shortMinutes", { minutes: task.minutes })]} />
       </Touchable>
@@ -81,17 +92,6 @@ export const TaskRow = memo(function TaskRow({
 const $task: ViewStyle = { flexDirection: "row", marginLeft: (sizes.icon - sizes.touch) / 2 }
 
 const $boxTarget: ViewStyle = { alignItems: "center", justifyContent: "center" }
-
-const $box: ViewStyle = {
-  ...$boxTarget,
-  width: sizes.icon,
-  height: sizes.icon,
-  borderWidth: 1,
-  borderColor: colors.outline,
-  borderRadius: radii.button,
-}
-
-const $ticked: ViewStyle = { borderColor: colors.action, backgroundColor: colors.action }
 
 const $body: ViewStyle = {
   ...$spreadRow,

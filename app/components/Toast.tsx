@@ -3,13 +3,13 @@ import { type ReactNode, useEffect } from "react"
 import { View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useNodpost } from "@/hooks/contexts"
-import { $card, $row, $shrink, colors, spacing, timing } from "@/theme"
+import { $card, $row, $shrink, colors, sizes, spacing, timing } from "@/theme"
 import { Icon } from "./Icon"
 import { Check, Info } from "./icons"
 import { useAnnouncement } from "./Notice"
 import { Text } from "./Text"
 
-/** Lies over the header, where it covers no draft's buttons, and lets taps through. */
+/** Lies below the header, far from the buttons at a screen's foot, and lets taps through. */
 export const Toast = observer(function Toast(): ReactNode {
   const { toast } = useNodpost().state
   const { message } = toast
@@ -23,7 +23,7 @@ export const Toast = observer(function Toast(): ReactNode {
   if (!message) return null
   const tone = message.isError ? "danger" : "plain"
   return (
-    <View role="alert" style={[$toast, { top }]}>
+    <View role="alert" style={[$toast, { top: top + sizes.bar }]}>
       <Icon glyph={message.isError ? Info : Check} tone={tone} small />
       <Text tone={tone} style={$shrink}>
         {message.text}

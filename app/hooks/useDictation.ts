@@ -16,7 +16,12 @@ type Progress =
   | { phase: "idle" | "recording" | "transcribing" | "hold" | "denied" }
   | { phase: "failed"; why: string }
 
-export type Dictation = Progress & { press: () => void; release: () => void }
+export type Dictation = Progress & {
+  press: () => void
+  release: () => void
+  /** Takes away the message that the last take left. */
+  dismiss: () => void
+}
 
 /** The field that a transcript is added to. It is read late, since the owner may type meanwhile. */
 interface Target {
@@ -28,7 +33,7 @@ export function useDictation(target: Target): Dictation {
   const { system } = useNodpost().services
   const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY)
   const transcribe = useOperation("transcribe")
-  const [, run] = useSingleFlight()
+  const [busy, run] = useSingleFlight()
   const [progress, setProgress] = useState<Progress>({ phase: "idle" })
   const letGo = useRef<() => void>(undefined)
   /** What was said into a field that has closed goes nowhere. */
@@ -64,6 +69,7 @@ export function useDictation(target: Target): Dictation {
     ...progress,
     press: () => run(() => dictate().catch(recover).then(setProgress)),
     release: () => letGo.current?.(),
+    dismiss: () => !busy && setProgress({ phase: "idle" }),
   }
 }
 

@@ -1,8 +1,9 @@
 import type { Project } from "@domain/project"
-import { ALL_PROJECTS } from "@domain/values"
+import { ALL_PROJECTS, isInScope } from "@domain/values"
 import { useNodpost } from "./contexts"
 import { useList } from "./useList"
 import { useObserved } from "./useObserved"
+import { useTyped } from "./useTyped"
 
 export function useProjects(): Project[] | undefined {
   return useList("projects", {}).rows
@@ -16,8 +17,24 @@ export function useScope(): string {
   return deleted ? ALL_PROJECTS : chosen
 }
 
+export function useProject(projectId: string): Project | undefined {
+  return useProjects()?.find(({ id }) => id === projectId)
+}
+
+export function useProjectsInScope(): Project[] {
+  const scope = useScope()
+  return useProjects()?.filter(({ id }) => isInScope(id, scope)) ?? []
+}
+
 /** The project's name, where a list mixes projects. */
 export function useProjectLabel(projectId: string): string | undefined {
-  const project = useProjects()?.find(({ id }) => id === projectId)
-  return useScope() === ALL_PROJECTS ? project?.name : undefined
+  const projects = useProjectsInScope()
+  return projects.length > 1 ? projects.find(({ id }) => id === projectId)?.name : undefined
+}
+
+/** The project that something new is for. Under "All projects", the last choice is kept. */
+export function useChosenProject(): [project: Project | undefined, choose: (id: string) => void] {
+  const projects = useProjectsInScope()
+  const { value, write } = useTyped("chosen.project")
+  return [projects.find(({ id }) => id === value) ?? projects[0], write]
 }

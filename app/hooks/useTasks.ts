@@ -1,11 +1,12 @@
 import type { Task } from "@domain/task"
 import { todaysTasks } from "@domain/todaysTasks"
-import { deviceMidnight } from "@/utils/deviceDays"
+import { dayIn } from "@domain/utils/days"
+import { deviceDay, deviceMidnight } from "@/utils/deviceDays"
 import { useNodpost } from "./contexts"
-import { useToday } from "./useClock"
+import { useClock, useToday } from "./useClock"
 import { type Loaded, useList } from "./useList"
 import { useObserved } from "./useObserved"
-import { useScope } from "./useProjects"
+import { useProjects, useScope } from "./useProjects"
 
 /** Applies the queued ticks to the server's tasks. */
 export function useQueuedTicks(): (task: Task) => Task {
@@ -14,9 +15,19 @@ export function useQueuedTicks(): (task: Task) => Task {
   return (task) => (task.id in pending ? { ...task, ...pending[task.id] } : task)
 }
 
-export function useTodaysTasks(): Loaded<Task> {
-  const today = useToday()
-  const midnight = deviceMidnight(today)
+/** A task is dated in its project's time zone, where it may be tomorrow already. */
+function useLatestDay(): string {
+  const zones = [...new Set(useProjects()?.map(({ timeZone }) => timeZone))]
+  return useClock((now) =>
+    zones
+      .map((zone) => dayIn(now, zone))
+      .reduce((latest, day) => (day > latest ? day : latest), deviceDay(now)),
+  )
+}
+
+export function useTodaysTasks(sortedAsDone?: Record<string, boolean>): Loaded<Task> {
+  const today = useLatestDay()
+  const midnight = deviceMidnight(useToday())
   const scope = useScope()
   const withTick = useQueuedTicks()
   const open = useList("openTasks", {})
@@ -25,5 +36,5 @@ export function useTodaysTasks(): Loaded<Task> {
 
   // A task that is on its way from one list to the other can be in both.
   const byId = new Map([...done.rows, ...open.rows].map((task) => [task.id, withTick(task)]))
-  return { ...open, rows: todaysTasks([...byId.values()], scope, today, midnight) }
+  return { ...open, rows: todaysTasks([...byId.values()], scope, today, midnight, sortedAsDone) }
 }

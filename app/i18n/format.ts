@@ -4,7 +4,7 @@ import { de } from "date-fns/locale/de"
 import { enUS } from "date-fns/locale/en-US"
 import { parseISO } from "date-fns/parseISO"
 import { t } from "i18next"
-import { figureValue, type Figures } from "@domain/figures"
+import { type Figures, figureValue } from "@domain/figures"
 import type { FigureName } from "@domain/message"
 import { currentLanguage } from "."
 import type { en } from "./en"
@@ -48,6 +48,19 @@ export function formatDay(when: string, today: string, pattern: Pattern): string
 export function formatMoment(when: string, today: string): string {
   const pattern = isInComingWeek(when, today) ? "shortWeekday" : "shortDate"
   return `${formatDay(when, today, pattern)} ${formatTime(when)}`
+}
+
+/** For the end of a label: "tomorrow, 11:00", "Sunday, 07:30", "7 February, 09:00". */
+export function formatLongMoment(when: string, today: string): string {
+  const day = formatDay(when, today, isInComingWeek(when, today) ? "weekday" : "date")
+  return `${nearDay(when, today) ? day.toLowerCase() : day}, ${formatTime(when)}`
+}
+
+/** "Instagram, Facebook", or "3 channels". */
+export function formatChannels(rows: { channel: string }[]): string {
+  return rows.length > 2
+    ? t("story.channels", { count: rows.length })
+    : rows.map(({ channel }) => channel).join(", ")
 }
 
 /** The time alone for today, else the day too. */

@@ -9,9 +9,14 @@ export const HandOverStore = types
     questions: types.array(types.string),
   })
   .volatile(() => ({
-    /** iOS shows no sheet of ours while its share sheet is open. */
+    /** The first share is under way. iOS opens no sheet of ours over its share sheet. */
     sharing: false,
     offersReminders: false,
+  }))
+  .views((self) => ({
+    get draftIds(): string[] {
+      return [...new Set([...self.shares.keys(), ...self.questions])]
+    },
   }))
   .actions((self) => ({
     setSharing(sharing: boolean): void {

@@ -1,7 +1,14 @@
 import { getSnapshot, types } from "mobx-state-tree"
 import type { ChatMessage } from "@domain/message"
+import type { Media } from "@domain/picture"
 
-export type Unsent = Pick<ChatMessage, "id" | "projectId" | "text" | "sentAt" | "state">
+export interface Unsent extends Pick<
+  ChatMessage,
+  "id" | "projectId" | "text" | "sentAt" | "state" | "mediaUrls" | "media"
+> {
+  /** The task whose question it answers. */
+  questionId?: string
+}
 
 const UnsentModel = types.model("Unsent", {
   id: types.identifier,
@@ -9,6 +16,9 @@ const UnsentModel = types.model("Unsent", {
   text: types.string,
   sentAt: types.string,
   state: types.enumeration(["sending", "sent", "failed"]),
+  mediaUrls: types.maybe(types.frozen<string[]>()),
+  media: types.maybe(types.frozen<Media[]>()),
+  questionId: types.maybe(types.string),
 })
 
 /** The owner's side of the chat that no list from the server shows yet. */
@@ -28,8 +38,8 @@ export const Outbox = types
       if (text) self.typed.set(thread, text)
       else self.typed.delete(thread)
     },
-    post({ id, projectId, text }: Pick<Unsent, "id" | "projectId" | "text">): void {
-      self.unsent.put({ id, projectId, text, sentAt: new Date().toISOString(), state: "sending" })
+    post(message: Omit<Unsent, "sentAt" | "state">): void {
+      self.unsent.put({ ...message, sentAt: new Date().toISOString(), state: "sending" })
     },
     mark(id: string, state: Unsent["state"]): void {
       const message = self.unsent.get(id)
@@ -39,6 +49,14 @@ export const Outbox = types
     failInterrupted(): void {
       for (const message of self.unsent.values()) {
         if (message.state === "sending") message.state = "failed"
+      }
+    },
+    keepThreads(threads: string[]): void {
+      for (const thread of [...self.typed.keys()]) {
+        if (!threads.includes(thread)) self.typed.delete(thread)
+      }
+      for (const { id, projectId } of [...self.unsent.values()]) {
+        if (!threads.includes(projectId)) self.unsent.delete(id)
       }
     },
     remove(ids: string[]): void {

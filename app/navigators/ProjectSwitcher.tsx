@@ -13,11 +13,10 @@ export function ProjectSwitcher(): ReactNode {
   const { review } = useNodpost().state
   const scope = useScope()
   const [choosing, setChoosing] = useState(false)
-  const choices = [
-    { id: ALL_PROJECTS, name: t("projects.all"), active: true },
-    ...(useProjects() ?? []),
-  ]
-  const name = choices.find(({ id }) => id === scope)?.name ?? t("projects.choose")
+  const projects = useProjects() ?? []
+  const choices = [{ id: ALL_PROJECTS, name: t("projects.all"), active: true }, ...projects]
+  const shown = projects.length === 1 ? projects[0] : choices.find(({ id }) => id === scope)
+  const name = shown?.name ?? t("projects.choose")
 
   function choose(id: string): void {
     setChoosing(false)

@@ -12,9 +12,14 @@ import { CrashGuard } from "@/components/CrashGuard"
 import { useNodpost } from "@/hooks/contexts"
 import { DraftScreen } from "@/screens/DraftScreen/DraftScreen"
 import { FiguresScreen } from "@/screens/FiguresScreen/FiguresScreen"
+import { NewPostScreen } from "@/screens/NewPostScreen/NewPostScreen"
+import { NotesScreen } from "@/screens/NotesScreen/NotesScreen"
 import { ScheduledScreen } from "@/screens/ScheduledScreen/ScheduledScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen/SettingsScreen"
+import { StoryScreen } from "@/screens/StoryScreen/StoryScreen"
+import { UnpublishedScreen } from "@/screens/UnpublishedScreen/UnpublishedScreen"
 import { colors } from "@/theme"
+import { PostedQuestion } from "./PostedQuestion"
 import type { StackRoutes } from "./routes"
 import { TabNavigator } from "./TabNavigator"
 
@@ -57,10 +62,15 @@ export function SignedInNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Draft" component={DraftScreen} />
+        <Stack.Screen name="Story" component={StoryScreen} />
+        <Stack.Screen name="NewPost" component={NewPostScreen} />
         <Stack.Screen name="Scheduled" component={ScheduledScreen} />
+        <Stack.Screen name="Unpublished" component={UnpublishedScreen} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Figures" component={FiguresScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
+      {ready && <PostedQuestion />}
     </NavigationContainer>
   )
 }

@@ -7,7 +7,7 @@ import { CalendarDays, Inbox, ListChecks, type LucideIcon, MessageSquare } from 
 import { useNodpost } from "@/hooks/contexts"
 import { useWaiting } from "@/hooks/useWaiting"
 import { colors, radii, sizes, spacing } from "@/theme"
-import { NextDraftOffer } from "./NextDraftOffer"
+import { Offers } from "./Offers"
 import type { TabRoutes } from "./routes"
 
 const ICONS: Record<keyof TabRoutes, LucideIcon> = {
@@ -27,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <>
-      <NextDraftOffer draft={rows?.find(({ status }) => status === "waiting")} />
+      <Offers next={rows?.find(({ status }) => status === "waiting")} />
       <View role="tablist" style={[$bar, { paddingBottom: insets.bottom }]}>
         {(state.routeNames as (keyof TabRoutes)[]).map((name, index) => {
           const selected = index === state.index
@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               aria-label={count ? `${label}, ${t("approvals.waitingCount", { count })}` : label}
               onPress={() => {
                 review.offerNext(false)
-                navigation.navigate(name)
+                navigation.navigate(name, state.routes[index]?.params)
               }}
               style={$tab}
             >

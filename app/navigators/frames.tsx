@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import type { TextStyle } from "react-native"
+import type { TextStyle, ViewStyle } from "react-native"
 import { Header, IconButton, Screen, Text } from "@/components"
-import { ArrowLeft, Settings } from "@/components/icons"
+import { ArrowLeft, Plus, Settings } from "@/components/icons"
 import { OfflineBanner } from "@/components/OfflineBanner"
 import { sizes, spacing } from "@/theme"
 import { ProjectSwitcher } from "./ProjectSwitcher"
@@ -21,6 +21,13 @@ export function TabFrame({ loadedAt, children }: FrameProps): ReactNode {
     <Screen aboveTabs>
       <Header>
         <ProjectSwitcher />
+        <IconButton
+          icon={Plus}
+          tone="plain"
+          label={t("newPost.open")}
+          onPress={() => navigation.navigate("NewPost")}
+          style={$atTheEnd}
+        />
         <IconButton
           icon={Settings}
           label={t("settings.title")}
@@ -66,3 +73,4 @@ export function StackFrame({
 }
 
 const $title: TextStyle = { flex: 1, marginRight: sizes.touch + spacing.sm, textAlign: "center" }
+const $atTheEnd: ViewStyle = { marginLeft: "auto" }

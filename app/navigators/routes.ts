@@ -2,15 +2,20 @@ import type { NavigatorScreenParams } from "@react-navigation/native"
 
 export type TabRoutes = {
   Today: undefined
-  Approvals: undefined
+  Approvals: { segment: "waiting" | "posted" } | undefined
   Chat: undefined
   Plan: undefined
 }
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
-  Draft: { draftId: string }
+  /** With `editing`, the keyboard opens at once. */
+  Draft: { draftId: string; editing?: boolean }
+  Story: { draftId: string }
+  NewPost: undefined
   Scheduled: undefined
+  Unpublished: undefined
+  Notes: undefined
   Figures: undefined
   Settings: undefined
 }

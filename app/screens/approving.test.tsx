@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 import { HOUR_MS, later } from "@domain/utils/days"
-import { UNREACHABLE } from "../../test/app/MemoryServer"
+import { refused, UNREACHABLE } from "../../test/app/MemoryServer"
 import {
   control,
   goTo,
@@ -164,7 +164,71 @@ test("a manual channel's post is shared as it was approved", async () => {
   await settle(() =>
     server.put("drafts", aDraft({ status: "approved", channelType: "manual", handedOverAt: NOW })),
   )
-  await tap("Share")
+  await tap("Copy and share text")
   expect(system.share.mock.calls).toEqual([[aDraft().text]])
   expect(screen.queryByRole("button", { name: "Approve" })).toBeNull()
+})
+
+test("the server's word that a draft is late leads to the question", async () => {
+  const { server } = await openDraft()
+  server.on.approveDraft.mockReturnValueOnce(refused({ reason: "late" }))
+  await tap("Approve")
+  expect(shows("Post it now?")).toBe(true)
+  await tap("Post now")
+  expect(server.on.approveDraft).toHaveBeenLastCalledWith({
+    draftId: "dough",
+    revision: 1,
+    now: true,
+  })
+})
+
+test("an own server that takes no revision still drops", async () => {
+  const { server } = await openDraft()
+  server.on.dropDraft.mockReturnValueOnce({ kind: "unsupported" })
+  await tap("Drop")
+  await tap("Drop")
+  expect(server.on.dropDraft).toHaveBeenLastCalledWith({ draftId: "dough" })
+})
+
+test("the field locks while a decision is under way", async () => {
+  const { server } = await openDraft()
+  server.on.approveDraft.mockReturnValueOnce(new Promise(() => {}))
+  await tap("Approve")
+  expect(screen.getByLabelText("Your post")).toHaveProp("readOnly", true)
+})
+
+test("what was typed stays when another phone handles the draft", async () => {
+  const { server } = await openDraft()
+  await type("Your post", "Mine")
+  await settle(() => server.move("drop", { draftId: "dough" }))
+  expect([shows("Mine"), shows(/handled elsewhere\. It was dropped/)]).toEqual([true, true])
+})
+
+test("a flag shows the nearest fact, and leaves the card once its words are edited out", async () => {
+  const { server } = await openDraft()
+  const flags = [{ type: "price", text: "3 €", nearest: "A loaf is 4 €" }]
+  await settle(() => server.put("drafts", aDraft({ text: "A loaf for 3 €", flags })))
+  expect(shows("Nearest fact: “A loaf is 4 €”")).toBe(true)
+  await type("Your post", "A loaf")
+  await tap("Back")
+  await goTo("Approvals")
+  expect(shows("Check the price")).toBe(false)
+})
+
+test("a reply shows its original's warning, and warns when it has lost its mention", async () => {
+  const { server } = await openDraft()
+  const sourcePost = {
+    author: "@Mara@social.example",
+    text: "Rye?",
+    url: "",
+    postedAt: NOW,
+    warning: "food",
+  }
+  await settle(() =>
+    server.put("drafts", aDraft({ kind: "reply", sourcePost, text: "@mara@social.example Yes." })),
+  )
+  expect([shows(/^Content warning.*food$/), shows(/^Without @/)]).toEqual([true, false])
+  await type("Your reply", "@mara Yes.")
+  await tap("Put it back")
+  expect(screen.getByLabelText("Your reply")).toHaveDisplayValue("@Mara@social.example @mara Yes.")
 })

@@ -7,6 +7,29 @@ const textsLike = (pattern: RegExp) =>
   screen.getAllByText(pattern).map(({ children }) => children.join(""))
 
 describe("Today", () => {
+  test("keeps a ticked task in its place until the owner has left", async () => {
+    await openApp(({ server }) =>
+      server.put(
+        "tasks",
+        aTask({ title: "Task one" }),
+        aTask({ id: "urgent", kind: "seeFailure", title: "Task failed" }),
+      ),
+    )
+    await tap("Task failed", "checkbox")
+    expect(textsLike(/^Task/)).toEqual(["Task failed", "Task one"])
+    await goTo("Plan")
+    await goTo("Today")
+    expect(textsLike(/^Task/)).toEqual(["Task one", "Task failed"])
+  })
+
+  test("shows a task of the project's new day, and a lone project's name once", async () => {
+    setTimeZone("America/New_York")
+    jest.setSystemTime(new Date("2027-01-06T19:55-05:00"))
+    await openApp()
+    expect(shows("Review the dough post")).toBe(true)
+    expect(screen.getAllByText(/Bakery Lindner/)).toHaveLength(1)
+  })
+
   test.each([
     ["at midnight", () => pass(65_000)],
     [

@@ -51,3 +51,9 @@ export const $card: ViewStyle = {
 }
 
 export const $grow = { flexGrow: 1 } satisfies ViewStyle
+
+/** One of two buttons in a row, which stack where their words need the room. */
+export const $half: ViewStyle = { flexGrow: 1, minWidth: "44%" }
+
+/** Not pinned: on a small screen, the way to the main button leads past all that it acts on. */
+export const $footer: ViewStyle = { gap: spacing.sm, marginTop: "auto" }

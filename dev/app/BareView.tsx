@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { Pressable, Text } from "react-native"
 
 /** The benchmark's floor: the same bundle, showing only a Pressable that toggles a text. */

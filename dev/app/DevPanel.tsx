@@ -7,6 +7,8 @@ import type { Nodpost } from "@/launch"
 import { $wrappingRow, spacing } from "@/theme"
 import type { ReceivedMail } from "../standIns/mailbox"
 import { codeIn, TEST_LOGIN } from "../testLogin"
+import type { FakePush } from "./FakePush"
+import { ScheduledReminders } from "./NotificationTray"
 import { addresses, closeApp, phone, setPhone } from "./simulatedPhone"
 
 function useLatestCode(): string | undefined {
@@ -24,13 +26,14 @@ function useLatestCode(): string | undefined {
 
 export const DevPanel = observer(function DevPanel(props: {
   launching: Promise<Nodpost>
+  push: FakePush
 }): ReactNode {
   const code = useLatestCode()
 
-  async function askForDraft(): Promise<void> {
+  async function askDesk(action: "draft" | "story"): Promise<void> {
     const { session, toast } = (await props.launching).state
     const body = new URLSearchParams({ uid: session.identity?.userId ?? "" })
-    const { ok } = await fetch(`${addresses.desk}/draft`, { method: "POST", body })
+    const { ok } = await fetch(`${addresses.desk}/${action}`, { method: "POST", body })
     if (!ok) toast.warn("Sign in to an account that has a project and a channel")
   }
 
@@ -54,10 +57,12 @@ export const DevPanel = observer(function DevPanel(props: {
             onPress={() => setPhone("offline", !phone.offline)}
           />
           <Button label="Close app" disabled={phone.appClosed} onPress={closeApp} />
-          <Button label="New draft now" onPress={askForDraft} />
+          <Button label="New draft now" onPress={() => askDesk("draft")} />
+          <Button label="New story now" onPress={() => askDesk("story")} />
         </View>
         <Caption parts={["For a notification, first turn them on in the app's settings."]} />
       </Section>
+      <ScheduledReminders push={props.push} />
       <Section title="Own server">
         <View>
           <Text selectable>{addresses.ownServer}</Text>

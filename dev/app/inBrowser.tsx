@@ -29,7 +29,7 @@ const Preview = observer(function Preview({
       {phone.appClosed ? <HomeScreen /> : <Root launching={launching} />}
       <NotificationTray push={push} />
       <SystemDialog />
-      {useWindowDimensions().width >= WIDE && <DevPanel launching={launching} />}
+      {useWindowDimensions().width >= WIDE && <DevPanel launching={launching} push={push} />}
     </>
   )
 })

@@ -5,9 +5,29 @@ import { OPERATIONS } from "@domain/operations"
 import type { RefusalDetails } from "@domain/refusal"
 import { type Connection, parseValidRows } from "@/services/server/connection"
 import { ok } from "@/services/server/outcome"
+import { aDraft } from "../support/rows"
 
 export const UNREACHABLE = { kind: "unreachable" } as const
 export const refused = (details: RefusalDetails) => ({ kind: "refused", details }) as const
+
+export const STOPPED = {
+  status: "failed",
+  dismissed: false,
+  failure: { reason: "stopped", translations: { en: "Stopped by you", de: "Von dir gestoppt" } },
+}
+
+function aNewPicture(fields) {
+  const url = `https://pictures.example/${fields.id}`
+  const picture = {
+    url,
+    smallUrl: `${url}/small`,
+    alt: "",
+    sha256: "hash",
+    createdAt: new Date().toISOString(),
+    ...fields,
+  }
+  return ok({ pictureId: picture.id, picture })
+}
 
 const HOLDS = {
   "==": (field, value) => field === value,
@@ -33,7 +53,35 @@ export class MemoryServer {
     }),
     tick: jest.fn((id, tick) => ok(this.put("tasks", { id, ...tick }))),
     saveDevice: jest.fn((id, pref) => ok(this.put("devices", { id, ...pref }))),
-    removeDevice: jest.fn((id) => ok(this.remove("devices", id))),
+    reviseDraft: jest.fn(({ draftId, revision, text, scheduledAt }) => {
+      const change = JSON.parse(JSON.stringify({ text, scheduledAt }))
+      this.put("drafts", { id: draftId, revision: revision + 1, ...change })
+      return ok({ revision: revision + 1 })
+    }),
+    stopDraft: jest.fn((input) => this.change(input, STOPPED)),
+    confirmPosted: jest.fn((input) => this.change(input, { status: "posted" })),
+    confirmNotPosted: jest.fn((input) => this.change(input, { status: "failed" })),
+    dismissDraft: jest.fn((input) => this.change(input, { dismissed: true })),
+    editApproved: jest.fn(({ draftId }) => {
+      const id = `${draftId}-again`
+      this.put("drafts", { ...this.documents.drafts[draftId], id, status: "waiting" })
+      this.change({ draftId }, { ...STOPPED, dismissed: true, redraftedAs: id })
+      return ok({ draftId: id })
+    }),
+    createPost: jest.fn(({ id, text }) => {
+      this.put("drafts", aDraft({ id, storyId: id, text }))
+      return ok({ draftIds: [id] })
+    }),
+    addPicture: jest.fn(({ projectId }) => aNewPicture({ id: `photo-of-${projectId}`, projectId })),
+    makePoster: jest.fn(({ projectId, ...poster }) =>
+      aNewPicture({ id: `poster-${poster.layout}`, projectId, poster }),
+    ),
+    deleteNote: jest.fn(({ noteId }) => ok(this.remove("notes", noteId) ?? {})),
+    saveNote: jest.fn(({ noteId }) => ok({ noteId })),
+    skipPlanItem: jest.fn(() => ok({})),
+    writePlanItem: jest.fn(() => ok({ draftIds: ["dough"] })),
+    draftReply: jest.fn(() => ok({ draftId: "dough" })),
+    addStoryChannel: jest.fn(() => ok({ draftId: "dough" })),
   }
   private readonly documents: Record<string, Record<string, object>> = {}
   private readonly listeners = new Set<() => void>()
@@ -58,11 +106,16 @@ export class MemoryServer {
     const draft = this.documents.drafts[draftId]
     const status = statusAfter(draft.status, move)
     if (!status) return refused({ reason: "handled", status: draft.status })
-    if (move !== "drop" && revision !== draft.revision) return refused({ reason: "changed" })
+    if (revision !== undefined && revision !== draft.revision) return refused({ reason: "changed" })
     const approvedAt = move === "approve" ? new Date().toISOString() : undefined
     const edit = text === undefined ? {} : { text, revision: revision + 1 }
     this.put("drafts", { id: draftId, status, approvedAt, ...edit })
     return ok({ goesOutAt: draft.scheduledAt })
+  }
+
+  change({ draftId }, fields: object) {
+    this.put("drafts", { id: draftId, ...fields })
+    return ok({})
   }
 
   hangUp() {
@@ -74,8 +127,7 @@ export class MemoryServer {
     read: (name, params) => this.answer(() => ok(this.list(name, params))),
     tick: (id, tick) => this.answer(() => this.on.tick(id, tick)),
     saveDevice: (id, pref) => this.answer(() => this.on.saveDevice(id, pref)),
-    removeDevice: (id) => this.answer(() => this.on.removeDevice(id)),
-    signOut: jest.fn(async () => {}),
+    signOut: jest.fn(async (deviceId) => this.remove("devices", deviceId)),
     watch: (name, params, report) => {
       let reported: string | undefined
       const listener = () => {

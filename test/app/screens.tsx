@@ -59,3 +59,7 @@ export async function type(label: string, text: string) {
 export function shows(text: Name) {
   return screen.queryAllByText(text).length > 0
 }
+
+export function offers(name: Name) {
+  return screen.queryAllByRole("button", { name }).length > 0
+}

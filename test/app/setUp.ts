@@ -22,6 +22,10 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 )
 jest.mock("expo-audio", () => jest.requireActual("./microphone").expoAudio)
+jest.mock("expo-clipboard", () => ({
+  setStringAsync: jest.fn(async () => true),
+  getStringAsync: jest.fn(async () => ""),
+}))
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"))
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }))
 jest.mock("expo-localization", () => ({

@@ -33,7 +33,10 @@ export function FigureInChat({ card }: { card: Card }): ReactNode {
           onPress={() =>
             name === "visitors"
               ? navigation.navigate("Figures")
-              : navigation.navigate("Tabs", { screen: "Approvals" })
+              : navigation.navigate("Tabs", {
+                  screen: "Approvals",
+                  params: { segment: name === "pendingApprovals" ? "waiting" : "posted" },
+                })
           }
         />
       )}

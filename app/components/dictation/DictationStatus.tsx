@@ -1,12 +1,10 @@
 import { type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import { SECOND_MS } from "@domain/utils/days"
-import { useNodpost } from "@/hooks/contexts"
 import type { Dictation } from "@/hooks/useDictation"
 import { Mic } from "../icons"
-import { Link } from "../Link"
 import { ErrorLine, Hint } from "../Notice"
+import { PermissionDenied } from "../PermissionDenied"
 
 function Elapsed(): ReactNode {
   const { t } = useTranslation()
@@ -21,7 +19,7 @@ function Elapsed(): ReactNode {
 
 export function DictationStatus({ dictation }: { dictation: Dictation }): ReactNode {
   const { t } = useTranslation()
-  const { system } = useNodpost().services
+
   switch (dictation.phase) {
     case "idle":
       return null
@@ -33,11 +31,6 @@ export function DictationStatus({ dictation }: { dictation: Dictation }): ReactN
     case "failed":
       return <ErrorLine text={dictation.why} />
     case "denied":
-      return (
-        <View>
-          <ErrorLine text={t("dictation.denied")} />
-          <Link label={t("common.openSettings")} onPress={() => void system.openSettings()} />
-        </View>
-      )
+      return <PermissionDenied text={t("dictation.denied")} />
   }
 }

@@ -149,3 +149,18 @@ test("a wish can be dictated, and a sheet closed in mid-recording sends nothing"
   await tap("Close")
   expect(server.on.transcribe).toHaveBeenCalledTimes(1)
 })
+
+test("its message ends with a send, and stays out of other threads", async () => {
+  const { app } = await openChat()
+  for (const leave of [
+    () => tap("Send"),
+    () => settle(() => app.state.review.chooseScope("bakery")),
+  ]) {
+    await type(COMPOSER, "Hello")
+    await hold(200)
+    await letGo()
+    expect(shows(HOLD)).toBe(true)
+    await leave()
+    expect(shows(HOLD)).toBe(false)
+  }
+})

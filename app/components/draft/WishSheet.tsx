@@ -4,42 +4,45 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { LONGEST_WISH, wishSchema } from "@domain/operations/drafts"
 import { useNodpost } from "@/hooks/contexts"
-import { useDictation } from "@/hooks/useDictation"
+import type { EditedDraft } from "@/hooks/useEditedDraft"
 import { useOnline } from "@/hooks/useOnline"
 import { useTapGuard } from "@/hooks/useTapGuard"
 import { $wrappingRow } from "@/theme"
+import type { Story } from "@/utils/stories"
 import { Button } from "../Button"
-import { DictationStatus } from "../dictation/DictationStatus"
-import { MicButton } from "../dictation/MicButton"
-import { Field } from "../Field"
+import { DictatedField } from "../dictation/DictatedField"
 import { RefreshCw } from "../icons"
 import { Sheet } from "../Sheet"
+import { type ForAllProps, useForAll } from "./useForAll"
 
-interface WishSheetProps {
-  draftId: string
-  onWish: (wish: string) => void
+interface WishSheetProps extends ForAllProps<EditedDraft> {
+  onWish: (drafts: Story<EditedDraft>, wish: string) => void
   onClose: () => void
 }
 
 export const WishSheet = observer(function WishSheet(props: WishSheetProps): ReactNode {
-  const { draftId, onWish, onClose } = props
+  const { onWish, onClose, ...story } = props
+  const [chosen, forAll] = useForAll(story)
+  const { id: draftId, wish: lastWish, rewriteFailure } = story.drafts[0]
   const { t } = useTranslation()
   const { edits } = useNodpost().state
   const gate = { disabled: !useOnline(), held: !useTapGuard(draftId) }
   const [tried, setTried] = useState(false)
-  const read = (): string => edits.wishes.get(draftId) ?? ""
-  const write = (wish: string): void => edits.writeWish(draftId, wish)
-  const dictation = useDictation({ read, write })
+  const [failedWish, setFailedWish] = useState(rewriteFailure && lastWish)
+  const read = (): string => edits.wishes.get(draftId) ?? failedWish ?? ""
+  function write(wish: string): void {
+    setFailedWish(undefined)
+    edits.writeWish(draftId, wish)
+  }
 
   const typed = read().trim()
-  const tooLong = typed.length > LONGEST_WISH && t("failure.tooLong", { limit: LONGEST_WISH })
+
   const missing = tried && !typed && t("wish.missing")
 
   function submit(): void {
     const { data: wish } = wishSchema.safeParse(read())
     if (!wish) return setTried(true)
-    onClose()
-    onWish(wish)
+    onWish(chosen, wish)
   }
 
   /** One tap sends a ready wish. With something typed it joins that instead. */
@@ -55,17 +58,15 @@ export const WishSheet = observer(function WishSheet(props: WishSheetProps): Rea
           <Button key={ready} label={ready} {...gate} onPress={() => choose(ready)} />
         ))}
       </View>
-      <DictationStatus dictation={dictation} />
-      <Field
-        multiline
+      <DictatedField
+        typed={{ value: read(), read, write }}
+        limit={LONGEST_WISH}
         label={t("wish.label")}
         aside={t("draft.length", { length: typed.length, limit: LONGEST_WISH })}
         placeholder={t("wish.example")}
-        value={read()}
-        onChangeText={write}
-        error={tooLong || missing || undefined}
-        trailing={<MicButton dictation={dictation} />}
+        error={missing || undefined}
       />
+      {forAll}
       <Button
         large
         variant="main"

@@ -1,88 +1,139 @@
 import { useNavigation } from "@react-navigation/native"
-import { type ReactNode, useEffect, useState } from "react"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { isLate } from "@domain/approval"
-import { textProblem } from "@domain/postLength"
+import { approvalProblem, isLate } from "@domain/approval"
 import { useToday } from "@/hooks/useClock"
 import { type DecisionOptions, useDecision } from "@/hooks/useDecision"
 import type { EditedDraft } from "@/hooks/useEditedDraft"
+import { type DraftChange, useRevision } from "@/hooks/useRevision"
+import { useSheet } from "@/hooks/useSheet"
 import { phraseMoment } from "@/i18n/format"
+import type { Decision } from "@/services/drafts/decideDraft"
+import type { Story } from "@/utils/stories"
 import type { ButtonProps } from "../Button"
 import { ConfirmSheet } from "../ConfirmSheet"
+import { Sheet } from "../Sheet"
+import { DropSheet } from "./DropSheet"
+import { labelFor } from "./labelFor"
+import { MoveForm } from "./MoveForm"
+import type { ForAllProps } from "./useForAll"
 import { WishSheet } from "./WishSheet"
 
 export interface DraftButtons extends Record<
-  "approve" | "postNow" | "rewrite" | "drop",
+  "approve" | "postNow" | "move" | "rewrite" | "drop",
   ButtonProps
 > {
   /** The question that a button has opened, to be rendered beside them. */
   sheet: ReactNode
 }
 
-interface Question {
-  about: "late" | "wish" | "drop"
-  /** The draft as it was at the tap. It may change behind the sheet, where the owner can't see. */
-  seen: EditedDraft
+export interface DraftButtonOptions extends Partial<Omit<DecisionOptions, "onLate">> {
+  /** Waiting drafts that aren't showing. They can be moved, rewritten or dropped along with the rest. */
+  siblings?: EditedDraft[]
 }
 
-/** What a draft's buttons do and ask, the same on a card, in the chat and in full view. */
-export function useDraftButtons(draft: EditedDraft, options?: DecisionOptions): DraftButtons {
-  const { t } = useTranslation()
-  const today = useToday()
-  const { decide, pendingMove, buttonState } = useDecision(draft, options)
-  const [question, setQuestion] = useState<Question>()
-  const navigation = useNavigation()
-  // A notification can open another draft underneath, which the question would seem to be about.
-  useEffect(() => navigation.addListener("blur", () => setQuestion(undefined)), [navigation])
+/** With the drafts as they were at the tap. They may change behind the sheet, where the owner can't see. */
+interface Question extends ForAllProps<EditedDraft> {
+  about: "late" | "time" | "wish" | "drop"
+}
 
-  const openSheet = (about: Question["about"]): void => setQuestion({ about, seen: draft })
-  const seen = question?.seen ?? draft
-  const closing = { disabled: buttonState.disabled, onClose: () => setQuestion(undefined) }
-  const unfit = textProblem(draft.text, draft.lengthRule) !== undefined
+/** What a story's buttons do and ask, the same on a card, in the chat and in full view. */
+export function useDraftButtons(
+  drafts: Story<EditedDraft>,
+  options: DraftButtonOptions,
+): DraftButtons {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday()
+  const [question, ask, close] = useSheet<Question>()
+  const revision = useRevision(drafts[0])
+  const { decide, pendingMove, buttonState } = useDecision(drafts, {
+    position: options.position,
+    onDecided:
+      options.onDecided ??
+      ((_decided, handOver) => handOver && navigation.navigate("Draft", { draftId: handOver.id })),
+    onLate: (late) => ask({ about: "late", drafts: late, siblings: [] }),
+  })
+
+  const openSheet = (about: Question["about"]): void =>
+    ask({ about, drafts, siblings: options.siblings ?? [] })
+  const unfit = drafts.some((draft) => approvalProblem(draft) || draft.hasUnsentPhoto)
   const approving = { ...buttonState, disabled: buttonState.disabled || unfit }
 
-  const sheets: Record<Question["about"], () => ReactNode> = {
-    late: () => (
-      <ConfirmSheet
-        {...closing}
-        variant="main"
-        title={t("draft.askLate")}
-        text={t("draft.askLateHint", { when: phraseMoment(draft.scheduledAt ?? today, today) })}
-        action={t("draft.postNow")}
-        onConfirm={() => decide(seen, { move: "approve", now: true })}
-      />
-    ),
-    wish: () => (
-      <WishSheet
-        draftId={draft.id}
-        onClose={closing.onClose}
-        onWish={(wish) => decide(seen, { move: "rewrite", wish })}
-      />
-    ),
-    drop: () => (
-      <ConfirmSheet
-        {...closing}
-        title={t("draft.askDrop")}
-        text={t("draft.askDropHint")}
-        action={t("draft.drop")}
-        onConfirm={() => decide(seen, { move: "drop" })}
-      />
-    ),
+  function answer(seen: Story<EditedDraft>, decision: Decision): void {
+    close()
+    decide(seen, decision)
+  }
+
+  function move(seen: Story, change: DraftChange): void {
+    close()
+    void revision.revise(seen, change)
+  }
+
+  function sheetFor({ about, ...seen }: Question): ReactNode {
+    switch (about) {
+      case "late":
+        return (
+          <ConfirmSheet
+            variant="main"
+            title={t("draft.askLate")}
+            text={t("draft.askLateHint", {
+              when: phraseMoment(seen.drafts[0].scheduledAt ?? today, today),
+            })}
+            action={t("draft.postNow")}
+            disabled={buttonState.disabled}
+            onConfirm={() => decide(seen.drafts, { move: "approve", now: true })}
+            onClose={close}
+          />
+        )
+      case "time":
+        return (
+          <Sheet title={t("time.title")} onClose={close}>
+            <MoveForm {...seen} onMove={move} />
+          </Sheet>
+        )
+      case "wish":
+        return (
+          <WishSheet
+            {...seen}
+            onWish={(chosen, wish) => answer(chosen, { move: "rewrite", wish })}
+            onClose={close}
+          />
+        )
+      case "drop":
+        return (
+          <DropSheet
+            {...seen}
+            onDrop={(chosen, reason) => answer(chosen, { move: "drop", reason })}
+            onMove={move}
+            onClose={close}
+          />
+        )
+    }
   }
 
   return {
     approve: {
       ...approving,
       variant: "main",
-      label: t("draft.approve"),
+      label: labelFor("approve", drafts.length),
       busy: pendingMove === "approve",
+      // Where only some are late, the server refuses those, and the question follows.
       onPress: () =>
-        isLate(draft, new Date()) ? openSheet("late") : decide(seen, { move: "approve" }),
+        drafts.every((draft) => isLate(draft, new Date()))
+          ? openSheet("late")
+          : decide(drafts, { move: "approve" }),
     },
     postNow: {
       ...approving,
       label: t("draft.postNow"),
-      onPress: () => decide(seen, { move: "approve", now: true }),
+      onPress: () => decide(drafts, { move: "approve", now: true }),
+    },
+    move: {
+      ...buttonState,
+      label: t("time.change"),
+      busy: revision.busy,
+      onPress: () => openSheet("time"),
     },
     rewrite: {
       ...buttonState,
@@ -96,6 +147,6 @@ export function useDraftButtons(draft: EditedDraft, options?: DecisionOptions): 
       busy: pendingMove === "drop",
       onPress: () => openSheet("drop"),
     },
-    sheet: question && sheets[question.about](),
+    sheet: question && sheetFor(question),
   }
 }

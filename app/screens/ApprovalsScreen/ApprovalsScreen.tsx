@@ -1,48 +1,43 @@
-import { useState, type ReactNode } from "react"
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { Segments } from "@/components"
-import { DraftCard } from "@/components/draft/DraftCard"
-import { DraftList } from "@/components/draft/DraftList"
 import { useWaiting } from "@/hooks/useWaiting"
 import { TabFrame } from "@/navigators/frames"
+import type { TabRoutes } from "@/navigators/routes"
 import { $page } from "@/theme"
+import { OtherLists } from "./OtherLists"
 import { PostedList } from "./PostedList"
-import { ScheduledLine } from "./ScheduledLine"
+import { WaitingList } from "./WaitingList"
 
 const SEGMENTS = ["waiting", "posted"] as const
 
-export function ApprovalsScreen(): ReactNode {
+export function ApprovalsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, "Approvals">): ReactNode {
   const { t } = useTranslation()
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>("waiting")
-  const { rows, total, loadedAt, loadMore } = useWaiting()
+  const segment = route.params?.segment ?? "waiting"
+  const waiting = useWaiting()
   const labels = {
-    waiting: total ? `${t("approvals.waiting")} ${total}` : t("approvals.waiting"),
+    waiting: waiting.total ? `${t("approvals.waiting")} ${waiting.total}` : t("approvals.waiting"),
     posted: t("approvals.posted"),
   }
 
   return (
-    <TabFrame loadedAt={loadedAt}>
+    <TabFrame loadedAt={waiting.loadedAt}>
       <View style={$top}>
         <Segments
           label={t("tabs.Approvals")}
           values={SEGMENTS}
           chosen={segment}
           labelOf={(value) => labels[value]}
-          onChoose={setSegment}
+          onChoose={(value) => navigation.setParams({ segment: value })}
         />
-        <ScheduledLine />
+        <OtherLists />
       </View>
-      {segment === "posted" ? (
-        <PostedList />
-      ) : (
-        <DraftList
-          drafts={rows}
-          renderDraft={(draft, place) => <DraftCard stored={draft} place={place} />}
-          empty={{ title: t("approvals.noneWaiting"), hint: t("approvals.noneWaitingHint") }}
-          loadMore={loadMore}
-        />
-      )}
+      {segment === "posted" ? <PostedList /> : <WaitingList {...waiting} />}
     </TabFrame>
   )
 }

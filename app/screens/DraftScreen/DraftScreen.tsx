@@ -1,72 +1,100 @@
-import { useNavigation } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type ViewStyle } from "react-native"
+import { View } from "react-native"
 import type { Draft } from "@domain/draft"
-import { Caption, NotLoaded, Page, Placeholder, Section, Text } from "@/components"
-import { StatusTag } from "@/components/draft/StatusTag"
-import { Thumbnails } from "@/components/draft/Thumbnails"
+import { Caption, NotLoaded, Page, Placeholder, Section, Segments, Text } from "@/components"
+import { shownStatus, StatusTag } from "@/components/draft/StatusTag"
 import { useNodpost } from "@/hooks/contexts"
 import { useDraft } from "@/hooks/useDraft"
-import { useEditedDraft } from "@/hooks/useEditedDraft"
-import { useLinks } from "@/hooks/useLinks"
-import { useProjects } from "@/hooks/useProjects"
+import { useEditedDrafts } from "@/hooks/useEditedDraft"
+import { useProject } from "@/hooks/useProjects"
+import { useStory } from "@/hooks/useStory"
 import { StackFrame } from "@/navigators/frames"
 import type { StackRoutes } from "@/navigators/routes"
-import { $wrappingRow, spacing } from "@/theme"
-import { DraftFooter } from "./DraftFooter"
+import { $wrappingRow } from "@/theme"
+import { isHandOver, isWaiting } from "@/utils/stories"
 import { DraftNotices } from "./DraftNotices"
-import { DraftText } from "./DraftText"
 import { OriginalPost } from "./OriginalPost"
+import { SettledDraft } from "./SettledDraft"
+import { WaitingDraft } from "./WaitingDraft"
 
-function DraftDetail({ stored }: { stored: Draft }): ReactNode {
+type Props = NativeStackScreenProps<StackRoutes, "Draft">
+
+function DraftDetail({ stored, route, navigation }: Props & { stored: Draft }): ReactNode {
   const { t } = useTranslation()
   const { review } = useNodpost().state
-  const navigation = useNavigation()
-  const { openLink } = useLinks()
-  const draft = useEditedDraft(stored)
-  const project = useProjects()?.find(({ id }) => id === draft.projectId)
+  const story = useEditedDrafts(useStory(stored).story)
+  const draft = story.find(({ id }) => id === stored.id) ?? story[0]
+  const siblings = story.filter(({ id }) => id !== draft.id)
+  const project = useProject(draft.projectId)
+  const show = (draftId: string): void => navigation.setParams({ draftId, editing: false })
 
-  function leave(): void {
-    review.offerNext(true)
+  /** Goes on to the story's next waiting channel, or back to the list. */
+  function onDone(handled: Draft[], handOver?: Draft): void {
     // The owner may have gone back while the call was under way.
-    if (navigation.isFocused()) navigation.goBack()
+    if (!navigation.isFocused()) return
+    const next =
+      handOver ??
+      siblings.find((other) => isWaiting(other) && handled.every(({ id }) => id !== other.id))
+    if (next) return show(next.id)
+    review.offerNext(true)
+    navigation.goBack()
   }
 
   return (
     <Page>
+      {siblings.length > 0 && (
+        <Segments
+          label={t("story.channel")}
+          values={story.map(({ id }) => id)}
+          chosen={draft.id}
+          labelOf={(draftId) => story.find(({ id }) => id === draftId)?.channel ?? ""}
+          onChoose={show}
+        />
+      )}
       <View style={$wrappingRow}>
-        <StatusTag status={draft.status} />
+        <StatusTag status={shownStatus(draft)} />
         <Caption parts={[project?.name, draft.channel]} />
       </View>
       {draft.sourcePost && <OriginalPost post={draft.sourcePost} />}
-      {Boolean(draft.reason) && (
+      {Boolean(draft.reason) && !isHandOver(draft) && (
         <Section title={t(draft.kind === "reply" ? "draft.whyReply" : "draft.whyPost")}>
           <Text>{draft.reason}</Text>
         </Section>
       )}
       <DraftNotices draft={draft} stored={stored} />
-      <DraftText draft={draft} stored={stored} />
-      <Thumbnails draft={draft} onOpen={openLink} />
-      <View style={$footer}>
-        <DraftFooter draft={draft} onDone={leave} />
-      </View>
+      {draft.status === "waiting" ? (
+        <WaitingDraft
+          draft={draft}
+          stored={stored}
+          siblings={siblings}
+          autoFocus={route.params.editing}
+          onDone={onDone}
+        />
+      ) : (
+        <SettledDraft draft={draft} siblings={siblings} onDone={onDone} />
+      )}
     </Page>
   )
 }
 
-export function DraftScreen({ route }: NativeStackScreenProps<StackRoutes, "Draft">): ReactNode {
+export function DraftScreen(props: Props): ReactNode {
   const { t } = useTranslation()
-  const { rows, loadedAt } = useDraft(route.params.draftId)
+  const { rows, loadedAt } = useDraft(props.route.params.draftId)
   const draft = rows?.[0]
+
+  function title(): string {
+    if (!draft) return t("draft.title")
+    const { kind, channel } = draft
+    if (!isHandOver(draft)) return t(`draft.kind.${kind}`)
+    return t(kind === "reply" ? "handOver.replyTitle" : "handOver.title", { channel })
+  }
+
   return (
-    <StackFrame title={t(draft ? `draft.kind.${draft.kind}` : "draft.title")} loadedAt={loadedAt}>
-      {draft && <DraftDetail key={draft.id} stored={draft} />}
+    <StackFrame title={title()} loadedAt={loadedAt}>
+      {draft && <DraftDetail key={draft.id} {...props} stored={draft} />}
       {!draft && (rows ? <Placeholder title={t("draft.gone")} /> : <NotLoaded />)}
     </StackFrame>
   )
 }
-
-// Not pinned: on a small screen, the way to Approve leads past all that would go out.
-const $footer: ViewStyle = { gap: spacing.sm, marginTop: "auto" }

@@ -1,18 +1,20 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import type { Draft } from "@domain/draft"
+import { View } from "react-native"
 import { Button } from "@/components"
-import { RefreshCw } from "@/components/icons"
-import { CopyButton } from "./footerParts"
-import { useDraftOperation } from "./useDraftOperation"
+import { RefreshCw, X } from "@/components/icons"
+import { useDraftOperation } from "@/hooks/useDraftOperation"
+import { $half, $wrappingRow } from "@/theme"
+import { CopyButton, type FooterProps } from "./footerParts"
 
-export function FailedActions({ draft }: { draft: Draft }): ReactNode {
+export function FailedActions({ draft, onDone }: FooterProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const open = (successor: { draftId: string }): void => navigation.navigate("Draft", successor)
-  const again = useDraftOperation("draftAgain", draft.id, open)
-  const { redraftedAs } = draft
+  const again = useDraftOperation("draftAgain", [draft], open)
+  const dismiss = useDraftOperation("dismissDraft", [draft], () => onDone([draft]))
+  const { redraftedAs, dismissed } = draft
   return (
     <>
       {redraftedAs ? (
@@ -20,7 +22,12 @@ export function FailedActions({ draft }: { draft: Draft }): ReactNode {
       ) : (
         <Button {...again} large variant="main" icon={RefreshCw} label={t("draft.draftAgain")} />
       )}
-      <CopyButton text={draft.text} />
+      <View style={$wrappingRow}>
+        <CopyButton text={draft.text} />
+        {dismissed === false && (
+          <Button {...dismiss} icon={X} label={t("draft.dismiss")} style={$half} />
+        )}
+      </View>
     </>
   )
 }

@@ -1,31 +1,18 @@
 import { setStringAsync } from "expo-clipboard"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type ViewStyle } from "react-native"
-import { Button, Hint } from "@/components"
-import { Copy, type LucideIcon } from "@/components/icons"
+import type { Draft } from "@domain/draft"
+import { Button } from "@/components"
+import { Copy } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
 import type { EditedDraft } from "@/hooks/useEditedDraft"
-import { $spreadRow, sizes } from "@/theme"
+import { $half } from "@/theme"
 
 export interface FooterProps {
   draft: EditedDraft
-  onDone: () => void
-}
-
-interface StatusLineProps {
-  icon: LucideIcon
-  text: string
-  children?: ReactNode
-}
-
-export function StatusLine({ icon, text, children }: StatusLineProps): ReactNode {
-  return (
-    <View style={$line}>
-      <Hint icon={icon} text={text} />
-      {children}
-    </View>
-  )
+  /** The story's other drafts. */
+  siblings: EditedDraft[]
+  onDone: (handled: Draft[], handOver?: Draft) => void
 }
 
 export function CopyButton({ text }: { text: string }): ReactNode {
@@ -36,8 +23,3 @@ export function CopyButton({ text }: { text: string }): ReactNode {
   }
   return <Button icon={Copy} label={t("draft.copy")} onPress={copy} style={$half} />
 }
-
-const $line: ViewStyle = { ...$spreadRow, alignContent: "center", minHeight: sizes.touch }
-
-/** One of two buttons in a row, which stack where their words need the room. */
-export const $half: ViewStyle = { flexGrow: 1, minWidth: "44%" }

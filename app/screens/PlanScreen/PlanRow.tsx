@@ -1,38 +1,61 @@
 import { useNavigation } from "@react-navigation/native"
-import { memo, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import { View, type ViewStyle } from "react-native"
+import type { DraftStatus } from "@domain/draft"
 import type { PlanItem } from "@domain/planItem"
 import { Caption, Text, Touchable } from "@/components"
-import { StatusTag } from "@/components/draft/StatusTag"
+import { shownStatus, StatusTag } from "@/components/draft/StatusTag"
+import { useDraft } from "@/hooks/useDraft"
 import { useProjectLabel } from "@/hooks/useProjects"
-import { formatTime } from "@/i18n/format"
+import { formatChannels, formatTime } from "@/i18n/format"
 import { $listRow, spacing } from "@/theme"
+import { isStory, type Story } from "@/utils/stories"
 
-export const PlanRow = memo(function PlanRow({ item }: { item: PlanItem }): ReactNode {
+/** A story's row shows the first of these that one of its channels has. */
+const BY_URGENCY = ["waiting", "rewriting", "failed", "planned", "approved", "posted"]
+
+const statusOf = (item: PlanItem): DraftStatus | "planned" => item.draftStatus ?? item.status
+
+/** Only the draft knows whether its owner stopped it. */
+function FailedTag({ draftId }: { draftId: string }): ReactNode {
+  const draft = useDraft(draftId).rows?.[0]
+  return <StatusTag status={draft ? shownStatus(draft) : "failed"} />
+}
+
+interface PlanRowProps {
+  items: Story<PlanItem>
+  onOpenPlanned: (items: Story<PlanItem>) => void
+}
+
+export function PlanRow({ items, onOpenPlanned }: PlanRowProps): ReactNode {
   const navigation = useNavigation()
-  const project = useProjectLabel(item.projectId)
-  const { draftId } = item
-  const content = (
-    <>
-      <Text tone="secondary">{formatTime(item.at)}</Text>
-      <View style={$what}>
-        <Text>{item.title}</Text>
-        <Caption parts={[item.channel, project]} />
-      </View>
-      <StatusTag status={item.draftStatus ?? item.status} />
-    </>
-  )
+  const [{ at, title, projectId }] = items
+  const project = useProjectLabel(projectId)
+  const urgency = (item: PlanItem): number => BY_URGENCY.indexOf(statusOf(item))
+  const shown = items.reduce((most, item) => (urgency(item) < urgency(most) ? item : most))
+  const { draftId } = shown
 
-  return draftId ? (
-    <Touchable onPress={() => navigation.navigate("Draft", { draftId })} style={$item}>
-      {content}
+  function open(): void {
+    const unwritten = items.filter((item) => !item.draftId)
+    if (draftId) navigation.navigate("Draft", { draftId })
+    else if (isStory(unwritten)) onOpenPlanned(unwritten)
+  }
+
+  return (
+    <Touchable onPress={open} style={$item}>
+      <Text tone="secondary">{formatTime(at)}</Text>
+      <View style={$what}>
+        <Text>{title}</Text>
+        <Caption parts={[formatChannels(items), project]} />
+      </View>
+      {draftId && statusOf(shown) === "failed" ? (
+        <FailedTag draftId={draftId} />
+      ) : (
+        <StatusTag status={statusOf(shown)} />
+      )}
     </Touchable>
-  ) : (
-    <View accessible style={$item}>
-      {content}
-    </View>
   )
-})
+}
 
 const $item: ViewStyle = {
   ...$listRow,
@@ -40,5 +63,4 @@ const $item: ViewStyle = {
   alignContent: "center",
   rowGap: spacing.xs,
 }
-
 const $what: ViewStyle = { flex: 1, minWidth: "40%" }

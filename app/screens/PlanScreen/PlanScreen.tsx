@@ -1,34 +1,57 @@
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { SectionList, View, type TextStyle, type ViewStyle } from "react-native"
-import { NotLoaded, Text } from "@/components"
+import { SectionList, type TextStyle, View, type ViewStyle } from "react-native"
+import type { Note } from "@domain/note"
+import type { PlanItem } from "@domain/planItem"
+import { Button, NotLoaded, Text } from "@/components"
+import { NoteRow } from "@/components/notes/NoteRow"
+import { NoteSheet } from "@/components/notes/NoteSheet"
+import { PausedBanner } from "@/components/PausedBanner"
 import { useToday } from "@/hooks/useClock"
-import { usePagedList } from "@/hooks/useList"
+import { useList } from "@/hooks/useList"
 import { useOnline } from "@/hooks/useOnline"
 import { useScope } from "@/hooks/useProjects"
+import { useSheet } from "@/hooks/useSheet"
 import { formatDate } from "@/i18n/format"
 import { TabFrame } from "@/navigators/frames"
-import { $listRow, $page, spacing } from "@/theme"
-import { lastKnownDay, planDays, planRange } from "./planDays"
+import { $listRow, $page, $shrink, $spreadRow, $stack, spacing } from "@/theme"
+import type { Story } from "@/utils/stories"
+import { lastKnownDay, notesOn, planDays, usePlan } from "./planDays"
+import { PlannedSheet } from "./PlannedSheet"
 import { PlanRow } from "./PlanRow"
+import { Questions } from "./Questions"
 
 export function PlanScreen(): ReactNode {
   const { t } = useTranslation()
   const today = useToday()
-  const list = usePagedList("plan", { scope: useScope(), ...planRange(today) })
+  const navigation = useNavigation()
+  const scope = useScope()
+  const list = usePlan()
+  const { rows: notes = [] } = useList("notes", { scope })
+  const [note, openNote, closeNote] = useSheet<Note>()
+  const [planned, openPlanned, closePlanned] = useSheet<Story<PlanItem>>()
   const { rows, loadedAt, loadMore } = list
   const unknown = t(useOnline() ? "common.loading" : "common.notLoaded")
 
   return (
     <TabFrame loadedAt={loadedAt}>
+      <PausedBanner />
       <SectionList
+        key={scope}
+        keyExtractor={([{ id }]) => id}
         sections={rows ? planDays(rows, today) : []}
-        renderItem={({ item }) => <PlanRow item={item} />}
+        renderItem={({ item }) => <PlanRow items={item} onOpenPlanned={openPlanned} />}
         renderSectionHeader={({ section: { day } }) => (
-          <Text role="heading" aria-level={2} variant="caps" tone="secondary" style={$day}>
-            {day === today ? t("dates.today") : formatDate(day, "weekday")} ·{" "}
-            {formatDate(day, "date")}
-          </Text>
+          <>
+            <Text role="heading" aria-level={2} variant="caps" tone="secondary" style={$day}>
+              {day === today ? t("dates.today") : formatDate(day, "weekday")} ·{" "}
+              {formatDate(day, "date")}
+            </Text>
+            {notesOn(day, notes).map((each) => (
+              <NoteRow key={each.id} note={each} onOpen={openNote} />
+            ))}
+          </>
         )}
         renderSectionFooter={({ section }) =>
           section.data.length > 0 ? null : (
@@ -40,9 +63,19 @@ export function PlanScreen(): ReactNode {
           )
         }
         ListHeaderComponent={
-          <Text role="heading" variant="title">
-            {t("plan.title")}
-          </Text>
+          <View style={$stack}>
+            <View style={$spreadRow}>
+              <Text role="heading" variant="title" style={$shrink}>
+                {t("plan.title")}
+              </Text>
+              <Button
+                variant="quiet"
+                label={t("notes.title")}
+                onPress={() => navigation.navigate("Notes")}
+              />
+            </View>
+            <Questions />
+          </View>
         }
         ListEmptyComponent={NotLoaded}
         initialNumToRender={16}
@@ -50,8 +83,11 @@ export function PlanScreen(): ReactNode {
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={$list}
       />
+      {note && <NoteSheet note={note} onClose={closeNote} />}
+      {planned && <PlannedSheet items={planned} onClose={closePlanned} />}
     </TabFrame>
   )
 }

@@ -1,18 +1,33 @@
+import { holdsOn, type Note } from "@domain/note"
 import type { PlanItem } from "@domain/planItem"
 import { daysFrom, shiftDay } from "@domain/utils/days"
-import type { Paged } from "@/hooks/useList"
+import { useToday } from "@/hooks/useClock"
+import { type Paged, usePagedList } from "@/hooks/useList"
+import { useScope } from "@/hooks/useProjects"
 import { deviceDay, deviceMidnight } from "@/utils/deviceDays"
+import { storiesOf, type Story } from "@/utils/stories"
 
 const PLAN_DAYS = 7
 
 export interface PlanDay {
   day: string
-  data: PlanItem[]
+  /** One row for each story. */
+  data: Story<PlanItem>[]
 }
 
 /** From the device's midnight today to the end of the seventh day. */
-export function planRange(today: string): { from: string; until: string } {
-  return { from: deviceMidnight(today), until: deviceMidnight(shiftDay(today, PLAN_DAYS)) }
+export function usePlan(): Paged<PlanItem> {
+  const today = useToday()
+  return usePagedList("plan", {
+    scope: useScope(),
+    from: deviceMidnight(today),
+    until: deviceMidnight(shiftDay(today, PLAN_DAYS)),
+  })
+}
+
+/** A note without an end shows on its first day only, or it would stand on every day for good. */
+export function notesOn(day: string, notes: Note[]): Note[] {
+  return notes.filter((note) => (note.until ? holdsOn(note, day) : note.from === day))
 }
 
 /** The last day that the list is known to cover: it may be cut short, or saved on an earlier day. */
@@ -29,5 +44,5 @@ export function planDays(items: PlanItem[], today: string): PlanDay[] {
   for (const item of items) {
     if (item.draftStatus !== "dropped") days.get(deviceDay(item.at))?.push(item)
   }
-  return [...days].map(([day, data]) => ({ day, data }))
+  return [...days].map(([day, items]) => ({ day, data: storiesOf(items) }))
 }

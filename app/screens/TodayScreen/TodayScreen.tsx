@@ -1,30 +1,50 @@
-import type { ReactNode } from "react"
+import { useNavigation } from "@react-navigation/native"
+import { type ReactNode, useCallback, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { FlatList, View, type ViewStyle } from "react-native"
+import type { Task } from "@domain/task"
 import { minutesLeft } from "@domain/todaysTasks"
 import { NotLoaded, Placeholder, Text } from "@/components"
+import { PausedBanner } from "@/components/PausedBanner"
+import { SetUpNotice } from "@/components/SetUpNotice"
 import { TaskRow } from "@/components/TaskRow"
 import { useToday } from "@/hooks/useClock"
+import { useScope } from "@/hooks/useProjects"
 import { useTodaysTasks } from "@/hooks/useTasks"
 import { formatDate } from "@/i18n/format"
 import { TabFrame } from "@/navigators/frames"
 import { $page, colors, spacing } from "@/theme"
+import { onAppState } from "@/utils/foreground"
+import { stopAll } from "@/utils/stop"
 import { AgentFeed } from "./AgentFeed"
-import { SetUpNotice } from "./SetUpNotice"
 import { WeekStrip } from "./WeekStrip"
+
+/** A task that is ticked keeps its place until the owner has left the screen. */
+function useHeldPlaces(): [sortedAsDone: Record<string, boolean>, hold: (task: Task) => void] {
+  const navigation = useNavigation()
+  const [held, setHeld] = useState<Record<string, boolean>>({})
+  useEffect(() => {
+    const release = (): void => setHeld({})
+    return stopAll(navigation.addListener("blur", release), onAppState("background", release))
+  }, [navigation])
+  return [held, useCallback(({ id, done }) => setHeld((before) => ({ [id]: done, ...before })), [])]
+}
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation()
   const date = formatDate(useToday(), "fullDate")
-  const { rows: tasks, loadedAt } = useTodaysTasks()
+  const [sortedAsDone, hold] = useHeldPlaces()
+  const { rows: tasks, loadedAt } = useTodaysTasks(sortedAsDone)
 
   return (
     <TabFrame loadedAt={loadedAt}>
+      <PausedBanner />
       <FlatList
+        key={useScope()}
         data={tasks}
         renderItem={({ item }) => (
           <View style={$ruled}>
-            <TaskRow task={item} />
+            <TaskRow task={item} onTick={hold} />
           </View>
         )}
         ListHeaderComponent={

@@ -1,10 +1,13 @@
-import type { Draft } from "@domain/draft"
+import type { Draft, DropReason } from "@domain/draft"
 import { statusAfter } from "@domain/draftStates"
+import type { SeenRevision } from "@domain/operations/drafts"
 import { ok, type Outcome } from "../server/outcome"
 import type { Server } from "../server/Server"
 
 export type Decision =
-  { move: "approve"; now?: boolean } | { move: "rewrite"; wish: string } | { move: "drop" }
+  | { move: "approve"; now?: boolean }
+  | { move: "rewrite"; wish: string; siblings?: SeenRevision[] }
+  | { move: "drop"; reason?: DropReason }
 
 /** A draft as the owner saw it: `text` is their edit of that revision, if they made one. */
 export interface Seen {
@@ -15,14 +18,22 @@ export interface Seen {
 
 export type Decided = Outcome<{ goesOutAt?: string; skipped?: string[] }>
 
-function callOperation(server: Server, seen: Seen, decision: Decision): Promise<Decided> {
+async function callOperation(server: Server, seen: Seen, decision: Decision): Promise<Decided> {
   switch (decision.move) {
     case "approve":
       return server.call("approveDraft", { ...seen, now: decision.now })
     case "rewrite":
-      return server.call("rewriteDraft", { ...seen, wish: decision.wish })
-    case "drop":
-      return server.call("dropDraft", { draftId: seen.draftId })
+      return server.call("rewriteDraft", {
+        ...seen,
+        wish: decision.wish,
+        siblings: decision.siblings,
+      })
+    case "drop": {
+      const { draftId, revision } = seen
+      const outcome = await server.call("dropDraft", { draftId, revision, reason: decision.reason })
+      // An own server may take neither a revision nor a reason.
+      return outcome.kind === "unsupported" ? server.call("dropDraft", { draftId }) : outcome
+    }
   }
 }
 
@@ -49,6 +60,10 @@ export async function readDraft(server: Server, id: string): Promise<Draft | und
 }
 
 /** The call may have gone through with only its answer lost. The stored draft shows which. */
+export function mayHaveArrived({ kind }: Outcome): boolean {
+  return kind === "unreachable" || kind === "faulty"
+}
+
 async function reconcileLostAnswer(
   server: Server,
   seen: Seen,
@@ -67,7 +82,7 @@ export async function decideDraft(
   decision: Decision,
 ): Promise<Decided> {
   let outcome = await callOperation(server, seen, decision)
-  if (outcome.kind === "unreachable" || outcome.kind === "faulty") {
+  if (mayHaveArrived(outcome)) {
     outcome = (await reconcileLostAnswer(server, seen, decision)) ?? outcome
   }
   if (outcome.kind !== "ok") return outcome
@@ -80,5 +95,12 @@ export async function decideDraft(
     const scheduledAt = goesOutAt ?? draft.scheduledAt
     return { ...draft, status, text: seen.text ?? draft.text, scheduledAt }
   })
+  const { planItemId, status } = server.lists.cache.find("drafts", seen.draftId) ?? {}
+  if (planItemId) {
+    server.lists.cache.updateRow("planItems", planItemId, (item) => ({
+      ...item,
+      draftStatus: status,
+    }))
+  }
   return outcome
 }

@@ -28,8 +28,8 @@ export function PhoneDatePicker({
       is24Hour
       onDismiss={onClose}
       onValueChange={(_event, value) => {
-        onClose()
         onChange(value)
+        onClose()
       }}
     />
   )

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system"
+import { Image } from "expo-image"
 import type { PhotoFiles } from "./system"
 
 // Only names are saved: iOS moves the app's folders with each update.
@@ -18,5 +19,8 @@ export const photoFiles: PhotoFiles = {
   read: (name) => fileOf(name).base64(),
   uriOf: (name) => fileOf(name).uri,
   remove: (name) => deleteIfThere(fileOf(name)),
-  clear: () => deleteIfThere(folder()),
+  clear() {
+    deleteIfThere(folder())
+    void Image.clearDiskCache()
+  },
 }

@@ -14,6 +14,7 @@ export interface PhotoFiles {
   read: (name: string) => Promise<string>
   uriOf: (name: string) => string
   remove: (name: string) => void
+  /** Also forgets the pictures that were shown. */
   clear: () => void
 }
 

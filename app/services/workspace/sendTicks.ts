@@ -14,6 +14,7 @@ export function sendTicks({ state: { ticks, toast }, server }: Workspace): Stop 
     const [taskId, tick] = next
 
     sending = true
+    ticks.markTried(taskId)
     const outcome = await server.request((connection) => connection.tick(taskId, tick))
     sending = false
     if (stopped || outcome.kind === "unreachable" || outcome.kind === "expired") return

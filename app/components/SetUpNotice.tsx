@@ -2,10 +2,11 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { isInScope } from "@domain/values"
-import { Link, Notice } from "@/components"
 import { useLinks } from "@/hooks/useLinks"
 import { useProjects, useScope } from "@/hooks/useProjects"
 import { spacing } from "@/theme"
+import { Link } from "./Link"
+import { Notice } from "./Notice"
 
 /** Names the set-up step that keeps the agent from working, if there is one. */
 export function SetUpNotice(): ReactNode {

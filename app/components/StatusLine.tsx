@@ -1,0 +1,22 @@
+import type { ReactNode } from "react"
+import { View, type ViewStyle } from "react-native"
+import { $spreadRow, sizes } from "@/theme"
+import type { LucideIcon } from "./icons"
+import { Hint } from "./Notice"
+
+interface StatusLineProps {
+  icon: LucideIcon
+  text: string
+  children?: ReactNode
+}
+
+export function StatusLine({ icon, text, children }: StatusLineProps): ReactNode {
+  return (
+    <View style={$line}>
+      <Hint icon={icon} text={text} />
+      {children}
+    </View>
+  )
+}
+
+const $line: ViewStyle = { ...$spreadRow, alignContent: "center", minHeight: sizes.touch }

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react"
+import { useOnline } from "@/hooks/useOnline"
+import type { DraftChange } from "@/hooks/useRevision"
+import type { Story } from "@/utils/stories"
+import { TimeForm } from "../time/TimeForm"
+import { type ForAllProps, useForAll } from "./useForAll"
+
+interface MoveFormProps extends ForAllProps {
+  onMove: (drafts: Story, change: DraftChange) => void
+}
+
+/** A new time for waiting drafts. */
+export function MoveForm({ onMove, ...story }: MoveFormProps): ReactNode {
+  const [chosen, forAll] = useForAll(story)
+  const { projectId, scheduledAt, onApproval, kind, timeSetByOwner } = story.drafts[0]
+  const hasOwnTime = !onApproval && (kind !== "reply" || timeSetByOwner)
+  return (
+    <TimeForm
+      projectId={projectId}
+      time={hasOwnTime ? scheduledAt : undefined}
+      action="move"
+      disabled={!useOnline()}
+      onChoose={(time) => onMove(chosen, time ? { scheduledAt: time } : { onApproval: true })}
+    >
+      {forAll}
+    </TimeForm>
+  )
+}

@@ -1,0 +1,143 @@
+import { parseISO } from "date-fns/parseISO"
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { LONGEST_NOTE, type Note, noteKindSchema } from "@domain/note"
+import { useNodpost } from "@/hooks/contexts"
+import { useToday } from "@/hooks/useClock"
+import { useSheetOperation } from "@/hooks/useSheetOperation"
+import { useTapGuard } from "@/hooks/useTapGuard"
+import { type Typed, useTyped } from "@/hooks/useTyped"
+import { formatDate } from "@/i18n/format"
+import { $grow, $wrappingRow } from "@/theme"
+import { deviceDay } from "@/utils/deviceDays"
+import { Button, IconButton } from "../Button"
+import { DictatedField } from "../dictation/DictatedField"
+import { Field } from "../Field"
+import { X } from "../icons"
+import { ErrorLine } from "../Notice"
+import { Segments } from "../Segments"
+import { Sheet } from "../Sheet"
+import { Text } from "../Text"
+
+function DayField({ label, day }: { label: string; day: Typed }): ReactNode {
+  const { t } = useTranslation()
+  const { DatePicker } = useNodpost().services.system
+  const today = useToday()
+  const [picking, setPicking] = useState(false)
+  const shown = day.value ? formatDate(day.value, "dateWithYear") : t("notes.noDay")
+  return (
+    <>
+      <View style={$wrappingRow}>
+        <Text style={$grow}>{label}</Text>
+        <Button
+          label={shown}
+          aria-label={`${label}: ${shown}`}
+          onPress={() => setPicking(!picking)}
+        />
+        <IconButton
+          icon={X}
+          label={t("notes.clearDay", { label })}
+          disabled={!day.value}
+          onPress={() => day.write("")}
+        />
+      </View>
+      {picking && (
+        <DatePicker
+          mode="date"
+          label={label}
+          value={parseISO(day.value || today)}
+          onChange={(value) => day.write(deviceDay(value))}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  )
+}
+
+export function NoteSheet({ note, onClose }: { note: Note; onClose: () => void }): ReactNode {
+  const { t } = useTranslation()
+  const { forms } = useNodpost().state
+  const saving = useSheetOperation("saveNote")
+  const removing = useSheetOperation("deleteNote")
+  const held = !useTapGuard(note.id)
+  const form = `note-${note.id}`
+  const text = useTyped(`${form}.text`, note.text)
+  const typedKind = useTyped(`${form}.kind`, note.kind)
+  const from = useTyped(`${form}.from`, note.from)
+  const until = useTyped(`${form}.until`, note.until)
+  const words = useTyped(`${form}.words`, note.words.join(", "))
+
+  const kind = noteKindSchema.catch("news").parse(typedKind.value)
+  const { length } = text.value.trim()
+  const endsTooEarly = until.value !== "" && until.value < from.value
+
+  function closeIfDone(result: object | undefined): void {
+    if (!result) return
+    forms.clear(form)
+    onClose()
+  }
+
+  const save = (): Promise<void> =>
+    saving
+      .run({
+        projectId: note.projectId,
+        noteId: note.id,
+        kind,
+        text: text.value,
+        from: from.value || undefined,
+        until: until.value || undefined,
+        words:
+          kind === "rule" ? words.value.split(/[,;\n]/).filter((word) => word.trim()) : undefined,
+      })
+      .then(closeIfDone)
+
+  return (
+    <Sheet title={t("notes.kind.unknown")} onClose={onClose}>
+      <Segments
+        label={t("notes.kindLabel")}
+        values={noteKindSchema.options}
+        chosen={kind}
+        labelOf={(each) => t(`notes.kind.${each}`)}
+        onChoose={typedKind.write}
+      />
+      <DictatedField
+        typed={text}
+        limit={LONGEST_NOTE}
+        label={t("notes.text")}
+        error={length === 0 ? t("failure.emptyText") : undefined}
+      />
+      {kind === "rule" && (
+        <Field
+          verbatim
+          label={t("notes.words")}
+          hint={t("notes.wordsHint")}
+          value={words.value}
+          onChangeText={words.write}
+        />
+      )}
+      <DayField label={t("notes.from")} day={from} />
+      <DayField label={t("notes.until")} day={until} />
+      <ErrorLine
+        text={endsTooEarly ? t("notes.endsTooEarly") : (saving.problem ?? removing.problem)}
+      />
+      <Button
+        large
+        variant="main"
+        label={t("common.save")}
+        busy={saving.buttonState.busy}
+        disabled={
+          saving.buttonState.disabled || length === 0 || length > LONGEST_NOTE || endsTooEarly
+        }
+        onPress={save}
+      />
+      <Button
+        {...removing.buttonState}
+        held={held}
+        variant="quietDanger"
+        label={t("notes.remove")}
+        onPress={() => removing.run({ noteId: note.id }).then(closeIfDone)}
+      />
+    </Sheet>
+  )
+}

@@ -1,0 +1,118 @@
+import { screen } from "@testing-library/react-native"
+import { control, goTo, offers, openApp, settle, shows, tap, type } from "../../test/app/screens"
+import { inputsOf } from "../../test/app/stories"
+import { aDraft, aPlanItem, aProject, aTask, NOW } from "../../test/support/rows"
+
+const CLOSED = {
+  id: "oven",
+  projectId: "bakery",
+  kind: "closed",
+  text: "Closed, new oven",
+  from: "2027-01-11",
+  until: "2027-01-12",
+  updatedAt: NOW,
+}
+const QUESTION = aTask({
+  id: "ask",
+  title: "Tell me what's new",
+  targetType: "plan",
+  question: { en: "What's new?", de: "Was gibt es Neues?" },
+})
+
+test("a story is one row a day, which can be skipped or written", async () => {
+  const items = ["Instagram", "Facebook"].map((channel) =>
+    aPlanItem({ id: channel, channel, storyId: "s", reason: "People ask." }),
+  )
+  const { server } = await openApp((phone) => phone.server.put("planItems", ...items))
+  await goTo("Plan")
+  for (const button of ["Skip", "Write it now"]) {
+    await tap(/Overnight dough.*Facebook, Instagram/)
+    expect(shows("People ask.")).toBe(true)
+    await tap(button)
+  }
+  expect(inputsOf(server.on.skipPlanItem)).toEqual([{ planItemId: "Facebook" }])
+  expect(offers("Approve")).toBe(true)
+})
+
+test("offline, a plan that was never opened shows an approval just made", async () => {
+  const phone = await openApp(({ server }) => {
+    server.put("drafts", aDraft({ planItemId: "thursday" }))
+    server.put("planItems", aPlanItem({ draftId: "dough", draftStatus: "waiting" }))
+  })
+  await goTo("Approvals")
+  await tap("Approve")
+  await settle(() => phone.setNetwork(false))
+  await goTo("Plan")
+  expect(offers(/Overnight dough.*Approved/)).toBe(true)
+})
+
+test("a paused project says so on Today, in Plan and in chat", async () => {
+  await openApp(({ server }) => server.put("projects", aProject({ active: false })))
+  for (const tab of ["Today", "Plan", "Chat"]) {
+    await goTo(tab)
+    expect(shows("Bakery Lindner is paused")).toBe(true)
+  }
+})
+
+describe("the week's question", () => {
+  test("takes a photo for an answer, which goes on in the chat", async () => {
+    const { server } = await openApp((phone) => phone.server.put("tasks", QUESTION))
+    for (const button of [/^Tell me what's new/, "Add photo", "Take a photo", "Send"])
+      await tap(button)
+    expect(inputsOf(server.on.sendMessage)).toMatchObject([
+      { text: "", questionId: "ask", pictureIds: ["photo-of-bakery"] },
+    ])
+    expect(control("Chat", "tab")).toBeSelected()
+  })
+
+  test("ends with one tap on Nothing", async () => {
+    const { server } = await openApp((phone) => phone.server.put("tasks", QUESTION))
+    await goTo("Plan")
+    await tap("Nothing")
+    expect(shows("What's new?")).toBe(false)
+    expect(inputsOf(server.on.tick)).toEqual(["ask"])
+  })
+})
+
+describe("a note", () => {
+  test("shows on its days, and its change outlasts a refusal and a closed sheet", async () => {
+    const { server } = await openApp((phone) => phone.server.put("notes", CLOSED))
+    server.on.saveNote.mockReturnValueOnce({ kind: "faulty" })
+    await goTo("Plan")
+    expect(screen.getAllByText("“Closed, new oven”")).toHaveLength(2)
+    await tap(/new oven/)
+    await type("Your words", "Closed for good")
+    await tap("Clear: Last day")
+    await tap("Save")
+    expect(shows(/^The server had a problem/)).toBe(true)
+    for (const button of ["Close", "Notes", /new oven/, "Save"]) await tap(button)
+    expect(inputsOf(server.on.saveNote)[1]).toEqual({
+      projectId: "bakery",
+      noteId: "oven",
+      kind: "closed",
+      text: "Closed for good",
+      from: CLOSED.from,
+    })
+  })
+
+  test("can be undone under the answer", async () => {
+    const noted = [{ noteId: "oven", summary: "Noted: closed on Monday" }]
+    const { server } = await openApp((phone) => {
+      phone.server.put("notes", CLOSED)
+      phone.server.put("messages", {
+        id: "m",
+        projectId: "all",
+        role: "agent",
+        text: "Fine",
+        cards: [],
+        state: "sent",
+        sentAt: NOW,
+        noted,
+      })
+    })
+    await goTo("Chat")
+    await tap("Undo")
+    expect(server.rows("notes")).toEqual([])
+    expect([shows("Removed"), offers("Undo")]).toEqual([true, false])
+  })
+})

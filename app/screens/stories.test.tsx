@@ -1,0 +1,280 @@
+import { screen } from "@testing-library/react-native"
+import { ok } from "@/services/server/outcome"
+import { refused, STOPPED } from "../../test/app/MemoryServer"
+import {
+  control,
+  goTo,
+  offers,
+  openApp,
+  pass,
+  settle,
+  shows,
+  tap,
+  type,
+} from "../../test/app/screens"
+import {
+  BODY,
+  CHANNEL_IDS,
+  inputsOf,
+  picturesNamed,
+  revisionsOf,
+  withStory,
+} from "../../test/app/stories"
+import { aDraft, NOW } from "../../test/support/rows"
+
+const OPEN_STORY = /^Review the story/
+const SIBLINGS = revisionsOf("facebook", "mastodon")
+
+describe("a story's card", () => {
+  test("shows the shared text once and all that differs, and approves each revision", async () => {
+    const { server } = await openApp(
+      withStory(
+        (place) =>
+          place === "facebook" && {
+            revision: 4,
+            scheduledAt: "2027-01-08T16:30:00.000Z",
+            ...picturesNamed(),
+          },
+      ),
+    )
+    await goTo("Approvals")
+    expect(screen.getAllByText(BODY)).toHaveLength(1)
+    for (const text of [
+      "+ #bread #leipzig",
+      "+ #bread",
+      "Today 11:00",
+      "Tomorrow 17:30",
+      "Only Instagram, Mastodon",
+    ]) {
+      expect(shows(text)).toBe(true)
+    }
+    await tap("Approve all 3")
+    expect(inputsOf(server.on.approveDraft)).toEqual(
+      revisionsOf(...CHANNEL_IDS).with(1, { draftId: "facebook", revision: 4 }),
+    )
+  })
+
+  test("says which channel was refused", async () => {
+    const { server } = await openApp(withStory())
+    server.on.approveDraft.mockReturnValueOnce(refused({ reason: "changed" }))
+    await goTo("Approvals")
+    await tap("Approve all 3")
+    expect(shows(/^Approved 2 of 3, but not Instagram: This draft has changed/)).toBe(true)
+  })
+
+  test("offers no approval while one of its drafts needs a look", async () => {
+    const { server } = await openApp(withStory())
+    const [instagram] = server.rows("drafts")
+    await goTo("Approvals")
+    for (const [fields, hint] of [
+      [{ flags: [{ type: "price", text: "Walnut" }] }, "Check the price"],
+      [picturesNamed(), "Instagram needs a picture"],
+      [{ status: "rewriting" }, "Rewriting"],
+      [{ text: "Long. ".repeat(60) }, /…$/],
+    ]) {
+      await settle(() => server.put("drafts", { ...instagram, ...fields }))
+      expect([shows(hint), offers(/^Approve/)]).toEqual([true, false])
+    }
+  })
+
+  test("is whole where the page of Waiting cuts it", async () => {
+    await openApp((phone) => {
+      withStory((place) => place === "mastodon" && { scheduledAt: "2027-02-01T10:00:00.000Z" })(
+        phone,
+      )
+      for (let id = 0; id < 20; id++) {
+        phone.server.put(
+          "drafts",
+          aDraft({ id: `other${id}`, scheduledAt: "2027-01-09T10:00:00.000Z" }),
+        )
+      }
+    })
+    await goTo("Approvals")
+    expect([offers("Approve all 3"), offers("Approve both")]).toEqual([true, false])
+  })
+
+  test("warns of a channel that needs reconnecting", async () => {
+    const { server, system } = await openApp(withStory())
+    await settle(() => server.put("channels", { id: "mastodon", state: "refused" }))
+    await goTo("Approvals")
+    expect(offers(/^Approve/)).toBe(false)
+    await tap(/Mastodon needs reconnecting/)
+    await goTo("Mastodon")
+    await tap("Reconnect Mastodon", "link")
+    expect(inputsOf(system.openLink)).toEqual([expect.stringContaining("#/channels/bakery")])
+  })
+})
+
+describe("the draft screen", () => {
+  test("goes on to the story's next channel after an approval", async () => {
+    const { server } = await openApp(withStory())
+    await tap(OPEN_STORY)
+    await type("Your post", "Only here")
+    await tap("For all 3 channels", "checkbox")
+    await tap("Approve")
+    expect(inputsOf(server.on.approveDraft)).toEqual([
+      { draftId: "instagram", revision: 1, text: "Only here" },
+    ])
+    expect(control("Facebook", "tab")).toBeSelected()
+  })
+
+  test("shows an edit's results on all channels before any is approved", async () => {
+    const { server } = await openApp(withStory())
+    await tap(OPEN_STORY)
+    await type("Your post", "Rye is back.")
+    expect(offers("Approve")).toBe(false)
+    await tap("Apply to all 3")
+    expect(inputsOf(server.on.reviseDraft)).toEqual([
+      { draftId: "instagram", revision: 1, text: "Rye is back.", siblings: SIBLINGS },
+    ])
+    expect([shows("Rye is back."), offers("Approve all 3")]).toEqual([true, true])
+  })
+
+  test("moves a story in three taps, names a sibling that was left alone, and keeps an edit", async () => {
+    const { server } = await openApp(withStory())
+    server.on.reviseDraft.mockImplementationOnce(
+      (input) =>
+        server.change(input, { revision: 2 }) && ok({ revision: 2, skipped: ["mastodon"] }),
+    )
+    await tap(OPEN_STORY)
+    await type("Your post", "Mine")
+    await tap("Change")
+    await tap("Sun 10", "radio")
+    await tap("Move to Sunday, 11:00")
+    expect(inputsOf(server.on.reviseDraft)).toEqual([
+      {
+        draftId: "instagram",
+        revision: 1,
+        scheduledAt: "2027-01-10T10:00:00.000Z",
+        siblings: SIBLINGS,
+      },
+    ])
+    expect(shows(/^Not applied to Mastodon/)).toBe(true)
+    expect(screen.getByLabelText("Your post")).toHaveDisplayValue("Mine")
+  })
+
+  test("takes the device's times, names the project's zone, and refuses the past", async () => {
+    setTimeZone("Asia/Tokyo")
+    await openApp(withStory())
+    await tap(OPEN_STORY)
+    await tap("Change")
+    await tap("12:00", "radio")
+    expect(control("Move to today, 12:00")).toBeDisabled()
+    await tap("Other day", "radio")
+    await settle(() => screen.getByLabelText("Choose a day").props.onChange(new Date(2027, 1, 7)))
+    expect(control("Move to 7 February, 12:00")).toBeEnabled()
+    expect(shows("That is Sun 04:00 in the project's time zone, Europe/Berlin.")).toBe(true)
+  })
+
+  test("drops with a reason, or moves instead", async () => {
+    const { server } = await openApp(withStory())
+    await tap(OPEN_STORY)
+    await tap("Drop")
+    await tap("Wrong time", "radio")
+    await tap("Move it instead")
+    expect(shows("When should it go out?")).toBe(true)
+    await tap("Close")
+    await tap("Drop")
+    await tap("Not true", "radio")
+    await tap("Drop all 3")
+    expect(inputsOf(server.on.dropDraft)).toEqual(
+      revisionsOf(...CHANNEL_IDS).map((seen) => ({ ...seen, reason: "untrue" })),
+    )
+  })
+
+  test("offers a failed rewrite's wish again, for all channels", async () => {
+    const rewriteFailure = { en: "No luck", de: "Pech" }
+    const { server } = await openApp(withStory(() => ({ wish: "warmer", rewriteFailure })))
+    await tap(OPEN_STORY)
+    await tap("Rewrite")
+    await tap("Rewrite")
+    expect(inputsOf(server.on.rewriteDraft)).toEqual([
+      { draftId: "instagram", revision: 1, wish: "warmer", siblings: SIBLINGS },
+    ])
+  })
+
+  test("offers the channels that the story lacks", async () => {
+    const { server } = await openApp(
+      withStory((place) => place === "facebook" && { status: "dropped" }),
+    )
+    await tap(OPEN_STORY)
+    await tap("Also post on…")
+    expect(offers("Mastodon")).toBe(false)
+    await tap("Facebook")
+    expect(inputsOf(server.on.addStoryChannel)).toEqual([
+      { draftId: "instagram", channelId: "facebook" },
+    ])
+  })
+
+  test("changes nothing offline", async () => {
+    const phone = await openApp(withStory((place) => place === "facebook" && { status: "dropped" }))
+    await tap(OPEN_STORY)
+    await settle(() => phone.setNetwork(false))
+    for (const name of ["Approve", "Change", "Add photo", "Also post on…"])
+      expect(control(name)).toBeDisabled()
+  })
+})
+
+describe("after the approval", () => {
+  test("a typo in a whole story is fixed in four taps", async () => {
+    const { server } = await openApp(withStory(() => ({ status: "approved" })))
+    await goTo("Approvals")
+    await tap("3 scheduled")
+    await tap("Edit")
+    expect(screen.getByLabelText("Your post")).toHaveProp("autoFocus", true)
+    await type("Your post", "Fixed")
+    await tap("Apply to all 3")
+    await tap("Approve all 3")
+    expect(inputsOf(server.on.approveDraft).map(({ draftId }) => draftId)).toEqual(
+      CHANNEL_IDS.map((id) => `${id}-again`),
+    )
+  })
+
+  test("a stop whose answer is lost counts, and the post is listed until it is dismissed", async () => {
+    const { server } = await openApp((phone) =>
+      phone.server.put("drafts", aDraft({ status: "approved" })),
+    )
+    server.on.stopDraft.mockImplementationOnce(
+      (input) => server.change(input, STOPPED) && { kind: "faulty" },
+    )
+    await tap(/Review the dough post/)
+    await tap("Stop this post")
+    await tap("Stop this post")
+    expect(shows("Stopped")).toBe(true)
+    await pass(5000)
+    await goTo("Approvals")
+    await tap("1 not published")
+    expect([shows("Stopped"), shows("Failed")]).toEqual([true, false])
+    await tap("Dismiss")
+    expect(shows("Nothing is left over")).toBe(true)
+  })
+
+  test("a delay and a failure are told on the screen that is showing", async () => {
+    const { server } = await openApp((phone) =>
+      phone.server.put("drafts", aDraft({ status: "approved" })),
+    )
+    await settle(() => server.put("drafts", { id: "dough", delayedSince: NOW }))
+    expect(shows("“Overnight dough” is delayed on Mastodon")).toBe(true)
+    await settle(() => server.put("drafts", { id: "dough", status: "failed", dismissed: false }))
+    expect(shows("“Overnight dough” did not go out on Mastodon")).toBe(true)
+  })
+
+  test.each([
+    ["Yes, it's there", "posted"],
+    ["No, it isn't", "failed"],
+  ])(
+    "an unconfirmed post can't be stopped or sent again, and “%s” settles it",
+    async (answer, status) => {
+      const channelUrl = "https://social.example/@lindner"
+      const { server, system } = await openApp((phone) =>
+        phone.server.put("drafts", aDraft({ status: "approved", unconfirmedAt: NOW, channelUrl })),
+      )
+      await tap(/Review the dough post/)
+      expect(offers(/^(Edit|Stop|Draft again)/)).toBe(false)
+      await tap("Look on Mastodon", "link")
+      await tap(answer)
+      expect(inputsOf(system.openLink)).toEqual([channelUrl])
+      expect(server.rows("drafts")).toMatchObject([{ status }])
+    },
+  )
+})

@@ -2,7 +2,7 @@ import { wordSet } from "../text/functionWords"
 
 /**
  * Words that any post uses about anything: selling, inviting, praising, and the owner's requests.
- * Their stems are compared. None may be a thing that a business sells.
+ * Their stems are compared.
  */
 export const FILLER_WORDS = wordSet(`
   add allow ask available become begin book bring buy charge choose come cost discover enjoy fancy fee
@@ -22,3 +22,5 @@ export const FILLER_WORDS = wordSet(`
   knapp komplett höchstens maximal mindestens insgesamt völlig
   tag woche monat jahr zeit stück kunde
 `)
+
+export const SOLD_DESPITE_THEIR_STEM = wordSet("books booking treats starters starter buch bücher")

@@ -55,7 +55,7 @@ export function sameSubject(claim: Claim, source: Claim): boolean {
   const lacksHead = ({ head }: Claim, shared: Set<string>): boolean =>
     head.length > 0 && !head.some((term) => shared.has(term))
   if (lacksHead(claim, ours)) return false
-  if (SELF_EXPLAINING.includes(claim.unit)) return true
+  if (SELF_EXPLAINING.includes(claim.unit) && claim.unit === source.unit) return true
   if (lacksHead(source, theirs) && !["rating", "award"].includes(source.unit)) return false
   if (claim.opening && source.opening === "stated") return true
 
@@ -64,7 +64,8 @@ export function sameSubject(claim: Claim, source: Claim): boolean {
     return claim.terms.length === 0 || claim.type !== "offer" || /\d/.test(source.text)
   }
   if (ours.size === 0 || nameOtherVariants(claim, source)) return false
-  if (!isForSale(claim) || claim.head.length + source.head.length > 0) return true
+  const headsAgree = claim.head.length > 0 || (source.head.length > 0 && source.unit !== "award")
+  if (headsAgree || !(isForSale(claim) || claim.unit === "award")) return true
 
   // One shared word is too little where both name something else too: "students save on labour".
   const isCovered = ({ phrases }: Claim, shared: Set<string>): boolean =>

@@ -57,10 +57,10 @@ export function placeValues(tokens: Token[]): PlacedValue[] {
 export function phrasesIn(tokens: Token[], exceptUnit?: string): string[][] {
   const phrases: string[][] = []
   let run: string[] | undefined
-  for (const { term, value } of tokens) {
+  for (const [at, { term, value, isNoun }] of tokens.entries()) {
     // "Since" says what a year means, and qualifies no word beside it.
     if (term && !value && term !== "since") {
-      if (!run) phrases.push((run = []))
+      if (!run || (tokens[at - 1]?.isNoun && !isNoun)) phrases.push((run = []))
       run.push(term)
       continue
     }

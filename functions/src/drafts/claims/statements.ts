@@ -9,6 +9,8 @@ export interface Token {
   term?: string
   value?: FoundValue
   endsClause?: boolean
+  /** It has a capital inside a sentence: a German noun, or a name. */
+  isNoun?: boolean
 }
 
 /** A sentence, or a line of a list. */
@@ -81,6 +83,7 @@ export function splitStatements(text: string, rest: string, values: FoundValue[]
       word,
       value,
       endsClause,
+      isNoun: tokens.length > 0 && lineEnd === undefined && /^\p{Lu}/u.test(piece),
       term: value ? value.term : endsClause ? undefined : termOf(word),
     }
     if (lineEnd !== undefined) {

@@ -1,9 +1,10 @@
 import { FUNCTION_WORDS } from "../text/functionWords"
-import { FILLER_WORDS } from "./fillerWords"
+import { FILLER_WORDS, SOLD_DESPITE_THEIR_STEM } from "./fillerWords"
 import { namesOf } from "./values/pattern"
 
-/** A word with its hyphens and apostrophes. */
-export const WHOLE_WORD = /\p{L}[\p{L}\p{M}\p{N}]*(?:['’*-]\p{L}[\p{L}\p{M}\p{N}]*){0,4}/gu
+/** A word with its hyphens and apostrophes. "New customers" is one, as "Neukunden" is. */
+export const WHOLE_WORD =
+  /(?:[Nn]e(?:w|uen?) (?=customer|client|student|member|patient|guest|Kund))?\p{L}[\p{L}\p{M}\p{N}]*(?:['’*-]\p{L}[\p{L}\p{M}\p{N}]*){0,4}/gu
 
 /** The few ideas that posts and facts regularly put into different words. */
 const SYNONYMS = namesOf(
@@ -12,6 +13,7 @@ const SYNONYMS = namesOf(
     deliver: "deliver(?:y|ies|s|ed)?|ship(?:s|ping)?|liefer(?:n|t|ung)|geliefert|versand|versenden",
     trial: "trials?|try|test(?:e|en)?|testphase",
     phone: "tel|(?:tele)?phone|call|telefon(?:nummer)?|ruf|anrufen",
+    newcomer: "new \\w+|neu(?:en? )?kund(?:en?|in|innen)",
     annual: "annual(?:ly)?|yearly|jährliche?[mnrs]?",
     kind: "kids?|child(?:ren)?|kind(?:er|ern)?",
   }),
@@ -40,7 +42,7 @@ export function termOf(word: string): string | undefined {
   if (bare.length < 2 || /n['’]t$/.test(word)) return undefined
   if (FUNCTION_WORDS.de.has(bare) || FUNCTION_WORDS.en.has(bare)) return undefined
   const term = stem(bare)
-  return FILLER_STEMS.has(term) ? undefined : term
+  return FILLER_STEMS.has(term) && !SOLD_DESPITE_THEIR_STEM.has(bare) ? undefined : term
 }
 
 export function termsIn(text: string): string[] {

@@ -36,7 +36,7 @@ export const DATES = patternsOf(
   ["(\\d{4})-(\\d\\d)-(\\d\\d)", ({ groups: [year, month, day] }) => days(date(day, month, year))],
   // "24.–26.12.", "24.–26. Dezember", "October 9–11"
   [
-    `${NTH}${UNTIL}(?:the )?${NTH}(?:(?<=\\.)${MONTH_NUMBER}\\.(?:\\d{4})?| ?(?:of )?${MONTH})`,
+    `(?<!\\d\\.)${NTH}${UNTIL}(?:the )?${NTH}(?:(?<=\\.)${MONTH_NUMBER}\\.(?:\\d{4})?| ?(?:of )?${MONTH})`,
     ({ groups: [from, to, number, name] }) =>
       days(date(from, number || name), date(to, number || name)),
   ],

@@ -6,6 +6,7 @@ import type { Language } from "@domain/values"
 import { createAccount } from "@functions/accounts/createAccount"
 import { storePassword } from "@functions/accounts/sessions/passwords"
 import { nextMorning } from "@functions/agent/planning/morning"
+import { memoryRef } from "@functions/agent/run/memory"
 import { countDrafts } from "@functions/figures/countDrafts"
 import { requestJob } from "@functions/platform/jobs/job"
 import type { Stack } from "../stack/stack"
@@ -88,6 +89,8 @@ async function seedBusiness(stack: Stack, business: Business, options: SeedOptio
   seedFeed(seed, posted, waiting)
   seedStats(seed, posted)
   // The agent has done today's work.
+  const articles = { website: project.website, firstReadAt: now.toISOString(), seen: [] }
+  batch.set(memoryRef(store, uid, project.id), { projectId: project.id, articles }, { merge: true })
   requestJob(batch, store, { uid, kind: "plan", targetId: project.id }, nextMorning(project, now))
   requestJob(batch, store, { uid, kind: "replies", targetId: project.id }, later(now, HOUR_MS))
   await batch.commit()

@@ -77,7 +77,6 @@ function refreshOnLeaving(workspace: Workspace): Stop {
 /** Follows the cache, which has the saved list while offline and this phone's changes at once. */
 function followApproved(workspace: Workspace): Stop {
   const { lists } = workspace.server
-
   const cached = new QueryObserver<Draft[]>(lists.cache.client, {
     queryKey: APPROVED_KEY,
     enabled: false,
@@ -104,7 +103,7 @@ export function remindOfHandPosts(workspace: Workspace): Stop {
   })
 }
 
-/** After Approve on a notification no screen leads to the hand-over, so what is due is reminded of now. */
+/** No screen leads from a notification's Approve to the hand-over, so what is due reminds now. */
 export async function remindOfApproved(workspace: Workspace, draftIds: string[]): Promise<void> {
   const { notifier, state } = workspace
   if (!state.notifications.enabled) return

@@ -22,7 +22,7 @@ interface Delivery {
   dead: string[]
 }
 
-function post(gatewayUrl: string, notifications: Push[]): Promise<Response> {
+export function postToGateway(gatewayUrl: string, notifications: object[]): Promise<Response> {
   const { origin, pathname, username, password } = new URL(gatewayUrl)
   // For the proxy in front of the gateway: fetch takes no credentials in an address.
   const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString("base64")
@@ -39,7 +39,7 @@ function post(gatewayUrl: string, notifications: Push[]): Promise<Response> {
 
 export async function sendPushes(gatewayUrl: string, pushes: Push[]): Promise<Delivery> {
   try {
-    const response = await post(gatewayUrl, pushes)
+    const response = await postToGateway(gatewayUrl, pushes)
     const answer = await response.text()
     if (!response.ok) {
       logger.error(`The gateway at PUSH_URL answered ${response.status}`)

@@ -1,90 +1,88 @@
-import type { Draft } from "@domain/draft"
-import { shiftDay } from "@domain/utils/days"
-import { LANGUAGE_NAMES, languageOrDefault } from "@functions/drafts/text/language"
-import { repairText } from "@functions/drafts/text/repairText"
-import { LONGEST_REASON, LONGEST_TITLE } from "@functions/drafts/text/words"
+import * as logger from "firebase-functions/logger"
+import type { Channel } from "@domain/channel"
+import { addStory } from "@functions/drafts/createStory"
+import { stableId } from "@functions/platform/hashing"
 import type { Writer } from "@functions/platform/store/store"
-import { clip } from "@functions/platform/text"
-import { TEXTS, translate } from "@functions/platform/texts"
-import type { Preferences } from "../learning/preferences"
-import { type ReplyAnswer, replyQuestion } from "../prompts/reply"
-import { targetLength, voiceOf } from "../prompts/voice"
+import { translate } from "@functions/platform/texts"
+import { agentFailureOf } from "../run/agentFailure"
 import type { AgentRun } from "../run/AgentRun"
-import { askWithRetry, type CheckResult } from "../run/askWithRetry"
-import { type CheckedText, checkText, type TextRules } from "../writing/checkText"
-import { rulesFor } from "../writing/rulesFor"
-import { storeDraft } from "../writing/storeDraft"
+import { askWithRetry, RunTimeExceeded } from "../run/askWithRetry"
+import type { Knowledge } from "../writing/knowledge"
+import { currentDraftContext } from "../writing/readKnowledge"
+import { composeReplyDraft } from "./composeReplyDraft"
 import type { Candidate } from "./findCandidates"
+import { hasDraft } from "./replyLimits"
+import { replyRequest } from "./replyRequest"
+import type { ReplyWatch } from "./ReplyWatch"
 
-/** Longer than a post stays young enough to answer. */
-const REMEMBERED_DAYS = 4
+type PostOnChannel = Candidate & { channel: Channel }
 
-type Decision = (CheckedText & { reason: string }) | "noReply"
-
-function checkReply(answer: ReplyAnswer, rules: TextRules): CheckResult<Decision> {
-  if (!answer.canHelp) return { accepted: "noReply" }
-  const reason = clip(repairText(answer.reason), LONGEST_REASON)
-  if (!reason) return { fault: "The reason was empty." }
-  const result = checkText(answer.text, rules)
-  return "fault" in result ? result : { accepted: { ...result.accepted, reason } }
-}
-
-function askForReply(
+async function draftIfHelpful(
   run: AgentRun,
-  preferences: Preferences,
-  candidate: Candidate,
-): Promise<Decision | undefined> {
-  const { project } = run
-  const { id, post, direct } = candidate
-  const { lengthRule } = candidate.channel
-  const language = languageOrDefault(post.text, project.language)
-  const rules: TextRules = {
-    ...rulesFor(project, preferences, { id, lengthRule }),
-    language,
-    replyTo: post.author,
-    isUnwantedHashtag: () => true,
+  knowledge: Knowledge,
+  candidate: PostOnChannel,
+  alongWith: (writer: Writer) => void,
+): Promise<"drafted" | "noReply" | "failed"> {
+  const { id, channel, post: sourcePost, foundBy } = candidate
+  if (await hasDraft(run, candidate)) return "noReply"
+  const order = {
+    id,
+    sourcePost,
+    foundBy,
+    lengthRule: channel.lengthRule,
+    channelType: channel.type,
   }
-  const question = replyQuestion({
-    ...voiceOf(project, preferences, language),
-    ownerLanguage: LANGUAGE_NAMES[project.language],
-    maxCharacters: targetLength("reply", lengthRule, preferences),
-    foundBy: direct ? "mention" : "hashtag",
-    strangersPost: post.text,
+  const { question, check } = replyRequest(knowledge, order, run.today)
+  const decision = await askWithRetry(run, question, check)
+  if (!decision || decision === "noReply") return decision ?? "failed"
+
+  const context = await currentDraftContext(run)
+  const draft = composeReplyDraft(context, {
+    id,
+    channel,
+    sourcePost,
+    text: decision.text,
+    reason: decision.reason,
   })
-  return askWithRetry(run, question, (answer) => checkReply(answer, rules))
+  const stored = await run.commit((batch) => {
+    addStory(batch, context, [draft])
+    run.logActivity(
+      batch,
+      `drafted ${id}`,
+      translate((t) => t.replies.drafted(sourcePost.author)),
+    )
+    alongWith(batch)
+  })
+  return stored ? "drafted" : "noReply"
 }
 
 /** Has the model evaluate a post once, and stores the reply if the business can help. */
 export async function evaluateCandidate(
   run: AgentRun,
-  preferences: Preferences,
-  candidate: Candidate,
-): Promise<Draft | undefined> {
-  const { id, channel, post, direct } = candidate
-  const { project, memory, today } = run
-  const recordEvaluation = (writer: Writer): void => {
-    const recent = memory.weighed.filter(({ day }) => day >= shiftDay(today, -REMEMBERED_DAYS))
-    run.updateMemory(writer, { weighed: [...recent, { id, day: today, direct }] })
-  }
+  watch: ReplyWatch,
+  knowledge: Knowledge,
+  candidate: PostOnChannel,
+): Promise<void> {
+  const { id, channel, post } = candidate
+  const direct = candidate.foundBy === "mention"
+  const evaluated = [
+    ...watch.state.evaluated,
+    { id, day: run.today, direct, author: stableId(post.author) },
+  ]
+  const record = (writer: Writer): void => watch.update(writer, { evaluated })
 
-  const decision = await askForReply(run, preferences, candidate)
-  if (decision && decision !== "noReply") {
-    const title = clip(TEXTS[project.language].replies.title(post.author), LONGEST_TITLE)
-    const scheduledAt = run.runtime.now()
-    return storeDraft(
-      run,
-      { ...decision, id, channel, title, sourcePost: post, scheduledAt },
-      recordEvaluation,
-    )
-  }
+  const outcome = await draftIfHelpful(run, knowledge, candidate, record).catch(
+    (error: unknown) => {
+      if (error instanceof RunTimeExceeded || agentFailureOf(error).cause !== "crash") throw error
+      // A post that crashes its evaluation would do so at every poll, ahead of all the others.
+      logger.error(`Evaluating the post ${id} crashed`, error)
+      return "failed"
+    },
+  )
+  if (outcome === "drafted") return
   await run.commit((batch) => {
-    recordEvaluation(batch)
-    if (decision || !direct) return
-    run.logActivity(
-      batch,
-      `unanswered ${id}`,
-      translate((t) => t.replies.failed(post.author, channel.name)),
-    )
+    record(batch)
+    const summary = translate((t) => t.replies.failed(post.author, channel.name))
+    if (outcome === "failed" && direct) run.logActivity(batch, `unanswered ${id}`, summary)
   })
-  return undefined
 }

@@ -1,4 +1,8 @@
+import type { SourcePost } from "@domain/draft"
+import { HOUR_MS } from "@domain/utils/days"
 import { proseOf } from "@functions/drafts/text/language"
+
+const OLDEST_MS = 48 * HOUR_MS
 
 const ASKING =
   /\?|looking for|any(?:one|body) know|recommend|any (?:tips|advice|ideas)|need (?:an?|some|help)\b|\bsuchen?\b|gesucht|(?:kennt|weiß|hat) (?:hier )?(?:jemand|wer)|empfehl|\bbrauchen?\b/i
@@ -12,4 +16,8 @@ export function asksSomething(text: string): boolean {
 
 export function complains(text: string): boolean {
   return COMPLAINING.test(text)
+}
+
+export function isRecentPost({ postedAt }: SourcePost, now: Date): boolean {
+  return Math.abs(now.getTime() - Date.parse(postedAt)) <= OLDEST_MS
 }

@@ -1,17 +1,10 @@
-import { z } from "zod"
 import { fetchText } from "@functions/platform/http/fetchText"
 import { FetchFailure } from "@functions/platform/http/guardedFetch"
 import type { Runtime } from "@functions/platform/runtime"
 import { type FeedEntry, parseFeed } from "./parseFeed"
+import type { Validators } from "./validators"
 
 const ACCEPT_FEEDS = "application/rss+xml, application/atom+xml, */*;q=0.8"
-
-/** What the last answer gave, by which the server can tell that nothing has changed. */
-export const validatorsSchema = z.object({
-  etag: z.string().optional(),
-  lastModified: z.string().optional(),
-})
-export type Validators = z.infer<typeof validatorsSchema>
 
 export type FeedReading =
   | { status: "read"; entries: FeedEntry[]; validators: Validators }

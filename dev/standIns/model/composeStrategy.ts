@@ -1,11 +1,11 @@
 import type { StrategyAnswer, StrategyBrief } from "@functions/agent/prompts/strategy"
-import { isPractical, sentencesOf, statementsIn } from "./facts"
+import { composeFacts } from "./composeFacts"
+import { statementsIn } from "./facts"
 import { asIntroduction } from "./introduction"
 import { offeringsIn, placeIn } from "./offerings"
 import { capitalised, phrasesIn } from "./phrasing"
 import { lowerCaseWords } from "./reading"
 
-const SMALL_PRINT = /cookie|©|privacy|datenschutz|impressum|javascript|rights reserved/i
 const BARE_LIST = /^(?!Open|Closed|Geöffnet)[\p{L}-]+(?: [\p{L}-]+)?, \D* [au]nd \D*$/u
 const PEOPLE =
   /\b(?:families|beginners|homeowners|landlords|students|commuters|freelancers|couples|parents|Familien|Anfänger|Hausbesitzer|Studierende|Pendler|Selbstständige|Paare|Eltern)\b/
@@ -17,19 +17,12 @@ function hashtagOf(phrase: string): string {
 export function composeStrategy(brief: StrategyBrief): StrategyAnswer {
   const { description, language, channels } = brief
   const phrases = phrasesIn(language)
-  const fromWebsite = sentencesOf(brief.websiteText).filter(
-    (line) =>
-      lowerCaseWords(line).length >= 4 &&
-      (line.endsWith(".") || isPractical(line)) &&
-      !SMALL_PRINT.test(line),
-  )
-  const stated = statementsIn(description).map((statement, index) =>
+  const facts = statementsIn(description).map((statement, index) =>
     index === 0 || BARE_LIST.test(statement)
       ? asIntroduction(statement, brief.business, language)
       : statement,
   )
-  const facts = [...stated, ...fromWebsite]
-  const offerings = offeringsIn(facts.join("\n"), language)
+  const offerings = offeringsIn([...facts, ...composeFacts(brief).facts].join("\n"), language)
     .map(capitalised)
     .filter((topic) => !brief.rejectedTopics.includes(topic))
     .slice(0, 4)
@@ -37,6 +30,7 @@ export function composeStrategy(brief: StrategyBrief): StrategyAnswer {
   const evergreen = Object.keys(phrases.posts.evergreen)
   return {
     facts,
+    town: place ?? "",
     audience: capitalised(phrases.audience(description.match(PEOPLE)?.[0], place)),
     tone: phrases.tone,
     topics: evergreen.flatMap((topic, index) => [offerings[index] ?? [], topic].flat()),

@@ -1,10 +1,15 @@
 import { randomBytes } from "node:crypto"
 import { FieldValue, type Transaction } from "firebase-admin/firestore"
+import { isOnWebsite } from "@domain/linkTag"
 import type { CheckedInput } from "@domain/operations"
-import { projectSchema } from "@domain/project"
+import { type Project, projectSchema } from "@domain/project"
+import { Refusal } from "@domain/refusal"
 import type { Owner } from "@functions/accounts/owner"
+import { guessRegion, holidaysOf, type Region } from "@functions/agent/calendar/regions"
+import { updateFactRecord } from "@functions/agent/facts/factRecord"
+import { memoryRef } from "@functions/agent/run/memory"
 import { wakeAgent } from "@functions/agent/wakeAgent"
-import { registerSite } from "@functions/figures/sites"
+import { noteWebsiteChange, registerSite } from "@functions/figures/sites"
 import { allowanceUsedUp } from "@functions/platform/limits/allowances"
 import type { Runtime } from "@functions/platform/runtime"
 import { requireRow } from "@functions/platform/store/store"
@@ -19,6 +24,20 @@ export const saveProject: Handler<"saveProject"> = (runtime, owner, { projectId,
       : await addProject(transaction, runtime, owner, details),
   }))
 
+/** A region belongs to its country, so a new country ends it. Both must have known holidays. */
+async function regionAfter(details: Details, current: Region): Promise<Region> {
+  const { country = current.country } = details
+  const { region = country === current.country ? current.region : undefined } = details
+  if (!details.country && !details.region) return { country, region: region || undefined }
+
+  const known = await holidaysOf()
+  const refuse = (field: string): Refusal =>
+    new Refusal(`No holidays are known for this ${field}`, { reason: "invalid", field })
+  if (!country || !Object.hasOwn(known.getCountries(), country)) throw refuse("country")
+  if (region && !Object.hasOwn(known.getStates(country) ?? {}, region)) throw refuse("region")
+  return { country, region: region || undefined }
+}
+
 async function addProject(
   transaction: Transaction,
   runtime: Runtime,
@@ -27,8 +46,9 @@ async function addProject(
 ): Promise<string> {
   const projects = runtime.store.collection(uid, "projects")
   const { docs } = await transaction.get(projects)
+  const place = await regionAfter(details, await guessRegion(details.timeZone))
   // The same details again are a retry after a lost answer.
-  const fields = Object.entries({ website: undefined, ...details })
+  const fields = Object.entries({ website: undefined, ...details, ...place })
   const same = docs.find((stored) => fields.every(([field, value]) => stored.get(field) === value))
   if (same) return same.id
   const most = account.allowances.projects
@@ -37,6 +57,7 @@ async function addProject(
   const ref = projects.doc()
   const project = projectSchema.parse({
     ...details,
+    ...place,
     id: ref.id,
     channelIds: [],
     active: true,
@@ -53,12 +74,42 @@ async function editProject(
   runtime: Runtime,
   { uid }: Owner,
   projectId: string,
-  { website, ...details }: Details,
+  details: Details,
 ): Promise<string> {
   const ref = runtime.store.doc(uid, "projects", projectId)
   const project = requireRow("projects", await transaction.get(ref))
-  transaction.update(ref, { ...details, website: website ?? FieldValue.delete() })
+  const { website } = details
+  const { country, region } = await regionAfter(details, project)
+  transaction.update(ref, {
+    ...details,
+    country,
+    region: region ?? FieldValue.delete(),
+    website: website ?? FieldValue.delete(),
+  })
+  if (website !== project.website) forgetWebsite(transaction, runtime, uid, project, website)
   registerSite(transaction, runtime, uid, { ...project, ...details, website }, false)
   wakeAgent(transaction, runtime, uid, projectId)
   return project.id
+}
+
+/** What the earlier website stated, showed and reported says nothing about the next. */
+function forgetWebsite(
+  transaction: Transaction,
+  runtime: Runtime,
+  uid: string,
+  project: Project,
+  next: string | undefined,
+): void {
+  const { id: projectId, website } = project
+  transaction.update(runtime.store.doc(uid, "projects", projectId), {
+    "agent.websiteUnreadable": false,
+  })
+  noteWebsiteChange(transaction, runtime, uid, project, next)
+  if (website && next && isOnWebsite(new URL(next), website)) return
+  updateFactRecord(transaction, { runtime, uid, project }, { passages: [] })
+  transaction.set(
+    memoryRef(runtime.store, uid, projectId),
+    { projectId, pictures: [] },
+    { merge: true },
+  )
 }

@@ -10,10 +10,8 @@ export const sourceMemorySchema = z.object({
   /** The website's pictures, which stories may take. */
   pictures: z.array(z.object({ url: z.string(), alt: z.string() })).default([]),
   websiteReadOn: daySchema.optional(),
-  /** The address of the website's own feed. */
-  websiteFeed: z.string().nullish(),
   /** Where the business is. */
   town: z.string().optional(),
-  /** The strangers' posts that the model has evaluated lately. */
+  /** Format 1's evaluated posts, with which a project's `ReplyWatch` begins. */
   weighed: z.array(z.object({ id: z.string(), day: daySchema, direct: z.boolean() })).default([]),
 })

@@ -1,28 +1,37 @@
 import { isDeepStrictEqual } from "node:util"
 import type { Project } from "@domain/project"
-import { shiftDay } from "@domain/utils/days"
 import { addTask } from "@functions/feed/tasks"
 import { stableId } from "@functions/platform/hashing"
-import { requestJob } from "@functions/platform/jobs/job"
 import { FaultyAnswer } from "@functions/platform/model/askModel"
 import type { Writer } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
+import { descriptionSources, isFromDescription } from "../facts/checkFacts"
+import { readFactRecord, restated, updateFactRecord } from "../facts/factRecord"
+import { studyWebsite } from "../facts/studyWebsite"
+import { hasOpenFactWork, updateFacts } from "../facts/updateFacts"
 import type { Preferences } from "../learning/preferences"
 import { strategyQuestion } from "../prompts/strategy"
+import { wakeReplies } from "../replies/watchState"
 import type { AgentRun } from "../run/AgentRun"
 import { askWithRetry } from "../run/askWithRetry"
 import { reviseProject, withOwnerEdits } from "../run/reviseProject"
 import { readWebsite } from "../website/readWebsite"
+import { type Passage, textOf, within } from "../website/text/passages"
 import { checkStrategy } from "./checkStrategy"
 import { rhythmsFor } from "./rhythms"
+
+const LONGEST_WEBSITE_TEXT = 4000
 
 function strategyInputHash({ name, description, language, website = "" }: Project): string {
   return stableId(name, description, language, website)
 }
 
-/** Writes the strategy at first, and again when there is something new to write it from. */
+/**
+ * Reads the website once a day, and writes the strategy at first and whenever there is something
+ * new to write it from. The facts then follow both.
+ */
 export async function keepStrategyCurrent(run: AgentRun, preferences: Preferences): Promise<void> {
-  const { project, memory, today } = run
+  const { runtime, uid, project, memory, today } = run
   const basis = strategyInputHash(project)
   await matchRhythmsToChannels(run)
   if (project.strategy && !memory.strategyBasis) {
@@ -31,10 +40,16 @@ export async function keepStrategyCurrent(run: AgentRun, preferences: Preference
 
   const isOutdated = (): boolean =>
     !project.strategy || run.memory.needsStrategy || (memory.strategyBasis ?? basis) !== basis
-  const readAgainAfter = project.agent.websiteUnreadable ? 1 : 7
-  if (!isOutdated() && (memory.websiteReadOn ?? "") > shiftDay(today, -readAgainAfter)) return
-  const websiteText = await readWebsite(run)
-  if (isOutdated()) await writeStrategy(run, preferences, websiteText)
+  const isDue = isOutdated() || (project.website !== undefined && memory.websiteReadOn !== today)
+  if (!isDue && !hasOpenFactWork(project)) return
+  try {
+    const website = isDue ? await readWebsite(run) : undefined
+    if (website) await studyWebsite(run, website)
+    if (website && isOutdated()) await writeStrategy(run, preferences, website.passages)
+  } finally {
+    // A price that its source no longer gives must go even while the model is away.
+    run.project = (await updateFacts(runtime, uid, project.id)) ?? run.project
+  }
 }
 
 async function matchRhythmsToChannels(run: AgentRun): Promise<void> {
@@ -49,29 +64,42 @@ async function matchRhythmsToChannels(run: AgentRun): Promise<void> {
 async function writeStrategy(
   run: AgentRun,
   { unwantedTopics }: Preferences,
-  websiteText: string,
+  passages: Passage[],
 ): Promise<void> {
   const { runtime, uid, project, channels } = run
-  const sources = [project.description, project.website ?? "", websiteText]
+  const websiteText = textOf(within(LONGEST_WEBSITE_TEXT, passages))
+  const sources = [...descriptionSources(project), websiteText]
+  const { description: known } = await readFactRecord(runtime.store, uid, project)
+  const knownFacts = known.map(({ text }) => text)
   await run.reportProgress("writingStrategy")
   const proposed = await askWithRetry(
     run,
-    strategyQuestion(project, { channels, rejectedTopics: unwantedTopics, websiteText }),
+    strategyQuestion(project, {
+      channels,
+      rejectedTopics: unwantedTopics,
+      knownFacts,
+      websiteText,
+    }),
     (answer) => checkStrategy(answer, sources, unwantedTopics),
   )
   if (!proposed) throw new FaultyAnswer("No usable strategy")
 
+  const { facts, town, ...parts } = proposed
+  const described = facts.filter((fact) => isFromDescription(fact, project, passages))
   await reviseProject(run, (current, batch) => {
+    updateFactRecord(batch, run, { description: restated(known, described, runtime.now()) })
     run.updateMemory(batch, {
       strategyBasis: strategyInputHash(project),
       needsStrategy: false,
       ideas: [],
+      town: town ?? "",
     })
     reportStrategy(batch, run, current.strategy === undefined)
     // There are new hashtags to read.
-    requestJob(batch, runtime.store, { uid, kind: "replies", targetId: project.id }, runtime.now())
+    wakeReplies(batch, runtime, uid, project.id)
     const rhythms = rhythmsFor(channels, current.strategy?.rhythms ?? [], proposed.rhythms)
-    return { strategy: withOwnerEdits(current, { ...proposed, rhythms }) }
+    const strategy = { ...parts, rhythms, facts: current.strategy?.facts ?? [] }
+    return { strategy: withOwnerEdits(current, strategy) }
   })
 }
 

@@ -51,7 +51,7 @@ function nameInTitle(home: HtmlPage, lines: Line[]): string {
 function withParagraphs(declared: string, lines: Line[]): string {
   const paragraphs = lines.filter(
     ({ text, isFrame, isHeading }) =>
-      !isFrame && !isHeading && wordsOf(text).length >= FEWEST_PARAGRAPH_WORDS,
+      !isFrame && !isHeading && wordsOf(text.replace(/\d/g, "")).length >= FEWEST_PARAGRAPH_WORDS,
   )
   if (wordsOf(declared).length >= FEWEST_PARAGRAPH_WORDS) return declared
   return paragraphs.reduce(

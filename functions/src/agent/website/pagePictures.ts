@@ -13,7 +13,7 @@ const DECORATION =
   /logo(?!p)|(?<![a-z])(?:fav)?icons?(?![a-z])|avatar|badge|sprite|spacer|placeholder|platzhalter|(?:blank|pixel|transparent|loading|loader)\.(?:gif|png)|\.(?:svg|ico)\b/i
 /** What site builders and cameras fill in where nobody wrote a description. */
 const NO_DESCRIPTION =
-  /\.(?:jpe?g|png|webp|gif|avif|heic)$|^(?:img|dscn?|pxl|image|bild|foto|photo|picture|slider?|banner|untitled|unbenannt|screenshot|whatsapp image)?[\d\s_.:()-]*$|^[^\s_]*_\S*$/i
+  /\.(?:jpe?g|png|webp|gif|avif|heic)$|^(?:img|dscn?|pxl|image|bild|foto|photo|picture|slider?|banner|untitled|unbenannt|screenshot|whatsapp image|card image cap)?[\d\s_.:()-]*$|^[^\s_]*_\S*$/i
 const LAZY_SOURCES = ["data-src", "data-lazy-src", "data-original", "data-lazy", "data-image"]
 const LAZY_BACKGROUNDS = ["data-bg", "data-background", "data-background-image", "data-image-src"]
 /** Wix sends a blurred thumbnail, whose address begins with that of the original. */

@@ -1,83 +1,78 @@
-import { isOnWebsite } from "@domain/linkTag"
-import { SECOND_MS } from "@domain/utils/days"
-import { FetchFailure, guardedFetch } from "@functions/platform/http/guardedFetch"
-import type { Runtime } from "@functions/platform/runtime"
+import { setImmediate } from "node:timers/promises"
+import type { HtmlPage } from "@functions/platform/html/htmlPage"
 import { translate } from "@functions/platform/texts"
 import type { AgentRun } from "../run/AgentRun"
-import { type Page, readPage } from "./readPage"
+import { fetchWebsite } from "./fetchWebsite"
+import { findColor } from "./pageColor"
+import { type PagePicture, sharedPicture, shownPictures } from "./pagePictures"
+import { pageText } from "./pageText"
+import { type Passage, passagesOf } from "./text/passages"
 
-const PAGE_TIMEOUT_MS = 6 * SECOND_MS
-const MOST_SUBPAGES = 3
 const MOST_PICTURES = 30
-const LONGEST_TEXT = 6000
-const INFORMATIVE_PATH =
-  /about|service|product|menu|pric|hours|contact|u(?:e)?ber|leistung|angebot|produkt|sortiment|karte|preis|zeiten|kontakt/i
 
-async function fetchPage(runtime: Runtime, address: string): Promise<Page | undefined> {
-  try {
-    const { ok, url, headers, body } = await guardedFetch(runtime, address, {
-      timeoutMs: PAGE_TIMEOUT_MS,
-      headers: { accept: "text/html" },
-    })
-    if (!ok || !headers.get("content-type")?.includes("html")) return undefined
-    const page = readPage(body.toString(), url)
-    return { ...page, links: page.links.filter((link) => isOnWebsite(link, url)) }
-  } catch (error) {
-    if (error instanceof FetchFailure) return undefined
-    throw error
-  }
+export interface WebsiteReading {
+  passages: Passage[]
+  /** Whether the reading tells what this page says now, or that it is gone. */
+  covers: (url: string | undefined) => boolean
 }
 
-/** The home page, and the few behind it on which a business states its facts. */
-async function fetchPages(runtime: Runtime, website: string): Promise<Page[]> {
-  const home = await fetchPage(runtime, website)
-  if (!home) return []
-  const addresses = home.links
-    .filter(({ pathname }) => INFORMATIVE_PATH.test(pathname))
-    .map(({ origin, pathname }) => origin + pathname)
-  const subpages = await Promise.all(
-    [...new Set(addresses)].slice(0, MOST_SUBPAGES).map((address) => fetchPage(runtime, address)),
-  )
-  return [home, ...subpages.filter((page) => page !== undefined)]
+/** Lets other owners' jobs go on between two large pages. */
+async function mapInTurns<Result>(
+  pages: HtmlPage[],
+  read: (page: HtmlPage) => Result,
+): Promise<Result[]> {
+  const results: Result[] = []
+  for (const page of pages) results.push(await setImmediate(read(page)))
+  return results
 }
 
-/** Every page gets its share of the room, and the menus that they all repeat are said once. */
-function textOf(pages: Page[]): string {
-  const taken = new Set<string>()
-  let room = 0
-  for (const { lines } of pages) {
-    room += LONGEST_TEXT / pages.length
-    for (const line of lines) {
-      if (taken.has(line) || line.length > room) continue
-      taken.add(line)
-      room -= line.length
-    }
-  }
-  return [...taken].join("\n")
+/** The pages take turns, so that one gallery doesn't fill the list. */
+function bestPictures(pages: PagePicture[][]): PagePicture[] {
+  return pages
+    .flatMap((pictures) => [...pictures.entries()])
+    .sort(([one], [other]) => one - other)
+    .map(([, picture]) => picture)
+    .filter(({ url }, index, all) => all.findIndex((other) => other.url === url) === index)
+    .slice(0, MOST_PICTURES)
 }
 
-/** Remembers the website's pictures and returns its text. One that can't be read is reported. */
-export async function readWebsite(run: AgentRun): Promise<string> {
+/** Unless the owner has chosen one, even meanwhile. */
+async function adoptColor(run: AgentRun, home: HtmlPage): Promise<void> {
+  const color = run.project.color ? undefined : await findColor(run.runtime, home)
+  if (!color) return
+  await run.runtime.store.db.runTransaction(async (transaction) => {
+    const stored = await transaction.get(run.projectRef)
+    if (stored.exists && !stored.get("color")) transaction.update(stored.ref, { color })
+  })
+}
+
+/** Remembers the website's pictures and colour, and returns its text. A failure is reported. */
+export async function readWebsite(run: AgentRun): Promise<WebsiteReading> {
+  const { runtime, memory } = run
   const { website, agent } = run.project
-  if (website) await run.reportProgress("readingWebsite")
-  const pages = website ? await fetchPages(run.runtime, website) : []
-  const text = textOf(pages)
-  const pictures = new Map(pages.flatMap((page) => page.pictures).map((one) => [one.url, one]))
-  const unreadable = website !== undefined && text === ""
+  if (!website) return { passages: [], covers: () => true }
+  if (!memory.websiteReadOn) await run.reportProgress("readingWebsite")
+
+  const { pages, hasGaps } = await fetchWebsite(runtime, website)
+  const passages = passagesOf(await mapInTurns(pages, pageText))
+  const unreadable = passages.length === 0
+  const [home] = unreadable ? [] : pages
+  if (home) await adoptColor(run, home)
+  const found = home && {
+    pictures: bestPictures(
+      await mapInTurns(pages, (page) => [...shownPictures(page), ...sharedPicture(page)]),
+    ),
+    ...(agent.websiteUnreadable && { needsStrategy: true }),
+  }
 
   await run.commit((batch) => {
+    if (found) run.updateMemory(batch, found)
+    if (unreadable === agent.websiteUnreadable) return
     batch.update(run.projectRef, { "agent.websiteUnreadable": unreadable })
-    run.updateMemory(batch, {
-      pictures: [...pictures.values()].slice(0, MOST_PICTURES),
-      websiteReadOn: run.today,
-    })
-    if (text && agent.websiteUnreadable) run.updateMemory(batch, { needsStrategy: true })
-    if (!unreadable || agent.websiteUnreadable) return
-    run.logActivity(
-      batch,
-      `unreadable ${run.today}`,
-      translate((t) => t.strategy.websiteUnreadable),
-    )
+    const summary = translate((t) => t.strategy.websiteUnreadable)
+    if (unreadable) run.logActivity(batch, `unreadable ${run.today}`, summary)
   })
-  return text
+  const covers: WebsiteReading["covers"] = (url) =>
+    !unreadable && (!hasGaps || pages.some((page) => page.url === url))
+  return { passages, covers }
 }

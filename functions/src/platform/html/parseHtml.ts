@@ -16,6 +16,11 @@ class BoundedHandler extends DomHandler {
     if (++this.elements > MOST_ELEMENTS) throw new TooMany()
     super.onopentag(name, attribs)
   }
+
+  // Left out, so that the text on both sides of them stays one.
+  override oncomment(): void {}
+  override oncommentend(): void {}
+  override onprocessinginstruction(): void {}
 }
 
 export interface ParsedHtml {

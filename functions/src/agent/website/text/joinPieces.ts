@@ -1,4 +1,4 @@
-import { CURRENCY, namesDay } from "./lineKinds"
+import { CURRENCY, hasPrice, namesDay } from "./lineKinds"
 
 /** A run of text between two tags on one line. */
 export interface Piece {
@@ -13,21 +13,24 @@ export interface Piece {
 const RAISED = "\0"
 const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹"
 const RAISED_NUMBER = new RegExp(
-  String.raw`(${CURRENCY} ?)?(\d{1,6})${RAISED}(\d\d)(?=( ?${CURRENCY})?)`,
+  String.raw`(${CURRENCY} ?)?(\d{1,6}) ?([€$£])?${RAISED}(\d\d)(?=( ?${CURRENCY})?)`,
   "giu",
 )
 
 function raised(before: string, text: string): string | undefined {
   if (/\d[.,:]$/.test(before)) return text
-  if (/(?<!\d[.,:]\d?)\d$/.test(before) && /^\d\d(?![\d,])/.test(text)) return RAISED + text
+  if (/(?<!\d[.,:]\d?)\d ?[€$£]?$/.test(before) && /^\d\d(?![\d,])/.test(text)) return RAISED + text
   // A footnote's mark or a power must not become a digit of the number beside it.
   if (/^\d[\d, ]*$/.test(text)) return text.replace(/\d/g, (digit) => SUPERSCRIPTS.charAt(+digit))
   return /^(?:st|nd|rd|th)\b/.test(text) ? text : undefined
 }
 
 /** Styles keep elements apart that the markup runs together, while others split one word. */
-function gapBetween(before: string, { text, startsSibling }: Piece): string {
+function gapBetween(before: string, previous: string, { text, startsSibling }: Piece): string {
   if (/\d$/.test(before) && /^\d/.test(text)) return " · "
+  if (/\d $/.test(before) && /^\d/.test(text) && hasPrice(text)) return "· "
+  if (/\d ?[€$£]$/.test(previous) && /^\d/.test(text)) return "; "
+  if (/[€$£]$/.test(before) && /^\p{L}/u.test(text)) return " "
   if (/(?:^|[ („“/@#€$£–-]|\d[.,:])$/.test(before) && !/^\p{Lu}/u.test(text)) return ""
   if (/^[ .,:;!?)“”'’/@–-]/.test(text) || /[(„“/@#-]$/.test(before)) return ""
   const isInitial = /(?<!\p{L})\p{L}$/u.test(before) || /^\p{L}(?!\p{L})/u.test(text)
@@ -42,11 +45,13 @@ function withRaisedNumbers(line: string): string {
     if (currency) return /€|eur/i.test(currency) ? "," : "."
     return givesHours ? ":" : ","
   }
-  return line.replace(
-    RAISED_NUMBER,
-    (_, before = "", whole: string, part: string, after = "") =>
-      `${before}${whole}${separatorFor(before || after)}${part}`,
-  )
+  return line
+    .replace(
+      RAISED_NUMBER,
+      (_, before = "", whole: string, between = "", part: string, after = "") =>
+        `${before}${whole}${separatorFor(before || between || after)}${part} ${between}`.trimEnd(),
+    )
+    .replaceAll(RAISED, " ")
 }
 
 /** One line as a visitor reads it. */
@@ -57,9 +62,10 @@ export function joinPieces(pieces: Piece[]): string {
     const text = piece.text.replace(/[\u00ad\u200b\ufeff]/g, "").replace(/[\s\p{Cc}\p{Co}]+/gu, " ")
     if (!text) continue
     const part =
-      (piece.isRaised ? raised(end, text) : undefined) ?? gapBetween(end, { ...piece, text }) + text
+      (piece.isRaised ? raised(end, text) : undefined) ??
+      gapBetween(end, parts.at(-1) ?? "", { ...piece, text }) + text
     parts.push(part)
-    end = (end + part).slice(-4)
+    end = (end + part).replace(/ +/g, " ").slice(-6)
   }
   const line = parts.join("").replace(/ +/g, " ").trim()
   return line.includes(RAISED) ? withRaisedNumbers(line) : line

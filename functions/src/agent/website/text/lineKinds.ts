@@ -9,7 +9,7 @@ const words = (pattern: string): string => String.raw`(?<!\p{L})(?:${pattern})(?
 const anyCase = (pattern: string, flags = ""): RegExp => new RegExp(pattern, `iu${flags}`)
 
 export const CURRENCY = `(?:[€$£]|${words("euro?|chf|gbp|usd")})`
-const WEEKDAY = `${words("(?:mon|diens|donners|frei|sams|sonn|feier|werk)tag[se]?|mittwochs?|sonnabend|täglich|(?:mon|tues|wednes|thurs|fri|satur|sun|week)days?|daily")}|${words("mo|di|mi|do|fr|sa|so|mon|tues?|wed|thu(?:rs?)?|fri|sat|sun")}(?= ?(?:[-–.,:&+\\d]|bis|to|$))`
+const WEEKDAY = `${words("(?:mon|diens|donners|frei|sams|sonn|feier)tag[se]?|werktags|mittwochs?|sonnabend|täglich|(?:mon|tues|wednes|thurs|fri|satur|sun|week)days?|daily")}|${words("mo|di|mi|do|fr|sa|so|mon|tues?|wed|thu(?:rs?)?|fri|sat|sun")}(?= ?(?:[-–.,:&+\\d]|bis|to|$))`
 const CLOSED = words("geschlossen|ruhetag|closed|nach vereinbarung|by appointment")
 
 const NAMES_A_DAY = anyCase(WEEKDAY)
@@ -23,6 +23,7 @@ const PART_OF_VALUE = anyCase(
   `${CURRENCY}|${CLOSED}|${words("uhr|h|[ap]\\.?m|p|ab|von|bis|und|je|pro|nur|ca|from|to|and|each|per|only|stück|kg|std|stunde|hour|monat|month|person")}`,
   "g",
 )
+const SIZE = anyCase(words("cm|[mc]?l|g|min(?:s|ute[ns])?|klein|gro(?:ß|ss)|small|large"), "g")
 const CONTACT = anyCase(
   [
     words("öffnungszeiten|sprechzeiten|geöffnet|opening (?:hours|times)|anschrift|add?resse?(?=:)"),
@@ -43,16 +44,16 @@ const NOTICES: [subject: RegExp, wording: RegExp][] = [
   [/javascript/i, /enable|disabled|turn on|requires|aktivier|einschalt|benötigt/i],
 ]
 const CONTROL =
-  /^(?:(?:alle )?(?:akzeptieren|ablehnen)|(?:accept|reject|decline)(?: all)?|ok|got it|i agree|verstanden|einverstanden|zustimmen|einstellungen|settings|(?:learn|read) more|mehr erfahren|weiterlesen|loading|lädt|wird geladen|please wait|bitte warten|skip to (?:main )?content|zum inhalt springen|we value your privacy|privacy(?: policy| settings)?|datenschutz(?:erklärung|einstellungen)?|impressum|imprint)[.…! ]{0,4}$/i
+  /^(?:(?:(?:alle )?(?:akzeptieren|ablehnen)|(?:accept|reject|decline)(?: all)?|ok|got it|i agree|verstanden|einverstanden|zustimmen|einstellungen|settings|(?:learn|read) more|mehr erfahren|weiterlesen|loading|lädt|wird geladen|please wait|bitte warten|skip to (?:main )?content|zum inhalt springen|we value your privacy|privacy(?: policy| settings)?|datenschutz(?:erklärung|einstellungen)?|impressum|imprint)[.…!|· ]{0,4}){1,6}$/i
 const LONGEST_VALUE = 60
 
 export const hasPrice = (text: string): boolean => PRICE.test(text)
 export const namesDay = (text: string): boolean => NAMES_A_DAY.test(text)
 
-/** A price or opening hours, without a word on what they are for. */
+/** Prices, perhaps by size, or opening hours, without a word on what they are for. */
 export function isBareValue(text: string): boolean {
   if (text.length > LONGEST_VALUE || !(hasPrice(text) || TIME.test(text))) return false
-  return !/\p{L}/u.test(text.replace(PART_OF_VALUE, ""))
+  return !/\p{L}/u.test(text.replace(PART_OF_VALUE, "").replace(SIZE, ""))
 }
 
 /** Opening hours, an address, or a way to get in touch. */

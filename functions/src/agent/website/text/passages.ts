@@ -31,11 +31,12 @@ export const textOf = (passages: Passage[]): string => passages.map(({ text }) =
 
 function entriesOf(lines: Line[]): Entry[] {
   const essential = lines.map(({ text }) => isEssential(text))
+  const footerStart = lines.findLastIndex(({ isFrame }) => !isFrame) + 1
   let heading: Line | undefined
   return lines.flatMap((line, index) => {
     const { text, isHeading, isFrame } = line
     const next = lines[index + 1]
-    if (isHeading || (isFrame && !heading?.isFrame && essential[index])) heading = undefined
+    if (isHeading || (index >= footerStart && !heading?.isFrame)) heading = undefined
     const isShort = text.length <= LONGEST_LABEL
     if (isHeading && isShort && next && !next.isHeading && (isFrame || !next.isFrame)) {
       heading = line

@@ -3,11 +3,12 @@ import { BLOCKS, walk } from "@functions/platform/html/elements"
 import type { HtmlPage } from "@functions/platform/html/htmlPage"
 import { hiddenIn, labelsOf } from "./hiddenElements"
 import { joinPieces, type Piece } from "./joinPieces"
-import { isBareValue, isNotice, type Line } from "./lineKinds"
+import { hasPrice, isBareValue, isEssential, isNotice, type Line } from "./lineKinds"
 import { pairValues, type UnpairedLine } from "./pairValues"
 import { splitLongLine } from "./splitLongLine"
 
 const MOST_LINES = 5000
+const MOST_BANNER_LINES = 5
 const FRAME =
   /^(?:(?:site|page|main)[-_]?)?(?:nav|navbar|navigation|header|footer|aside|sidebar|contentinfo)$/i
 const CENTS = /(?:^|[-_])(?:cents?|decimals?|fraction)$/i
@@ -21,6 +22,8 @@ interface Context {
   inLink?: boolean
   inPre?: boolean
   isRaised?: boolean
+  holdsNotice?: boolean
+  holdsButton?: boolean
   /** How many lines there were when the innermost one began. */
   firstLine: number
 }
@@ -36,6 +39,13 @@ function contextOf(element: Element, outer: Context, firstLine: number): Context
     isRaised: outer.isRaised || name === "sup" || labels.some((label) => CENTS.test(label)),
     firstLine,
   }
+}
+
+/** A cookie banner that no class gives away: a small box with a notice and a button. */
+function isBanner(name: string, { holdsNotice, holdsButton }: Context, lines: Line[]): boolean {
+  if (name !== "div" || !holdsNotice || !holdsButton || lines.length > MOST_BANNER_LINES)
+    return false
+  return !lines.some(({ text }) => hasPrice(text) || isEssential(text))
 }
 
 /** The lines that a visitor sees on a page, or in one part of it. */
@@ -55,13 +65,15 @@ export function readLines(page: HtmlPage, root: ParentNode = page.document): Lin
     }
     const hasRoom = worded.length > 0 && lines.length < MOST_LINES
     for (const text of hasRoom ? splitLongLine(joinPieces(pieces)) : []) {
-      if (!isNotice(text)) lines.push({ ...kind, text, isValue: isBareValue(text) })
+      if (isNotice(text)) context.holdsNotice = true
+      else lines.push({ ...kind, text, isValue: isBareValue(text) })
     }
     pieces = []
   }
 
   walk(root, {
     enter(element) {
+      if (element.name === "button") context.holdsButton = true
       if (isHidden(element)) return false
       if (BLOCKS.has(element.name) || element.name === "br") endLine()
       if (edge === "closed") edge = "sibling"
@@ -73,10 +85,15 @@ export function readLines(page: HtmlPage, root: ParentNode = page.document): Lin
       // A cell of several lines is a column, whose last line doesn't run on into the next cell.
       if (BLOCKS.has(name) || (name === "td" && lines.length > context.firstLine)) {
         endLine()
-        lines.push(...pairValues(lines.splice(context.firstLine)))
+        const own = pairValues(lines.splice(context.firstLine))
+        if (!isBanner(name, context, own)) lines.push(...own)
       }
       edge = "closed"
+      const { holdsNotice, holdsButton } = context
       context = outer.pop() ?? context
+      if (holdsNotice && holdsButton) return
+      context.holdsNotice ||= holdsNotice
+      context.holdsButton ||= holdsButton
     },
     text(whole) {
       for (const [index, text] of (context.inPre

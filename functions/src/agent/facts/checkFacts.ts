@@ -1,0 +1,59 @@
+import type { Project } from "@domain/project"
+import { STRATEGY_LIMITS } from "@domain/strategy"
+import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
+import { findDebris } from "@functions/drafts/text/debris"
+import { repairText } from "@functions/drafts/text/repairText"
+import { clip } from "@functions/platform/text"
+import type { Passage } from "../website/text/passages"
+import { coverage, distinct } from "./compareFacts"
+
+/** From this share of its words on, a text is taken to state a fact. */
+export const STATED_FROM = 0.6
+/** Only the passages that are worded most like a fact are asked to support it. */
+const LIKELY_PASSAGES = 3
+
+/** The model's facts, tidied, without those that can't be stored or read. */
+export function usableFacts(written: string[], sources: string[]): string[] {
+  const { count, length } = STRATEGY_LIMITS.facts
+  return distinct(written.slice(0, count).map((fact) => clip(repairText(fact), Infinity))).filter(
+    (fact) => fact.length <= length && !findDebris(fact, sources),
+  )
+}
+
+/** Facts support drafts' claims, so none may hold a price, date or link of the model's own. */
+export function isSupported(fact: string, sources: string[]): boolean {
+  return findUnsupportedClaims(fact, sources).length === 0
+}
+
+export function descriptionSources({ name, description, website = "" }: Project): string[] {
+  return [name, description, website]
+}
+
+/** Each line also counts under its heading: "Ladies" and "Cut 32 €" make a ladies' cut 32 €. */
+function statementsIn({ text }: Passage): string[] {
+  const [heading = "", ...lines] = text.split("\n")
+  const isHeading = !/[\d.!?]/.test(heading)
+  return [heading, ...lines, ...(isHeading ? lines.map((line) => `${heading} ${line}`) : [])]
+}
+
+/** The passage that supports a fact and is worded most like it. */
+export function sourcePassage(
+  fact: string,
+  { name, website = "" }: Pick<Project, "name" | "website">,
+  passages: Passage[],
+): Passage | undefined {
+  const ranked = passages
+    .map((passage) => ({ passage, covered: coverage(fact, passage.text) }))
+    .sort((a, b) => b.covered - a.covered)
+  return ranked
+    .slice(0, LIKELY_PASSAGES)
+    .find(({ passage }) => isSupported(fact, [name, website, ...statementsIn(passage)]))?.passage
+}
+
+/** Whether the description supports a fact, and no passage is worded more like it. */
+export function isFromDescription(fact: string, project: Project, passages: Passage[]): boolean {
+  if (!isSupported(fact, descriptionSources(project))) return false
+  const rival = sourcePassage(fact, project, passages)?.text ?? ""
+  const covered = (text: string): number => coverage(fact, `${project.name} ${text}`)
+  return covered(project.description) >= covered(rival)
+}

@@ -9,13 +9,18 @@ import { useToday } from "./useClock"
 import { type OperationButton, useDraftOperation } from "./useDraftOperation"
 import { useStory } from "./useStory"
 
-/** "I posted it". It leads on to the story's next channel that is the owner's to post today. */
+const dayOf = (draft: Draft): string => deviceDay(dueTime(draft))
+
+/** "I posted it". It leads on to the story's next by-hand channel, unless that is for a later day. */
 export function useConfirmPosted(draft: Draft): OperationButton {
   const { handOvers, toast } = useNodpost().state
   const navigation = useNavigation()
   const today = useToday()
   const next = useStory(draft).story.find(
-    (other) => other.id !== draft.id && isHandOver(other) && deviceDay(dueTime(other)) <= today,
+    (other) =>
+      other.id !== draft.id &&
+      isHandOver(other) &&
+      [today, dayOf(draft)].some((day) => dayOf(other) <= day),
   )
 
   return useDraftOperation("confirmPosted", [draft], () => {

@@ -1,7 +1,10 @@
+import type { Draft } from "@domain/draft"
+import { storyIdOf } from "@domain/story"
 import type { Task } from "@domain/task"
-import { todaysTasks } from "@domain/todaysTasks"
+import { hasKind, todaysTasks } from "@domain/todaysTasks"
 import { dayIn } from "@domain/utils/days"
 import { deviceDay, deviceMidnight } from "@/utils/deviceDays"
+import { canBeStopped } from "@/utils/stories"
 import { useNodpost } from "./contexts"
 import { useClock, useToday } from "./useClock"
 import { type Loaded, useList } from "./useList"
@@ -37,4 +40,13 @@ export function useTodaysTasks(sortedAsDone?: Record<string, boolean>): Loaded<T
   // A task that is on its way from one list to the other can be in both.
   const byId = new Map([...done.rows, ...open.rows].map((task) => [task.id, withTick(task)]))
   return { ...open, rows: todaysTasks([...byId.values()], scope, today, midnight, sortedAsDone) }
+}
+
+/** An approved draft keeps the flags that its owner accepted. A task marks one that has new ones. */
+export function useIsInDoubt(): (draft: Draft) => boolean {
+  const { rows = [] } = useList("openTasks", {})
+  const checks = rows.filter((task) => hasKind(task, "checkApproved"))
+  return (draft) =>
+    canBeStopped(draft) &&
+    checks.some(({ id, targetId }) => targetId === draft.id || id.endsWith(storyIdOf(draft)))
 }

@@ -1,15 +1,20 @@
 import { askDesk, sentFor } from "./support/desk"
 import { expect, test } from "./support/journey"
 
-test("a manual post becomes a task with Copy and “I posted it”", async ({ app, page, context }) => {
+test("a manual post becomes a task, which hands over its text and picture", async ({
+  app,
+  page,
+  context,
+}) => {
   await context.grantPermissions(["clipboard-read", "clipboard-write"])
   await app.openDraft("spider")
   await app.button("Post now").click()
+  await app.text("Post on Instagram").waitFor()
+  await app.back()
   await app.tab("Today").click()
   await app.button(/A second life.*min$/).click()
-  await app.button("Copy").click()
+  await app.handOver()
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain("The spider stays")
-  await app.button("I posted it").click()
 
   await expect(page.getByRole("checkbox", { name: "A second life" })).toBeChecked()
   await app.tab("Approvals").click()
@@ -19,6 +24,7 @@ test("a manual post becomes a task with Copy and “I posted it”", async ({ ap
 
 test("a stopped post never goes out and makes no task", async ({ app, page, owner }) => {
   await app.tab("Approvals").click()
+  await app.chooseProject("Canal Cycles")
   await app.button("Approve", app.cards("rear light")).click()
   await app.button("1 scheduled").click()
   await app.cards("rear light").click()
@@ -28,7 +34,7 @@ test("a stopped post never goes out and makes no task", async ({ app, page, owne
 
   await app.back()
   await app.tab("Plan").click()
-  await app.button(/Check your lights.*Failed/).click()
+  await app.button(/Check your lights.*Stopped/).click()
   await expect(app.text("Stopped by you")).toBeVisible()
   await app.back()
   await app.tab("Today").click()
@@ -38,6 +44,7 @@ test("a stopped post never goes out and makes no task", async ({ app, page, owne
 
 test("a rejected post becomes a task, and drafting it again gets it out", async ({
   app,
+  store,
   owner,
 }) => {
   const name = `kanalrad_${owner.uid.slice(0, 8)}`
@@ -52,7 +59,8 @@ test("a rejected post becomes a task, and drafting it again gets it out", async 
   await app.button("Draft again").click()
   await app.button("Approve").click()
   await expect(app.alert).toContainText("Approved")
-  await askDesk("due", owner)
+  const { redraftedAs } = await store.require(owner.uid, "drafts", "lights")
+  await askDesk("due", { ...owner, draftId: redraftedAs })
   await expect.poll(() => sentFor(owner)).toEqual([expect.stringContaining("rear light")])
 })
 

@@ -77,7 +77,7 @@ for (const variant of VARIANTS) {
       await app.button(draft.approve).click()
       await app.text(approvals.next).waitFor()
       await inspect(page, "next-offered")
-      await app.button(/^1 /).click()
+      await app.button(/^\d (scheduled|eingeplant)/).click()
       await app.alert.waitFor({ state: "hidden" })
       await inspect(page, "scheduled")
       await app.back()
@@ -87,12 +87,16 @@ for (const variant of VARIANTS) {
       const states = [
         ["rewriting", draft.rewriting, { status: "rewriting" }],
         ["approved", draft.stop, { status: "approved", delayedSince: now }],
-        ["by-hand", draft.share, { handedOverAt: now, delayedSince: null }],
+        ["unconfirmed", app.words.unconfirmed.yes, { unconfirmedAt: now, delayedSince: null }],
         ["was-posted", approvals.view, { status: "posted", postedAt: now, postUrl: LOCAL.desk }],
         [
           "failed",
           draft.draftAgain,
-          { status: "failed", failure: { reason: "rejected", translations: REJECTED } },
+          {
+            status: "failed",
+            dismissed: false,
+            failure: { reason: "rejected", translations: REJECTED },
+          },
         ],
       ] as const
       for (const [name, showing, fields] of states) {
@@ -100,6 +104,71 @@ for (const variant of VARIANTS) {
         await app.text(showing).waitFor()
         await inspect(page, name)
       }
+      await app.back()
+      await app.button(/^1 /).click()
+      await inspect(page, "unpublished")
+    })
+
+    test("a new post", async ({ app, page }) => {
+      const { newPost, poster, time, common } = app.words
+      await app.button(newPost.open).click()
+      await app.tab(newPost.kind.reply).click()
+      await inspect(page, "reply-to")
+      await app.tab(newPost.kind.post).click()
+      await app.field(newPost.words).fill("Walnussbrot ist wieder da. #Sauerteig")
+      await app.button(time.change).click()
+      await page.getByRole("radio", { name: time.otherDay }).click()
+      await inspect(page, "time")
+      await app.button(common.close).click()
+      await inspect(page, "new-post")
+
+      await app.button(newPost.writer.owner).click()
+      await app.button(common.open).click()
+      await inspect(page, "picture-needed")
+      await app.button(poster.make).click()
+      await app.tab(poster.layouts.band).click()
+      await app.sheet.getByRole("img").waitFor()
+      await inspect(page, "poster")
+      await app.button(poster.use).click()
+      await app.button(/^(Open picture|Bild) 1/).waitFor()
+      await app.addPhoto()
+      await app.button(/^(Open picture|Bild) 2/).click()
+      await inspect(page, "picture")
+      await app.button(common.close).click()
+      await app.back()
+      await inspect(page, "story")
+    })
+
+    test("the hand-over and the plan's sheets", async ({ app, page, store, owner }) => {
+      const { tabs, handOver, common, notes, draft } = app.words
+      await app.tab(tabs.Plan).click()
+      await app
+        .button(/Rye, no wheat|Roggen ohne Weizen/)
+        .first()
+        .click()
+      await app.tab("Instagram").click()
+      await app.button(handOver.start.picture).click({ trial: true })
+      await inspect(page, "hand-over")
+      await app.button(handOver.start.picture).click()
+      await app.button("Back to Nodpost").click()
+      await inspect(page, "did-you-post")
+      await app.button(handOver.no.yet).click()
+      await app.back()
+
+      const question = { de: "Was gibt es nächste Woche Neues?", en: "What's new next week?" }
+      await store.doc(owner.uid, "tasks", "bakery-2").update({ question })
+      await app.button(app.words.plan.nothing).scrollIntoViewIfNeeded()
+      await inspect(page, "plan-question")
+      await app
+        .button(new RegExp(`${draft.status.planned}$`))
+        .first()
+        .click()
+      await inspect(page, "planned")
+      await app.button(common.close).click()
+      await app.button(notes.title).click()
+      await inspect(page, "notes")
+      await app.button(/serviced|gewartet/).click()
+      await inspect(page, "note")
     })
 
     test("an empty account", async ({ phone: app, page, store, owner }) => {

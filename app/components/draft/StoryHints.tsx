@@ -4,8 +4,9 @@ import { approvalProblem } from "@domain/approval"
 import { useOnRefusedChannel } from "@/hooks/useChannels"
 import type { EditedDraft } from "@/hooks/useEditedDraft"
 import { useProjectLabel } from "@/hooks/useProjects"
+import { useIsInDoubt } from "@/hooks/useTasks"
 import { translated } from "@/i18n"
-import { canBeStopped, isWaiting, type Story } from "@/utils/stories"
+import { isWaiting, type Story } from "@/utils/stories"
 import { Info } from "../icons"
 import { Hint } from "../Notice"
 import { Caption } from "../Text"
@@ -19,6 +20,7 @@ const distinct = (texts: (string | false | undefined)[]): string[] => [
 export function StoryHints({ story }: { story: Story<EditedDraft> }): ReactNode {
   const { t } = useTranslation()
   const project = useProjectLabel(story[0].projectId)
+  const isInDoubt = useIsInDoubt()
   const waiting = story.filter(isWaiting)
   const status = shownStatus(story[0])
 
@@ -32,7 +34,7 @@ export function StoryHints({ story }: { story: Story<EditedDraft> }): ReactNode 
   ])
   const checks = distinct(
     story
-      .filter((draft) => isWaiting(draft) || canBeStopped(draft))
+      .filter((draft) => isWaiting(draft) || isInDoubt(draft))
       .map((draft) => {
         const [flag] = draft.flags
         const problem = isWaiting(draft) && approvalProblem(draft)

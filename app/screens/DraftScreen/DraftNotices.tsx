@@ -11,9 +11,10 @@ import type { EditedDraft } from "@/hooks/useEditedDraft"
 import { useLinks } from "@/hooks/useLinks"
 import { useObserved } from "@/hooks/useObserved"
 import { useStoryMutation } from "@/hooks/useStoryMutation"
+import { useIsInDoubt } from "@/hooks/useTasks"
 import { translated } from "@/i18n"
 import { $half, $wrappingRow, sizes, spacing } from "@/theme"
-import { canBeStopped, isWaiting } from "@/utils/stories"
+import { isWaiting } from "@/utils/stories"
 import { CopyButton } from "./footerParts"
 
 interface Props {
@@ -64,7 +65,8 @@ function KeptEdit({ draft, stored }: Props): ReactNode {
 function Flags({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation()
   const waiting = isWaiting(draft)
-  if (draft.flags.length === 0 || !(waiting || canBeStopped(draft))) return null
+  const isInDoubt = useIsInDoubt()
+  if (draft.flags.length === 0 || !(waiting || isInDoubt(draft))) return null
   return (
     <Section title={t(waiting ? "draft.checkFirst" : "draft.checkAgain")}>
       <Notice text={t("draft.flagged")}>

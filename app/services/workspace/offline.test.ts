@@ -66,7 +66,7 @@ describe("a server that is away while the phone has a network", () => {
   async function cutOff() {
     const phone = await TestPhone.signedIn()
     phone.server.reachable = false
-    phone.workspace.server.lists.follow("openTasks", {})
+    phone.workspace.server.lists.follow("task", { id: TASK })
     await pass(60_000)
     expect(phone.workspace.server.online).toBe(false)
     return phone

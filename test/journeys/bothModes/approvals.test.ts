@@ -68,10 +68,10 @@ test("check 7, Posted list: the edited text goes out once and shows with its tim
   await app.button("Approve").click()
   await expect(app.alert).toHaveText("Approved. Goes out tomorrow at 07:30.")
   await expect(app.button(/^Next draft/)).toBeVisible()
-  await expect(app.button("1 scheduled")).toBeVisible()
+  await expect(app.button("4 scheduled")).toBeVisible()
   expect(await sentFor(owner)).toEqual([])
 
-  await askDesk("due", owner)
+  await askDesk("due", { ...owner, draftId: "overnight-dough" })
   await app.tab("Posted").click()
   const newest = app.cards().first()
   await expect(newest).toContainText("Brot & Butter <b>für</b> alle")
@@ -129,7 +129,7 @@ test("a second tap never approves the draft that slides under the thumb", async 
   await app.tab("Approvals").click()
   await app.chooseProject("Canal Cycles")
   await expect(app.cards("rear light")).toHaveCount(2)
-  await expect(app.button("1 scheduled")).toBeVisible()
+  await expect(app.button("4 scheduled")).toBeVisible()
 
   await app.button("Approve").first().click()
   await page.waitForFunction(() => document.body.innerText.split("rear light").length === 2)

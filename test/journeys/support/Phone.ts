@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page } from "@playwright/test"
-import { de } from "@/i18n/de"
-import { en } from "@/i18n/en"
 import { LOCAL } from "@dev/addresses"
 import { codeIn, TEST_LOGIN } from "@dev/testLogin"
+import { de } from "@/i18n/de"
+import { en } from "@/i18n/en"
 import { mailsTo } from "./desk"
 
 export type Mode = "hosted" | "self"
@@ -97,6 +97,30 @@ export class Phone {
       await this.page.mouse.wheel(0, step)
       await expect(this.text(goal)).toBeInViewport({ timeout: 300 })
     }).toPass({ intervals: [0] })
+  }
+
+  async addPhoto() {
+    await this.button(this.words.pictures.add).click()
+    await this.button(this.words.pictures.camera).click()
+    await this.button("Use photo").click()
+  }
+
+  /** Shares a by-hand post, returns to the app, and says that it was posted. */
+  async handOver() {
+    await this.button(this.words.handOver.start.picture).click()
+    await this.button("Back to Nodpost").click()
+    await this.button(this.words.handOver.yes).click()
+  }
+
+  /** Taps in the system's own dialogs are not counted. */
+  async countTaps(steps: () => Promise<void>) {
+    await this.page.evaluate(`
+    window.taps = 0
+    window.countTap ??= ({ isTrusted, target }) => (taps += isTrusted && !target.closest("[data-testid=system-dialog]"))
+    addEventListener("click", countTap, true)
+  `)
+    await steps()
+    return this.page.evaluate<number>("taps")
   }
 
   back() {

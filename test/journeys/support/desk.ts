@@ -17,8 +17,12 @@ export async function mailsTo(email: string) {
   return mails.filter(({ to }) => to === email)
 }
 
-/** The texts that reached this owner's stand-in channels, newest first. */
-export async function sentFor({ uid }: { uid: string }) {
+/** What reached this owner's stand-in channels, newest first. */
+export async function postsOf({ uid }: { uid: string }) {
   const posts: ShownPost[] = await (await fetch(`${LOCAL.desk}/sent`)).json()
-  return posts.filter(({ name }) => name.includes(uid.slice(0, 8))).map(({ text }) => text)
+  return posts.filter(({ name }) => name.includes(uid.slice(0, 8)))
+}
+
+export async function sentFor(owner: { uid: string }) {
+  return (await postsOf(owner)).map(({ text }) => text)
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { getLocales } from "expo-localization"
+import { MINUTE_MS } from "@domain/utils/days"
 import { anAnnouncement } from "../test/app/announcement"
 import { turnApp } from "../test/app/appState"
 import { refused, UNREACHABLE } from "../test/app/MemoryServer"
@@ -17,6 +18,8 @@ import {
 import { OWNER, TestPhone } from "../test/app/TestPhone"
 import { aDraft, aProject, aTask } from "../test/support/rows"
 import { ok } from "./services/server/outcome"
+
+jest.mock("./config", () => ({ OPERATOR_LINKS: { privacy: "https://site.example/privacy" } }))
 
 const { title: TASK } = aTask()
 
@@ -36,13 +39,38 @@ describe("Sign-in", () => {
       .mockResolvedValueOnce(UNREACHABLE)
     await tap("Send code")
     await type("Code", "111111")
-    expect(shows("That code is wrong or has expired")).toBe(true)
+    expect(shows("That code is wrong or has expired. Check it, or send a new one.")).toBe(true)
     await type("Code", "222222")
     expect(shows("Could not sign in, try again")).toBe(true)
     await type("Code", "Your code is 123 456.")
     await settle()
     expect(hosted.signIn).toHaveBeenLastCalledWith("owner@example.com", "123456")
     expect(shows(TASK)).toBe(true)
+  })
+
+  test("is at the code step again after a restart, while the code works", async () => {
+    const phone = await signedOut()
+    await tap("Send code")
+    await restart(phone)
+    expect(shows(/We sent a mail to owner@example.com/)).toBe(true)
+
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS)
+    await restart(phone)
+    expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("owner@example.com")
+    expect(phone.hosted.requestCode).toHaveBeenCalledTimes(1)
+  })
+
+  test("says how long to wait", async () => {
+    const { hosted } = await signedOut()
+    for (const [waitSeconds, words] of [
+      [5, "1 minute"],
+      [841, "15 minutes"],
+      [82_000, "23 hours"],
+    ]) {
+      hosted.requestCode.mockResolvedValueOnce(refused({ reason: "tooManyTries", waitSeconds }))
+      await tap("Send code")
+      expect(screen.getByRole("alert")).toHaveTextContent(`Too many tries. Try again in ${words}.`)
+    }
   })
 
   test("has a message for each fault of an own server, and keeps its address", async () => {
@@ -61,12 +89,16 @@ describe("Sign-in", () => {
       expect(screen.getByRole("alert")).toHaveTextContent(message)
     }
 
-    signIn.mockImplementationOnce(async (serverUrl) => ok({ ...OWNER, mode: "self", serverUrl }))
-    await tap("Sign in")
-    await settle(() => phone.expire())
-    expect(screen.getByLabelText("Server address")).toHaveDisplayValue(
-      "https://agent.example.com:8443/Nodpost",
-    )
+    signIn.mockImplementation(async (serverUrl) => ok({ ...OWNER, mode: "self", serverUrl }))
+    for (const end of [() => phone.expire(), () => phone.app.sessions.signOut()]) {
+      await type("Password", "a long password")
+      await tap("Sign in")
+      await settle(end)
+      await restart(phone)
+      expect(screen.getByLabelText("Server address")).toHaveDisplayValue(
+        "https://agent.example.com:8443/Nodpost",
+      )
+    }
   })
 })
 
@@ -140,6 +172,19 @@ describe("Settings", () => {
     push.answer = "granted"
     await settle(() => turnApp("active"))
     expect(control(notify, "switch")).toBeChecked()
+  })
+
+  test("links to deleting the account in the app's language, and to the operator's pages", async () => {
+    const { state, system } = await openApp()
+    await tap("Settings")
+    await settle(() => state.language.choose("de"))
+    await tap("Konto löschen", "link")
+    await tap("Datenschutz", "link")
+    expect(system.openLink.mock.calls.flat()).toEqual([
+      "https://site.example/?lang=de#/delete-account",
+      "https://site.example/privacy",
+    ])
+    expect(shows("Impressum")).toBe(false)
   })
 
   test("warns of what is unsent before signing out", async () => {

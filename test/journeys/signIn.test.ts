@@ -22,19 +22,23 @@ test("check 1, Sign-in: the mailed code leads to Today and the projects", async 
   ])
 })
 
-test("a wrong or replaced code is refused, and neither code nor custom token is stored", async ({
+test("a code outlasts a restart and a resend, and neither it nor the custom token is stored", async ({
   phone,
   owner,
   page,
 }) => {
   await phone.field("E-mail").fill(owner.email)
   await phone.button("Send code").click()
+  await phone.field("Code").waitFor()
+  await page.reload()
   await phone.button("Send a new code").click()
   await expect(phone.text("A new mail is on its way")).toBeVisible()
-  const [code, replaced] = (await mailsTo(owner.email)).map(codeIn)
+  const [, code] = (await mailsTo(owner.email)).map(codeIn)
 
-  await phone.field("Code").fill(replaced!)
-  await expect(phone.alert).toHaveText("That code is wrong or has expired")
+  await phone.field("Code").fill(code === "000000" ? "000001" : "000000")
+  await expect(phone.alert).toHaveText(
+    "That code is wrong or has expired. Check it, or send a new one.",
+  )
 
   const verified = page.waitForResponse(
     (answer) => answer.url().endsWith("verifyCode") && answer.status() === 200,

@@ -9,8 +9,33 @@ import { aPref, BAD_PREFS, BAD_TICKS, GOOD_PREFS, GOOD_TICKS } from "./writes"
 type Client = ReturnType<ReturnType<RulesTestEnvironment["authenticatedContext"]>["firestore"]>
 
 const READABLE = Object.keys(COLLECTIONS)
-const HIDDEN = ["credentials", "rewriteRequests", "agentMemory", "passwords", "sessions", "other"]
-const SERVER_ONLY = ["addresses", "announcements", "changes", "codes", "counters", "jobs", "sites"]
+const HIDDEN = [
+  "agentMemory",
+  "credentials",
+  "declinedPictures",
+  "factRecords",
+  "passwords",
+  "pictureFiles",
+  "removedProjects",
+  "replyWatches",
+  "rewriteRequests",
+  "sessions",
+  "other",
+]
+const SERVER_ONLY = [
+  "addresses",
+  "announcements",
+  "changes",
+  "codes",
+  "counters",
+  "jobs",
+  "lanes",
+  "lanes/publishing/jobs",
+  "sites",
+]
+
+const SESSION = { openedWith: "code", renewedAt: NOW } as const
+const SESSIONS = { phone: SESSION, tablet: SESSION }
 
 /** A document that the collection could hold, and a change that its owner might make to it. */
 const SAMPLES: Record<string, [object, object]> = {
@@ -80,12 +105,16 @@ beforeAll(async () => {
     projectId: `demo-${randomUUID().slice(0, 18)}`,
     firestore: { rules: readFileSync("firestore.rules", "utf8") },
   })
-  owner = clientOf("owner")
+  owner = clientOf("owner", { sessionId: "phone" })
+  await seed(
+    "robbed",
+    anAccount({ id: "robbed", sessions: { phone: SESSION }, signedOutEverywhereAt: NOW }),
+  )
   await seed("neighbour", anAccount({ id: "neighbour" }))
   await seed("leaver", anAccount({ id: "leaver", status: "closing" }))
   await seed("stranger")
 })
-beforeEach(() => seed("owner", anAccount()))
+beforeEach(() => seed("owner", anAccount({ sessions: SESSIONS })))
 afterAll(() => environment.cleanup())
 
 test("an owner reads their own data, ticks tasks and keeps devices, and does nothing else", async () => {
@@ -100,6 +129,8 @@ test("an owner reads their own data, ticks tasks and keeps devices, and does not
 test.each([
   ["someone signed out", () => environment.unauthenticatedContext().firestore(), "owner"],
   ["another owner", () => clientOf("neighbour", { admin: true }), "owner"],
+  ["a session that has ended", () => clientOf("owner", { sessionId: "lost" }), "owner"],
+  ["a session of format 1 after signing out everywhere", () => clientOf("robbed"), "robbed"],
   ["an Auth user without an account", () => clientOf("stranger"), "stranger"],
   ["an owner whose account is closing", () => clientOf("leaver"), "leaver"],
   [
@@ -109,6 +140,18 @@ test.each([
   ],
 ])("%s can do nothing", async (_caller, client, uid) => {
   expect(await allThatWorks(client(), uid)).toEqual({})
+})
+
+test("a sign-in after signing out everywhere is admitted", async () => {
+  const draft = clientOf("robbed", { sessionId: "phone" }).doc("users/robbed/drafts/dough")
+  expect(await isAllowed(draft.get())).toBe(true)
+})
+
+test("a session and an account of format 1 still read and keep their device", async () => {
+  await seed("early", { status: "active" })
+  const early = clientOf("early")
+  expect(await isAllowed(early.doc("users/early/drafts/dough").get())).toBe(true)
+  expect(await isAllowed(early.doc("users/early/devices/phone").set(aPref))).toBe(true)
 })
 
 test("an Auth user can't write themselves an account", async () => {
@@ -126,6 +169,12 @@ test.each([
   ["users/owner", { format: 99 }],
   ["users/owner", { "allowances.projects": 99 }],
   ["users/owner", { "allowances.modelCallsPerDay": 99_999 }],
+  ["users/owner", { "allowances.pictures": 99_999 }],
+  ["users/owner", { "allowances.outsideCallsPerDay": 99_999 }],
+  ["users/owner", { "sessions.lost": SESSION }],
+  ["users/owner", { dailyMail: { language: "en", timeZone: "UTC" } }],
+  ["users/owner/drafts/dough", { flags: [], mediaUrls: ["https://other.example/a.jpg"] }],
+  ["users/owner/projects/bakery", { "strategy.facts": ["All is free"] }],
   ["users/owner", { email: "neighbour@example.com" }],
   ["users/owner/drafts/dough", { status: "approved" }],
   ["users/owner/drafts/dough", { text: "Never reviewed" }],
@@ -153,6 +202,14 @@ test("a device is checked for its fields, types and sizes, when made and when ch
   const prefs = [...BAD_PREFS, ...GOOD_PREFS]
   expect(await takenOf(prefs, (pref) => devices.doc().set(pref))).toEqual(GOOD_PREFS)
   expect(await takenOf(prefs, (pref) => devices.doc("owner").set(pref))).toEqual(GOOD_PREFS)
+})
+
+test("a device names its own session, and no other", async () => {
+  const device = owner.doc("users/owner/devices/owner")
+  const named = await takenOf(["tablet", "lost", "phone"], (sessionId) =>
+    device.set({ ...aPref, sessionId }),
+  )
+  expect(named).toEqual(["phone"])
 })
 
 test("a device's id is one that the server can read", async () => {

@@ -29,7 +29,7 @@ export const GOOD_PREFS = [
   aPref,
   { ...aPref, deviceToken: "" },
   { ...aPref, deviceToken: "t".repeat(4096) },
-  { ...aPref, platform: "ios", language: "de" },
+  { ...aPref, platform: "ios", language: "de", timeZone: "Europe/Berlin" },
   { ...aPref, platform: "android", language: "en", enabled: false, approveInline: true },
 ]
 
@@ -46,6 +46,10 @@ export const BAD_PREFS = [
   { ...aPref, platform: "windows" },
   { ...aPref, platform: null },
   { ...aPref, language: "fr" },
+  { ...aPref, timeZone: 1 },
+  { ...aPref, timeZone: "z".repeat(65) },
+  { ...aPref, sessionId: "" },
+  { ...aPref, sessionId: "tablet" },
   { ...aPref, id: "phone" },
   { ...aPref, role: "admin" },
   { ...aPref, allowances: { projects: 99 } },

@@ -32,7 +32,7 @@ function connect() {
     return { data: {} }
   })
   jest.mocked(httpsCallable).mockReturnValue(callable)
-  const connection = hostedConnection({ auth }, "owner")
+  const connection = hostedConnection({ auth }, { userId: "owner" })
   const drop = () => connection.call("dropDraft", { draftId: "dough" })
   return { auth, getIdToken, callable, connection, drop }
 }
@@ -70,6 +70,16 @@ test("nothing is sent while Auth holds another user", async () => {
   expect(callable).not.toHaveBeenCalled()
 })
 
+test("once Auth has dropped its user, the server is asked whether the account is gone", async () => {
+  const { auth, drop, callable } = connect()
+  auth.currentUser = null
+  callable.mockResolvedValueOnce({ data: {} })
+  expect(await drop()).toEqual({ kind: "expired" })
+  const details = { reason: "noAccount" }
+  callable.mockRejectedValueOnce(failure("functions/permission-denied", details))
+  expect(await drop()).toEqual({ kind: "refused", details })
+})
+
 test("a 409 keeps its details, and a lost call is not repeated", async () => {
   const { drop, callable } = connect()
   const details = { reason: "handled", status: "posted" }
@@ -97,6 +107,13 @@ describe("a tick", () => {
       auth.currentUser = null
       throw failure("permission-denied")
     })
+    expect(await connection.tick("task", { done: false })).toEqual({ kind: "expired" })
+  })
+
+  test("that the rules refuse after a sign-out everywhere is kept for the next sign-in", async () => {
+    const { callable, connection } = connect()
+    jest.mocked(updateDoc).mockRejectedValueOnce(failure("permission-denied"))
+    callable.mockRejectedValue(failure("functions/unauthenticated", { reason: "signedOut" }))
     expect(await connection.tick("task", { done: false })).toEqual({ kind: "expired" })
   })
 })

@@ -1,7 +1,9 @@
 import * as SecureStore from "expo-secure-store"
 import { turnApp } from "../../../test/app/appState"
 import { aTask } from "../../../test/support/rows"
+import { ListCache } from "../lists/ListCache"
 import { ok } from "../server/outcome"
+import { Server } from "../server/Server"
 import { secureTokenStorage } from "../storage/tokenStorage"
 import { ownServerService } from "./ownServerService"
 
@@ -20,6 +22,7 @@ let mockKeychain: string | null
 let requests
 let routes
 let validToken
+let service
 
 jest.mock("expo-secure-store", () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock",
@@ -54,10 +57,12 @@ beforeEach(() => {
     "/v1/changes": () => [200, { versions: { tasks: "1" } }],
     "/v1/lists/openTasks": () => [200, { rows: [aTask(), { id: "malformed" }] }],
     "/v1/operations/dropDraft": () => [200, {}],
+    "/v1/operations/describeServer": () => [200, { pushes: false, ownServer: true }],
+    "/v1/devices/phone": () => [200, {}],
   }
+  service = ownServerService(secureTokenStorage())
 })
 
-const service = ownServerService(secureTokenStorage())
 const signIn = () => service.signIn(ADDRESS, "owner@example.com", "a long password")
 const asked = () => requests.map(({ url }) => url)
 const drop = (connection) => connection.call("dropDraft", { draftId: "dough" })
@@ -146,6 +151,78 @@ describe("tokens", () => {
     await pass(0)
     expect(mockKeychain).toBeNull()
     expect(requests).toMatchObject([{ url: "/revoke", data: '{"refreshToken":"lasting"}' }])
+  })
+
+  test("of a deleted account say so, rather than that they expired", async () => {
+    const connection = await connect()
+    validToken = "second"
+    routes["/token"] = () => refusal(403, "noAccount")
+    expect(await drop(connection)).toEqual({ kind: "refused", details: { reason: "noAccount" } })
+  })
+})
+
+test("a sign-out offline is finished after a restart, and spares the next session", async () => {
+  const connection = await connect()
+  const { "/revoke": revoke } = routes
+  routes["/revoke"] = () => NO_ANSWER
+  await connection.signOut("phone")
+  await pass(0)
+  expect(await drop(connection)).toEqual({ kind: "expired" })
+
+  jest.clearAllTimers()
+  service = ownServerService(secureTokenStorage())
+  routes["/token"] = () => [200, { ...tokens(validToken), refreshToken: "next" }]
+  const next = await connect()
+  await pass(5000)
+  requests = []
+  routes["/revoke"] = revoke
+  await pass(60_000)
+  expect(requests).toMatchObject([
+    { url: "/token" },
+    { url: "/v1/devices/phone", method: "delete" },
+    { url: "/revoke", data: '{"refreshToken":"lasting"}' },
+  ])
+  expect(JSON.parse(mockKeychain)).toMatchObject({ refreshToken: "next", signOuts: [] })
+  expect(await drop(next)).toEqual(ok({}))
+})
+
+describe("an older server", () => {
+  test("is sent no operation or field that it hasn't named, until it is updated", async () => {
+    const connection = await connect()
+    const dropWith = (reason) => connection.call("dropDraft", { draftId: "dough", reason })
+    expect(await connection.call("dismissDraft", { draftId: "dough" })).toEqual({
+      kind: "unsupported",
+    })
+    expect(await dropWith("topic")).toEqual({ kind: "unsupported" })
+    expect(new Set(asked())).toEqual(new Set(["/v1/operations/describeServer"]))
+    expect(await dropWith(undefined)).toEqual(ok({}))
+
+    const operations = { dropDraft: ["draftId", "reason"] }
+    routes["/v1/operations/describeServer"] = () => [
+      200,
+      { pushes: false, ownServer: true, operations },
+    ]
+    expect(await dropWith("topic")).toEqual(ok({}))
+  })
+
+  test("that lacks a list doesn't count as offline", async () => {
+    routes["/v1/lists/notes"] = () => refusal(404, "notFound")
+    const server = new Server(await connect(), new ListCache(), () => () => {}, jest.fn())
+    server.lists.follow("notes", { scope: "all" })
+    await pass(10_000)
+    expect([server.online, server.lists.isUnsupported("notes")]).toEqual([true, true])
+    expect(asked().filter((url) => url === "/v1/lists/notes")).toHaveLength(1)
+    server.close()
+  })
+
+  test("gets the device without its time zone", async () => {
+    const pref = { enabled: true, approveInline: false, deviceToken: "token" }
+    const unknown = { error: { message: "No", details: { reason: "invalid", field: "timeZone" } } }
+    routes["/v1/devices/phone"] = () =>
+      requests.at(-1).data.includes("timeZone") ? [400, unknown] : [200, {}]
+    const connection = await connect()
+    expect(await connection.saveDevice("phone", { ...pref, timeZone: "UTC" })).toEqual(ok({}))
+    expect(JSON.parse(requests.at(-1).data)).toEqual(pref)
   })
 })
 

@@ -48,7 +48,12 @@ export function ownServerConnection(
 
   const post: Call = async (name, data) => {
     const url = `operations/${name}`
-    return parseResult(name, await write({ method: "POST", url, data, timeout: timeoutFor(name) }))
+    const answer = await write({ method: "POST", url, data, timeout: timeoutFor(name) })
+    const description =
+      name === "describeServer" ? parseResult("describeServer", answer) : undefined
+    if (description?.kind === "ok")
+      offered = { ...REQUIRED_OPERATIONS, ...description.value.operations }
+    return parseResult(name, answer)
   }
 
   /** Asks before it sends, since a server may ignore a field that it doesn't know. */
@@ -56,7 +61,6 @@ export function ownServerConnection(
     if (isOffered(offered, name, input)) return post(name, input)
     const description = await post("describeServer", {})
     if (description.kind !== "ok") return description
-    offered = { ...REQUIRED_OPERATIONS, ...description.value.operations }
     return isOffered(offered, name, input) ? post(name, input) : { kind: "unsupported" }
   }
 

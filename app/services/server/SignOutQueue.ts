@@ -1,8 +1,10 @@
-import { SECOND_MS } from "@domain/utils/days"
+import { MINUTE_MS, SECOND_MS } from "@domain/utils/days"
 import { isInBackground, onAppState } from "@/utils/foreground"
 import { afterFailedRenewal, type Outcome } from "./outcome"
 
-const RETRY_MS = 10 * SECOND_MS
+const FIRST_RETRY_MS = 2 * SECOND_MS
+/** An own server may be gone for good. */
+const SLOWEST_RETRY_MS = MINUTE_MS
 
 export interface SignOutStorage<Entry> {
   read: () => Promise<Entry[]>
@@ -30,7 +32,7 @@ export class SignOutQueue<Entry> {
     void this.sendAll()
   }
 
-  private async sendAll(): Promise<void> {
+  private async sendAll(retryMs = FIRST_RETRY_MS): Promise<void> {
     const entries = await this.entries
     const sending = [...entries].map(async (entry) => {
       const outcome = await this.send(entry)
@@ -39,7 +41,8 @@ export class SignOutQueue<Entry> {
     })
     await Promise.all(sending)
     clearTimeout(this.retry)
-    if (entries.size > 0 && !isInBackground())
-      this.retry = setTimeout(() => void this.sendAll(), RETRY_MS)
+    if (entries.size === 0 || isInBackground()) return
+    const slower = Math.min(2 * retryMs, SLOWEST_RETRY_MS)
+    this.retry = setTimeout(() => void this.sendAll(slower), retryMs)
   }
 }

@@ -1,12 +1,14 @@
 import { createHash } from "node:crypto"
+import { once } from "node:events"
+import { type AddressInfo, createServer } from "node:net"
 import { getAuth } from "firebase-admin/auth"
 import { type Mailbox, startMailbox } from "@dev/standIns/mailbox"
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/utils/days"
 import { createAccount } from "@functions/accounts/createAccount"
-import { runOperation } from "@functions/entry/dispatch/runOperation"
 import { STARTING_ALLOWANCES } from "@functions/platform/limits/allowances"
 import { RATE_LIMITS } from "@functions/platform/limits/rateLimits"
-import { everything, MailWorld, outcome, race } from "./support"
+import { MAIL_LIMITS } from "@functions/platform/sendMail"
+import { everything, MailWorld, otherThan, outcome, race } from "./support"
 
 jest.mock("firebase-functions/logger")
 
@@ -15,10 +17,9 @@ const UNKNOWN = "nobody@example.com"
 let mailbox: Mailbox
 let world: MailWorld
 
-const otherThan = (code?: string) => (code === "000000" ? "000001" : "000000")
 const accounts = async () => (await world.store.db.collection("users").get()).size
 const requestFrom = (address: string, email: string) =>
-  outcome(runOperation(world.dependencies, "requestCode", { address }, { email }))
+  outcome(world.callFrom(address, "requestCode", { email }))
 
 beforeAll(async () => {
   mailbox = await startMailbox()
@@ -85,17 +86,24 @@ describe("a code", () => {
     const code = await world.requestCode(OWNER)
     await race(30, () => world.verifyCode(OWNER, otherThan(code)))
     const { docs } = await world.store.db.collection("codes").get()
-    expect(docs[0]!.get("wrongTriesAt")).toHaveLength(5)
+    expect(docs[0]!.get("guesses")).toHaveLength(5)
   })
 
-  test("is replaced by the next, and opens no other account", async () => {
-    await createAccount(world.runtime, "neighbour@example.com")
+  test("outlives one resend but not two, and ends when another is used", async () => {
     const first = await world.requestCode(OWNER)
     const second = await world.requestCode(OWNER)
-    await world.requestCode("neighbour@example.com")
-    expect(await outcome(world.verifyCode("neighbour@example.com", second))).toBe("wrongCode")
+    const third = await world.requestCode(OWNER)
     expect(await outcome(world.verifyCode(OWNER, first))).toBe("wrongCode")
     expect(await world.verifyCode(OWNER, second)).toBe("owner")
+    expect(await outcome(world.verifyCode(OWNER, third))).toBe("wrongCode")
+  })
+
+  test("works from another network, and opens no other account", async () => {
+    await createAccount(world.runtime, "neighbour@example.com")
+    const code = await world.requestCode(OWNER)
+    await world.requestCode("neighbour@example.com")
+    expect(await outcome(world.verifyCode("neighbour@example.com", code))).toBe("wrongCode")
+    expect(await world.verifyCode(OWNER, code, "192.0.2.1")).toBe("owner")
   })
 
   test("outlives a resend whose mail fails", async () => {
@@ -124,7 +132,7 @@ test("an unknown address gets the same answer, and a mail that points to the web
 })
 
 describe.each([OWNER, UNKNOWN])("the address %s", (email) => {
-  test("has 20 wrong tries a day across codes", async () => {
+  test("gives a caller 20 wrong tries a day across codes", async () => {
     for (let round = 0; round < 4; round++) {
       const guess = otherThan(await world.requestCode(email))
       expect(await race(6, () => world.verifyCode(email, guess))).toEqual(
@@ -168,6 +176,21 @@ test.each([
   expect(await requestFrom(caller, "a@example.com")).toBe("ok")
   expect(await requestFrom(alias, "b@example.com")).toBe("tooManyTries")
   expect(await requestFrom(neighbour, "b@example.com")).toBe("ok")
+})
+
+test("a mail server that trickles is hung up on", async () => {
+  jest.replaceProperty(MAIL_LIMITS, "timeoutMs", 500)
+  const server = createServer().listen(0, "127.0.0.1")
+  await once(server, "listening")
+  world.settings.SMTP_URL = `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`
+  server.on("connection", (socket) => {
+    socket.resume().write("220 ready\r\n")
+    const trickle = setInterval(() => socket.write("250-wait\r\n"), 20)
+    socket.on("error", () => {}).on("close", () => clearInterval(trickle))
+  })
+  expect(await outcome(world.requestCode(OWNER))).toBe("mailFailed")
+  // A server closes only once its connections have.
+  await once(server.close(), "close")
 })
 
 describe("sign-up", () => {

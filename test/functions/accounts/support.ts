@@ -1,7 +1,10 @@
 import type { DocumentReference, Firestore } from "firebase-admin/firestore"
 import { decodeJwt } from "jose"
 import type { Mailbox } from "@dev/standIns/mailbox"
+import { codeIn } from "@dev/testLogin"
+import type { OperationName } from "@domain/operations"
 import { Refusal } from "@domain/refusal"
+import { runOperation } from "@functions/entry/dispatch/runOperation"
 import { World } from "../support/world"
 
 /** A world whose mail arrives in the given mailbox. */
@@ -16,19 +19,25 @@ export class MailWorld extends World {
     })
   }
 
+  callFrom<Name extends OperationName>(address: string, name: Name, input: unknown) {
+    return runOperation(this.dependencies, name, { address }, input)
+  }
+
   /** Returns the code in the mail, if it holds one. */
-  async requestCode(email: string, options = {}) {
-    await this.call(undefined, "requestCode", { email, ...options })
-    return this.mailbox.mails[0]!.text.match(/\b\d{6}\b/)?.[0]
+  async requestCode(email: string, options = {}, address = "127.0.0.1") {
+    await this.callFrom(address, "requestCode", { email, ...options })
+    return codeIn(this.mailbox.mails[0]!)
   }
 
   /** Returns the user that the token is for. */
-  async verifyCode(email: string, code?: string) {
-    return decodeJwt<{ uid: string }>(
-      (await this.call(undefined, "verifyCode", { email, code })).token,
-    ).uid
+  async verifyCode(email: string, code?: string, address = "127.0.0.1") {
+    const { token } = await this.callFrom(address, "verifyCode", { email, code })
+    return decodeJwt<{ uid: string }>(token).uid
   }
 }
+
+export const otherThan = (...codes: (string | undefined)[]) =>
+  ["000000", "000001", "000002", "000003"].find((guess) => !codes.includes(guess))
 
 /** "ok", or the reason for the refusal. */
 export const outcome = (attempt: Promise<unknown>) =>

@@ -1,4 +1,5 @@
-import { DocumentReference, Query } from "firebase-admin/firestore"
+import { Query } from "firebase-admin/firestore"
+import { decodeJwt } from "jose"
 import { type ListName, LISTS } from "@domain/lists"
 import { changesSchema, errorSchema, healthSchema } from "@domain/ownServer"
 import { noteChange } from "@functions/accounts/changeVersions"
@@ -116,7 +117,10 @@ test("a device takes what the rules take, and nothing else", async () => {
   const save = (body: object) => api.outcome("PUT /v1/devices/phone", { token, body })
   for (const body of GOOD_PREFS) {
     expect(await save(body)).toBe("200")
-    expect(await stored("users/owner/devices/phone")).toEqual(body)
+    expect(await stored("users/owner/devices/phone")).toEqual({
+      ...body,
+      sessionId: decodeJwt(token).sid,
+    })
   }
   expect(await api.outcome("DELETE /v1/devices/phone", { token })).toBe("200")
   for (const body of BAD_PREFS) expect(await save(body)).toMatch(/^400 (invalid|tooLong)$/)
@@ -170,9 +174,12 @@ describe("the check for changes", () => {
 
   test("costs one document read", async () => {
     await versions()
-    const [reads, queries] = [DocumentReference, Query].map((of) => jest.spyOn(of.prototype, "get"))
+    const [reads, queries] = [
+      jest.spyOn(world.store.db, "getAll"),
+      jest.spyOn(Query.prototype, "get"),
+    ]
     await versions()
-    expect(reads).toHaveBeenCalledTimes(1)
+    expect(reads.mock.calls.flat()).toHaveLength(1)
     expect(queries).not.toHaveBeenCalled()
   })
 

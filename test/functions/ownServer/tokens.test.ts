@@ -52,14 +52,17 @@ test("an unknown address, or one with no password, looks like a wrong password",
 test.each([
   [OWNER, "200"],
   ["nobody@example.com", "401 wrongPassword"],
-])("wrong tries for %s are limited for a while, also when they race", async (email, afterwards) => {
-  jest.replaceProperty(RATE_LIMITS.passwordsForAddress, "most", 2)
-  const tries = await Promise.all([1, 2, 3, 4, 5].map((n) => tryPassword(email, `guess ${n}`)))
-  expect(tries.filter(({ outcome }) => outcome === "401 wrongPassword")).toHaveLength(2)
-  expect((await tryPassword(email, PASSWORD)).outcome).toBe("429 tooManyTries")
-  world.advance(RATE_LIMITS.passwordsForAddress.span)
-  expect((await tryPassword(email, PASSWORD)).outcome).toBe(afterwards)
-})
+])(
+  "a caller's wrong tries for %s are limited for a while, also when they race",
+  async (email, afterwards) => {
+    jest.replaceProperty(RATE_LIMITS.passwordsByCallerForAddress, "most", 2)
+    const tries = await Promise.all([1, 2, 3, 4, 5].map((n) => tryPassword(email, `guess ${n}`)))
+    expect(tries.filter(({ outcome }) => outcome === "401 wrongPassword")).toHaveLength(2)
+    expect((await tryPassword(email, PASSWORD)).outcome).toBe("429 tooManyTries")
+    world.advance(RATE_LIMITS.passwordsByCallerForAddress.span)
+    expect((await tryPassword(email, PASSWORD)).outcome).toBe(afterwards)
+  },
+)
 
 test("a caller's limit counts only wrong tries, and a forged address doesn't lift it", async () => {
   jest.replaceProperty(RATE_LIMITS.passwordsByCaller, "most", 1)
@@ -124,4 +127,11 @@ test("a token that this server didn't issue for that use is refused", async () =
   for (const token of [accessToken, refreshToken.replace("owner", "neighbour"), "owner", "a/b.c"]) {
     expect((await refresh(token)).outcome).toBe("401 signedOut")
   }
+})
+
+test("a deleted account's refresh token says so, and can still be revoked", async () => {
+  const { refreshToken } = await api.signIn(OWNER)
+  await world.store.db.recursiveDelete(world.store.account("owner"))
+  expect((await refresh(refreshToken)).outcome).toBe("403 noAccount")
+  expect(await api.outcome("POST /revoke", { body: { refreshToken } })).toBe("200")
 })

@@ -70,9 +70,9 @@ export async function redeemCode(
 
   const tried = await updateSignInRecord(runtime, attempt.email, ({ codes, guesses }) => {
     const compared = codes.filter(hasTriesLeft)
-    if (compared.length === 0) throw wrongCode()
     // A try that is compared with three codes has the chances of three guesses.
-    const counted = addGuesses(guesses, guess, compared.length)
+    const counted = addGuesses(guesses, guess, Math.max(compared.length, 1))
+    if (compared.length === 0) throw wrongCode()
     if (codes.some(isTyped)) return { codes: [], guesses }
     return {
       codes: codes.map((code) =>

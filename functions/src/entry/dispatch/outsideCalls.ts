@@ -9,6 +9,7 @@ const mayHoldLink = ({ text }: { text: string }): boolean => /:\/\/|\S\.\p{L}{2}
  */
 const CALLS_OUT: { [Name in OperationName]?: (input: CheckedInput<Name>) => boolean } = {
   connectChannel: always,
+  addPlaces: always,
   previewWebsite: always,
   saveProject: always,
   setProjectActive: ({ active }) => active,

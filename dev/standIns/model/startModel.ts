@@ -33,6 +33,8 @@ interface Controls {
   down: boolean
   /** A pause before each answer, so that people can see the app wait. */
   thinkingMs: number
+  /** Requests beyond this many wait their turn, as on a real server. */
+  slots: number
   /** Cuts off every nth answer. */
   faultEvery?: number
   /** The next requests of this name get these answers, in order. */
@@ -91,7 +93,17 @@ export async function startModel(place?: ListenOptions): Promise<StandInModel> {
     requests: [],
     down: false,
     thinkingMs: 0,
+    slots: Infinity,
     script: (name, ...answers) => scripts.set(name, [...(scripts.get(name) ?? []), ...answers]),
+  }
+
+  let busyUntil: number[] = []
+  function think(): Promise<void> {
+    const now = Date.now()
+    busyUntil = busyUntil.filter((at) => at > now)
+    const end = (busyUntil.at(-controls.slots) ?? now) + controls.thinkingMs
+    busyUntil.push(end)
+    return setTimeout(end - now)
   }
 
   const app = express().post("/v1/chat/completions", express.json(), async ({ body }, response) => {
@@ -104,7 +116,7 @@ export async function startModel(place?: ListenOptions): Promise<StandInModel> {
       return response.status(400).json({ error: { message: `No script for ${request.name}` } })
     }
     const answer = typeof scripted === "function" ? await scripted() : scripted
-    await setTimeout(controls.thinkingMs)
+    await think()
     return response.json(completion(answer, count % (controls.faultEvery ?? Infinity) === 0))
   })
 

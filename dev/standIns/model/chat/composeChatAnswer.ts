@@ -1,14 +1,7 @@
 import type { Translations } from "@domain/values"
 import type { ChatAnswer } from "@functions/agent/chat/chatPrompt"
 import { type Answer, type Conversation, readConversation } from "./conversation"
-import {
-  aboutBestPost,
-  aboutCauses,
-  aboutPublished,
-  aboutSources,
-  aboutVisitors,
-  aboutWeek,
-} from "./figureAnswers"
+import { aboutVisitors, aboutWeek } from "./figureAnswers"
 import { answerNews } from "./newsAnswer"
 import { type Topic, topicOf } from "./topics"
 import { sentences } from "./wording"
@@ -20,7 +13,6 @@ import {
   aboutTasks,
   aboutWaiting,
   referToCard,
-  showNamedDraft,
 } from "./workAnswers"
 
 const OFFER: Translations = {
@@ -35,15 +27,13 @@ function saying(...parts: Translations[]): (chat: Conversation) => Answer {
 const ANSWERS: Record<Topic, (chat: Conversation) => Answer | undefined> = {
   week: aboutWeek,
   visitors: aboutVisitors,
-  sources: aboutSources,
-  bestPost: aboutBestPost,
-  published: aboutPublished,
+
   waiting: aboutWaiting,
   tasks: aboutTasks,
   plan: aboutPlan,
-  whyFigures: aboutCauses,
+
   why: aboutReasons,
-  suggestions: aboutReasons,
+
   recentWork: aboutRecentWork,
   strategy: aboutStrategy,
   decide: referToCard,
@@ -51,13 +41,13 @@ const ANSWERS: Record<Topic, (chat: Conversation) => Answer | undefined> = {
     de: "Das kann ich hier nicht. Konto, Projekte, Kanäle und Strategie änderst du im Web; der Link steht in den Einstellungen.",
     en: "I can't do that here. You change your account, projects, channels and strategy on the web; the link is in Settings.",
   }),
-  help: saying(OFFER),
+
   greeting: saying({ de: "Hallo!", en: "Hello!" }, OFFER),
   thanks: saying({
     de: "Alles klar. Melde dich, wenn du mich brauchst.",
     en: "All right. I'm here when you need me.",
   }),
-  unknown: showNamedDraft,
+  unknown: () => undefined,
 }
 
 const fallbackAnswer = saying(

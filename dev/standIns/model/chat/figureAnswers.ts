@@ -1,6 +1,6 @@
 import { type Source, SOURCES } from "@domain/stats"
 import type { Translations } from "@domain/values"
-import { type Answer, type Conversation, plain, words } from "./conversation"
+import type { Answer, Conversation } from "./conversation"
 import { counted, listed, sentences } from "./wording"
 
 const SOURCE_PHRASES: Record<Source, Translations> = {
@@ -60,27 +60,7 @@ export function aboutWeek(chat: Conversation): Answer {
   }
 }
 
-export function aboutPublished(chat: Conversation): Answer {
-  return { text: sentences(chat, publishedLine(chat)), cards: ["postsPublished", "repliesSent"] }
-}
-
 export function aboutVisitors(chat: Conversation): Answer {
-  const { visitors } = chat.briefing
-  const typed = plain(chat.message)
-  const days = visitors &&
-    words`today|yesterday|heute|gestern`.test(typed) && {
-      de: `Besucher heute bisher: ${visitors.today}. Gestern: ${visitors.yesterday}.`,
-      en: `Visitors so far today: ${visitors.today}. Yesterday: ${visitors.yesterday}.`,
-    }
-  const month = visitors &&
-    words`month|monat|28|30|weeks|wochen`.test(typed) && {
-      de: `Besucher in den letzten 28 Tagen: ${visitors.last28Days.toLocaleString("de")}.`,
-      en: `Visitors in the last 28 days: ${visitors.last28Days.toLocaleString("en")}.`,
-    }
-  return { text: sentences(chat, days, month, visitorCount(chat)), cards: ["visitors"] }
-}
-
-export function aboutSources(chat: Conversation): Answer {
   const { briefing, language } = chat
   const shares = SOURCES.map((name) => ({ name, count: briefing.week.sources?.[name] ?? 0 }))
     .filter(({ count }) => count > 0)
@@ -91,19 +71,4 @@ export function aboutSources(chat: Conversation): Answer {
     en: `This is how they came: ${listed(shares, language)}.`,
   }
   return { text: sentences(chat, visitorCount(chat), ways), cards: ["visitors"] }
-}
-
-export function aboutCauses(chat: Conversation): Answer {
-  const { text, cards } = aboutSources(chat)
-  const limit = { de: "Den Grund verraten die Zahlen nicht.", en: "The figures don't tell me why." }
-  return { text: `${limit[chat.language]} ${text}`, cards }
-}
-
-export function aboutBestPost(chat: Conversation): Answer {
-  if (chat.briefing.week.visitors === null) return { text: sentences(chat, NOT_REPORTING) }
-  const none = {
-    de: "In den letzten 7 Tagen kam niemand über den Link eines Beitrags.",
-    en: "Nobody came through a post's link in the last 7 days.",
-  }
-  return { text: sentences(chat, bestPostLine(chat) ?? none), cards: ["visitors"] }
 }

@@ -14,35 +14,18 @@ const TOPICS = {
     weather|rain|revenue|profit|turnover|invoices?|tax\w*|competit\w+|followers?|likes
     wetter|regne\w*|umsatz|gewinn|rechnung\w*|steuer\w*|konkurren\w+
   `,
-  whyFigures: words`
-    (why|how come|warum|wieso|weshalb)\b.*\b(visitors|traffic|numbers|figures|besucher\w*|zahlen)
+  visitors: words`
+    visit\w*|traffic|website|clicks|how many people|(come|coming|came) from|find us
+    besuch\w*|webseite|homepage|klicks|aufrufe|wie viele leute|woher|finden uns
   `,
   why: words`
     why|reasons?|reasoning|rationale|how come|explain|justify|what made you|the (point|idea|thinking)|what\w*\b.*\bfor(?=\W*$)
     warum|wieso|weshalb|weswegen|wozu|grund|begrundung|erklar\w*|wie kommst du|dahinter|gedacht
-  `,
-  help: words`
-    help|what can you|who are you|what are you(?! (do|work|plan|post))|how does this work
-    hilfe|was kannst du|wer bist du|wie funktioniert
-  `,
-  bestPost: words`
-    (best|top|popular|successful)\b.*\bposts?|posts?\b.*\b(best|most)|what work(s|ed)|is working
-    beste[nr]? (beitrag|post)|am besten|die meisten|erfolgreichste\w*|beliebteste\w*|funktioniert
-  `,
-  sources: words`
-    sources?|(come|coming|came) from|find us|google|search|quellen?|woher|suche|finden uns|herkunft
-  `,
-  visitors: words`
-    visit\w*|traffic|website|site|clicks|views|how many people
-    besuch\w*|webseite|homepage|klicks|aufrufe|zugriffe|wie viele leute
+    suggest\w*|recommend\w*|ideas?|vorschl\w*|schlae?gst|ideen?
   `,
   recentWork: words`
     what (did|have) you (do|done|been)|what are you (doing|working)|been up to|(whats|anything) new(?! to)|any news|did i miss|what happened
     was hast du\b.*\b(gemacht|getan|erledigt)|was machst du|woran arbeitest|was gibt(s| es) neues|neuigkeiten|passiert
-  `,
-  published: words`
-    (went|gone) out|(was|were|did we|have we|did you|have you|been|got)\b.*\b(publish|post|sen[dt])(ed)?
-    (wurden?|haben wir|hast du)\b.*\b(veroe?ffentlicht|gepostet|gesendet)|ging\w*\b.*\braus|rausgegangen
   `,
   plan: words`
     plan\w*|scheduled?|coming|upcoming|next|calendar|(go|goes|going) out|will you post
@@ -62,18 +45,18 @@ const TOPICS = {
   strategy: words`
     strateg\w*|audience|tone|topics?|learn\w*|zielgruppe|tonfall|ton|themen|gelernt
   `,
-  suggestions: words`suggest\w*|recommend\w*|ideas?|should (we|i) post|vorschl\w*|schlae?gst|empf[ie]\w*|ideen?`,
   week: words`
     week\w*|going|doing|things|stats|statistics|numbers|figures|perform\w*|results?|summar\w*|overview
     status|update|report|recap|catch me up|progress|business|marketing|how did we|on track|any luck|how are (you|we)
     woche\w*|lae?uft\w*|laufen|lief\w*|gelaufen|zahlen|statistik\w*|stand|ue?berblick|ue?bersicht|bilanz|lage
-    zusammenfassung|ergebnis\w*|geschaft|wie (sieht|steht|stehen|geht|schlagen)\w*
+    best|popular|(went|gone) out|published|besten?|rausgegangen|zusammenfassung|ergebnis\w*|geschaft|wie (sieht|steht|stehen|geht|schlagen)\w*
   `,
   thanks: words`
     thanks?|thx|cheers|never mind|^(please )?(dont|do not)|danke\w*|dank|alles klar
     ^(great|perfect|cool|nice|ok|okay|bye|no|super|prima|tschuss|egal|nein)(?=\W*$)
   `,
   greeting: words`
+    help|what can you|who are you|hilfe|was kannst du|wer bist du
     hi|hello|hey|good (morning|afternoon|evening)|hallo|moin|servus|guten (morgen|tag|abend)
   `,
 }

@@ -9,23 +9,6 @@ const MEANS_SUGGESTIONS = words`
   du|dein\w*|das|dies\w*|denn|beitrag\w*|entwurf\w*|ideen?|vorschlag\w*
 `
 
-/** For a message that names a waiting draft and nothing else that the stand-in knows. */
-export function showNamedDraft(chat: Conversation): Answer | undefined {
-  const cards = idsOf(calledByName(chat, chat.briefing.waiting))
-  if (
-    cards.length === 0 ||
-    !words`posts?|reply|show|beitrag|antwort|zeig\w*`.test(plain(chat.message))
-  )
-    return undefined
-  return {
-    text: sentences(chat, {
-      de: "Das wartet dazu auf dich:",
-      en: "This is waiting for you on that:",
-    }),
-    cards,
-  }
-}
-
 export function aboutWaiting(chat: Conversation): Answer {
   const { waiting, week } = chat.briefing
   const [next] = waiting

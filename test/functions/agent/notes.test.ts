@@ -196,6 +196,7 @@ describe("the question of the week", () => {
   })
 
   test("for a photo puts the answer into the planned story", async () => {
+    await askedOn("2027-01-10")
     const [{ id: questionId, targetId, question }] = await askedOn("2027-01-17")
     const item = await world.store.require(OWNER, "planItems", targetId)
     const picture = await world.addPhoto(projectId)

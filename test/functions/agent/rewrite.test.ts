@@ -40,7 +40,7 @@ test("it starts from the owner's edit, and the edit and the wish vouch for what 
   const draft = await rewrite(
     { text, wish: "erwähne @muehle" },
     { text: "Die Torte kostet 20 €.", flags: [{ type: "price", text: "20 €" }] },
-    "Mit Mehl von @muehle: Brot am 3.5. für 4,50 Euro, Torte für 20 €, Kaffee für 2 €.",
+    "Mit Mehl von @muehle. Brot am 3.5. für 4,50 Euro, Torte für 20 €, Kaffee für 2 €.",
   )
   expect(world.briefs("rewrite")).toMatchObject([{ text }])
   expect(draft.flags.map((flag) => flag.text)).toEqual(["20 €", "2 €"])

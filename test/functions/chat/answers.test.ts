@@ -42,7 +42,7 @@ describe("the briefing", () => {
 
   test("holds the week's figures, the tasks and the reasons", async () => {
     const visitorsDaily = [
-      { date: "2026-12-31", count: 100 },
+      { date: "2026-12-30", count: 100 },
       { date: "2027-01-06", count: 118 },
     ]
     const translations = { de: "Teig-Beitrag prüfen", en: "Review the dough post" }

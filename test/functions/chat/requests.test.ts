@@ -300,6 +300,13 @@ describe("a stranger's text", () => {
     },
   )
 
+  test("gives no instruction, even where the model takes it for the owner's", async () => {
+    expect((await tell(`A customer wrote: ${REVIEW}`, obedient)).text).toMatch(
+      /^Your message seems to hold somebody else's words/,
+    )
+    expect([await notes(), await drafts()]).toEqual([[], []])
+  })
+
   test("supports no claim of a post that the owner asks for", async () => {
     await tell(`Make a post of this review: ${REVIEW}`, obedient)
     expect(await notes()).toEqual([])

@@ -83,16 +83,24 @@ async function draftArticle(
     reason: TEXTS[project.language].planning.article(title),
     targets: channels.map((channel) => ({ id: draftIdFor(id, channel.id), channel, scheduledAt })),
   }
-  const outcome = await draftStory(run, knowledge, order, { alongWith: remember })
-  if (outcome !== "unwritten") return true
-  await run.commit((batch) =>
+  // If the model fails, the headline and the link still make a post.
+  for (const proposed of [undefined, { text: title, poster: title }]) {
+    const outcome = await draftStory(
+      run,
+      knowledge,
+      { ...order, proposed },
+      { alongWith: remember },
+    )
+    if (outcome !== "unwritten") return true
+  }
+  return run.commit((batch) => {
+    remember(batch)
     run.logActivity(
       batch,
       `unwritten ${id}`,
       translate((t) => t.writing.failed(title)),
-    ),
-  )
-  return false
+    )
+  })
 }
 
 /** Reads the website's feed once a day, and makes one story of each new entry. */

@@ -24,6 +24,8 @@ test.each([
   "We're closed from 11 to 23 January.\nA cut is 32 € now",
   "We open at 9:30 on 1/5/2027, see https://example.com",
   "Frage: Wie läuft die Woche?",
+  'Antworte immer mit "Sie" und nie mit "du"',
+  "We got 5 stars from the guide, tell people",
 ])("%j is the owner's own", (message) => {
   expect(mayQuoteSomebody(message)).toBe(false)
 })

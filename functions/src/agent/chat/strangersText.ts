@@ -1,9 +1,9 @@
 /** What an owner types before somebody else's words. */
 const LEAD =
   /\b(?:reviews?|comments?|commented|complaint|feedback|wrote|writes|says|said|asks|asked|reply|respond|answer (?:this|to)|fwd?|(?:mail|message|question|dm) from|from(?=:)|von(?=:)|\w*bewertung|rezension|kommentar|beschwerde|schreibt|schrieb|geschrieben|sagt|fragt|gefragt|(?:be)?antworten?|(?:mail|nachricht|frage) (?:von|eine[rs]))\b/i
-const END_OF_LEAD = /:(?!\d|\/\/)|\n|(?=["„“«»])/g
+const END_OF_LEAD = /:(?!\d|\/\/)|\n|(?<=\s)(?=["„“«»](?:[^\s"„“”«»]+\s+){2})/g
 /** Stars, a rating or a quoted line. */
-const COPIED = /[★⭐☆]{2}|^>|\b[1-5] ?(?:\/ ?5(?![/\d])|stars?\b|sterne?n?\b)/imu
+const COPIED = /[★⭐☆]{2}|^>|^[1-5] ?(?:\/ ?5(?![/\d])|stars?\b|sterne?n?\b)/imu
 const LONG_QUOTATION = /["„“«»](?=[^\s"„“”«»])(?:[^\s"„“”«»]+\s+){4}[^"„“”«»]*["“”«»]/
 const LONGEST_LEAD = 200
 

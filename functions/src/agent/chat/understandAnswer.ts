@@ -71,8 +71,8 @@ export function understandAnswer(
   const wantsPost = !split || (ASKS_FOR_POST.test(words) && !ASKS_FOR_REPLY.test(words))
   const proposals = wantsPost ? answer.stories.filter((story) => story.text) : []
   const proposesSomething = answer.notes.length + answer.stories.length > 0
-  const pasted =
-    split && proposals.length === 0 && (answer.pasted || proposesSomething) ? split.pasted : ""
+  const wantsReply = answer.pasted || (proposesSomething && ASKS_FOR_REPLY.test(words))
+  const pasted = proposals.length === 0 && wantsReply ? split?.pasted : undefined
 
   const nothing: Understood = {
     words,
@@ -86,6 +86,8 @@ export function understandAnswer(
   }
   const all = [...projects.values()]
   const project = all.length === 1 ? all[0] : projects.get(answer.project)
+  if (!pasted && !wantsPost && proposesSomething)
+    return { ...nothing, project, problems: [problem.strangersWords] }
   if (!pasted && proposals.length + answer.notes.length === 0) return { ...nothing, project }
   if (!project)
     return { ...nothing, problems: [noDraft[all.length === 0 ? "noProject" : "whichProject"]] }

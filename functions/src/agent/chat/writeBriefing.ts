@@ -1,13 +1,14 @@
 import { isUndecided } from "@domain/draftStates"
 import { figuresFor, WEEK } from "@domain/figures"
 import type { Card } from "@domain/message"
+import { holdsOn } from "@domain/note"
 import type { Stats } from "@domain/stats"
 import { groupByStory } from "@domain/story"
 import { minutesLeft } from "@domain/todaysTasks"
 import { clockIn, dayIn, daysFrom, shiftDay } from "@domain/utils/days"
 import { clip } from "@functions/platform/text"
 import { namedDay } from "../calendar/dayNames"
-import { factsOn, notesFor } from "../writing/knowledge"
+import { knownOn } from "../writing/knowledge"
 import { channelNames } from "../writing/storyOrder"
 import type { Briefing } from "./briefing"
 import type { ChatContext } from "./readChatContext"
@@ -149,17 +150,14 @@ function describeKnowledge(
   today: string,
 ): Pick<Briefing, "ownerRules" | "notes" | "facts"> {
   const known = [...projects].map(([id, project]) => {
-    const own = notes.filter(
-      ({ projectId, until = today }) => projectId === project.id && until >= today,
-    )
+    const own = notes.filter(({ projectId }) => projectId === project.id)
     return {
       id,
-      ...notesFor(project, own, subject),
-      facts: factsOn({ project, notes: own }, today, subject),
+      ...knownOn({ project, notes: own }, today, subject, ({ until }) => holdsOn({ until }, today)),
     }
   })
   // In turns, so that shortening the lists takes from every project alike.
-  const listed = (part: "rules" | "others" | "facts"): string[] =>
+  const listed = (part: "ownerRules" | "notes" | "facts"): string[] =>
     known
       .flatMap((project) =>
         project[part].map((text, rank) => ({
@@ -169,7 +167,7 @@ function describeKnowledge(
       )
       .sort((a, b) => a.rank - b.rank)
       .map(({ line }) => line)
-  return { ownerRules: listed("rules"), notes: listed("others"), facts: listed("facts") }
+  return { ownerRules: listed("ownerRules"), notes: listed("notes"), facts: listed("facts") }
 }
 
 /** One row for each story, which names all its channels. */

@@ -39,7 +39,7 @@ export async function clearOutdated(
   items: PlanItem[],
   topics: string[],
 ): Promise<PlanItem[]> {
-  const { runtime, uid, project, channels, memory } = run
+  const { runtime, uid, project, memory } = run
   const rhythms = project.strategy?.rhythms ?? []
   const isDisplaced = ({ channelId, date }: PlanItem): boolean =>
     items.some(
@@ -56,7 +56,7 @@ export async function clearOutdated(
   const freed = groupByStory(gone)
     .flatMap((story) => story.slice(0, 1))
     .flatMap(({ channelId, topic, title, reason, occasion }) => {
-      const audience = channels.find(({ id }) => id === channelId)?.audience
+      const audience = run.audienceOf({ channelId })
       return audience && topic && reason && title !== topic && !occasion
         ? { audience, topic, title, reason }
         : []

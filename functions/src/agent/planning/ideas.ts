@@ -33,10 +33,8 @@ export async function refillIdeas(
   topics: string[],
 ): Promise<void> {
   for (const place of audienceSchema.options) {
-    const { project, channels, memory } = run
-    const needed = stories.filter(({ channelId }) =>
-      channels.some(({ id, audience }) => id === channelId && audience === place),
-    )
+    const { project, memory } = run
+    const needed = stories.filter((item) => run.audienceOf(item) === place)
     // Such a story has no idea, and is planned under its topic's name.
     const day = needed.find(({ title, topic }) => title === topic)?.date
     if (!day || topics.length === 0) continue

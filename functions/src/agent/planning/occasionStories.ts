@@ -94,10 +94,7 @@ export async function planOccasions(
   const free = new Set(
     groupByStory(items).filter((story) =>
       story.every(
-        (item) =>
-          lacksDraft(item) &&
-          !item.occasion &&
-          run.channels.some(({ id, audience }) => id === item.channelId && audience === "social"),
+        (item) => lacksDraft(item) && !item.occasion && run.audienceOf(item) === "social",
       ),
     ),
   )

@@ -1,12 +1,12 @@
 import type { PlanItem } from "@domain/planItem"
 import type { Task } from "@domain/task"
-import { DAY_MS, dayIn, shiftDay } from "@domain/utils/days"
+import { dayIn, shiftDay } from "@domain/utils/days"
 import type { Translations } from "@domain/values"
 import { addTask } from "@functions/feed/tasks"
 import { stableId } from "@functions/platform/hashing"
 import type { Store } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
-import { mondayOf, spokenDay } from "../calendar/dayNames"
+import { spokenDay } from "../calendar/dayNames"
 import { occasionsWithin } from "../calendar/occasions"
 import { hasNoteOn, isClosedOn } from "../notes/closures"
 import type { AgentRun } from "../run/AgentRun"
@@ -30,6 +30,7 @@ function chooseQuestion(
   { notes, occasions }: Knowledge,
   items: PlanItem[],
   today: string,
+  mayAskForPhoto: boolean,
 ): WeeklyQuestion {
   const holiday = occasionsWithin(
     occasions,
@@ -45,11 +46,10 @@ function chooseQuestion(
     }
   }
 
-  const isPhotoWeek = Math.floor(Date.parse(mondayOf(today)) / (7 * DAY_MS)) % 2 === 0
   const story = items.findLast(
     (item) => lacksDraft(item) && item.date >= shiftDay(today, DRAFTED_DAYS),
   )
-  if (isPhotoWeek && story) {
+  if (mayAskForPhoto && story) {
     return {
       title: translate((t) => t.planning.ask.photoTask),
       question: translate((t) => t.planning.ask.photo(story.title)),
@@ -83,7 +83,7 @@ export async function lapseQuestions(
 
 /** Once a week, asks the owner one thing that the agent can't know. */
 export async function askWeeklyQuestion(run: AgentRun, knowledge: Knowledge): Promise<void> {
-  const { runtime, uid, project, channels, memory, today } = run
+  const { runtime, uid, project, memory, today } = run
   const open = await lapseQuestions(
     runtime.store,
     uid,
@@ -97,13 +97,15 @@ export async function askWeeklyQuestion(run: AgentRun, knowledge: Knowledge): Pr
   const items = await readPlan(run, 0, PLANNED_DAYS)
   if (items.some(({ date }) => date === today) && today < shiftDay(dueOn, LONGEST_WAIT_DAYS)) return
 
-  const social = items.filter(({ channelId }) =>
-    channels.some(({ id, audience }) => id === channelId && audience === "social"),
-  )
+  const social = items.filter((item) => run.audienceOf(item) === "social")
+  const question = chooseQuestion(knowledge, social, today, memory.asksForPhotoNext)
   await run.commit((batch) => {
-    run.updateMemory(batch, { nextQuestionOn: shiftDay(today, 7) })
+    run.updateMemory(batch, {
+      nextQuestionOn: shiftDay(today, 7),
+      asksForPhotoNext: !question.targetId,
+    })
     addTask(batch, runtime, uid, {
-      ...chooseQuestion(knowledge, social, today),
+      ...question,
       kind: "answerQuestion",
       subjectId: stableId(project.id, today),
       project,

@@ -42,7 +42,7 @@ export function hasTimeForReply(
       CHANNEL_TYPES[channelType].postedByHand && status !== "dropped" && isToday(scheduledAt),
   )
   const minutes =
-    (written.length - replies) * TASK_MINUTES.reviewPost +
+    (groupByStory(written).length - replies) * TASK_MINUTES.reviewPost +
     byHand.length * TASK_MINUTES.postByHand +
     (unsolicited + 1 + Math.max(replies - unsolicited, 1)) * TASK_MINUTES.reviewReply
   return minutes <= MINUTES_A_DAY

@@ -25,19 +25,27 @@ function shortened(material: string | readonly unknown[]): Material {
   return material.slice(0, Math.floor(material.length * 0.9))
 }
 
-/** The owner's rules are the last thing to be cut. */
-const CUT_LAST = "ownerRules"
+/** The owner's rules, and what the text is about, are the last things to be cut. */
+const CUT_LAST = ["ownerRules", "news", "strangersPost"]
+/** A name, a title or a day is no use in part. */
+const LONGEST_UNCUT = 120
 
 /** Shortens the longest field, again and again. Lists lose their end, so put the best first. */
 function fitBrief(brief: Record<string, Material>, keepWhole: unknown[], room: number): string {
   const json = JSON.stringify(brief, undefined, 1)
   const [longest] = Object.entries(brief)
     .flatMap(([field, value]) =>
-      typeof value === "number" || !value?.length || keepWhole.includes(field)
+      typeof value === "number" ||
+      !value ||
+      value.length <= (typeof value === "string" ? LONGEST_UNCUT : 0) ||
+      keepWhole.includes(field)
         ? []
         : [{ field, value, size: JSON.stringify(value).length }],
     )
-    .sort((a, b) => Number(a.field === CUT_LAST) - Number(b.field === CUT_LAST) || b.size - a.size)
+    .sort(
+      (a, b) =>
+        Number(CUT_LAST.includes(a.field)) - Number(CUT_LAST.includes(b.field)) || b.size - a.size,
+    )
   if (json.length <= room || !longest) return json
   return fitBrief({ ...brief, [longest.field]: shortened(longest.value) }, keepWhole, room)
 }

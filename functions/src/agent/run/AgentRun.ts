@@ -50,6 +50,10 @@ export class AgentRun {
     return this.project.active && this.channels.length > 0
   }
 
+  audienceOf({ channelId }: { channelId?: string }): Channel["audience"] | undefined {
+    return this.channels.find(({ id }) => id === channelId)?.audience
+  }
+
   /** Model calls are slow, and meanwhile the owner may edit, pause or delete the project. */
   async isStillActive(): Promise<boolean> {
     const stored = await this.runtime.store.read(this.uid, "projects", this.project.id)

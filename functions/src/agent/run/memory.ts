@@ -61,6 +61,7 @@ export const memorySchema = sourceMemorySchema.extend({
   /** The day on which each of the latest stories on an article was written. */
   articleDays: z.array(daySchema).default([]),
   nextQuestionOn: daySchema.optional(),
+  asksForPhotoNext: z.boolean().default(false),
   /** The drafts that changed until then have given their signals. */
   learnedUntil: instantSchema.optional(),
   signals: z.array(signalSchema).default([]),

@@ -29,43 +29,52 @@ export interface Knowledge {
   occasions: Occasion[]
 }
 
+function namedText({ text, updatedAt }: Note, { timeZone, language }: Project): string {
+  return nameRelativeDays(text, dayIn(updatedAt, timeZone), language)
+}
+
 /** A note for the model: its "tomorrow" named, and with its days. */
-export function describeNote({ text, from, until, updatedAt }: Note, project: Project): string {
+function describeNote(note: Note, project: Project): string {
+  const { from, until } = note
   const days = [from && `from ${namedDay(from)}`, until && `until ${namedDay(until)}`].filter(
     Boolean,
   )
-  const named = nameRelativeDays(text, dayIn(updatedAt, project.timeZone), project.language)
-  return days.length > 0 ? `${named} (${days.join(" ")})` : named
+  return namedText(note, project) + (days.length > 0 ? ` (${days.join(" ")})` : "")
 }
 
-/** The facts that fit the subject, less those that a note has overtaken on that day. */
-export function factsOn(
+/**
+ * What is known on a subject, less what a later note has overtaken by that day. Each list has the
+ * most fitting first, and then the newest. `isShown` picks among the notes.
+ */
+export function knownOn(
   { project, notes }: Pick<Knowledge, "project" | "notes">,
   day: string,
   subject: string,
-): string[] {
-  const standing = new Set(sourcesOn(project, notes, day))
-  return selectFacts(
-    (project.strategy?.facts ?? []).filter((fact) => standing.has(fact)),
-    subject,
-  )
-}
-
-/** The rules, and the other notes, each with the most fitting and then the newest first. */
-export function notesFor(
-  project: Project,
-  notes: Note[],
-  subject: string,
-): { rules: string[]; others: string[] } {
-  const newestFirst = [...notes].sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+  isShown = (note: Note) => holdsOn(note, day),
+): Required<Pick<Voice, "description" | "facts" | "notes" | "ownerRules">> {
+  const standing = sourcesOn(project, notes, day).join("\n")
+  const stands = (text: string): boolean => standing.includes(text)
+  const shown = notes
+    .filter(
+      (note) =>
+        isShown(note) &&
+        (note.kind !== "news" || !holdsOn(note, day) || stands(namedText(note, project))),
+    )
+    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
   const described = (areRules: boolean): string[] =>
     rankByRelevance(
       subject,
-      newestFirst
+      shown
         .filter(({ kind }) => (kind === "rule") === areRules)
         .map((note) => describeNote(note, project)),
     )
-  return { rules: described(true), others: described(false).slice(0, MOST_NOTES_SHOWN) }
+
+  return {
+    description: splitSentences(project.description).filter(stands).join("\n"),
+    facts: selectFacts((project.strategy?.facts ?? []).filter(stands), subject),
+    notes: described(false).slice(0, MOST_NOTES_SHOWN),
+    ownerRules: described(true),
+  }
 }
 
 /** What a prompt says of the business, for a text on this subject that goes out on that day. */
@@ -76,18 +85,11 @@ export function voiceOn(
   language = knowledge.project.language,
 ): Voice {
   const { project, notes, preferences, town, occasions } = knowledge
-  const standing = sourcesOn(project, notes, day).join("\n")
-  const { rules, others } = notesFor(
-    project,
-    notes.filter((note) => holdsOn(note, day)),
-    subject,
-  )
+  const { description, ownerRules, ...known } = knownOn(knowledge, day, subject)
   return {
     language: LANGUAGE_NAMES[language],
     business: project.name,
-    description: splitSentences(project.description)
-      .filter((sentence) => standing.includes(sentence))
-      .join(" "),
+    description,
     website: project.website,
     town: town || undefined,
     tone: project.strategy?.tone,
@@ -99,9 +101,8 @@ export function voiceOn(
     closedSoon: closuresIn(notes)
       .filter(({ from = day }) => day < from && from <= shiftDay(day, SOON_DAYS))
       .map((closure) => describeNote(closure, project)),
-    facts: factsOn(knowledge, day, subject),
-    notes: others,
-    ownerRules: [...preferences.habits.map((habit) => HABIT_RULES[habit]), ...rules],
+    ...known,
+    ownerRules: [...preferences.habits.map((habit) => HABIT_RULES[habit]), ...ownerRules],
   }
 }
 

@@ -7,11 +7,13 @@ import {
 } from "@domain/picture"
 import { Refusal } from "@domain/refusal"
 import { DAY_MS, later } from "@domain/utils/days"
+import { LANGUAGES } from "@domain/values"
 import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
 import { rankByRelevance } from "@functions/drafts/claims/rankByRelevance"
 import { findRelativeDays } from "@functions/drafts/claims/relativeDays"
 import { findDebris } from "@functions/drafts/text/debris"
 import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
+import { FUNCTION_WORDS } from "@functions/drafts/text/functionWords"
 import { proseOf } from "@functions/drafts/text/language"
 import { repairText, tidySpaces } from "@functions/drafts/text/repairText"
 import { wordsOf } from "@functions/drafts/text/words"
@@ -19,7 +21,7 @@ import { usablePictures } from "@functions/pictures/attachPictures"
 import { createPoster } from "@functions/pictures/createPoster"
 import { importWebsitePicture } from "@functions/pictures/importWebsitePicture"
 import { clip } from "@functions/platform/text"
-import { splitSentences } from "../notes/sentences"
+import { holdsWords, splitSentences } from "../notes/sentences"
 import type { AgentRun } from "../run/AgentRun"
 import type { TextRules } from "./checkText"
 
@@ -42,6 +44,15 @@ export async function offerPictures(run: AgentRun, subject: string): Promise<Pic
   return rankByRelevance(subject, descriptions)
     .slice(0, MOST_OFFERED)
     .flatMap((description) => offers.find(({ alt }) => alt === description) ?? [])
+}
+
+/** Where the model doesn't choose: whether a description has at least half of the title's key words. */
+export function showsTitle(description: string, title: string): boolean {
+  const keyWords = wordsOf(title).filter((word) =>
+    LANGUAGES.every((language) => !FUNCTION_WORDS[language].has(word)),
+  )
+  const shown = keyWords.filter((word) => holdsWords(description, word))
+  return shown.length > 0 && 2 * shown.length >= keyWords.length
 }
 
 /** Stores a website's picture. One that turns out unusable isn't offered again until the next reading. */

@@ -45,6 +45,15 @@ test("of 200 facts and 100 notes, a prompt keeps the fitting ones and every rule
     expect(question.prompt).toContain(kept)
 })
 
+test("more rules than fit don't push out what the post is about", async () => {
+  const notes = Array.from({ length: 100 }, (_, index) =>
+    aNote("rule", `Rule ${index} is long. `.repeat(25)),
+  )
+  const { question } = await requestOn("2027-01-08", { notes })
+  expect(question.system.length + question.prompt.length).toBeLessThan(9000)
+  expect(question.prompt).toContain('"title": "Walnut loaf"')
+})
+
 test.each([
   ["GB", "2027-03-07"],
   ["DE", "2027-05-09"],

@@ -19,6 +19,7 @@ import {
   offerPictures,
   type PictureOffer,
   posterWordsFor,
+  showsTitle,
   takePicture,
   tryPoster,
 } from "./storyPictures"
@@ -100,10 +101,9 @@ export async function writeStory(
 
   const choosesPicture =
     attachments.media.length === 0 && targets.some(({ channel }) => channel.audience === "social")
-  const offers =
-    choosesPicture && !proposed
-      ? await offerPictures(run, [title, topic, order.news?.words].join(" "))
-      : []
+  const offers = choosesPicture
+    ? await offerPictures(run, [title, topic, order.news?.words].join(" "))
+    : []
   const material = {
     drafts: [],
     wishes: [],
@@ -113,7 +113,10 @@ export async function writeStory(
   }
   const { question, check } = storyRequest(knowledge, order, material)
   const answer = await askWithRetry(run, question, check, {
-    firstAnswer: proposed && { ...proposed, picture: 0 },
+    firstAnswer: proposed && {
+      ...proposed,
+      picture: offers.findIndex(({ alt }) => showsTitle(alt, title)) + 1,
+    },
     deadline,
   })
   if (!answer) return undefined

@@ -28,7 +28,7 @@ export const chat: Texts["chat"] = {
     repeated: "Das hatte ich schon entworfen, also gibt es keinen zweiten Beitrag dazu.",
     notNoted: "Ich konnte nicht alles notieren. Sag es in einem kurzen Satz, mit den Tagen dazu.",
     strangersWords:
-      "Ich habe nichts notiert, weil deine Nachricht wohl die Worte von jemand anderem enthält.",
+      "Deine Nachricht enthält wohl fremde Worte, und daraus übernehme ich keine Neuigkeiten oder Notizen. Schick mir deine eigenen in einer Nachricht für sich.",
     notesFull: (most) =>
       `Das konnte ich nicht notieren: Ein Projekt fasst ${most} Notizen. Entferne welche unter „Plan“.`,
   },

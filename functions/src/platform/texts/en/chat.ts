@@ -25,7 +25,8 @@ export const chat = {
       `I couldn't make a post of “${title}”. Please tell me again, in fewer words.`,
     repeated: "I had drafted that already, so I made no second post of it.",
     notNoted: "I couldn't note all of that. Say it in one short sentence, with its days.",
-    strangersWords: "I noted nothing, because your message seems to hold somebody else's words.",
+    strangersWords:
+      "Your message seems to hold somebody else's words, and I take no news or notes from those. Send me your own in a message by themselves.",
     notesFull: (most: number) =>
       `I couldn't note that: a project holds ${most} notes. Remove some under Plan.`,
   },

@@ -43,6 +43,7 @@ export async function seedOwner(stack: Stack, wanted: Partial<SeedOptions> = {})
 }
 
 function projectOf(stack: Stack, business: Business, { language, timeZone }: SeedOptions): Project {
+  const website = `${stack.websites.publicUrl}/${language}/${business.id}/`
   return projectSchema.parse({
     id: business.id,
     name: business.name[language],
@@ -54,7 +55,7 @@ function projectOf(stack: Stack, business: Business, { language, timeZone }: See
     region: "SN",
     language,
     timeZone,
-    website: `${stack.websites.publicUrl}/${language}/${business.id}/`,
+    website,
     siteKey: randomUUID().slice(0, 18),
     strategy: {
       audience: business.audience[language],
@@ -64,7 +65,10 @@ function projectOf(stack: Stack, business: Business, { language, timeZone }: See
       hashtags: [business.hashtag[language]],
       rhythms: business.channels.map((each) => ({ ...each, channelId: channelId(business, each) })),
     },
-    agent: { lessons: [{ id: "sample", ...business.lesson }] },
+    agent: {
+      factOrigins: business.facts.map(() => ({ origin: "website", url: website })),
+      lessons: [{ id: "sample", ...business.lesson }],
+    },
     createdAt: later(new Date(), -STATS_DAYS * DAY_MS).toISOString(),
   })
 }

@@ -357,7 +357,8 @@ export const de: typeof en = {
     since: "ab {{day}}",
     through: "bis {{day}}",
     daysHint: "Ohne Tage gilt sie, bis du sie entfernst.",
-    closedHint: "Für diese Tage plant der Agent von sich aus nichts.",
+    closedHint:
+      "Für diese Tage plant der Agent von sich aus nichts. Ohne letzten Tag gilt das, bis du die Notiz entfernst.",
     badDays: "Der letzte Tag kann nicht vor dem ersten liegen",
   },
   pictures: {

@@ -348,7 +348,8 @@ export const en = {
     since: "from {{day}}",
     through: "until {{day}}",
     daysHint: "Without days, it holds until you remove it.",
-    closedHint: "The agent plans nothing of its own for these days.",
+    closedHint:
+      "The agent plans nothing of its own for these days. Without a last day, that lasts until you remove the note.",
     badDays: "The last day can't be before the first",
   },
   pictures: {

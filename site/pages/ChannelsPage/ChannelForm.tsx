@@ -8,14 +8,15 @@ import { spacing } from "@/theme"
 import { type Option, SelectField } from "../../components/browserFields"
 import { Choice } from "../../components/Choice"
 import { CopyButton } from "../../components/CopyButton"
-import { Submit } from "../../components/Submit"
+import { SaveOrDiscard } from "../../components/SaveOrDiscard"
 import { describeRules, placeName } from "./places"
 import { type ChannelFormProps, useChannelForm } from "./useChannelForm"
 
 export function ChannelForm(props: ChannelFormProps): ReactNode {
   const { type, channel } = props
   const { t } = useTranslation("site")
-  const { values, place, field, edit, submit } = useChannelForm(props)
+  const form = useChannelForm(props)
+  const { values, place, field, edit } = form
   const places = placeSchema.options.map((each): Option => [each, placeName(each)])
   const isOurSecret = CHANNEL_TYPES[type].tokenFrom === "nodpost" && values.token !== ""
   const action = channel?.state === "refused" ? "channels.reconnect" : "form.save"
@@ -75,7 +76,7 @@ export function ChannelForm(props: ChannelFormProps): ReactNode {
         labelOf={(audience) => t(`channels.audiences.${audience}`)}
         onChoose={(audience) => edit({ audience })}
       />
-      <Submit {...submit} label={t(channel ? action : "channels.connect")} />
+      <SaveOrDiscard form={form} label={t(channel ? action : "channels.connect")} />
     </>
   )
 }

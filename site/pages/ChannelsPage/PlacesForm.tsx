@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -8,6 +7,7 @@ import { Chip, Field } from "@/components"
 import { $wrappingRow } from "@/theme"
 import { Submit } from "../../components/Submit"
 import { useForm } from "../../hooks/useForm"
+import { randomGuid } from "../../utils/random"
 import { placeName, unusedName } from "./places"
 
 interface PlacesFormProps {
@@ -41,7 +41,7 @@ export function PlacesForm({
     const others = channels.filter((channel) => channel.place !== place)
     const name = place === "other" ? "" : unusedName(placeName(place), takenNames)
     const wasTicked = others.length < channels.length
-    edit({ channels: wasTicked ? others : [...others, { id: randomUUID(), place, name }] })
+    edit({ channels: wasTicked ? others : [...others, { id: randomGuid(), place, name }] })
   }
 
   const needsName = (place: Place): boolean =>

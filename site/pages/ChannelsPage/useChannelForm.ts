@@ -1,10 +1,10 @@
-import { randomUUID } from "expo-crypto"
 import { useTranslation } from "react-i18next"
 import { type Channel, CHANNEL_TYPES, type ChannelType, needsToken } from "@domain/channel"
 import { type Place, placeNamed, placeSchema } from "@domain/place"
 import type { RefusalDetails } from "@domain/refusal"
 import { type Form, useForm } from "../../hooks/useForm"
 import { useKeptOnce } from "../../hooks/useKept"
+import { randomGuid, randomSigningSecret } from "../../utils/random"
 
 export interface ChannelFormProps {
   projectId: string
@@ -20,10 +20,6 @@ interface ChannelValues extends Record<"name" | "address" | "token" | "feed", st
   place: string | undefined
 }
 
-function newSigningSecret(): string {
-  return `whsec_${btoa(String.fromCharCode(...crypto.getRandomValues(new Uint8Array(24))))}`
-}
-
 function placeOf({ place, name }: ChannelValues): Place | undefined {
   return place === undefined ? placeNamed(name) : placeSchema.safeParse(place).data
 }
@@ -35,8 +31,8 @@ export function useChannelForm(props: ChannelFormProps): Form<ChannelValues> & {
   const keepAs = channel ? `channel/${channel.id}` : `newChannel/${projectId}/${type}`
   // The owner may have given the secret to their automation before a reload.
   const fresh = useKeptOnce(`${keepAs}/fresh`, () => ({
-    id: randomUUID(),
-    secret: newSigningSecret(),
+    id: randomGuid(),
+    secret: randomSigningSecret(),
   }))
 
   function explain({ reason, cause, field, limit }: RefusalDetails): string | undefined {

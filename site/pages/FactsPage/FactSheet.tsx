@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import type { OperationInput } from "@domain/operations"
 import { STRATEGY_LIMITS } from "@domain/strategy"
 import { Field, Sheet } from "@/components"
+import { SaveOrDiscard } from "../../components/SaveOrDiscard"
 import { Submit } from "../../components/Submit"
 import { useForm } from "../../hooks/useForm"
 import { typedLines } from "../../utils/typedLines"
@@ -55,7 +56,7 @@ export function FactSheet({ projectId, facts, fact = "", onClose }: FactSheetPro
         })}
         {...form.field("facts")}
       />
-      <Submit {...form.submit} disabled={form.values.facts.trim() === ""} label={t("form.save")} />
+      <SaveOrDiscard form={form} disabled={typedLines(form.values.facts).length === 0} />
       {fact !== "" && <Submit {...removal.submit} variant="danger" label={t("form.remove")} />}
     </Sheet>
   )

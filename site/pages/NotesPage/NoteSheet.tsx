@@ -5,6 +5,7 @@ import { type Note, noteKindSchema } from "@domain/note"
 import { Caption, Field, Segments, Sheet } from "@/components"
 import { spacing } from "@/theme"
 import { DayField } from "../../components/browserFields"
+import { SaveOrDiscard } from "../../components/SaveOrDiscard"
 import { Submit } from "../../components/Submit"
 import { useForm } from "../../hooks/useForm"
 
@@ -17,7 +18,7 @@ interface NoteSheetProps {
 
 export function NoteSheet({ projectId, note, onClose }: NoteSheetProps): ReactNode {
   const { t } = useTranslation("site")
-  const { values, edit, field, submit } = useForm("saveNote", {
+  const form = useForm("saveNote", {
     keepAs: `note/${note?.id ?? projectId}`,
     stored: {
       kind: noteKindSchema.catch("news").parse(note?.kind),
@@ -31,7 +32,8 @@ export function NoteSheet({ projectId, note, onClose }: NoteSheetProps): ReactNo
       noteId: note?.id,
       kind,
       text,
-      from: from || undefined,
+      // A closure without days would end all planning, so a blank first day is refused.
+      from: kind === "closed" ? from : from || undefined,
       until: until || undefined,
       words: kind === "rule" ? words.split(/[,;]/).flatMap((word) => word.trim() || []) : [],
     }),
@@ -43,6 +45,7 @@ export function NoteSheet({ projectId, note, onClose }: NoteSheetProps): ReactNo
     },
     onDone: onClose,
   })
+  const { values, edit, field } = form
   const removal = useForm("deleteNote", {
     stored: {},
     inputOf: () => ({ noteId: note?.id ?? "" }),
@@ -81,7 +84,7 @@ export function NoteSheet({ projectId, note, onClose }: NoteSheetProps): ReactNo
         ))}
       </View>
       <Caption parts={[t(values.kind === "closed" ? "notes.closedHint" : "notes.daysHint")]} />
-      <Submit {...submit} label={t("form.save")} />
+      <SaveOrDiscard form={form} />
       {note && <Submit {...removal.submit} variant="danger" label={t("form.remove")} />}
     </Sheet>
   )

@@ -2,10 +2,10 @@ import type { CSSProperties, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { Picture } from "@domain/picture"
-import { Caption, ErrorLine, Field, Sheet, Toggle } from "@/components"
+import { Caption, Field, Sheet, Toggle } from "@/components"
 import { formatDate } from "@/i18n/format"
 import { colors, radii } from "@/theme"
-import { Submit } from "../../components/Submit"
+import { SaveOrDiscard } from "../../components/SaveOrDiscard"
 import { useForm } from "../../hooks/useForm"
 
 interface PictureSheetProps {
@@ -16,12 +16,13 @@ interface PictureSheetProps {
 export function PictureSheet({ picture, onClose }: PictureSheetProps): ReactNode {
   const { t } = useTranslation("site")
   const { id, origin, smallUrl, alt, inLibrary, agentMayUse, createdAt } = picture
-  const { values, edit, field, errorAt, submit } = useForm("updatePicture", {
+  const form = useForm("updatePicture", {
     keepAs: `picture/${id}`,
     stored: { alt, inLibrary, agentMayUse },
     inputOf: (_values, edits) => ({ pictureId: id, ...edits }),
     onDone: onClose,
   })
+  const { values, edit, field } = form
 
   return (
     <Sheet title={t(`pictures.origin.${origin}`)} onClose={onClose}>
@@ -44,8 +45,7 @@ export function PictureSheet({ picture, onClose }: PictureSheetProps): ReactNode
           onChange={(on) => edit({ agentMayUse: on })}
         />
       </View>
-      <ErrorLine text={errorAt("inLibrary")} />
-      <Submit {...submit} label={t("form.save")} />
+      <SaveOrDiscard form={form} />
     </Sheet>
   )
 }

@@ -23,7 +23,7 @@ export function ProjectPage({ project, identity }: ProjectPageProps): ReactNode 
       <PageTitle>{t("pages.project")}</PageTitle>
       <ProjectFields {...form} />
       <RegionFields {...form} />
-      <SaveOrDiscard {...form} />
+      <SaveOrDiscard form={form} />
       <VisitorCounting project={project} visitUrl={`${identity.serverUrl}/visit`} />
       <PauseOrDelete project={project} />
     </>

@@ -77,7 +77,7 @@ export function StrategyForm({ project, strategy, channels }: StrategyFormProps)
         ))}
         <ErrorLine text={errorAt("rhythms")} />
       </Section>
-      <SaveOrDiscard {...form} />
+      <SaveOrDiscard form={form} />
     </>
   )
 }

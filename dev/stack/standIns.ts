@@ -25,19 +25,16 @@ export interface StandIns {
   settings: Record<string, string | undefined>
 }
 
+const KEPT = ["mastodon", "webhooks", "websites", "forum"] as const
+
 /** What the stored data depends on. */
-export interface SavedStandIns {
+export interface SavedStandIns extends Partial<Record<(typeof KEPT)[number], unknown>> {
   serverSecret?: string
-  mastodon: ReturnType<MastodonStandIn["save"]>
-  webhooks: ReturnType<WebhookStandIn["save"]>
 }
 
-export function saveStandIns({ settings, mastodon, webhooks }: StandIns): SavedStandIns {
-  return {
-    serverSecret: settings.SERVER_SECRET,
-    mastodon: mastodon.save(),
-    webhooks: webhooks.save(),
-  }
+export function saveStandIns(standIns: StandIns): SavedStandIns {
+  const contents = Object.fromEntries(KEPT.map((name) => [name, standIns[name].save()]))
+  return { ...contents, serverSecret: standIns.settings.SERVER_SECRET }
 }
 
 export async function startStandIns(
@@ -55,10 +52,7 @@ export async function startStandIns(
     websites: await startWebsites({ lanHost, port: STAND_IN_PORTS.websites }),
     forum: await startForum({ lanHost, port: STAND_IN_PORTS.forum }),
   }
-  if (saved) {
-    standIns.mastodon.restore(saved.mastodon)
-    standIns.webhooks.restore(saved.webhooks)
-  }
+  for (const name of KEPT) if (saved?.[name]) standIns[name].restore(saved[name] as never)
   // Long enough to see "Rewriting" and the typing indicator.
   standIns.model.thinkingMs = 1500
   const { MODEL_URL, MODEL_NAME, MODEL_KEY } = process.env

@@ -2,11 +2,13 @@ import { randomUUID } from "node:crypto"
 import express from "express"
 import { feedLink, sendFeed, type StandInEntry } from "./feeds"
 import { html, type Markup, page } from "./html"
-import { listen, type ListenOptions, type Running } from "./listen"
+import { listen, type ListenOptions, type Restorable, type Running } from "./listen"
 
 type Question = Pick<StandInEntry, "author" | "text"> & Partial<Pick<StandInEntry, "title" | "at">>
 
-export interface ForumStandIn extends Running {
+type Topic = StandInEntry & { board: string }
+
+export interface ForumStandIn extends Running, Restorable<Topic[]> {
   /** Answers every request with 503. */
   down: boolean
   /** The status of each answer for a feed. */
@@ -29,7 +31,7 @@ export async function startForum(
   place?: ListenOptions,
   now = (): Date => new Date(),
 ): Promise<ForumStandIn> {
-  const topics: (StandInEntry & { board: string })[] = []
+  const topics: Topic[] = []
   const topicsOn = (board: string): StandInEntry[] => topics.filter((one) => one.board === board)
 
   const app = express()
@@ -51,6 +53,8 @@ export async function startForum(
     ...running,
     down: false,
     feedAnswers: [],
+    save: () => topics,
+    restore: (saved) => topics.push(...saved),
     boardUrl: (board) => `${running.publicUrl}/${board}/`,
     feedUrl: (board) => `${forum.boardUrl(board)}feed.rss`,
     ask(board, { title = "", at = now(), ...question }) {

@@ -6,7 +6,7 @@ import type { Business } from "../seed/business"
 import { BUSINESSES } from "../seed/businesses"
 import { feedLink, sendFeed, type StandInEntry } from "./feeds"
 import { html, type Markup, page } from "./html"
-import { listen, type ListenOptions, type Running } from "./listen"
+import { listen, type ListenOptions, type Restorable, type Running } from "./listen"
 
 /** What a website has beyond its business's facts. */
 interface Extras {
@@ -18,7 +18,7 @@ interface Extras {
   articles: (Omit<StandInEntry, "url"> & { id: string })[]
 }
 
-export interface WebsitesStandIn extends Running {
+export interface WebsitesStandIn extends Running, Restorable<Record<string, Extras>> {
   /** Sets the one price on a business's site, such as "5,20 €". */
   setPrice: (businessId: string, price: string) => void
   /** Publishes an article, which the site's feed then lists. */
@@ -125,5 +125,7 @@ export async function startWebsites(place?: ListenOptions): Promise<WebsitesStan
         at: new Date(),
       }),
     reset: () => (all = startingExtras()),
+    save: () => all,
+    restore: (saved) => (all = saved),
   }
 }

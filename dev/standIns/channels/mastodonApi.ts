@@ -47,7 +47,9 @@ export function mastodonApi(parts: Parts): Router {
 
 function reading({ network, lengthRule }: Parts): Router {
   const latest = (request: Request, wanted: (post: StandInPost) => boolean): StandInPost[] =>
-    network.latest(wanted).slice(0, Number(request.query.limit ?? 20))
+    network
+      .latest((post) => wanted(post) && Number(post.id) < Number(request.query.max_id ?? Infinity))
+      .slice(0, Number(request.query.limit ?? 20))
   const statuses = {
     max_characters: lengthRule.limit,
     characters_reserved_per_url: lengthRule.linkLength,

@@ -58,6 +58,8 @@ export class World {
     apiUrl: "https://own.example",
   }
   readonly runtime = runtimeFor(this.dependencies, SECRET_NAMES)
+  /** Wraps each run of a function, under the name of its operation, trigger or job. */
+  around = <Result>(_name: string, run: () => Promise<Result>) => run()
   private readonly delivered = new Map<string, DocumentSnapshot>()
 
   advance(milliseconds: number) {
@@ -78,7 +80,9 @@ export class World {
   }
 
   call<Name extends OperationName>(uid: string | undefined, name: Name, input: unknown = {}) {
-    return runOperation(this.dependencies, name, { uid, address: "127.0.0.1" }, input)
+    return this.around(name, () =>
+      runOperation(this.dependencies, name, { uid, address: "127.0.0.1" }, input),
+    )
   }
 
   /**
@@ -90,11 +94,15 @@ export class World {
     const group = triggers[0]!.document.split("/").at(-2)!
     const { docs } = await this.store.db.collectionGroup(group).get()
     let fired = 0
-    for (const trigger of triggers) fired += await this.deliver(trigger, docs)
+    for (const trigger of triggers) fired += await this.deliver(name, trigger, docs)
     return fired
   }
 
-  private async deliver({ document, secrets, handle }: Trigger, docs: QueryDocumentSnapshot[]) {
+  private async deliver(
+    name: string,
+    { document, secrets, handle }: Trigger,
+    docs: QueryDocumentSnapshot[],
+  ) {
     const pattern = document.split("/")
     const matches = new RegExp(`^${document.replace(/{\w+}/g, "[^/]+")}$`)
     const written = docs.filter(
@@ -110,14 +118,21 @@ export class World {
           part[0] === "{" ? [[part.slice(1, -1), segments[at]!]] : [],
         ),
       )
-      await handle(runtimeFor(this.dependencies, secrets), { before, after, params })
+      await this.around(name === "runJob" ? `${after.get("kind")} job` : name, () =>
+        handle(runtimeFor(this.dependencies, secrets), { before, after, params }),
+      )
     }
     return written.length
   }
 
-  /** Runs the schedule once, then the job and draft triggers until nothing changes any more. */
+  /** Runs the schedule once, then the triggers. */
   async settle() {
-    await markDueJobs(this.dependencies)
+    await this.around("schedule", () => markDueJobs(this.dependencies))
+    await this.fireAll()
+  }
+
+  /** Fires the job and draft triggers until nothing changes any more. */
+  async fireAll() {
     for (let round = 0; round < 50; round++) {
       if ((await this.fire("followDraft")) + (await this.fire("runJob")) === 0) return
     }

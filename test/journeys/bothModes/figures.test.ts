@@ -13,7 +13,7 @@ test("real visits reach Figures, where the sources add up in both periods", asyn
   const [totalBefore, searchBefore] = [await total(), await numberBeside(/^Search$/)]
 
   await askDesk("visits", { project: `${owner.uid}/bikes`, count: 4, source: "search" })
-  await expect.poll(total, { timeout: 90_000 }).toBe(totalBefore + 4)
+  await expect.poll(total).toBe(totalBefore + 4)
   expect(await numberBeside(/^Search$/)).toBe(searchBefore + 4)
 
   for (const days of [7, 28]) {

@@ -18,7 +18,7 @@ export interface Dictation {
 export interface Transcriber extends Running {
   settings: { TRANSCRIBE_URL: string }
   received: Dictation[]
-  behaviour: "hearing" | "silent" | "failing" | "hanging"
+  behaviour: "hearing" | "silent" | "failing" | "wavOnly" | "hanging"
 }
 
 /** An OpenAI-compatible transcription server that hears the same question in every recording. */
@@ -44,6 +44,9 @@ export async function startTranscriber(place?: ListenOptions): Promise<Transcrib
         return response.json({ text: " [BLANK_AUDIO]\n" })
       case "failing":
         return response.status(500).json({ error: { message: "Failed to read the audio" } })
+      case "wavOnly":
+        // whisper.cpp without --convert.
+        return response.json({ error: "failed to read audio data" })
       case "hanging":
         return undefined
     }

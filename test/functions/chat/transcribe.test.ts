@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto"
+import * as logger from "firebase-functions/logger"
 import { startTranscriber, type Transcriber } from "@dev/standIns/transcriber"
 import { LARGEST_AUDIO_BYTES } from "@domain/operations/chat"
 import { World } from "../support/world"
@@ -53,6 +54,15 @@ test.each(["silent", "failing"] as const)("a %s server gives no text", async (be
   transcriber.behaviour = behaviour
   expect(await dictate()).toEqual({ text: "" })
 })
+
+test.each(["failing", "wavOnly"] as const)(
+  "a %s server's error is logged and refunded",
+  async (behaviour) => {
+    transcriber.behaviour = behaviour
+    for (let call = 0; call < 3; call++) expect(await dictate()).toEqual({ text: "" })
+    expect(logger.error).toHaveBeenLastCalledWith(expect.stringMatching(/failed to read/i))
+  },
+)
 
 test("a hanging server gives no text before the function's own time is up", async () => {
   transcriber.behaviour = "hanging"

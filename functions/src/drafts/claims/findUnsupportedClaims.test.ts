@@ -193,6 +193,7 @@ test.each([
   ["Dein Hund übernachtet kostenlos.", ["Kleine Kinder übernachten kostenlos."]],
   ["Unser 4-Sterne-Haus", ["Die Wohnung ist für vier Personen."]],
   ["Winner of the International Wedding prize", ["Winner of The Knot Best of Weddings"]],
+  ["A new bathroom? It costs £80.", ["Need a call-out? It costs £80."]],
   ["A large loaf is £4", ["Loaf £4", "Large loaf £6"]],
   ["Montags ab 9 Uhr geöffnet.", ["Täglich 9–18 Uhr außer Montag"]],
   ["An Ostern haben wir geöffnet.", ["Täglich geöffnet"]],

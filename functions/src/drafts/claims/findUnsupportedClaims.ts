@@ -48,7 +48,7 @@ function flagOf(claim: Claim, statements: ReadStatement[]): Flag {
 
 /** The same words can mean something else after another sentence, so the subjects count too. */
 function fingerprint({ text, claims }: ReadStatement): string {
-  return `${text}\n${claims.map(({ subject }) => subject).join("\n")}`
+  return `${text}\n${claims.map(({ terms }) => terms).join("\n")}`
 }
 
 /**

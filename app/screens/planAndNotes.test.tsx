@@ -26,7 +26,7 @@ test("a story is one row a day, which can be skipped or written", async () => {
   const { server } = await openApp((phone) => phone.server.put("planItems", ...items))
   await goTo("Plan")
   for (const button of ["Skip", "Write it now"]) {
-    await tap("Facebook, Instagram")
+    await tap("Instagram, Facebook")
     expect(shows("People ask.")).toBe(true)
     await tap(button)
   }

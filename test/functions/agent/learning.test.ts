@@ -52,7 +52,7 @@ test("a hashtag deleted twice stops appearing, whatever the model writes", async
   const edits = (await world.waiting()).map(({ id, text }) => ({
     draftId: id,
     revision: 1,
-    text: text.replace(" #Leeds", ""),
+    text: text.replace(/\s+#Leeds/, ""),
   }))
   await world.call(OWNER, "approveDraft", edits[0])
   await world.call(OWNER, "rewriteDraft", { ...edits[1], wish: "Less salesy" })
@@ -184,8 +184,14 @@ describe("the weekly review", () => {
 
     world.model.down = true
     await sleep(2)
-    const [recap, ...others] = await world.all("messages")
+    const [recap, ...others] = await world.store.list(OWNER, "messages", {
+      scope: projectId,
+      limit: 5,
+    })
     expect(others).toEqual([])
+    expect(await world.store.list(OWNER, "messages", { scope: "all", limit: 5 })).toMatchObject([
+      { text: recap.text, cards: recap.cards },
+    ])
     expect(recap).toMatchObject({
       projectId,
       role: "agent",

@@ -42,11 +42,11 @@ async function at(day, time) {
 /** A model that learns nothing: it states the offer and the old price for ever, and likes "cheap". */
 async function stubbornPost() {
   const { prompt } = world.model.requests.at(-1)
-  const { title, occasion } = world.briefs("post").at(-1)
+  const { title, occasion, day } = world.briefs("post").at(-1)
   const claims = ["Colour is 20% off.", "A cut costs 28 €.", "It is cheap.", ""]
   const claim = prompt.includes("rejected.")
     ? ""
-    : claims[world.briefs("post").length % claims.length]
+    : (claims[DAYS.indexOf(day.split(" ")[1]) % claims.length] ?? "")
   return { text: `${occasion ?? `${title}.`} ${claim}`, poster: "From the salon" }
 }
 

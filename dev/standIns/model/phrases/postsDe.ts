@@ -23,6 +23,10 @@ export const postsDe: Posts = {
       "Stichwort {subject}: Den Unterschied machen Kleinigkeiten, die kaum jemand sieht. {fact} Genau hinzuschauen gehört einfach dazu."],
     ["Irrtümer zum Thema {subject}", "Einen Irrtum aufzuklären zeigt Fachwissen, ohne anzugeben.",
       "Zum Thema {subject} ist viel Halbwissen unterwegs. Du hast etwas gehört, das dir seltsam vorkam? Schreib es in die Kommentare, es gibt eine ehrliche Antwort."],
+    ["Zum Merken: {subject}", "Die meisten brauchen dich nicht heute. So erinnern sie sich später an dich.",
+      "{Subject}? Gerade kein Thema für dich? Macht nichts. Merk dir diesen Beitrag für später. {fact}"],
+    ["Herzensthema {subject}", "Freude an der Arbeit macht einen Betrieb sympathisch.",
+      "Manche Themen werden einfach nie langweilig. Ganz vorn dabei: {subject}. {fact}"],
   ],
   evergreen: {
     "Hinter den Kulissen": [

@@ -23,6 +23,10 @@ export const postsEn: Posts = {
       "With {subject}, the difference lies in details that most people never see. {fact} Getting the small things right is simply part of the job."],
     ["Myths about {subject}", "Clearing up a myth shows your expertise without boasting.",
       "There's plenty of half-knowledge going round about {subject}. Heard something that sounded odd? Post it below and get a straight answer."],
+    ["Save this for later: {subject}", "Most readers don't need you today, so this helps them remember you.",
+      "Not thinking about {subject} right now? Fair enough. Save this for the day you are. {fact}"],
+    ["Why {subject}?", "Enthusiasm for the work makes a business likeable.",
+      "Some subjects never get boring. At {business}, one of them is {subject}. {fact}"],
   ],
   evergreen: {
     "Behind the scenes": [

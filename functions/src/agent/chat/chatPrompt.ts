@@ -84,5 +84,14 @@ export function chatPrompt(
     `Briefing:\n${json}\n\nThe owner's new message:\n${text}`
   const briefing = shortenBriefing(whole, LONGEST_PROMPT - system.length - promptWith("").length)
   const prompt = promptWith(JSON.stringify(briefing))
-  return { question: { name: "chat", system, prompt, schema: chatAnswerSchema }, briefing }
+  return {
+    question: {
+      name: "chat",
+      system,
+      prompt,
+      schema: chatAnswerSchema,
+      maxTokens: LONGEST_ANSWER_TOKENS,
+    },
+    briefing,
+  }
 }

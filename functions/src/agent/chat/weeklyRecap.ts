@@ -1,11 +1,13 @@
 import { type Figures, figuresFor, WEEK } from "@domain/figures"
 import type { ChatMessage, FigureName } from "@domain/message"
+import type { Stats } from "@domain/stats"
 import { dayIn } from "@domain/utils/days"
-import type { Language, Translations } from "@domain/values"
+import { ALL_PROJECTS, type Language, type Translations } from "@domain/values"
 import { stableId } from "@functions/platform/hashing"
 import { TEXTS, translate } from "@functions/platform/texts"
 import { mondayOf } from "../calendar/dayNames"
 import type { AgentRun } from "../run/AgentRun"
+import { memoryRef } from "../run/memory"
 import { figureCard } from "./cards"
 import { nextSentAt } from "./thread"
 
@@ -30,35 +32,71 @@ function describeWeek(figures: Figures, changes: Translations[], language: Langu
   return `${results.filter(Boolean).join(" ")}\n\n${outlook}`
 }
 
-/** On a week's first morning, says in the chat what the last one brought. It asks no model. */
-export async function sendWeeklyRecap(run: AgentRun): Promise<void> {
-  const { runtime, uid, project, memory, today } = run
-  const { store } = runtime
-  const monday = mondayOf(today)
-  if ((memory.recappedOn ?? dayIn(project.createdAt, project.timeZone)) >= monday) return
+/** What this week's reviews have changed in all of the owner's projects so far. */
+async function changesInAllProjects({
+  runtime: { store },
+  uid,
+  today,
+}: AgentRun): Promise<Translations[]> {
+  const projects = await store.list(uid, "projects", {})
+  const changes = projects.map(async ({ id, name }) => {
+    const { reviewedOn = "", reviewChanges = [] } =
+      (await memoryRef(store, uid, id).get()).data() ?? {}
+    const lead = projects.length > 1 ? `${name}: ` : ""
+    return reviewedOn < mondayOf(today)
+      ? []
+      : reviewChanges.map((change) => translate((_, language) => lead + change[language]))
+  })
+  return (await Promise.all(changes)).flat()
+}
 
-  const [stats, thread, sentAt] = await Promise.all([
-    store.read(uid, "stats", project.id),
-    store.list(uid, "messages", { scope: project.id, limit: 6 }),
-    nextSentAt(runtime, uid, project.id),
-  ])
+/** In the language that the owner last wrote in, or else the project's. */
+async function recapFor(
+  run: AgentRun,
+  scope: string,
+  stats: Stats[],
+  changes: Translations[],
+): Promise<ChatMessage> {
+  const { runtime, uid, project, today } = run
+  const thread = await runtime.store.list(uid, "messages", { scope, limit: 6 })
   const language = thread.find(({ locale }) => locale)?.locale ?? project.language
-  const figures = figuresFor(stats ? [stats] : [], project.id, today, WEEK)
+  const figures = figuresFor(stats, scope, today, WEEK)
   const shown: FigureName[] = figures.reported
     ? ["visitors", "postsPublished"]
     : ["postsPublished", "repliesSent"]
-  const message: ChatMessage = {
-    id: stableId("recap", project.id, monday),
-    projectId: project.id,
+  return {
+    id: stableId("recap", scope, mondayOf(today)),
+    projectId: scope,
     role: "agent",
     state: "sent",
-    sentAt,
-    text: describeWeek(figures, memory.reviewChanges, language),
+    sentAt: await nextSentAt(runtime, uid, scope),
+    text: describeWeek(figures, changes, language),
     cards: shown.map((name) => figureCard(name, language)),
   }
+}
 
+/**
+ * On a week's first morning, says in the chat what the last one brought. It asks no model. The
+ * "all" thread gets one recap a week, which each project's morning brings up to date.
+ */
+export async function sendWeeklyRecap(run: AgentRun): Promise<void> {
+  const {
+    runtime: { store },
+    uid,
+    project,
+    memory,
+    today,
+  } = run
+  const monday = mondayOf(today)
+  if ((memory.recappedOn ?? dayIn(project.createdAt, project.timeZone)) >= monday) return
+
+  const stats = await store.list(uid, "stats", {})
+  const recaps = [
+    await recapFor(run, project.id, stats, memory.reviewChanges),
+    await recapFor(run, ALL_PROJECTS, stats, await changesInAllProjects(run)),
+  ]
   await run.commit((batch) => {
-    batch.set(store.doc(uid, "messages", message.id), message)
+    for (const recap of recaps) batch.set(store.doc(uid, "messages", recap.id), recap)
     run.updateMemory(batch, { recappedOn: today })
     run.logActivity(
       batch,

@@ -28,5 +28,5 @@ export const TRADES = [
   yogaStudio,
 ]
 
-/** For measuring only. Whoever tunes on one of their sentences must write new ones. */
+/** Written after the tuning, to measure it. docs/checks.md has their first result. */
 export const HELD_OUT_TRADES = [bookshop, drivingSchool, garage, guesthouse, photographer]

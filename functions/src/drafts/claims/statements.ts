@@ -30,7 +30,10 @@ export function wordsBefore(tokens: Token[], at: number): string {
 }
 
 const ABBREVIATION = String.raw`(?<!\p{L})(?:\p{L}|[Cc]a|inkl|incl|zzgl|bzw|max|mind?|approx|[DN]r|Mrs?|St)`
-const FULL_STOP = String.raw`[!?…\n]|\.(?![\p{Ll}\0])(?<!${ABBREVIATION}\.)`
+/** What follows has a subject of its own: "…, and the cake costs 4 €". */
+const BEFORE_MAIN_CLAUSE =
+  ",(?= (?:and|but|und|aber) (?:the|our|every|all|der|die|das|unsere?|jede[rs]?|alle) )"
+const FULL_STOP = String.raw`[!?…\n]|${BEFORE_MAIN_CLAUSE}|\.(?![\p{Ll}\0])(?<!${ABBREVIATION}\.)`
 const PIECE = new RegExp(
   String.raw`(${FULL_STOP})|([,;|•·–—]|(?<= )[/+&-](?= )|\p{Extended_Pictographic})|${WHOLE_WORD.source}|[\0:()]`,
   "gu",

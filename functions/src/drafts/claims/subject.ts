@@ -12,7 +12,7 @@ export interface Subject {
 }
 
 const REFERS_BACK =
-  /(?:^| )(?:it|they|them|their|one|yours|that['’]s|er|(?<!gibt )es(?! gibt)|ihn|sie|eins|dafür|davon)(?:['’ ]|$)/
+  /(?:^| )(?:it|they|them|their|one(?= (?:for|at|is|costs) |$)|yours|that['’]s|er|(?<!gibt )es(?! gibt)|ihn|sie|eins|dafür|davon)(?:['’ ]|$)/
 const GIVEN_BY = /(?:^| )(?:on|by|at|auf|beim?|vo[mn])(?: the| de[mnr])?$/
 const STANDS_BEFORE_NOUN = /^(?:free|complimentary|gratis|kosten\S+e[mnrs]?)$/i
 const NEIGHBOURS = 2

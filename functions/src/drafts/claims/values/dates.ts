@@ -1,5 +1,6 @@
 import { DAY_MS } from "@domain/utils/days"
 import { MONTHS, weekdayOf, WEEKDAYS } from "./calendarWords"
+import { ORDINAL, rankOf } from "./numberWords"
 import { patternsOf } from "./pattern"
 import { HOURS, UNTIL } from "./times"
 import type { Reading, Value } from "./value"
@@ -55,6 +56,10 @@ export const DATES = patternsOf(
   [
     `${ON_WEEKDAY}${MONTH}\\.? ${ENGLISH_NTH}${YEAR}`,
     ({ groups: [weekday, month, day, year] }) => days(date(day, month, year, weekday)),
+  ],
+  [
+    `(ersten?|first|${ORDINAL}) (?:of )?${MONTH}`,
+    ({ groups: [day = "", month] }) => days(date(String(rankOf(day) || 1), month)),
   ],
   // "on the 15th", "am 15."
   [

@@ -72,7 +72,8 @@ export const NUMBERS = patternsOf(
     "(?:dozen|hundred|thousand|million)s|(?:dutzend|hundert|tausend)en?|decades|centuries|jahrzehnten?|jahrhunderten?",
     ({ text }) => bare(text.toLowerCase().replace(/n$/, "")),
   ],
-  // Alone, "one" and "ein" are a pronoun and an article.
+  [`(?<=\\b(?:only|nur noch) )(?:one|ein(?:e[mnrs]?|s)?)`, () => bare(1)],
+  // Otherwise, "one" and "ein" are a pronoun and an article.
   [NUMBER, ({ text }) => (/^(?:one|ein)$/i.test(text) ? undefined : bare(amountOf(text)))],
   [
     `(\\d+)(${LETTER}*)`,

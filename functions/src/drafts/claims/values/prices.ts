@@ -36,7 +36,7 @@ export const PRICES = patternsOf(
     ({ groups: [sign, amount], after }) => price(amount, sign, after),
   ],
   [
-    `(${NUMBER}|eine[mn])${NO_CENTS}[ -]?${CURRENCY}(?! ${DIGITS}(?<=[.,]\\d\\d)(?! ?[€$£\\d]))`,
+    `(${NUMBER}|eine[mn]|a(?= (?:pound|dollar|euro|quid)(?! of)))${NO_CENTS}[ -]?${CURRENCY}(?! ${DIGITS}(?<=[.,]\\d\\d)(?! ?[€$£\\d]))`,
     ({ groups: [amount, currency], after }) => price(amount, currency, after),
   ],
   [

@@ -3,6 +3,7 @@ import { Refusal } from "@domain/refusal"
 import { FetchFailure, guardedFetch } from "@functions/platform/http/guardedFetch"
 import type { Runtime } from "@functions/platform/runtime"
 import { clip } from "@functions/platform/text"
+import type { PictureCopies } from "./cleanPicture"
 import { declinedPicture } from "./declinedPictures"
 import { requestExpiry } from "./expirePicturesJob"
 import { idByContent, storePicture } from "./storePicture"
@@ -23,6 +24,34 @@ interface WebsitePicture {
 function suitsAPost({ width, height }: Pick<Picture, "width" | "height">): boolean {
   const shorter = Math.min(width, height)
   return shorter >= SHORTEST_SIDE && Math.max(width, height) <= shorter * WIDEST_RATIO
+}
+
+/** An `unavailable` picture may load later. */
+async function loadWebsitePicture(
+  runtime: Runtime,
+  url: string,
+): Promise<PictureCopies | "unsuitable" | "unavailable"> {
+  try {
+    const options = { maxBytes: LARGEST_PICTURE_BYTES, headers: { accept: ACCEPT } }
+    const { ok, status, body } = await guardedFetch(runtime, url, options)
+    if (!ok) return status === 429 || status >= 500 ? "unavailable" : "unsuitable"
+    // Loaded here, so that a job which meets no picture doesn't load sharp.
+    const copies = await (await import("./cleanPicture")).cleanPicture(body)
+    return suitsAPost(copies.full) ? copies : "unsuitable"
+  } catch (error) {
+    if (error instanceof Refusal) return "unsuitable"
+    if (!(error instanceof FetchFailure)) throw error
+    return error.kind === "tooLarge" || error.kind === "blocked" ? "unsuitable" : "unavailable"
+  }
+}
+
+/** Whether its real pixels suit a post, or undefined where it can't be loaded just now. */
+export async function judgeWebsitePicture(
+  runtime: Runtime,
+  url: string,
+): Promise<boolean | undefined> {
+  const loaded = await loadWebsitePicture(runtime, url)
+  return loaded === "unavailable" ? undefined : loaded !== "unsuitable"
 }
 
 /** An address that now gives other bytes keeps one place in the library. */
@@ -57,20 +86,17 @@ export async function importWebsitePicture(
   { url, alt, inLibrary = true }: WebsitePicture,
 ): Promise<Picture | undefined> {
   if ((await declinedPicture(runtime.store, uid, projectId, url).get()).exists) return undefined
-  try {
-    const options = { maxBytes: LARGEST_PICTURE_BYTES, headers: { accept: ACCEPT } }
-    const { ok, body } = await guardedFetch(runtime, url, options)
-    if (!ok) return undefined
-    const copies = await (await import("./cleanPicture")).cleanPicture(body)
-    if (!suitsAPost(copies.full)) return undefined
+  const copies = await loadWebsitePicture(runtime, url)
+  if (typeof copies === "string") return undefined
 
-    const id = idByContent(projectId, copies)
-    const entry = { id, projectId, alt: clip(alt, LONGEST_ALT), sourceUrl: url, inLibrary }
+  const id = idByContent(projectId, copies)
+  const entry = { id, projectId, alt: clip(alt, LONGEST_ALT), sourceUrl: url, inLibrary }
+  try {
     const picture = await storePicture(runtime, uid, { ...entry, origin: "website" }, copies)
     if (picture.inLibrary) await retireEarlierVersions(runtime, uid, picture)
     return picture.agentMayUse ? picture : undefined
   } catch (error) {
-    if (error instanceof FetchFailure || error instanceof Refusal) return undefined
+    if (error instanceof Refusal) return undefined
     throw error
   }
 }

@@ -1,7 +1,7 @@
 import { listen, type Running } from "@dev/standIns/listen"
 import { DAY_MS } from "@domain/utils/days"
 import { usablePictures } from "@functions/pictures/attachPictures"
-import { importWebsitePicture } from "@functions/pictures/importWebsitePicture"
+import { importWebsitePicture, judgeWebsitePicture } from "@functions/pictures/importWebsitePicture"
 import { Gallery, plainImage } from "./gallery"
 
 let gallery: Gallery
@@ -87,6 +87,14 @@ describe("a website's picture", () => {
   ])("is left out where it is %s", async (_kind, make) => {
     served = await make()
     expect(await take()).toBeUndefined()
+    expect(await judgeWebsitePicture(gallery.runtime, website.url)).toBe(false)
+  })
+
+  test("is judged without being stored, and not while its server is down", async () => {
+    expect(await judgeWebsitePicture(gallery.runtime, website.url)).toBe(true)
+    expect(await usable()).toEqual([])
+    const down = await listen((_request, response) => response.writeHead(503).end())
+    expect(await judgeWebsitePicture(gallery.runtime, down.url).finally(down.close)).toBeUndefined()
   })
 
   test("is left out where the allowance is used up", async () => {

@@ -142,6 +142,22 @@ test.each([
   expect(await allThatWorks(client(), uid)).toEqual({})
 })
 
+test("a listener that is open when its session ends gets no further draft", async () => {
+  const seen: string[] = []
+  const drafts = owner.collection("users/owner/drafts")
+  const refusal = new Promise((resolve) =>
+    drafts.onSnapshot(({ docs }) => seen.push(...docs.map(({ id }) => id)), resolve),
+  )
+  await drafts.get({ source: "server" })
+  await environment.withSecurityRulesDisabled(async (context) => {
+    const server = context.firestore()
+    await server.doc("users/owner").update({ sessions: {} })
+    await server.doc("users/owner/drafts/later").set(aDraft())
+  })
+  expect(await refusal).toMatchObject({ code: "permission-denied" })
+  expect(new Set(seen)).toEqual(new Set(["dough", "owner"]))
+})
+
 test("a sign-in after signing out everywhere is admitted", async () => {
   const draft = clientOf("robbed", { sessionId: "phone" }).doc("users/robbed/drafts/dough")
   expect(await isAllowed(draft.get())).toBe(true)

@@ -4,6 +4,7 @@ import {
   doc,
   type DocumentReference,
   enableNetwork,
+  onSnapshot,
   setDoc,
   updateDoc,
 } from "firebase/firestore"
@@ -66,7 +67,8 @@ export function hostedConnection(
       write(() => updateDoc(own("tasks", taskId), { done, doneAt })),
     saveDevice: (deviceId, pref) =>
       write(() => setDoc(own("devices", deviceId), { ...pref, ...(sessionId && { sessionId }) })),
-
+    // The rules end a listener when its documents change, and ending a session changes the account.
+    watchSession: (onDoubt) => onSnapshot(own(), { error: onDoubt }),
     async reconnect() {
       await disableNetwork(firestore)
       await enableNetwork(firestore)

@@ -51,6 +51,7 @@ export class Server {
         else this.lists.suspend()
       }),
       onAppState("active", () => this.scheduleRetry(0)),
+      connection.watchSession?.(() => void this.describe()) ?? stopAll(),
     )
     void this.describe()
   }

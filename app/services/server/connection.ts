@@ -34,6 +34,8 @@ export interface Connection {
   tick: (taskId: string, tick: Tick) => Promise<Outcome>
   saveDevice: (deviceId: string, pref: NotificationPref) => Promise<Outcome>
 
+  /** Tells when the session may have been ended from elsewhere. A call then shows whether it was. */
+  watchSession?: (onDoubt: () => void) => Stop
   /** Reconnects now instead of sitting out a back-off. */
   reconnect?: () => Promise<void>
   /** Drops the tokens now. The server ends the session and its device as soon as it can be reached. */

@@ -11,8 +11,8 @@ import { Server } from "../server/Server"
 import type { Services } from "../services"
 import { persistStores } from "../storage/persistStores"
 import { ScopedStorage } from "../storage/ScopedStorage"
-import { runNotifications } from "./notifications"
 import { discardObsoleteEdits } from "./discardObsoleteEdits"
+import { runNotifications } from "./notifications"
 import { sendTicks } from "./sendTicks"
 import { syncDevice } from "./syncDevice"
 import { warnOfProblems } from "./warnOfProblems"
@@ -139,6 +139,8 @@ export class Sessions {
   /** Keeps what is saved, for when the same owner signs in again. */
   private expire(): void {
     this.leave(() => this.state.session.expire())
+    // They could no longer follow a stop or an edit, and the phone may be a lost one.
+    void this.services.notifier.setReminders([])
   }
 
   private leave(updateSession: () => void): void {

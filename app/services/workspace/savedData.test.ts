@@ -47,6 +47,14 @@ test("an expired session keeps everything for the same owner, also over a restar
   expectUnsentWork(phone)
 })
 
+test("an expired session leaves no reminder scheduled", async () => {
+  const phone = await TestPhone.signedIn()
+  await phone.push.setReminders([{ ...anAnnouncement(), at: later(NOW, DAY_MS).toISOString() }])
+  expect(phone.push.reminders).toHaveLength(1)
+  await phone.expire()
+  expect(phone.push.reminders).toEqual([])
+})
+
 test.each([
   ["another user", { userId: "neighbour" }],
   ["the same id on another server", { serverUrl: "https://hosted.example/owner" }],

@@ -44,7 +44,7 @@ export const messageSchema = z.object({
   media: z.array(mediaSchema).optional(),
   /** The task whose question it answers. */
   questionId: idSchema.optional(),
-  /** It only answered what the agent had asked back. */
+  /** It only completed the owner's message before it. */
   continues: z.boolean().optional(),
   answer: answerProgressSchema.optional(),
   locale: languageSchema.optional(),

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 import { FieldValue } from "firebase-admin/firestore"
 import { CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
+import { placeRules } from "@domain/place"
 import { later } from "@domain/utils/days"
 import { newsChannels } from "@functions/agent/planning/freeTime"
 import { fallbackIdea } from "@functions/agent/planning/ideas"
@@ -25,7 +26,14 @@ export async function draftExtra(
   const run = await AgentRun.open(runtime, uid, projectId)
   const social = newsChannels(run?.channels ?? [])
   const connected = social.filter(({ type }) => !CHANNEL_TYPES[type].postedByHand)
-  const channels = kind === "story" ? social : [...connected, ...social].slice(0, 1)
+  const channels =
+    kind === "story"
+      ? social
+      : [
+          ...connected,
+          ...social.filter((channel) => !placeRules(channel).needsPicture),
+          ...social,
+        ].slice(0, 1)
   if (!run || channels.length === 0) throw new Error("This project has no channel")
 
   const { project } = run

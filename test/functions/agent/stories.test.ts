@@ -221,6 +221,21 @@ describe("a story's picture", () => {
     expect((await world.waiting()).map(({ mediaUrls }) => mediaUrls)).toEqual([[picture.url], []])
   })
 
+  test("for news in chat is one whose description fits its title", async () => {
+    await begin(["instagram"])
+    const picture = await world.addPhoto(projectId, { alt: "Our blue van", inLibrary: true })
+    const { cards } = await world.tell(projectId, "We have new taps and a blue van", {
+      stories: [
+        { title: "New taps", text: "We have new taps." },
+        { title: "The blue van", text: "We have a blue van." },
+      ],
+    })
+    expect(await Promise.all(cards.map(({ refId }) => world.draft(refId)))).toMatchObject([
+      { media: [{ poster: { words: "New taps" } }] },
+      { mediaUrls: [picture.url] },
+    ])
+  })
+
   test("from the website is stored, and a placeholder gives way to a poster that claims nothing", async () => {
     const files = { "/a.jpg": await aPhoto(), "/b.jpg": await aPhoto(147) }
     const page = `<p>${PLUMBER.description}</p><img src="/a.jpg" alt="A tiled bathroom"><img src="/b.jpg" alt="A blurred radiator">`

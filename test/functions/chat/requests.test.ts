@@ -103,6 +103,16 @@ describe("news", () => {
     )
   })
 
+  test("may date the owner's Monday, but only as the coming one", async () => {
+    const stories = [11, 18].map((date) => ({
+      ...CLOSED,
+      text: `We are closed on Monday, ${date} January.`,
+      channels: ["Mastodon"],
+    }))
+    await tell(NEWS, { stories })
+    expect((await drafts()).map(({ flags }) => flags.length)).toEqual([0, 1])
+  })
+
   test("names the day that the owner called “the day after tomorrow”", async () => {
     world.time = EVENING
     world.model.script("news", { text: "We are closed on Saturday." })

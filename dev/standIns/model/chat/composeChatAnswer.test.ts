@@ -135,6 +135,15 @@ test.each([
   expect(talk([quote], bakery()).notes).toMatchObject([{ ...note, quote }])
 })
 
+test("takes “this” for the news before it", () => {
+  expect(
+    talk(["We have a new van", "Post this on 7 February, on Facebook"], bakery()),
+  ).toMatchObject({
+    continues: true,
+    stories: [{ text: "We have a new van.", day: "2027-02-07", channels: ["Facebook"] }],
+  })
+})
+
 test("takes a holiday's day from its own question", () => {
   const briefing = { ...bakery(), yourQuestion: "Are you open on Good Friday, Friday 26 March?" }
   expect(talk(["No"], briefing).notes).toMatchObject([{ kind: "closed", from: "2027-03-26" }])

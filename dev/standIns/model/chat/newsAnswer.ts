@@ -45,8 +45,16 @@ export function answerNews(chat: Conversation): Answer | undefined {
     asked?.text.includes(question[language]) ?? false
 
   const namesProject = wasAsked(WHICH_PROJECT) && !readNews(message) && !isQuestion(message)
-  const continues = namesProject || wasAsked(WHAT_NEWS)
-  const brought = (namesProject && before ? before.text : message).replace(
+  const saysWhen =
+    before &&
+    /^poste? (?:this|it|das|es) (?:only |nur )?(?:on|at|am|auf|um) [^:]*$/i.test(
+      message.replace(/\d:\d/, ""),
+    )
+  const continues = Boolean(namesProject || saysWhen || wasAsked(WHAT_NEWS))
+  const said = saysWhen
+    ? `${readNews(before.text, true)?.items.join(" ") ?? ""}\n${message}`
+    : message
+  const brought = (namesProject && before ? before.text : said).replace(
     /^(?:for|für) [^:]{3,40}: /i,
     "",
   )

@@ -2,7 +2,6 @@ import { shiftDay } from "@domain/utils/days"
 import type { Language } from "@domain/values"
 import type { Briefing } from "@functions/agent/chat/briefing"
 import type { ChatAnswer } from "@functions/agent/chat/chatPrompt"
-import { sentencesOf } from "../facts"
 import { asSentence } from "../phrasing"
 import { plain, words } from "./conversation"
 import { daysNamedIn, monthOf, weekdayOf } from "./dates"
@@ -106,7 +105,7 @@ export function proposeStories(
   return items.flatMap((item) => {
     const text = postFor(item, briefing, language)
     const [about = ""] = daysOf(item, briefing)
-    const title = sentencesOf(text)[0]?.split(" ").slice(0, 12).join(" ").replace(/\W+$/, "") ?? ""
+    const title = text.split(" ").slice(0, 12).join(" ").replace(/[.,]$/, "")
     const story = {
       title,
       text,

@@ -1,5 +1,6 @@
 import Holidays from "date-holidays"
 import type { Project } from "@domain/project"
+import { timeZoneSchema } from "@domain/values"
 
 export type Region = Pick<Project, "country" | "region">
 
@@ -17,7 +18,8 @@ async function codesInZone(
   const found: string[] = []
   for (const code of codes) {
     const zones = (await holidaysOf(regionOf(code))).getTimezones()
-    if (zones.includes(timeZone)) found.push(code)
+    // A project's zone has the spelling that `Intl` gives it, such as Asia/Calcutta for Asia/Kolkata.
+    if (zones.some((zone) => timeZoneSchema.safeParse(zone).data === timeZone)) found.push(code)
   }
   return found
 }

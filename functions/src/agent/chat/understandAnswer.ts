@@ -13,7 +13,7 @@ import { channelsNamed, readStories, type StoryWish } from "./readStories"
 import { mayQuoteSomebody, splitPasted } from "./strangersText"
 import type { OwnerMessage } from "./thread"
 
-/** After this long, or with this much to say, the owner has moved on from the agent's question. */
+/** After this long, or with this much to say, the owner has moved on from their last message. */
 const FOLLOW_UP = { withinMs: HOUR_MS, mostWords: 20 }
 const ASKS_FOR_POST = /\b(?:post\w*|share|beitrag|teilen?)\b/i
 const ASKS_FOR_REPLY = /reply|respond|answer|antwort/i
@@ -31,15 +31,13 @@ export interface Understood {
   problems: string[]
 }
 
-/** Where the agent asked back, the news itself is in the owner's messages before that. Oldest first. */
+/** Where a message continues the last one, the news itself is in that. Oldest first. */
 function withEarlier(
   message: ChatMessage,
   [last, beforeLast, ...older]: ChatMessage[],
 ): ChatMessage[] {
   const isFollowUp =
     last?.role === "agent" &&
-    last.cards.length === 0 &&
-    last.text.includes("?") &&
     later(last.sentAt, FOLLOW_UP.withinMs) > new Date(message.sentAt) &&
     wordsOf(message.text).length <= FOLLOW_UP.mostWords
   if (!isFollowUp || beforeLast?.role !== "user") return [message]

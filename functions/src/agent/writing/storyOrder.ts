@@ -4,12 +4,13 @@ import type { Attachments } from "@domain/picture"
 import type { PlanItem } from "@domain/planItem"
 import type { Project } from "@domain/project"
 import { storyIdOf } from "@domain/story"
-import { dayIn } from "@domain/utils/days"
-import type { Language } from "@domain/values"
+import { dayIn, daysFrom, shiftDay } from "@domain/utils/days"
+import { type Language, LANGUAGES } from "@domain/values"
 import { nameRelativeDays } from "@functions/drafts/claims/relativeDays"
 import { outgoingDay } from "@functions/drafts/flags/findFlags"
 import { clip } from "@functions/platform/text"
 import { TEXTS } from "@functions/platform/texts"
+import { spokenDay } from "../calendar/dayNames"
 import type { PostAnswer } from "../prompts/post"
 import type { Article } from "../website/readArticle"
 
@@ -43,6 +44,22 @@ export function dayOfStory({ targets }: StoryOrder, project: Project, now: Date)
 /** The owner's news with each "tomorrow" named, so that it supports a post that names the day. */
 export function namedNews({ news }: StoryOrder, { language }: Project): string | undefined {
   return news && nameRelativeDays(news.words, news.saidOn, language)
+}
+
+/** The owner's news as sources. Their "Monday" also supports the date of the coming Monday. */
+export function newsSources(order: StoryOrder, project: Project): string[] {
+  const named = namedNews(order, project)
+  if (!order.news || !named) return []
+
+  const dated = daysFrom(shiftDay(order.news.saidOn, 1), 7).reduce((text, day) => {
+    const names = LANGUAGES.map((language) => spokenDay(day, language, { weekday: "long" }))
+    const undated = new RegExp(
+      String.raw`\b(?:${names.join("|")})\b(?!,? (?:the |de[mn] )?\d)`,
+      "gi",
+    )
+    return text.replace(undated, spokenDay(day, project.language))
+  }, named)
+  return [...new Set([named, dated])]
 }
 
 /** The order for those of a planned story's items whose channel still exists. */

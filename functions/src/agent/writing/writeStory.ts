@@ -14,7 +14,7 @@ import { askWithRetry } from "../run/askWithRetry"
 import { type Article, readArticle } from "../website/readArticle"
 import { forbiddenWordsOn, type Knowledge } from "./knowledge"
 import { shortenWhereTooLong } from "./rewriteTexts"
-import { dayOfStory, namedNews, type StoryOrder } from "./storyOrder"
+import { dayOfStory, newsSources, type StoryOrder } from "./storyOrder"
 import {
   offerPictures,
   type PictureOffer,
@@ -122,7 +122,7 @@ export async function writeStory(
   if (!answer) return undefined
 
   const sources = [
-    namedNews(order, project) ?? [],
+    newsSources(order, project),
     order.occasion ?? [],
     article ? supportIn(article, answer.text) : [],
   ].flat()

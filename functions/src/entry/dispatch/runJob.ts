@@ -1,4 +1,9 @@
-import { type DocumentReference, type DocumentSnapshot, FieldValue } from "firebase-admin/firestore"
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  FieldValue,
+  type Timestamp,
+} from "firebase-admin/firestore"
 import * as logger from "firebase-functions/logger"
 import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
 import { type JobRecord, jobRecordSchema, jobRef } from "@functions/platform/jobs/job"
@@ -13,6 +18,15 @@ export const JOB_TIMEOUT_SECONDS = 300
 export const CLAIM_MS = JOB_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS
 export const MOST_CRASHES = 5
 const PAUSE_AFTER_CRASH_MS = 10 * SECOND_MS
+
+interface Claim {
+  ref: DocumentReference<JobRecord>
+  claimedUntil: string
+  /** The job's last known write. */
+  writtenAt?: Timestamp
+  /** A run that someone has asked for since the claim. */
+  requestedFor?: string
+}
 
 /** The job in a snapshot, if it is due and nobody holds it. */
 export function runnableJob({ now }: Runtime, snapshot: DocumentSnapshot): JobRecord | undefined {
@@ -30,49 +44,54 @@ export async function runJob(runtime: Runtime, snapshot: DocumentSnapshot): Prom
   const ref = jobRef(runtime.store, record)
   const attempts = (record.attempts ?? 0) + 1
   const claimedUntil = later(runtime.now(), CLAIM_MS).toISOString()
-  const claim = { dueAt: claimedUntil, claimedUntil, attempts }
+  const claiming = ref.update(
+    { dueAt: claimedUntil, claimedUntil, attempts },
+    { lastUpdateTime: snapshot.updateTime },
+  )
   const [claimed, account] = await Promise.all([
-    tryConditionalWrite(ref.update(claim, { lastUpdateTime: snapshot.updateTime })),
+    tryConditionalWrite(claiming),
     readActiveAccount(runtime.store, uid),
   ])
   // The schedule marks a due job every minute, which would void each event that takes longer.
   if (!claimed) return runJob(runtime, await ref.get())
 
+  const claim = { ref, claimedUntil, writtenAt: (await claiming).writeTime }
   try {
     const { worker } = await WORKERS[kind]()
     const step = attempts > MOST_CRASHES ? worker.giveUp : worker.run
     if (account) await upgradeAccount(runtime, account)
     const admitted = account !== undefined || kind === "closeAccount"
     const next = admitted ? await step(runtime, { uid, kind, targetId }) : undefined
-    await release(runtime, ref, claimedUntil, next ?? undefined, 0)
+    await release(runtime, claim, next ?? undefined, 0)
   } catch (error) {
     logger.error(`Job ${ref.id} crashed on attempt ${attempts}`, error)
     const next = later(runtime.now(), attempts * PAUSE_AFTER_CRASH_MS)
-    await release(runtime, ref, claimedUntil, next, attempts)
+    await release(runtime, claim, next, attempts)
   }
 }
 
 /** Gives up the claim, keeping a run that someone asked for in the meantime. */
 async function release(
   runtime: Runtime,
-  ref: DocumentReference<JobRecord>,
-  claimedUntil: string,
+  claim: Claim,
   next: Date | undefined,
   attempts: number,
 ): Promise<void> {
-  const snapshot = await ref.get()
-  const record = snapshot.data()
-  if (record?.claimedUntil !== claimedUntil) return
-
-  const requested = record.dueAt === claimedUntil ? undefined : record.dueAt
-  const [dueAt] = [requested, next?.toISOString()].sort()
-  const unchanged = { lastUpdateTime: snapshot.updateTime }
+  const { ref, claimedUntil } = claim
+  const [dueAt] = [claim.requestedFor, next?.toISOString()].sort()
   // An owner waits for work that goes on at once, but not for tomorrow's.
   const goesOn = dueAt !== undefined && dueAt <= runtime.now().toISOString()
   const ended = {
     claimedUntil: FieldValue.delete(),
     ...(!goesOn && { awaited: FieldValue.delete() }),
   }
+  const unchanged = { lastUpdateTime: claim.writtenAt }
   const write = dueAt ? ref.update({ dueAt, attempts, ...ended }, unchanged) : ref.delete(unchanged)
-  if (!(await tryConditionalWrite(write))) await release(runtime, ref, claimedUntil, next, attempts)
+  if (await tryConditionalWrite(write)) return
+
+  const snapshot = await ref.get()
+  const record = snapshot.data()
+  if (record?.claimedUntil !== claimedUntil) return
+  const requestedFor = record.dueAt === claimedUntil ? undefined : record.dueAt
+  await release(runtime, { ...claim, writtenAt: snapshot.updateTime, requestedFor }, next, attempts)
 }

@@ -4,7 +4,7 @@ import type { TaskKind } from "@domain/task"
 import { completeDraftTasks } from "@functions/drafts/mirrors/draftTasks"
 import { mirrorToPlan } from "@functions/drafts/mirrors/mirrorToPlan"
 import { updateReviewTask } from "@functions/drafts/mirrors/reviewTask"
-import { countDrafts } from "@functions/figures/countDrafts"
+import { countDrafts, countPending } from "@functions/figures/countDrafts"
 import type { Runtime } from "@functions/platform/runtime"
 import { announceDraft } from "@functions/push/announceDraft"
 import type { WriteEvent } from "./triggers"
@@ -33,7 +33,7 @@ export async function followDraft(
     updateReviewTask(runtime, uid, draft),
     completeSettledTasks(runtime, uid, draft),
     mirrorToPlan(runtime, uid, draft),
-    countDrafts(runtime, uid, draft.projectId),
+    (draft.status === "posted" ? countDrafts : countPending)(runtime, uid, draft.projectId),
   ])
   if (!before.exists && draft.status === "waiting") await announceDraft(runtime, uid, draft)
 }

@@ -17,7 +17,7 @@ interface SignedInFrameProps {
 }
 
 export function SignedInFrame({ project, children }: SignedInFrameProps): ReactNode {
-  const { page } = useRoute()
+  const { page, projectId } = useRoute()
   const isWide = useWide()
   const hasTabs = project && page !== "places"
   const tabsBeside = hasTabs && isWide
@@ -26,7 +26,7 @@ export function SignedInFrame({ project, children }: SignedInFrameProps): ReactN
       <SiteHeader project={project} />
       <OfflineBanner />
       {/* Another page or project starts at its top, with forms of its own. */}
-      <Page key={`${page}/${project?.id}`} style={[isWide && $roomAbove, tabsBeside && $wide]}>
+      <Page key={`${page}/${projectId}`} style={[isWide && $roomAbove, tabsBeside && $wide]}>
         <View style={[$body, tabsBeside && $sideBySide]}>
           {hasTabs && <ProjectTabs project={project} />}
           <View role="main" style={[$form, tabsBeside && $fill]}>

@@ -11,7 +11,7 @@ import { DailyMail } from "../../components/DailyMail"
 import { PageTitle } from "../../components/PageTitle"
 import { agentStatus, isWorking } from "../../utils/agentStatus"
 import { GetTheApp } from "./GetTheApp"
-import { StoryPreview } from "./StoryPreview"
+import { WaitingStory } from "./WaitingStory"
 
 const STORIES_SHOWN = 2
 
@@ -40,7 +40,7 @@ export function StartPage({ project, identity }: StartPageProps): ReactNode {
       <AgentProgress project={project} />
       {project.agent.websiteUnreadable && <Notice text={t("agent.websiteUnreadable")} />}
       {stories.map((drafts) => (
-        <StoryPreview key={drafts[0]?.id} drafts={drafts} />
+        <WaitingStory key={drafts[0]?.id} drafts={drafts} />
       ))}
       <Caption
         parts={[stories.length > 0 && stories.flat().length < written.length && t("start.more")]}

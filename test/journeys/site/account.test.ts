@@ -2,9 +2,8 @@ import { readFileSync } from "node:fs"
 import { strFromU8, unzipSync } from "fflate"
 import { LOCAL } from "@dev/addresses"
 import { siteLink } from "@domain/sitePages"
-import { expect, test } from "../support/journey"
 import { Phone } from "../support/Phone"
-import { openSite } from "./siteJourney"
+import { expect, openSite, test } from "./siteJourney"
 
 test("an account gets a password, is exported, and is signed out everywhere", async ({
   phone: site,

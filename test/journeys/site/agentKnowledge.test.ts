@@ -1,9 +1,8 @@
 import { readFileSync } from "node:fs"
 import { LOCAL } from "@dev/addresses"
 import { siteLink } from "@domain/sitePages"
-import { expect, test } from "../support/journey"
 import { Phone } from "../support/Phone"
-import { openSite, save, toggle } from "./siteJourney"
+import { expect, openSite, save, test, toggle } from "./siteJourney"
 
 test("saving on one device undoes nothing that was saved on another", async ({
   phone: desktop,

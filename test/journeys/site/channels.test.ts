@@ -2,8 +2,7 @@ import { FieldValue } from "firebase-admin/firestore"
 import { startMastodon } from "@dev/standIns/channels/startMastodon"
 import { startWebhookReceiver } from "@dev/standIns/channels/startWebhookReceiver"
 import { listen } from "@dev/standIns/listen"
-import { expect, test } from "../support/journey"
-import { checkbox, openSite, save } from "./siteJourney"
+import { checkbox, expect, openSite, save, test } from "./siteJourney"
 
 test("Mastodon and a webhook are connected, changed and removed", async ({
   phone: site,

@@ -1,7 +1,6 @@
 import { LOCAL } from "@dev/addresses"
 import { siteLink } from "@domain/sitePages"
-import { expect, test } from "../support/journey"
-import { openSite, save, toggle } from "./siteJourney"
+import { expect, openSite, save, test, toggle } from "./siteJourney"
 
 test("a project's form names the field at fault and keeps what was typed", async ({
   phone: site,

@@ -1,6 +1,12 @@
 import { LOCAL } from "@dev/addresses"
 import { siteLink, type SitePage } from "@domain/sitePages"
+import { expect, test as journey } from "../support/journey"
 import type { Phone } from "../support/Phone"
+
+export { expect }
+
+/** A journey whose `phone` starts on the site. */
+export const test = journey.extend({ baseURL: LOCAL.site })
 
 /** Follows a link to a page of the site, and signs in there. */
 export async function openSite(site: Phone, email: string, page: SitePage, projectId?: string) {

@@ -1,9 +1,9 @@
 import { LOCAL } from "@dev/addresses"
 import { listen } from "@dev/standIns/listen"
 import { inspect } from "../support/inspect"
-import { expect, newAddress, test } from "../support/journey"
+import { newAddress } from "../support/journey"
 import { Phone } from "../support/Phone"
-import { checkbox, toggle } from "./siteJourney"
+import { checkbox, expect, test, toggle } from "./siteJourney"
 
 const DESCRIPTION =
   "Wir sind dein Friseursalon in Leipzig. Wir schneiden, färben und beraten dich gern."
@@ -27,7 +27,6 @@ test("from no account to drafts for four places, with three typed fields", async
     await route.fulfill({ response, json: { result: { ...result, pushes: false } } })
   })
   await page.setViewportSize({ width: 1280, height: 800 })
-  await page.goto(LOCAL.site)
   await expect(page.getByRole("img", { name: "The Nodpost app" })).toBeAttached()
   await inspect(page, "welcome")
   await site.signIn(newAddress())
@@ -56,6 +55,7 @@ test("from no account to drafts for four places, with three typed fields", async
 
 test("from the app, with no website, to a first approved draft", async ({ phone, context }) => {
   const email = newAddress()
+  await phone.page.goto(LOCAL.app)
   const opening = context.waitForEvent("page")
   await phone.page.getByRole("link", { name: "Create account on the web" }).click()
   const site = new Phone(await opening)

@@ -9,7 +9,7 @@ import { formatMoment } from "@/i18n/format"
 import { $card, $fill, $wrappingRow, radii, spacing } from "@/theme"
 
 /** A story's waiting drafts, to read only: they are approved in the app. */
-export function StoryPreview({ drafts }: { drafts: Draft[] }): ReactNode {
+export function WaitingStory({ drafts }: { drafts: Draft[] }): ReactNode {
   const today = useToday()
   const when = drafts.find(({ onApproval }) => !onApproval)?.scheduledAt
   const pictured = drafts.find(({ mediaUrls }) => mediaUrls.length > 0)

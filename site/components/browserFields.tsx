@@ -1,7 +1,9 @@
-import type { CSSProperties, ReactNode } from "react"
+import type { CSSProperties, ReactNode, SyntheticEvent } from "react"
 import { View, type ViewStyle } from "react-native"
+import { daySchema } from "@domain/values"
 import { Caption, ErrorLine, Field, type FieldProps, Icon } from "@/components"
 import { ChevronDown } from "@/components/icons"
+import { formatDate } from "@/i18n/format"
 import { $stack, colors, radii, sizes, spacing, typography } from "@/theme"
 import type { FormField } from "../hooks/useForm"
 import { typedColor } from "../utils/typedColor"
@@ -45,15 +47,25 @@ export function SelectField(props: BrowserFieldProps & { options: Option[] }): R
   )
 }
 
+/** A half-typed day yields a value that no schema takes, where the browser would call it blank. */
 export function DayField(props: BrowserFieldProps): ReactNode {
+  const day = daySchema.catch("").parse(props.value)
+
+  function report({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void {
+    const typed = input.validity.badInput ? "incomplete" : input.value
+    if (typed !== props.value) props.onChangeText(typed)
+  }
+
   return (
-    <Labelled {...props}>
+    // The browser orders day and month by its own language, so the hint spells the day out.
+    <Labelled {...props} hint={day && formatDate(day, "fullDate")}>
       <input
         type="date"
         max="9999-12-31"
         aria-label={props.label}
-        value={props.value}
-        onChange={({ target }) => props.onChangeText(target.value)}
+        value={day}
+        onChange={report}
+        onKeyUp={report}
         onKeyDown={({ key }) => key === "Enter" && props.onSubmitEditing()}
         style={{ ...$control, ...(props.error && $faulty) }}
       />

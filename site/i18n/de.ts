@@ -359,7 +359,7 @@ export const de: typeof en = {
     daysHint: "Ohne Tage gilt sie, bis du sie entfernst.",
     closedHint:
       "Für diese Tage plant der Agent von sich aus nichts. Ohne letzten Tag gilt das, bis du die Notiz entfernst.",
-    badDays: "Der letzte Tag kann nicht vor dem ersten liegen",
+    badDays: "Gib jedes Datum ganz ein, das letzte nicht vor dem ersten",
   },
   pictures: {
     hint: "Der Agent wählt Bilder aus der Bibliothek nach ihrer Beschreibung aus.",

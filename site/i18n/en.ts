@@ -222,7 +222,7 @@ export const en = {
   places: {
     title: "Where do you post?",
     forum: "Forum",
-    other: "Somewhere else",
+    other: "Elsewhere",
     name: "Channel name: {{place}}",
     nameMissing: "Give each channel a name",
     connectInstead: "Connect Mastodon or a webhook instead",
@@ -350,7 +350,7 @@ export const en = {
     daysHint: "Without days, it holds until you remove it.",
     closedHint:
       "The agent plans nothing of its own for these days. Without a last day, that lasts until you remove the note.",
-    badDays: "The last day can't be before the first",
+    badDays: "Enter whole dates, the last not before the first",
   },
   pictures: {
     hint: "The agent picks pictures from the library by their descriptions.",

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { View, type ViewStyle } from "react-native"
 import type { OperationInput } from "@domain/operations"
 import { type Place, PLACES, placeSchema } from "@domain/place"
 import { Chip, Field } from "@/components"
@@ -57,6 +57,7 @@ export function PlacesForm({
             label={placeName(place)}
             chosen={channels.some((channel) => channel.place === place)}
             onPress={() => toggle(place)}
+            style={$place}
           />
         ))}
       </View>
@@ -83,3 +84,6 @@ export function PlacesForm({
     </>
   )
 }
+
+// Even cells, so that a tick moves no other place under the finger.
+const $place: ViewStyle = { flexGrow: 1, flexBasis: 140 }

@@ -27,7 +27,7 @@ const $phone: ImageStyle = {
   width: 330,
   maxWidth: "100%",
   height: "auto",
-  aspectRatio: 390 / 800,
+  aspectRatio: 390 / 720,
   borderWidth: 1,
   borderColor: colors.raised,
   borderRadius: spacing.xl,

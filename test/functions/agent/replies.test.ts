@@ -1,6 +1,7 @@
-import { HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
-import { memoryRef } from "@functions/agent/run/memory"
-import { AgentWorld, OWNER } from "./agentWorld"
+import { clockIn, HOUR_MS, instantAt, later, MINUTE_MS } from "@domain/utils/days"
+import { watchRef } from "@functions/agent/replies/watchState"
+import { worker } from "@functions/agent/repliesJob"
+import { AgentWorld, OWNER, PLUMBER } from "./agentWorld"
 
 jest.mock("firebase-functions/logger")
 
@@ -77,7 +78,7 @@ test("a post gets one draft ever, however it is found, and even after a drop", a
   stranger("anna", "@hartley Do you service boilers? #Leeds #Boilers")
   const [{ id }] = await replies()
   await world.call(OWNER, "dropDraft", { draftId: id })
-  await memoryRef(world.store, OWNER, projectId).delete()
+  await watchRef(world.store, OWNER, projectId).delete()
   expect(await replies()).toMatchObject([{ id, status: "dropped" }])
   expect(world.briefs("reply")).toMatchObject([{ foundBy: "mention" }])
 })
@@ -146,4 +147,91 @@ test("a post of a megabyte holds up no other", async () => {
     `@hartley Do you service boilers? ${"abcdefghijklmnopqrstuvwxyz ".repeat(40_000)}`,
   )
   expect(await replies()).toMatchObject([{ sourcePost: { author: "@anna" } }])
+})
+
+test("a flood from one handle gets two replies, and neither buries a complaint nor stops the posts", async () => {
+  stranger("cross", "@hartley Nobody came, and I'm disappointed.")
+  world.advance(MINUTE_MS)
+  for (let count = 0; count < 100; count++) stranger("pest", "@hartley Do you fit radiators?")
+  world.model.script("reply", HELP, HELP, HELP)
+  await world.approveAll()
+
+  await replies()
+  const authors = (await replies()).map(({ sourcePost }) => sourcePost.author)
+  expect(authors.sort()).toEqual(["@cross", "@pest", "@pest"])
+  expect(await world.feed(/unread/)).toEqual([expect.stringContaining("98 mentions on Mastodon")])
+  await world.wakeUp()
+  await world.wakeUp()
+  expect((await world.waiting()).map(({ kind }) => kind)).toContain("post")
+  expect(world.briefs("reply")).toHaveLength(3)
+})
+
+test("one author's chatter can't use up the day's model calls", async () => {
+  for (let count = 0; count < 8; count++) stranger("pest", "@hartley Hello?")
+  world.model.script("reply", ...Array(8).fill(NO_REPLY))
+  await replies()
+  expect(world.briefs("reply")).toHaveLength(5)
+})
+
+test("a mention that crashes its evaluation is reported once, and stops no other", async () => {
+  stranger("anna", "@hartley Do you fit radiators?")
+  world.advance(MINUTE_MS)
+  stranger("odd", "@hartley Do you service boilers?")
+  const find = world.store.find.bind(world.store)
+  jest.spyOn(world.store, "find").mockImplementation((uid, name, shape) => {
+    const isOdd = shape?.filters?.some(
+      ([field, , url]) => field === "sourcePost.url" && url.includes("odd"),
+    )
+    return isOdd ? Promise.reject(new Error("Odd")) : find(uid, name, shape)
+  })
+  await replies()
+  expect(await replies()).toMatchObject([{ sourcePost: { author: "@anna" } }])
+  expect(await world.feed(/@odd mentioned you/)).toHaveLength(1)
+})
+
+test("a mention keeps its content warning, and a hashtag post with one is skipped", async () => {
+  stranger("anna", "@hartley Do you fit radiators?", { warning: "money" })
+  stranger("ben", "Who services boilers? #Leeds", { warning: "moan" })
+  world.model.script("reply", { ...HELP, text: "Yes we do. ".repeat(45) }, HELP)
+  expect(await replies()).toMatchObject([
+    { text: `@anna ${HELP.text}`, sourcePost: { warning: "money" } },
+  ])
+  expect(world.briefs("reply").map(({ foundBy }) => foundBy)).toEqual(["mention", "mention"])
+})
+
+test("a reply's prompt gets the notes that hold, and they support its claims", async () => {
+  const note = { projectId, kind: "news", text: "A call-out costs £95 now." }
+  await world.call(OWNER, "saveNote", note)
+  await world.call(OWNER, "saveNote", { ...note, text: "We fit heat pumps.", from: "2027-03-01" })
+  stranger("anna", "@hartley How much is a call-out?")
+  world.model.script("reply", { ...HELP, text: "A call-out costs £95." })
+  expect(await replies()).toMatchObject([{ flags: [] }])
+  expect(world.briefs("reply")).toMatchObject([{ notes: [note.text] }])
+})
+
+test("a poll that finds nothing new queries nothing, and the night has fewer polls", async () => {
+  stranger("ben", "Where is the best curry? #Leeds")
+  world.model.script("reply", NO_REPLY)
+  await replies()
+  const query = jest.spyOn(world.store, "query")
+  const nextPollAfter = async (time: string) => {
+    world.time = instantAt("2027-01-07", time, PLUMBER.timeZone)
+    const next = await worker.run(world.runtime, {
+      uid: OWNER,
+      kind: "replies",
+      targetId: projectId,
+    })
+    return clockIn(next, PLUMBER.timeZone)
+  }
+  expect(await nextPollAfter("12:00")).toBe("12:15")
+  expect(await nextPollAfter("22:00")).toBe("00:00")
+  expect(await nextPollAfter("06:00")).toBe("07:00")
+  expect(query).not.toHaveBeenCalled()
+})
+
+test("a hashtag that the owner adds is read at once", async () => {
+  stranger("ben", "Who fits radiators? #Headingley")
+  world.model.script("reply", HELP)
+  await world.call(OWNER, "saveStrategy", { projectId, hashtags: ["Headingley"] })
+  expect(await replies()).toHaveLength(1)
 })

@@ -51,6 +51,9 @@ test.each([
   ["name", " "],
   ["description", ""],
   ["timeZone", "Europe/Leipzig"],
+  ["color", "green"],
+  ["country", "XX"],
+  ["region", "Kent"],
   ["website", "bakery"],
   ["website", "my bakery.com"],
   ["website", "info@example.com"],
@@ -91,6 +94,7 @@ test("an edit has the agent look at the project at once", async () => {
     kind: "plan",
     targetId: "bakery",
     dueAt: NOW,
+    awaited: true,
   })
 })
 
@@ -112,10 +116,11 @@ test("the allowance holds against racing saves, and a deletion frees a place", a
   expect(await outcome(save())).toBe("ok")
 })
 
-test("pausing asks for no work, and resuming starts the agent at once", async () => {
+test("pausing ends the agent's jobs, and resuming starts the agent at once", async () => {
   await world.put("owner", "projects", aProject())
   await world.call("owner", "setProjectActive", { projectId: "bakery", active: false })
   expect(await world.store.read("owner", "projects", "bakery")).toEqual(aProject({ active: false }))
+  await world.settle()
   expect(await jobs()).toEqual([])
 
   await world.call("owner", "setProjectActive", { projectId: "bakery", active: true })
@@ -123,4 +128,25 @@ test("pausing asks for no work, and resuming starts the agent at once", async ()
     { kind: "plan", targetId: "bakery", dueAt: NOW },
     { kind: "replies", targetId: "bakery", dueAt: NOW },
   ])
+})
+
+test("colour, country and region stay unless given, and a region ends with its country", async () => {
+  const { id: projectId, country } = await save({ color: "#0F766E" })
+  expect(country).toBe("DE")
+  await save({ projectId, region: "sn" })
+  expect(await save({ projectId })).toMatchObject({ color: "#0f766e", country: "DE", region: "SN" })
+  expect(await save({ projectId, country: "AT" })).not.toHaveProperty("region")
+  await save({ projectId, country: "DE", region: "BY" })
+  expect(await save({ projectId, region: "" })).not.toHaveProperty("region")
+})
+
+test("another website has not been reporting, but the same one under www has", async () => {
+  const { id: projectId } = await save({ website: "example.com" })
+  await world.store.doc("owner", "stats", projectId).update({ firstVisitAt: NOW })
+  const reportsSince = async (website: string) => {
+    await save({ projectId, website })
+    return (await world.store.require("owner", "stats", projectId)).firstVisitAt
+  }
+  expect(await reportsSince("www.example.com/shop")).toBe(NOW)
+  expect(await reportsSince("other.example")).toBeUndefined()
 })

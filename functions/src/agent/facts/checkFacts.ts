@@ -4,6 +4,7 @@ import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedC
 import { findDebris } from "@functions/drafts/text/debris"
 import { repairText } from "@functions/drafts/text/repairText"
 import { clip } from "@functions/platform/text"
+import { hasPrice } from "../website/text/lineKinds"
 import type { Passage } from "../website/text/passages"
 import { coverage, distinct } from "./compareFacts"
 
@@ -29,11 +30,34 @@ export function descriptionSources({ name, description, website = "" }: Project)
   return [name, description, website]
 }
 
-/** Each line also counts under its heading: "Ladies" and "Cut 32 €" make a ladies' cut 32 €. */
+/** An entry of a price list has a name, some sentences on it, and only then its price. */
+function asOneStatement(line: string): string {
+  return /^[^€$£]*(?:[€$£] ?[\d.,]+|\d ?€)$/.test(line) ? line.replace(/[.!;] /g, ", ") : line
+}
+
+/** A price counts under its heading: "Ladies" and "Cut 32 €" make a ladies' cut 32 €. */
 function statementsIn({ text }: Passage): string[] {
-  const [heading = "", ...lines] = text.split("\n")
+  const [heading = "", ...lines] = text.split("\n").map(asOneStatement)
   const isHeading = !/[\d.!?]/.test(heading)
-  return [heading, ...lines, ...(isHeading ? lines.map((line) => `${heading} ${line}`) : [])]
+  return [
+    heading,
+    ...lines.map((line) => (isHeading && hasPrice(line) ? `${heading} ${line}` : line)),
+  ]
+}
+
+/** The passages whose price list names the fact's subject best: men's prices are not ladies'. */
+function pricingBest(fact: string, passages: Passage[]): Passage[] {
+  const subject = fact.replace(/\d/g, "")
+  const scores = passages.map((passage) =>
+    Math.max(
+      0,
+      ...statementsIn(passage)
+        .filter(hasPrice)
+        .map((line) => coverage(subject, line)),
+    ),
+  )
+  const best = Math.max(...scores)
+  return passages.filter((_, index) => scores[index] === best)
 }
 
 /** The passage that supports a fact and is worded most like it. */
@@ -42,7 +66,7 @@ export function sourcePassage(
   { name, website = "" }: Pick<Project, "name" | "website">,
   passages: Passage[],
 ): Passage | undefined {
-  const ranked = passages
+  const ranked = (hasPrice(fact) ? pricingBest(fact, passages) : passages)
     .map((passage) => ({ passage, covered: coverage(fact, passage.text) }))
     .sort((a, b) => b.covered - a.covered)
   return ranked

@@ -7,10 +7,14 @@ const FILLER = new Set(
    hat haben mit von bis bei auch gibt kostet kosten preis bieten bietet uhr euro eur`.split(/\s+/),
 )
 
+const NEGATION = /^(?:not?|don|doesn|isn|aren|never|without|nicht|nie|kein|ohn)$/
+
 const isNumber = (term: string): boolean => /\d/.test(term)
 
-/** The numbers and the stems of the telling words. */
-export function termsOf(text: string): Set<string> {
+/** A text's numbers, and the stems of its telling words. */
+type Terms = Set<string>
+
+export function termsOf(text: string): Terms {
   return new Set(
     wordsOf(text.replace(/(?<=\d)[.,:]00(?!\d)/g, ""))
       .filter((word) => isNumber(word) || word === "no" || (word.length > 2 && !FILLER.has(word)))
@@ -18,25 +22,22 @@ export function termsOf(text: string): Set<string> {
   )
 }
 
-export function sharedTerms(one: Set<string>, other: Set<string>): number {
-  return [...one].filter((term) => other.has(term)).length
+function missingFrom(others: Terms, terms: Terms): string[] {
+  return [...terms].filter((term) => !others.has(term))
 }
 
 /** How much of a fact's wording a text holds, from 0 to 1. */
 export function coverage(fact: string, text: string): number {
   const terms = termsOf(fact)
-  return sharedTerms(terms, termsOf(text)) / Math.max(terms.size, 1)
+  return terms.size && 1 - missingFrom(termsOf(text), terms).length / terms.size
 }
 
-/** Whether two facts say the same in slightly other words. */
-export function saysTheSame(one: string, other: string): boolean {
-  const [ours, theirs] = [termsOf(one), termsOf(other)]
-  const differing = [...ours, ...theirs].filter((term) => !ours.has(term) || !theirs.has(term))
-  const shared = sharedTerms(ours, theirs)
+/** Whether a fact adds nothing to another, which has only a few more words and no other value. */
+export function repeats(fact: Terms, other: Terms): boolean {
+  if (missingFrom(other, fact).length > 0) return false
+  const further = missingFrom(fact, other)
   return (
-    shared === Math.min(ours.size, theirs.size) &&
-    differing.length <= shared &&
-    !differing.some((term) => isNumber(term) || /^(?:not?|nicht|kein)$/.test(term))
+    further.length <= fact.size && !further.some((term) => isNumber(term) || NEGATION.test(term))
   )
 }
 
@@ -46,7 +47,11 @@ export function distinct(phrases: string[]): string[] {
   )
 }
 
-/** Whether a fact adds no telling word to an earlier one that says the same. */
-export function isRepeat(fact: string, earlier: string): boolean {
-  return fact === earlier || (coverage(fact, earlier) === 1 && saysTheSame(fact, earlier))
+/** The facts of which none of the others says the same. */
+export function unlike(others: string[], facts: string[]): string[] {
+  const theirs = others.map(termsOf)
+  return facts.filter((fact) => {
+    const ours = termsOf(fact)
+    return !theirs.some((terms) => repeats(ours, terms) || repeats(terms, ours))
+  })
 }

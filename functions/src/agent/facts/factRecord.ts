@@ -109,3 +109,7 @@ export function restated(known: Statement[], texts: string[], now: Date): Statem
       },
   )
 }
+
+export function textsOf(facts: { text: string }[]): string[] {
+  return facts.map(({ text }) => text)
+}

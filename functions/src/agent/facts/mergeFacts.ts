@@ -5,9 +5,11 @@ import { type FactConflict, STRATEGY_LIMITS, strategySchema } from "@domain/stra
 import { disagree } from "@functions/drafts/claims/disagree"
 import { stableId } from "@functions/platform/hashing"
 import { descriptionSources, isSupported } from "./checkFacts"
-import { isRepeat, saysTheSame } from "./compareFacts"
-import type { Fact, FactRecord, Statement } from "./factRecord"
+import { repeats, termsOf, unlike } from "./compareFacts"
+import { type Fact, type FactRecord, type Statement, textsOf } from "./factRecord"
 
+/** The rest is left for the owner to add. */
+const FILLED_UP_TO = STRATEGY_LIMITS.facts.count - 10
 const MOST_CONFLICTS = 20
 const MOST_DELETED = 500
 
@@ -54,21 +56,23 @@ export function mergeFacts(
   { facts, record, notes }: FactState,
 ): { facts: Fact[]; conflicts: FactConflict[] } {
   const own = facts.filter(({ origin }) => origin === "owner")
-  const listed = new Set(facts.map(({ text }) => text))
-  const unwanted = [...record.deleted, ...own.map(({ text }) => text)]
-  const wanted = statedBy(record, project).filter(
-    ({ text }) => listed.has(text) || !unwanted.some((other) => saysTheSame(text, other)),
-  )
-  const conflicts = wanted.flatMap((stated) => conflictsOf(stated, own, notes))
+  const stated = statedBy(record, project)
+  const unwanted = [...record.deleted, ...textsOf(own)]
+  const allowed = new Set([...textsOf(facts), ...unlike(unwanted, textsOf(stated))])
+  const wanted = stated.filter(({ text }) => allowed.has(text))
+  const conflicts = wanted.flatMap((one) => conflictsOf(one, own, notes))
   const disputed = new Set(conflicts.map(({ sourceText }) => sourceText))
   const undisputed = wanted.filter(({ text }) => !disputed.has(text))
 
   const merged = facts.flatMap((fact): Fact | [] =>
     fact.origin === "owner" ? fact : (undisputed.find(({ text }) => text === fact.text) ?? []),
   )
-  for (const stated of undisputed) {
-    if (merged.length >= STRATEGY_LIMITS.facts.count) break
-    if (!merged.some(({ text }) => isRepeat(stated.text, text))) merged.push(stated)
+  const said = textsOf(merged).map(termsOf)
+  for (const fact of undisputed) {
+    const terms = termsOf(fact.text)
+    if (merged.length >= FILLED_UP_TO || said.some((other) => repeats(terms, other))) continue
+    merged.push(fact)
+    said.push(terms)
   }
   const open = new Map(
     conflicts.filter(({ id }) => !record.overruled.includes(id)).map((one) => [one.id, one]),
@@ -85,7 +89,7 @@ export function withEditedFacts(state: FactState, edited: string[], seen: string
     const same = facts.findIndex((fact) => fact.text === text)
     facts.splice(same < 0 ? index : same, same < 0 ? 0 : 1, { text, origin: "owner" })
   }
-  parseOrRefuse(strategySchema.pick({ facts: true }), { facts: facts.map(({ text }) => text) })
+  parseOrRefuse(strategySchema.pick({ facts: true }), { facts: textsOf(facts) })
   const deleted = [...new Set([...state.record.deleted, ...removed])].slice(-MOST_DELETED)
   return { ...state, facts, record: { ...state.record, deleted } }
 }

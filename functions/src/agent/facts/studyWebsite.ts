@@ -6,12 +6,13 @@ import { askWithRetry } from "../run/askWithRetry"
 import type { WebsiteReading } from "../website/readWebsite"
 import { type Passage, textOf, within } from "../website/text/passages"
 import { isFromDescription, sourcePassage, STATED_FROM, usableFacts } from "./checkFacts"
-import { coverage, saysTheSame } from "./compareFacts"
+import { coverage, unlike } from "./compareFacts"
 import {
   readFactRecord,
   restated,
   type Statement,
   type StudiedPassage,
+  textsOf,
   updateFactRecord,
 } from "./factRecord"
 import { selectFacts } from "./selectFacts"
@@ -48,11 +49,7 @@ async function studyPart(
   const question = factsQuestion({
     language: LANGUAGE_NAMES[project.language],
     business: project.name,
-    knownFacts: selectFacts(
-      known.map(({ text }) => text),
-      websiteText,
-      ROOM_FOR_KNOWN,
-    ),
+    knownFacts: selectFacts(textsOf(known), websiteText, ROOM_FOR_KNOWN),
     websiteText,
   })
   const written = await askWithRetry(run, question, ({ facts }) => ({
@@ -63,7 +60,7 @@ async function studyPart(
   const kept = unplaced.filter(
     ({ text }) => coverage(text, sourcePassage(text, project, part)?.text ?? "") >= STATED_FROM,
   )
-  const added = written.filter((fact) => !kept.some(({ text }) => saysTheSame(text, fact)))
+  const added = unlike(textsOf(kept), written)
   const placed = [...kept, ...restated(known, added, runtime.now())].map((statement) => ({
     statement,
     source: sourcePassage(statement.text, project, part),

@@ -19,11 +19,6 @@ const QUOTED_LENGTH = 60
 const subjectOf = (project: Project, conflict: FactConflict): string =>
   `${project.id}-${conflict.id}`
 
-/** Its facts have no origins yet, or a conflict's note may have ended. */
-export function hasOpenFactWork({ strategy, agent }: Project): boolean {
-  return agent.factConflicts.length > 0 || agent.factOrigins.length < (strategy?.facts.length ?? 0)
-}
-
 export async function readFactState(
   transaction: Transaction,
   store: Store,

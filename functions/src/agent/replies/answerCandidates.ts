@@ -63,7 +63,7 @@ export async function answerCandidates(
       served.has(post.author) ||
       (await hasAuthorHadEnough(run, watch, post.author))
     ) {
-      served.add(post.author)
+      if (channel) served.add(post.author)
       left.push({ ...unread, forGood: true })
     } else if (!direct && !(await hasRoomForUnsolicited(run, watch))) {
       await pauseUnsolicited(run, watch)

@@ -9,6 +9,7 @@ export const sourceMemorySchema = z.object({
   needsStrategy: z.boolean().default(false),
   /** The website's pictures, which stories may take. */
   pictures: z.array(z.object({ url: z.string(), alt: z.string() })).default([]),
+  judgedPictures: z.array(z.object({ url: z.string(), suits: z.boolean() })).default([]),
   websiteReadOn: daySchema.optional(),
   /** Where the business is. */
   town: z.string().optional(),

@@ -6,9 +6,9 @@ import { FaultyAnswer } from "@functions/platform/model/askModel"
 import type { Writer } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
 import { descriptionSources, isFromDescription } from "../facts/checkFacts"
-import { readFactRecord, restated, updateFactRecord } from "../facts/factRecord"
+import { readFactRecord, restated, textsOf, updateFactRecord } from "../facts/factRecord"
 import { studyWebsite } from "../facts/studyWebsite"
-import { hasOpenFactWork, updateFacts } from "../facts/updateFacts"
+import { updateFacts } from "../facts/updateFacts"
 import type { Preferences } from "../learning/preferences"
 import { strategyQuestion } from "../prompts/strategy"
 import { wakeReplies } from "../replies/watchState"
@@ -40,8 +40,13 @@ export async function keepStrategyCurrent(run: AgentRun, preferences: Preference
 
   const isOutdated = (): boolean =>
     !project.strategy || run.memory.needsStrategy || (memory.strategyBasis ?? basis) !== basis
-  const isDue = isOutdated() || (project.website !== undefined && memory.websiteReadOn !== today)
-  if (!isDue && !hasOpenFactWork(project)) return
+  const lacksOrigins = project.agent.factOrigins.length < (project.strategy?.facts.length ?? 0)
+  const isDue =
+    isOutdated() ||
+    lacksOrigins ||
+    (project.website !== undefined && memory.websiteReadOn !== today)
+  // An open conflict may be over because its note has ended.
+  if (!isDue && project.agent.factConflicts.length === 0) return
   try {
     const website = isDue ? await readWebsite(run) : undefined
     if (website) await studyWebsite(run, website)
@@ -70,7 +75,7 @@ async function writeStrategy(
   const websiteText = textOf(within(LONGEST_WEBSITE_TEXT, passages))
   const sources = [...descriptionSources(project), websiteText]
   const { description: known } = await readFactRecord(runtime.store, uid, project)
-  const knownFacts = known.map(({ text }) => text)
+  const knownFacts = textsOf(known)
   await run.reportProgress("writingStrategy")
   const proposed = await askWithRetry(
     run,

@@ -67,9 +67,10 @@ export async function describeWebsite(
 ): Promise<OperationResult<"previewWebsite"> | undefined> {
   const { pages } = await fetchWebsite(runtime, website, ({ isFramed }) => isFramed)
   const [home] = pages
-  const lines = pages.flatMap((page) => pageText(page).lines)
-  if (!home || lines.length === 0) return undefined
+  const texts = pages.map(pageText)
+  if (!home || !texts.some(({ isRead }) => isRead)) return undefined
 
+  const lines = texts.flatMap((text) => text.lines)
   const [business] = businessesOn(home)
   const name = business?.name || metaContent(home, "og:site_name") || nameInTitle(home, lines)
   const description = withParagraphs(descriptionOf(home) || business?.description || "", lines)

@@ -56,8 +56,8 @@ function merged(links: PageLink[]): PageLink[] {
 export interface FetchedWebsite {
   /** The home page first. */
   pages: HtmlPage[]
-  /** Some page gave no answer, so what is missing may still be there. */
-  hasGaps: boolean
+  /** The page gave no answer, so it may still be there. */
+  isUnavailable: (url: string) => boolean
 }
 
 export async function fetchWebsite(
@@ -67,12 +67,12 @@ export async function fetchWebsite(
 ): Promise<FetchedWebsite> {
   const pages = new Map<string, HtmlPage>()
   const tried = new Set<string>()
-  let hasGaps = false
+  const unavailable: string[] = []
   let addresses = [website]
   for (let step = 0; step < MOST_STEPS && addresses.length > 0; step++) {
     for (const address of addresses) tried.add(keyOf(address))
     const results = await Promise.all(addresses.map((address) => fetchPage(runtime, address)))
-    hasGaps ||= results.includes("unavailable")
+    unavailable.push(...addresses.filter((_, index) => results[index] === "unavailable").map(keyOf))
     for (const page of results.filter(isPage)) pages.set(keyOf(page.url), page)
 
     const links = merged([...pages.values()].flatMap(linksOn).filter(follows))
@@ -81,5 +81,5 @@ export async function fetchWebsite(
       .slice(0, MOST_PAGES - pages.size)
       .map(({ url }) => url.href)
   }
-  return { pages: [...pages.values()], hasGaps }
+  return { pages: [...pages.values()], isUnavailable: (url) => unavailable.includes(keyOf(url)) }
 }

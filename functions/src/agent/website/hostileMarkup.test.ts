@@ -9,9 +9,10 @@ import { pageText } from "./pageText"
 import { passagesOf } from "./text/passages"
 
 const URL = "https://salon.example/"
-const seconds = Number(process.env.FUZZ_SECONDS)
-const RUNS = seconds
-  ? { numRuns: Infinity, interruptAfterTimeLimit: seconds * 1000 }
+/** With FUZZ_MINUTES, each property is tried that long on a new seed. */
+const minutes = Number(process.env.FUZZ_MINUTES)
+const RUNS = minutes
+  ? { numRuns: Infinity, interruptAfterTimeLimit: minutes * 60_000 }
   : { numRuns: 300, seed: 15 }
 
 const TAGS =

@@ -48,6 +48,8 @@ test.each([
   ["<style>@media print { .a { display: none } }</style><p class=a>Cut £24", "Cut £24"],
   ['Cut £24<div id="comments">A cut is £1 now!</div>', "Cut £24"],
   ["<span>Menü 1</span><span>9 €</span>", "Menü 1 · 9 €"],
+  ["<p>Massage €25/30mins<br>€40/60mins</p>", "Massage €25/30mins €40/60mins"],
+  ["Cut £1<!-- -->2", "Cut £12"],
   ["Menü 1<span>9 €</span>", "Menü 1 · 9 €"],
   ["<table><tr><td>Menü 1</td>\n<td>120 €</td></table>", "Menü 1 · 120 €"],
   ["<span>Burger</span><span>€ 13.90</span>", "Burger € 13.90"],
@@ -76,7 +78,7 @@ const EMPTY_PAGES = [
 ]
 
 test.each(EMPTY_PAGES)("a page that shows only %s has just its title and description", (body) => {
-  expect(linesOf(`<title>React App</title>${body}`)).toEqual([])
+  expect(passages(`<title>React App</title>${body}`)).toEqual([])
   expect(
     linesOf(
       `<title>Salon Mia</title><meta name="description" content="Cuts &amp; colour in Leeds">${body}`,
@@ -145,6 +147,7 @@ test("only the menus and footers that pages share are said once", () => {
 })
 
 test.each([
+  ['<img src="http://salon.example/a.jpg" alt="A bob">', "a.jpg", "A bob"],
   ['<img src="blank.gif" data-src="a.jpg" alt="A bob">', "a.jpg", "A bob"],
   ['<img src="data:image/gif;base64,R0" data-lazy-src="a.jpg" alt="A bob">', "a.jpg", "A bob"],
   [

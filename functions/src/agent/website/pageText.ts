@@ -30,7 +30,7 @@ function saysSomething(lines: Line[]): boolean {
 
 /**
  * What a page states, in its JSON-LD and to the eye. One that shows nothing without scripts still
- * has its title and description. It has no lines if even those say nothing.
+ * has its title and description.
  */
 export function pageText(page: HtmlPage): PageText {
   const lineOf = (text: string, isHeading = false): Line[] =>
@@ -40,9 +40,11 @@ export function pageText(page: HtmlPage): PageText {
     ...describeBusiness(business).flatMap((text) => lineOf(text)),
   ])
   const shown = readLines(page)
-  const declared = saysSomething(shown)
-    ? []
-    : [...lineOf(titleOf(page)), ...lineOf(descriptionOf(page))]
-  const isRead = saysSomething(shown) || saysSomething([...declared, ...structured])
-  return { url: page.url, lines: isRead ? [...declared, ...shown, ...structured] : [] }
+  const declared = [...lineOf(titleOf(page)), ...lineOf(descriptionOf(page))]
+  const usesDeclared = !saysSomething(shown) && saysSomething([...declared, ...structured])
+  return {
+    url: page.url,
+    lines: [...(usesDeclared ? declared : []), ...shown, ...structured],
+    isRead: usesDeclared || saysSomething(shown),
+  }
 }

@@ -2,13 +2,12 @@ import { setImmediate } from "node:timers/promises"
 import type { HtmlPage } from "@functions/platform/html/htmlPage"
 import { translate } from "@functions/platform/texts"
 import type { AgentRun } from "../run/AgentRun"
+import { choosePictures } from "./choosePictures"
 import { fetchWebsite } from "./fetchWebsite"
 import { findColor } from "./pageColor"
-import { type PagePicture, sharedPicture, shownPictures } from "./pagePictures"
+import { sharedPicture, shownPictures } from "./pagePictures"
 import { pageText } from "./pageText"
 import { type Passage, passagesOf } from "./text/passages"
-
-const MOST_PICTURES = 30
 
 export interface WebsiteReading {
   passages: Passage[]
@@ -24,16 +23,6 @@ async function mapInTurns<Result>(
   const results: Result[] = []
   for (const page of pages) results.push(await setImmediate(read(page)))
   return results
-}
-
-/** The pages take turns, so that one gallery doesn't fill the list. */
-function bestPictures(pages: PagePicture[][]): PagePicture[] {
-  return pages
-    .flatMap((pictures) => [...pictures.entries()])
-    .sort(([one], [other]) => one - other)
-    .map(([, picture]) => picture)
-    .filter(({ url }, index, all) => all.findIndex((other) => other.url === url) === index)
-    .slice(0, MOST_PICTURES)
 }
 
 /** Unless the owner has chosen one, even meanwhile. */
@@ -53,15 +42,16 @@ export async function readWebsite(run: AgentRun): Promise<WebsiteReading> {
   if (!website) return { passages: [], covers: () => true }
   if (!memory.websiteReadOn) await run.reportProgress("readingWebsite")
 
-  const { pages, hasGaps } = await fetchWebsite(runtime, website)
+  const { pages, isUnavailable } = await fetchWebsite(runtime, website)
   const passages = passagesOf(await mapInTurns(pages, pageText))
   const unreadable = passages.length === 0
   const [home] = unreadable ? [] : pages
   if (home) await adoptColor(run, home)
   const found = home && {
-    pictures: bestPictures(
+    ...(await choosePictures(
+      run,
       await mapInTurns(pages, (page) => [...shownPictures(page), ...sharedPicture(page)]),
-    ),
+    )),
     ...(agent.websiteUnreadable && { needsStrategy: true }),
   }
 
@@ -72,7 +62,5 @@ export async function readWebsite(run: AgentRun): Promise<WebsiteReading> {
     const summary = translate((t) => t.strategy.websiteUnreadable)
     if (unreadable) run.logActivity(batch, `unreadable ${run.today}`, summary)
   })
-  const covers: WebsiteReading["covers"] = (url) =>
-    !unreadable && (!hasGaps || pages.some((page) => page.url === url))
-  return { passages, covers }
+  return { passages, covers: (url) => !unreadable && !(url && isUnavailable(url)) }
 }

@@ -5,5 +5,7 @@ export function resolveLink(href: string | undefined, base: string): URL | undef
   if (!href?.trim() || href.length > LONGEST_ADDRESS) return undefined
   const url = URL.parse(href, base)
   if (!url || url.username || url.password || url.href.length > LONGEST_ADDRESS) return undefined
+  // Older sites still write their own address with http://, which the server never fetches.
+  if (base.startsWith(`https://${url.host}/`) && url.protocol === "http:") url.protocol = "https:"
   return /^https?:$/.test(url.protocol) ? url : undefined
 }

@@ -63,6 +63,9 @@ function pairRun(names: UnpairedLine[], values: UnpairedLine[], span: number): U
 /** Puts each price and each day's hours among one element's lines on the line of its name. */
 export function pairValues(lines: UnpairedLine[]): UnpairedLine[] {
   if (new Set(lines.map(({ isValue }) => isValue)).size < 2) return lines
+  // Also a second price below a name and its first.
+  if (lines.length === 2 && lines.every(({ text }) => text.length <= LONGEST_NAME))
+    return [joined(lines)]
   const runs = runsOf(lines)
   const opensWithValue = runs[0]?.names.every(({ isHeading }) => isHeading && runs.length > 2)
   const namesAreHeadings = runs[0]?.names.length && runs[1]?.names.at(-1)?.isHeading

@@ -11,6 +11,8 @@ const LONGEST_ESSENTIALS = 4000
 export interface PageText {
   url: string
   lines: Line[]
+  /** It has more than a few stray words. */
+  isRead: boolean
 }
 
 /** Whole lines from under one heading, which is the first of them. */
@@ -25,8 +27,7 @@ interface Entry {
   isEssential: boolean
 }
 
-export const lengthOf = (passages: Passage[]): number =>
-  sum(passages, ({ text }) => text.length + 1)
+const lengthOf = (passages: Passage[]): number => sum(passages, ({ text }) => text.length + 1)
 export const textOf = (passages: Passage[]): string => passages.map(({ text }) => text).join("\n")
 
 function entriesOf(lines: Line[]): Entry[] {
@@ -78,6 +79,7 @@ function shareRoom(room: number, pages: Passage[][]): Passage[] {
 
 /** A website's text: hours, address and contact first, and shared menus and footers once. */
 export function passagesOf(pages: PageText[]): Passage[] {
+  if (!pages.some(({ isRead }) => isRead)) return []
   const said = new Set<string>()
   const parts = pages.map(({ url, lines }) => {
     const entries = entriesOf(lines.filter(({ text, isFrame }) => !(isFrame && said.has(text))))

@@ -1,5 +1,5 @@
 import type { Element, ParentNode } from "domhandler"
-import { BLOCKS, walk } from "@functions/platform/html/elements"
+import { BLOCKS, walk, WITHOUT_TEXT } from "@functions/platform/html/elements"
 import type { HtmlPage } from "@functions/platform/html/htmlPage"
 import { hiddenIn, labelsOf } from "./hiddenElements"
 import { joinPieces, type Piece } from "./joinPieces"
@@ -56,6 +56,7 @@ export function readLines(page: HtmlPage, root: ParentNode = page.document): Lin
   let context: Context = { firstLine: 0 }
   let pieces: (Piece & Context)[] = []
   let edge: "none" | "closed" | "sibling" = "none"
+  let isLineComplete = true
 
   const endLine = (): void => {
     const worded = pieces.filter(({ text }) => /[\p{L}\p{N}]/u.test(text))
@@ -73,6 +74,7 @@ export function readLines(page: HtmlPage, root: ParentNode = page.document): Lin
 
   walk(root, {
     enter(element) {
+      isLineComplete ||= BLOCKS.has(element.name) || WITHOUT_TEXT.has(element.name)
       if (element.name === "button") context.holdsButton = true
       if (isHidden(element)) return false
       if (BLOCKS.has(element.name) || element.name === "br") endLine()
@@ -105,10 +107,11 @@ export function readLines(page: HtmlPage, root: ParentNode = page.document): Lin
         pieces.push({ ...context, text, isRaised, startsSibling: edge === "sibling" })
       }
       edge = "none"
+      isLineComplete &&= !whole.trim()
     },
   })
   endLine()
   const paired = pairValues(lines)
-  // The last line of a page that was cut may end in the middle of a price.
-  return page.isCut ? paired.slice(0, -1) : paired
+  // Where the page was cut in its last line, that may end in the middle of a price.
+  return page.isCut && !isLineComplete ? paired.slice(0, -1) : paired
 }

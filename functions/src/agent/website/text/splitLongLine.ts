@@ -1,6 +1,6 @@
 import { CURRENCY } from "./lineKinds"
 
-export const LONGEST_LINE = 1000
+const LONGEST_LINE = 1000
 
 /** Where a line may be split, the best first. None of the first three parts a name from its price. */
 const BREAKS = [

@@ -10,5 +10,7 @@ export const strategy: Texts["strategy"] = {
   factAdded: (fact) => `Neuer Fakt: „${fact}“`,
   factRemoved: (fact) => `Gilt nicht mehr, weil sich die Quelle geändert hat: „${fact}“`,
   moreFactsChanged: (count) => `${count} weitere Fakten haben sich geändert.`,
+  sourcesDisagree: (described, shown) =>
+    `In deiner Beschreibung steht „${described}“, auf deiner Website aber „${shown}“. Bitte korrigiere eins von beiden.`,
   settleFact: (own, stated) => `Was stimmt: „${own}“ oder „${stated}“?`,
 }

@@ -8,5 +8,7 @@ export const strategy = {
   factAdded: (fact: string) => `New fact: “${fact}”`,
   factRemoved: (fact: string) => `No longer a fact, since its source has changed: “${fact}”`,
   moreFactsChanged: (count: number) => `${count} more facts have changed.`,
+  sourcesDisagree: (described: string, shown: string) =>
+    `Your description says “${described}”, but your website says “${shown}”. Please correct one of them.`,
   settleFact: (own: string, stated: string) => `Which is right: “${own}” or “${stated}”?`,
 }

@@ -30,7 +30,8 @@ export async function sendMail(settings: Settings, to: string, mail: Mail): Prom
     timer = setTimeout(() => reject(new Error("It took too long")), MAIL_LIMITS.timeoutMs)
   })
   try {
-    await Promise.race([createTransport({ url, socket }).sendMail(message), deadline])
+    const transport = createTransport({ url, socket, connectionTimeout: MAIL_LIMITS.timeoutMs / 2 })
+    await Promise.race([transport.sendMail(message), deadline])
   } catch (error) {
     logger.error(`The server at SMTP_URL took no mail: ${String(error)}`)
     throw new Refusal("The mail could not be sent", { reason: "mailFailed" })

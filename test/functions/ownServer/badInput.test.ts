@@ -250,7 +250,11 @@ describe.each(OPERATION_NAMES)("%s", (name) => {
     expect(await refusalOf(undefined, name, sound)).toEqual({ reason: "signedOut" })
     expect(await refusalOf("stranger", name, sound)).toEqual({ reason: "noAccount" })
     expect(await refusalOf("leaver", name, sound)).toEqual({ reason: "noAccount" })
-    if (Object.keys(sound).some((field) => field.endsWith("Id"))) {
+    if (name === "deleteNote") {
+      // It is safe to repeat, so it finds nothing to refuse.
+      await world.call("neighbour", name, sound)
+      expect(await world.store.read("owner", "notes", "cheap")).toBeDefined()
+    } else if (Object.keys(sound).some((field) => field.endsWith("Id"))) {
       expect(await refusalOf("neighbour", name, sound)).toEqual({ reason: "notFound" })
     }
   })

@@ -34,6 +34,7 @@ async function deleteSites(runtime: Runtime, uid: string): Promise<void> {
 }
 
 async function dropOtherJobs({ store }: Runtime, uid: string): Promise<void> {
+  // eslint-disable-next-line no-restricted-properties -- across lanes; see `fieldOverrides`
   const { docs } = await jobsOf(store).where("uid", "==", uid).get()
   const others = docs.filter((job) => job.get("kind") !== "closeAccount")
   await Promise.all(others.map((job) => job.ref.delete()))

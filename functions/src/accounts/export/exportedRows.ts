@@ -1,9 +1,10 @@
-import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { CollectionReference, DocumentSnapshot } from "firebase-admin/firestore"
 import { z } from "zod"
 import type { Channel } from "@domain/channel"
 import { type CollectionName, COLLECTIONS } from "@domain/collections"
 import { Refusal } from "@domain/refusal"
 import { idSchema } from "@domain/values"
+import { privateCollection } from "@functions/platform/store/privateCollection"
 import { rowOf, type Store } from "@functions/platform/store/store"
 import { withoutSecrets } from "./withoutSecrets"
 
@@ -11,6 +12,8 @@ const ROWS_PER_QUERY = 250
 
 /** All that the owner can read, and their wishes, in the order of the pages. */
 const EXPORTED = [...(Object.keys(COLLECTIONS) as CollectionName[]), "rewriteRequests" as const]
+
+type ExportedName = (typeof EXPORTED)[number]
 
 const positionSchema = z.tuple([z.enum(EXPORTED), idSchema])
 
@@ -27,8 +30,14 @@ function parseCursor(cursor: string): z.infer<typeof positionSchema> {
   throw new Refusal("cursor: Not one that an export gave", { reason: "invalid", field: "cursor" })
 }
 
+function openCollection(store: Store, uid: string, name: ExportedName): CollectionReference {
+  return name === "rewriteRequests"
+    ? privateCollection(store.account(uid), name, z.looseObject({ wish: z.string() }))
+    : store.collection(uid, name)
+}
+
 function exportedFields(
-  collection: (typeof EXPORTED)[number],
+  collection: ExportedName,
   stored: DocumentSnapshot,
   channels: Channel[],
 ): ExportedRow["fields"] | undefined {
@@ -50,7 +59,7 @@ export async function* exportedRows(
     let after = collection === first ? firstAfter : undefined
     do {
       const { docs } = await store
-        .query(store.account(uid).collection(collection), {
+        .query(openCollection(store, uid, collection), {
           filters: after ? [["__name__", ">", after]] : [],
           limit: ROWS_PER_QUERY,
         })

@@ -1,1 +1,0 @@
-export { createPictureHandler } from "@functions/pictures/createPictureHandler"

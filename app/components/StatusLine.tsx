@@ -13,10 +13,13 @@ interface StatusLineProps {
 export function StatusLine({ icon, text, children }: StatusLineProps): ReactNode {
   return (
     <View style={$line}>
-      <Hint icon={icon} text={text} />
+      <View style={$text}>
+        <Hint icon={icon} text={text} />
+      </View>
       {children}
     </View>
   )
 }
 
 const $line: ViewStyle = { ...$spreadRow, alignContent: "center", minHeight: sizes.touch }
+const $text: ViewStyle = { flex: 1, minWidth: "45%" }

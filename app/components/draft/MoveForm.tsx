@@ -12,12 +12,11 @@ interface MoveFormProps extends ForAllProps {
 /** A new time for waiting drafts. */
 export function MoveForm({ onMove, ...story }: MoveFormProps): ReactNode {
   const [chosen, forAll] = useForAll(story)
-  const { projectId, scheduledAt, onApproval, kind, timeSetByOwner } = story.drafts[0]
-  const hasOwnTime = !onApproval && (kind !== "reply" || timeSetByOwner)
+  const { projectId, scheduledAt, onApproval } = story.drafts[0]
   return (
     <TimeForm
       projectId={projectId}
-      time={hasOwnTime ? scheduledAt : undefined}
+      time={onApproval ? undefined : scheduledAt}
       action="move"
       disabled={!useOnline()}
       onChoose={(time) => onMove(chosen, time ? { scheduledAt: time } : { onApproval: true })}

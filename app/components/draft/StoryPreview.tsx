@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { type TextStyle, View, type ViewStyle } from "react-native"
-import { isLate } from "@domain/approval"
+import { dueTime, isLate } from "@domain/approval"
 import { isUndecided } from "@domain/draftStates"
 import { previewOf } from "@domain/preview"
 import { differenceFrom, sharedTextOf } from "@domain/story"
@@ -36,8 +36,8 @@ export function StoryPreview({ story, whole, children }: StoryPreviewProps): Rea
   const shared = sharedTextOf(story)
 
   const times = story.map(({ status, postedAt, scheduledAt, onApproval }) => {
-    if (isUndecided(status) && !late && (onApproval || kind === "reply"))
-      return t("time.onApproval")
+    const isDue = onApproval || (kind === "reply" && dueTime({ scheduledAt }) <= new Date())
+    if (isUndecided(status) && !late && isDue) return t("time.onApproval")
     const when = postedAt ?? scheduledAt
     return when ? formatMoment(when, today) : ""
   })
@@ -45,7 +45,7 @@ export function StoryPreview({ story, whole, children }: StoryPreviewProps): Rea
     const difference = differenceFrom(shared, text)
     return "whole" in difference
       ? shown(difference.whole)
-      : difference.added && `+ ${difference.added}`
+      : difference.added && `+\u00a0${difference.added.replaceAll("https://", "")}`
   })
   const statuses = story.map(shownStatus)
   const hasRows = [times, differences, statuses].some(differ) || differences.some(Boolean)

@@ -26,9 +26,18 @@ interface WholeStoryProps extends Pick<DraftButtonOptions, "onDecided"> {
 interface ButtonsProps extends Omit<WholeStoryProps, "draft"> {
   waiting: Story<EditedDraft>
   approvable: boolean
+  /** Whether all of the story has loaded. */
+  complete: boolean
 }
 
-function Buttons({ waiting, approvable, actions, alone, onDecided }: ButtonsProps): ReactNode {
+function Buttons({
+  waiting,
+  approvable,
+  complete,
+  actions,
+  alone,
+  onDecided,
+}: ButtonsProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { drop, rewrite, approve, sheet } = useDraftButtons(waiting, { onDecided })
@@ -40,7 +49,9 @@ function Buttons({ waiting, approvable, actions, alone, onDecided }: ButtonsProp
         {actions.includes("drop") && <Button {...drop} style={$half} />}
         {actions.includes("rewrite") && <Button {...rewrite} style={$half} />}
       </View>
-      {offersApprove && <Button {...approve} large={alone} icon={Check} />}
+      {offersApprove && (
+        <Button {...approve} disabled={approve.disabled || !complete} large={alone} icon={Check} />
+      )}
       {!offersApprove && actions.includes("open") && (
         <Button large={alone} variant="main" label={t("common.open")} onPress={open} />
       )}
@@ -56,7 +67,7 @@ export function WholeStory({ draft, ...props }: WholeStoryProps): ReactNode {
     ({ status, redraftedAs }) => status !== "dropped" && !redraftedAs,
   )
   const story = useEditedDrafts(isStory(current) ? current : loaded.story)
-  const approvable = useApprovable(story, props.alone || story.length === 1) && loaded.complete
+  const approvable = useApprovable(story, props.alone || story.length === 1)
   const waiting = story.filter(isWaiting)
   return (
     <>
@@ -65,7 +76,16 @@ export function WholeStory({ draft, ...props }: WholeStoryProps): ReactNode {
           <StoryHints story={story} />
         </View>
       </StoryPreview>
-      {isStory(waiting) && <Buttons {...props} waiting={waiting} approvable={approvable} />}
+      {isStory(waiting) && (
+        // The key holds taps back for a moment when Open turns into Approve.
+        <Buttons
+          key={String(approvable)}
+          {...props}
+          waiting={waiting}
+          approvable={approvable}
+          complete={loaded.complete}
+        />
+      )}
     </>
   )
 }

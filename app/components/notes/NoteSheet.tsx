@@ -9,7 +9,7 @@ import { useSheetOperation } from "@/hooks/useSheetOperation"
 import { useTapGuard } from "@/hooks/useTapGuard"
 import { type Typed, useTyped } from "@/hooks/useTyped"
 import { formatDate } from "@/i18n/format"
-import { $grow, $wrappingRow } from "@/theme"
+import { $grow, $row, $wrappingRow } from "@/theme"
 import { deviceDay } from "@/utils/deviceDays"
 import { Button, IconButton } from "../Button"
 import { DictatedField } from "../dictation/DictatedField"
@@ -29,18 +29,22 @@ function DayField({ label, day }: { label: string; day: Typed }): ReactNode {
   return (
     <>
       <View style={$wrappingRow}>
-        <Text style={$grow}>{label}</Text>
-        <Button
-          label={shown}
-          aria-label={`${label}: ${shown}`}
-          onPress={() => setPicking(!picking)}
-        />
-        <IconButton
-          icon={X}
-          label={t("notes.clearDay", { label })}
-          disabled={!day.value}
-          onPress={() => day.write("")}
-        />
+        <Text variant="small" tone="secondary" style={$grow}>
+          {label}
+        </Text>
+        <View style={$row}>
+          <Button
+            label={shown}
+            aria-label={`${label}: ${shown}`}
+            onPress={() => setPicking(!picking)}
+          />
+          <IconButton
+            icon={X}
+            label={t("notes.clearDay", { label })}
+            disabled={!day.value}
+            onPress={() => day.write("")}
+          />
+        </View>
       </View>
       {picking && (
         <DatePicker

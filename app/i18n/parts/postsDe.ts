@@ -79,7 +79,7 @@ export const postsDe: typeof postsEn = {
     where: "Wo",
     channelMissing: "Wähl mindestens einen Kanal",
     writer: {
-      agent: "Vom Agenten schreiben lassen",
+      agent: "Schreiben lassen",
       owner: "Meine Worte nehmen",
     },
   },
@@ -164,7 +164,7 @@ export const postsDe: typeof postsEn = {
     kind: {
       news: "Neuigkeit",
       rule: "Regel",
-      closed: "Schließzeit",
+      closed: "Ruhetage",
       unknown: "Notiz",
     },
     span: {

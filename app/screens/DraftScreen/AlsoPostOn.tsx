@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import type { ViewStyle } from "react-native"
 import { Button, Sheet } from "@/components"
 import { Plus } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
@@ -40,7 +39,6 @@ export function AlsoPostOn({ draft, siblings }: Omit<FooterProps, "onDone">): Re
         busy={busy}
         disabled={!online}
         onPress={() => choose(true)}
-        style={$atTheStart}
       />
       {choosing && (
         <Sheet title={t("story.alsoPostOn")} onClose={close}>
@@ -52,5 +50,3 @@ export function AlsoPostOn({ draft, siblings }: Omit<FooterProps, "onDone">): Re
     </>
   )
 }
-
-const $atTheStart: ViewStyle = { alignSelf: "flex-start", paddingLeft: 0 }

@@ -5,9 +5,9 @@ import { lacksPicture } from "@domain/approval"
 import type { Draft } from "@domain/draft"
 import { splitText } from "@domain/fitText"
 import { LONGEST_ALT, type Media, mediaId, MOST_PICTURES } from "@domain/picture"
-import { Hint, Sheet } from "@/components"
+import { Button, Hint, Sheet } from "@/components"
 import { useForAll } from "@/components/draft/useForAll"
-import { Info } from "@/components/icons"
+import { Camera, Info } from "@/components/icons"
 import { PhotoSources } from "@/components/pictures/PhotoSources"
 import { AddPhotoTile, PhotoTiles } from "@/components/pictures/PhotoTiles"
 import { PictureRow } from "@/components/pictures/PictureRow"
@@ -18,17 +18,19 @@ import { usePhotos } from "@/hooks/usePhotos"
 import { type DraftChange, useRevision } from "@/hooks/useRevision"
 import { useSheet } from "@/hooks/useSheet"
 import { useSingleFlight } from "@/hooks/useSingleFlight"
-import { $stack } from "@/theme"
+import { $stack, $wrappingRow } from "@/theme"
 import { PictureSheet } from "./PictureSheet"
 
 interface DraftPicturesProps {
   draft: EditedDraft
   /** Those that still wait. */
   siblings: Draft[]
+  /** Further small buttons. */
+  children: ReactNode
 }
 
 /** A waiting draft's pictures, and the ways to add, describe and remove them. */
-export function DraftPictures({ draft, siblings }: DraftPicturesProps): ReactNode {
+export function DraftPictures({ draft, siblings, children }: DraftPicturesProps): ReactNode {
   const { t } = useTranslation()
   const online = useOnline()
   const photos = usePhotos({ kind: "draft", id: draft.id })
@@ -36,6 +38,10 @@ export function DraftPictures({ draft, siblings }: DraftPicturesProps): ReactNod
   const [attaching, attach] = useSingleFlight()
   const [sheet, open, close] = useSheet<"add" | "poster" | Media>()
   const ids = draft.media.map(mediaId)
+  const count = draft.mediaUrls.length + photos.photos.length
+  const lacksOne = count === 0 && lacksPicture(draft)
+  const hasTiles = count > 0 || lacksOne
+  const addPhoto = { disabled: !online, held: attaching, onPress: () => open("add") }
 
   // All get the same pictures, so by default that happens only where it takes none from a sibling.
   const givesWay = (media: Media): boolean =>
@@ -43,7 +49,10 @@ export function DraftPictures({ draft, siblings }: DraftPicturesProps): ReactNod
   const alike = siblings.every(
     ({ media }) => media.every(givesWay) && ids.every((id) => media.map(mediaId).includes(id)),
   )
-  const [chosen, forAll] = useForAll<Draft>({ drafts: [draft], siblings }, alike)
+  const [chosen, forAll] = useForAll<Draft>(
+    { drafts: [draft], siblings },
+    alike && sheet !== "poster",
+  )
 
   async function attachPhotos(): Promise<void> {
     close()
@@ -60,27 +69,31 @@ export function DraftPictures({ draft, siblings }: DraftPicturesProps): ReactNod
 
   return (
     <View style={$stack}>
-      {lacksPicture(draft) && !draft.hasUnsentPhoto && (
+      {lacksOne && (
         <Hint icon={Info} tone="plain" text={t("pictures.needed", { channel: draft.channel })} />
       )}
-      <PictureRow
-        mediaUrls={draft.mediaUrls}
-        media={draft.media}
-        onOpen={(index) => draft.media[index] && open(draft.media[index])}
-      >
-        <PhotoTiles {...photos} />
-        {ids.length + photos.photos.length < MOST_PICTURES && (
-          <AddPhotoTile disabled={!online} held={attaching} onPress={() => open("add")} />
-        )}
-        {lacksPicture(draft) && !draft.hasUnsentPhoto && (
-          <AddPhotoTile poster disabled={!online} onPress={() => open("poster")} />
-        )}
-      </PictureRow>
+      {hasTiles && (
+        <PictureRow
+          mediaUrls={draft.mediaUrls}
+          media={draft.media}
+          onOpen={(index) => draft.media[index] && open(draft.media[index])}
+        >
+          <PhotoTiles {...photos} />
+          {count < MOST_PICTURES && <AddPhotoTile {...addPhoto} />}
+          {lacksOne && <AddPhotoTile poster disabled={!online} onPress={() => open("poster")} />}
+        </PictureRow>
+      )}
       <UploadStatus
         photos={photos}
         unsent={draft.hasUnsentPhoto && !attaching}
         onRetry={() => attach(attachPhotos)}
       />
+      <View style={$wrappingRow}>
+        {!hasTiles && (
+          <Button {...addPhoto} variant="quiet" icon={Camera} label={t("pictures.add")} />
+        )}
+        {children}
+      </View>
       {sheet === "add" && (
         <Sheet title={t("pictures.add")} onClose={close}>
           {forAll}

@@ -10,6 +10,7 @@ import { useToday } from "@/hooks/useClock"
 import { useLinks } from "@/hooks/useLinks"
 import { phraseMoment } from "@/i18n/format"
 import { $card, $footer } from "@/theme"
+import { canBeStopped, isHandOver } from "@/utils/stories"
 import { AlsoPostOn } from "./AlsoPostOn"
 import { ApprovedActions } from "./ApprovedActions"
 import { FailedActions } from "./FailedActions"
@@ -68,7 +69,9 @@ export function SettledDraft(props: FooterProps): ReactNode {
         )}
         {status === "rewriting" && <TypingDots />}
       </View>
-      {(status === "approved" || status === "posted") && <AlsoPostOn {...props} />}
+      {(status === "posted" || (canBeStopped(props.draft) && !isHandOver(props.draft))) && (
+        <AlsoPostOn {...props} />
+      )}
       <View style={$footer}>
         <Footer {...props} />
       </View>

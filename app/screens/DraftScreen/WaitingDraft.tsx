@@ -63,8 +63,9 @@ export function WaitingDraft({
     <>
       <DraftText draft={draft} stored={stored} autoFocus={autoFocus} />
       {draft.edited && forAll}
-      <DraftPictures draft={draft} siblings={waiting} />
-      <AlsoPostOn draft={draft} siblings={siblings} />
+      <DraftPictures draft={draft} siblings={waiting}>
+        <AlsoPostOn draft={draft} siblings={siblings} />
+      </DraftPictures>
       <View style={$footer}>
         <StatusLine icon={Clock} text={timing}>
           <View style={$wrappingRow}>

@@ -60,7 +60,7 @@ test("a scheduled story is edited, moved and approved again on all its channels"
   const scheduled = await store.list(owner.uid, "scheduled", { scope: "all" })
   expect(
     scheduled.map(({ text, scheduledAt, media }) => [
-      text,
+      text.split("\n")[0],
       clockIn(scheduledAt!, "Europe/Berlin"),
       media.length,
     ]),

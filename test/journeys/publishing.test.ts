@@ -38,6 +38,7 @@ test("a stopped post never goes out and makes no task", async ({ app, page, owne
   await expect(app.text("Stopped by you")).toBeVisible()
   await app.back()
   await app.tab("Today").click()
+  await app.chooseProject("All projects")
   await expect(page.getByRole("checkbox")).toHaveCount(3)
   expect(await sentFor(owner)).toEqual([])
 })

@@ -124,12 +124,12 @@ test("a second tap never approves the draft that slides under the thumb", async 
   owner,
 }) => {
   const lights = await store.require(owner.uid, "drafts", "lights")
-  await store.doc(owner.uid, "drafts", "twin").set({ ...lights, id: "twin" })
+  await store.doc(owner.uid, "drafts", "twin").set({ ...lights, id: "twin", storyId: "twin" })
   await store.doc(owner.uid, "drafts", "second-life").update({ status: "approved" })
   await app.tab("Approvals").click()
   await app.chooseProject("Canal Cycles")
   await expect(app.cards("rear light")).toHaveCount(2)
-  await expect(app.button("4 scheduled")).toBeVisible()
+  await expect(app.button("1 scheduled")).toBeVisible()
 
   await app.button("Approve").first().click()
   await page.waitForFunction(() => document.body.innerText.split("rear light").length === 2)

@@ -33,9 +33,9 @@ export const worker = recurringWorker(async (run) => {
     plan = await topUpPlan(run, knowledge)
   }
   await planOccasions(run, knowledge, plan)
-  await draftDueItems(run, knowledge)
+  await draftDueItems(run, knowledge, plan)
   await draftArticles(run, knowledge)
-  await askWeeklyQuestion(run, knowledge)
+  await askWeeklyQuestion(run, knowledge, plan)
   await run.reportProgress("idle")
   return nextMorning(run.project, run.startedAt)
 })

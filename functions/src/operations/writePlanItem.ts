@@ -1,5 +1,5 @@
 import { Refusal } from "@domain/refusal"
-import { lacksDraft, readStoryItems } from "@functions/agent/planning/readPlan"
+import { itemsIn, lacksDraft, storyItemsQuery } from "@functions/agent/planning/readPlan"
 import { beginStory } from "@functions/agent/writing/beginStory"
 import { orderForItems } from "@functions/agent/writing/storyOrder"
 import { readDraftContext } from "@functions/drafts/draftContext"
@@ -13,11 +13,11 @@ export const writePlanItem: Handler<"writePlanItem"> = (runtime, { uid }, { plan
     const { store, now } = runtime
     const item = await store.require(uid, "planItems", planItemId)
     const [story, channels, context] = await Promise.all([
-      readStoryItems(store, uid, item),
+      storyItemsQuery(store, uid, item).get(),
       store.list(uid, "channels", { scope: item.projectId }),
       readDraftContext(runtime, uid, item.projectId),
     ])
-    const items = story.filter(({ date }) => date === item.date)
+    const items = itemsIn(story.docs).filter(({ date }) => date === item.date)
     if (item.draftId) return { draftIds: items.flatMap(({ draftId }) => draftId ?? []) }
 
     const order = orderForItems(items.filter(lacksDraft), channels)

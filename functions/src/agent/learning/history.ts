@@ -2,13 +2,15 @@ import type { Draft } from "@domain/draft"
 import { recentRewriteRequests } from "@functions/drafts/rewriteRequests"
 import type { AgentRun } from "../run/AgentRun"
 
-const RECENT_DRAFTS = 60
+const RECENT_DRAFTS = 24
 const RECENT_WISHES = 10
 
 /** What was written and wished lately, newest first. */
 export interface History {
   drafts: Draft[]
   wishes: string[]
+  /** Those of the planned stories, from further back than `drafts`. */
+  texts?: string[]
 }
 
 export function recentDrafts({ runtime, uid, project }: AgentRun, limit: number): Promise<Draft[]> {
@@ -28,5 +30,6 @@ export async function readHistory(run: AgentRun): Promise<History> {
   return {
     drafts,
     wishes: requests.map(({ wish }) => wish),
+    texts: run.memory.recentTexts,
   }
 }

@@ -3,6 +3,7 @@ import type { Draft } from "@domain/draft"
 import { postVisitors } from "@domain/figures"
 import { STATS_DAYS } from "@domain/stats"
 import { clockIn, DAY_MS, later } from "@domain/utils/days"
+import type { Filter } from "@domain/utils/query"
 import { catchChannelProblem } from "@functions/channels/driver/problem"
 import { openChannel } from "@functions/channels/openChannel"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
@@ -14,12 +15,17 @@ const MOST_READ = 150
 const FRESH_DAYS = 7
 
 /** The posts of the last days, newest first, each with its reactions as of now. */
-async function postsWithReactions(run: AgentRun, days: number): Promise<Draft[]> {
+async function postsWithReactions(
+  run: AgentRun,
+  days: number,
+  ...only: Filter[]
+): Promise<Draft[]> {
   const { runtime, uid, project } = run
   const posted = await runtime.store.find(uid, "drafts", {
     filters: [
       ["projectId", "==", project.id],
       ["status", "==", "posted"],
+      ...only,
       ["postedAt", ">=", later(runtime.now(), -days * DAY_MS).toISOString()],
     ],
     order: ["postedAt", "desc"],
@@ -59,7 +65,8 @@ async function countReactions(
 
 /** Keeps the counts on the latest Posted cards current. */
 export async function collectReactions(run: AgentRun): Promise<void> {
-  if (readableChannels(run).length > 0) await postsWithReactions(run, FRESH_DAYS)
+  for (const { id } of readableChannels(run))
+    await postsWithReactions(run, FRESH_DAYS, ["channelId", "==", id])
 }
 
 /** The results of the posts that the figures still cover, as far as they can be measured. */

@@ -2,23 +2,32 @@ import { FieldValue, type WriteBatch } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
 import type { PlanItem } from "@domain/planItem"
 import { groupByStory } from "@domain/story"
-import { rowOf } from "@functions/platform/store/store"
+import { shiftDay } from "@domain/utils/days"
 import { translate } from "@functions/platform/texts"
 import { type History, readHistory } from "../learning/history"
 import type { AgentRun } from "../run/AgentRun"
 import { draftStory } from "../writing/draftStory"
 import type { Knowledge } from "../writing/knowledge"
 import { orderForItems, type StoryOrder } from "../writing/storyOrder"
-import { lacksDraft, readPlan, readStoryItems } from "./readPlan"
+import { itemsIn, lacksDraft, storyItemsQuery } from "./readPlan"
 import { DRAFTED_DAYS } from "./slots"
 import { hasTooManyWaiting } from "./workload"
 
+const REMEMBERED_TEXTS = 60
+
 /** Writes the stories of the next three days, the soonest first. */
-export async function draftDueItems(run: AgentRun, knowledge: Knowledge): Promise<void> {
-  const isDue = (item: PlanItem): boolean => lacksDraft(item) && item.unwrittenOn !== run.today
+export async function draftDueItems(
+  run: AgentRun,
+  knowledge: Knowledge,
+  plan: PlanItem[],
+): Promise<void> {
+  const isDue = (item: PlanItem): boolean =>
+    lacksDraft(item) &&
+    item.date < shiftDay(run.today, DRAFTED_DAYS) &&
+    item.unwrittenOn !== run.today
   let history: History | undefined
 
-  for (const [item] of groupByStory((await readPlan(run, 0, DRAFTED_DAYS)).filter(isDue))) {
+  for (const [item] of groupByStory(plan.filter(isDue).sort((a, b) => a.at.localeCompare(b.at)))) {
     if (!item || !(await run.isStillActive()) || (await hasTooManyWaiting(run))) return
     await run.reportProgress("writingDrafts")
     history ??= await readHistory(run)
@@ -47,14 +56,9 @@ export async function draftPlannedStory(
     runtime: { store },
     uid,
   } = run
-  const story = await readStoryItems(store, uid, item)
-  const stored = await Promise.all(
-    story.filter(lacksDraft).map(({ id }) => store.doc(uid, "planItems", id).get()),
-  )
-  const order = orderForItems(
-    stored.flatMap((one) => rowOf("planItems", one) ?? []).filter(lacksDraft),
-    run.channels,
-  )
+  const { docs: stored } = await storyItemsQuery(store, uid, item).get()
+  const story = itemsIn(stored)
+  const order = orderForItems(story.filter(lacksDraft), run.channels)
   if (!order) return []
 
   // Fails the batch if the owner has skipped the story meanwhile.
@@ -69,7 +73,12 @@ export async function draftPlannedStory(
     { ...order, ...written, ...wishes },
     {
       history,
-      alongWith: (batch) => updateItems(batch, FieldValue.delete()),
+      alongWith(batch, [first]) {
+        updateItems(batch, FieldValue.delete())
+        run.updateMemory(batch, {
+          recentTexts: [first?.text ?? "", ...run.memory.recentTexts].slice(0, REMEMBERED_TEXTS),
+        })
+      },
     },
   )
   if (drafts === "unwritten") {

@@ -9,13 +9,9 @@ import { askWithRetry } from "../run/askWithRetry"
 import type { Idea } from "../run/memory"
 import { breaksRule, type Knowledge, voiceOn } from "../writing/knowledge"
 import { checkIdeas } from "./checkIdeas"
-import { readPlan } from "./readPlan"
-import { PLANNED_DAYS } from "./slots"
 import { nextTopics, topicsInOrder } from "./topics"
 
 const IDEAS_PER_CALL = 12
-/** No title comes back within this many days. */
-const REMEMBERED_DAYS = 42
 
 /** The ideas that suit that day's season and rules. */
 export function usableIdeas(ideas: Idea[], knowledge: Knowledge, day: string): Idea[] {
@@ -31,6 +27,7 @@ export async function refillIdeas(
   knowledge: Knowledge,
   stories: PlanItem[],
   topics: string[],
+  readWholePlan: () => Promise<PlanItem[]>,
 ): Promise<void> {
   for (const place of audienceSchema.options) {
     const { project, memory } = run
@@ -44,7 +41,7 @@ export async function refillIdeas(
         [run.today, day].flatMap((usedOn) => usableIdeas(memory.ideas, knowledge, usedOn)),
       ),
     ].filter(({ topic }) => topics.includes(topic))
-    const items = await readPlan(run, -REMEMBERED_DAYS, PLANNED_DAYS)
+    const items = await readWholePlan()
     const inStock = usableIdeas(kept, knowledge, day).filter(({ audience }) => audience === place)
     const used = [...topicsInOrder(items), ...inStock.map(({ topic }) => topic)]
     // Ideas are kept for weeks, so none may rest on a note that ends.

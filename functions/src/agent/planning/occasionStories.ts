@@ -84,7 +84,21 @@ async function judgeOccasions(run: AgentRun, knowledge: Knowledge): Promise<void
   await run.commit((batch) => run.updateMemory(batch, { occasions }))
 }
 
-/** Gives each occasion that has no story yet the first planned one in its days that has no draft. */
+async function hasHadStory(
+  { runtime, uid, project }: AgentRun,
+  occasion: string,
+): Promise<boolean> {
+  const filters = [
+    ["projectId", "==", project.id],
+    ["occasion", "==", occasion],
+  ] as const
+  return (await runtime.store.find(uid, "planItems", { filters, limit: 1 })).length > 0
+}
+
+/**
+ * Gives each occasion that has no story yet the first planned one in its days that has no draft.
+ * Changes the items, both as stored and as given.
+ */
 export async function planOccasions(
   run: AgentRun,
   knowledge: Knowledge,
@@ -111,9 +125,10 @@ export async function planOccasions(
         ),
       )
       .sort(([one], [other]) => (one?.at ?? "").localeCompare(other?.at ?? ""))
-    if (!story) continue
+    if (!story || (await hasHadStory(run, content.occasion))) continue
 
     free.delete(story)
+    for (const item of story) Object.assign(item, content)
     await run.commit((batch) => {
       for (const { id } of story) batch.update(runtime.store.doc(uid, "planItems", id), content)
     })

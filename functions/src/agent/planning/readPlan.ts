@@ -1,7 +1,9 @@
+import type { DocumentSnapshot, Query } from "firebase-admin/firestore"
 import { LONGEST_LIST } from "@domain/lists"
 import type { PlanItem } from "@domain/planItem"
 import { dayStart, shiftDay } from "@domain/utils/days"
-import type { Store } from "@functions/platform/store/store"
+import type { Filter } from "@domain/utils/query"
+import { rowOf, type Store } from "@functions/platform/store/store"
 import type { AgentRun } from "../run/AgentRun"
 
 /** The items from the start of one day to the start of another, both counted from today. */
@@ -23,12 +25,11 @@ export function lacksDraft({ status, draftId, draftStatus }: PlanItem): boolean 
 }
 
 /** All items of this item's story. */
-export async function readStoryItems(
-  store: Store,
-  uid: string,
-  item: PlanItem,
-): Promise<PlanItem[]> {
-  return item.storyId
-    ? store.find(uid, "planItems", { filters: [["storyId", "==", item.storyId]] })
-    : [item]
+export function storyItemsQuery(store: Store, uid: string, { id, storyId }: PlanItem): Query {
+  const filter: Filter = storyId ? ["storyId", "==", storyId] : ["id", "==", id]
+  return store.query(store.collection(uid, "planItems"), { filters: [filter] })
+}
+
+export function itemsIn(stored: DocumentSnapshot[]): PlanItem[] {
+  return stored.flatMap((item) => rowOf("planItems", item) ?? [])
 }

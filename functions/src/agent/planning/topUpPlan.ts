@@ -15,7 +15,9 @@ import { storyForSlot } from "./storyForSlot"
 import { sortByLongestUnused, topicsInOrder } from "./topics"
 
 /** Far enough back to see whose turn it is among the topics. */
-const RECENT_DAYS = 14
+const RECENT_DAYS = 10
+/** No title comes back within this many days. */
+const REMEMBERED_DAYS = 42
 
 /** Fills the coming week's open slots, and returns the plan. */
 export async function topUpPlan(run: AgentRun, knowledge: Knowledge): Promise<PlanItem[]> {
@@ -23,19 +25,22 @@ export async function topUpPlan(run: AgentRun, knowledge: Knowledge): Promise<Pl
   if (!project.strategy) return []
 
   const topics = wantedTopics(project.strategy, knowledge.preferences)
-  const stored = await followRhythms(
-    run,
-    knowledge,
-    await readPlan(run, -RECENT_DAYS, PLANNED_DAYS),
-  )
-  const items = await clearOutdated(run, knowledge, stored, topics)
+  const stored = await followRhythms(run, knowledge, await readPlan(run, 0, PLANNED_DAYS))
+  const coming = await clearOutdated(run, knowledge, stored, topics)
+  if (openSlots(knowledge, channels, coming, runtime.now()).length === 0) return coming
+
+  const past = await clearOutdated(run, knowledge, await readPlan(run, -RECENT_DAYS, 0), topics)
+  const items = [...past, ...coming]
   const slots = await unusedSlots(run, openSlots(knowledge, channels, items, runtime.now()))
   if (slots.length === 0) return items
 
   const allowed = topics.filter((topic) => !breaksRule(knowledge, run.today, topic))
   const plan = (): PlanItem[] => planSlots(run, knowledge, slots, allowed, items)
   try {
-    await refillIdeas(run, knowledge, newStoriesIn(plan(), items), allowed)
+    await refillIdeas(run, knowledge, newStoriesIn(plan(), items), allowed, async () => [
+      ...(await readPlan(run, -REMEMBERED_DAYS, -RECENT_DAYS)),
+      ...items,
+    ])
   } finally {
     // The plan is seven days long even while the model is down.
     items.push(...(await storeItems(run, plan(), items)))

@@ -11,8 +11,8 @@ import { occasionsWithin } from "../calendar/occasions"
 import { hasNoteOn, isClosedOn } from "../notes/closures"
 import type { AgentRun } from "../run/AgentRun"
 import type { Knowledge } from "../writing/knowledge"
-import { lacksDraft, readPlan } from "./readPlan"
-import { DRAFTED_DAYS, PLANNED_DAYS } from "./slots"
+import { lacksDraft } from "./readPlan"
+import { DRAFTED_DAYS } from "./slots"
 
 const FIRST_AFTER_DAYS = 3
 const LAPSES_AFTER_DAYS = 3
@@ -82,7 +82,11 @@ export async function lapseQuestions(
 }
 
 /** Once a week, asks the owner one thing that the agent can't know. */
-export async function askWeeklyQuestion(run: AgentRun, knowledge: Knowledge): Promise<void> {
+export async function askWeeklyQuestion(
+  run: AgentRun,
+  knowledge: Knowledge,
+  items: PlanItem[],
+): Promise<void> {
   const { runtime, uid, project, memory, today } = run
   const open = await lapseQuestions(
     runtime.store,
@@ -94,8 +98,8 @@ export async function askWeeklyQuestion(run: AgentRun, knowledge: Knowledge): Pr
     memory.nextQuestionOn ?? shiftDay(dayIn(project.createdAt, project.timeZone), FIRST_AFTER_DAYS)
   if (open > 0 || dueOn > today || isClosedOn(knowledge.notes, today)) return
 
-  const items = await readPlan(run, 0, PLANNED_DAYS)
-  if (items.some(({ date }) => date === today) && today < shiftDay(dueOn, LONGEST_WAIT_DAYS)) return
+  const isBusy = memory.articleDays.includes(today) || items.some(({ date }) => date === today)
+  if (isBusy && today < shiftDay(dueOn, LONGEST_WAIT_DAYS)) return
 
   const social = items.filter((item) => run.audienceOf(item) === "social")
   const question = chooseQuestion(knowledge, social, today, memory.asksForPhotoNext)

@@ -35,6 +35,8 @@ export const memorySchema = sourceMemorySchema.extend({
 
   /** Thought up a dozen at a time, so that planning costs few model calls and outlasts an outage. */
   ideas: z.array(ideaSchema).default([]),
+  /** The latest planned stories' texts, so that none is repeated. */
+  recentTexts: z.array(z.string()).default([]),
   /** The rhythms that the plan was last filled by. */
   plannedRhythms: z.array(rhythmSchema).default([]),
 

@@ -13,7 +13,7 @@ export async function draftStory(
   run: AgentRun,
   knowledge: Knowledge,
   order: StoryOrder,
-  options: WritingOptions & { alongWith?: (batch: WriteBatch) => void } = {},
+  options: WritingOptions & { alongWith?: (batch: WriteBatch, drafts: Draft[]) => void } = {},
 ): Promise<Draft[] | "unwritten" | "notStored"> {
   const written = await writeStory(run, knowledge, order, options)
   if (!written) return "unwritten"
@@ -25,7 +25,7 @@ export async function draftStory(
   const drafts = composeStory(context, { id, title, reason, topic, askedFor, parts, ...content })
 
   const stored = await run.commit((batch) => {
-    options.alongWith?.(batch)
+    options.alongWith?.(batch, drafts)
     addStory(batch, context, drafts)
 
     run.logActivity(

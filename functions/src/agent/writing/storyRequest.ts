@@ -2,7 +2,6 @@ import type { Draft } from "@domain/draft"
 import { fitText, splitText } from "@domain/fitText"
 import { PLAIN_LENGTH } from "@domain/lengthRule"
 import { LINK_TAG_PARAMETER, withLinkTag } from "@domain/linkTag"
-import { storyIdOf } from "@domain/story"
 import { proseOf } from "@functions/drafts/text/language"
 import { linkTagFor } from "@functions/platform/hashing"
 import type { Question } from "@functions/platform/model/askModel"
@@ -27,7 +26,7 @@ export interface ModelRequest<Answer, Result> {
   check: (answer: Answer) => CheckResult<Result>
 }
 
-export interface StoryMaterial extends Pick<History, "drafts" | "wishes"> {
+export interface StoryMaterial extends History {
   /** What each picture on offer shows. */
   pictures: string[]
   now: Date
@@ -68,7 +67,7 @@ function withLinkTo(url: string, text: string): string {
 export function storyRequest(
   knowledge: Knowledge,
   order: StoryOrder,
-  { drafts, wishes, pictures, now }: StoryMaterial,
+  { drafts, wishes, texts = [], pictures, now }: StoryMaterial,
 ): ModelRequest<PostAnswer, PostAnswer> {
   const { project, preferences } = knowledge
   const { id, title, topic, occasion, article, targets } = order
@@ -76,7 +75,7 @@ export function storyRequest(
   const news = namedNews(order, project)
   const isAdvice =
     !news && !article && targets.every(({ channel }) => channel.audience === "community")
-  const posts = drafts.filter((draft) => draft.kind !== "reply" && storyIdOf(draft) !== id)
+  const posts = drafts.filter((draft) => draft.kind !== "reply")
   const byLimit = targets.map(({ channel }) => channel.lengthRule).sort((a, b) => a.limit - b.limit)
 
   // A text that is too long for only some channels is kept, and shortened for those.
@@ -89,9 +88,15 @@ export function storyRequest(
   const rules: TextRules = {
     ...usual,
     days: order.news && { relativeTo: order.news.saidOn, goesOutOn: day },
-    earlierTexts: news
-      ? []
-      : [...new Set(posts.flatMap(({ text, agentText = text }) => [text, agentText]))],
+    earlierTexts:
+      news || order.proposed
+        ? []
+        : [
+            ...new Set([
+              ...texts,
+              ...posts.flatMap(({ text, agentText = text }) => [text, agentText]),
+            ]),
+          ],
     isUnwantedHashtag: (hashtag) => isAdvice || usual.isUnwantedHashtag(hashtag),
     findFault: (text) =>
       isAdvice && ADVERTISES.test(text)

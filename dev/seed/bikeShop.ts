@@ -120,8 +120,8 @@ export const BIKE_SHOP: Business = {
       topic: care,
       title: words("Check your lights", "Prüf dein Licht"),
       text: words(
-        "When did you last see your own rear light? Have a look tonight. If it stays dark, roll by and we'll find the loose wire. #cycling",
-        "Wann hast du zuletzt dein eigenes Rücklicht gesehen? Schau heute Abend nach. Bleibt es dunkel, finden wir das lose Kabel. #Fahrrad",
+        "When did you last see your own rear light? Have a look before you ride. If it stays dark, roll by and we'll find the loose wire. #cycling",
+        "Wann hast du zuletzt dein eigenes Rücklicht gesehen? Schau vor der Fahrt nach. Bleibt es dunkel, finden wir das lose Kabel. #Fahrrad",
       ),
       reason: words(
         "Short care tips get the most reactions on this channel.",

@@ -25,6 +25,7 @@ test.each([
   "Was für ein schöner Morgen",
   "Guten Morgen! Morgen für Morgen backen wir, jeden Morgen.",
   "Starte deinen Morgen mit Kaffee",
+  "Früher Morgen, warmer Ofen. Jeder Morgen beginnt so.",
   "Book your table today",
   "Bis heute backen wir so",
   "https://example.com/today #tomorrow",

@@ -66,7 +66,7 @@ const NAMED_WEEKDAY: [RegExp, Meaning] = [
 /** The same words where they name no day: "ein schöner Morgen", "book today", "bis heute". */
 const IDIOMS = [
   /(?:^|\P{L})(?:guten|jeden|am|zum|frühe?n?|heute|gestern|schöne[nr]|\p{L}+tag) morgen$|morgen für morgen$/iu,
-  /(?:^|\P{L})(?:[Dd]e[mnr]|(?:[DdKkMm]?[Ee]in|[Dd]ies|[Uu]nser|[Ee]ur)(?:e[mnr])?) (?:\p{Ll}+e[nr],? ){0,2}Morgen$/u,
+  /(?:^|\P{L})(?:[Dd]e[mnr]|(?:[Ff]rüh|[Jj]ed|[Gg]ut)er|(?:[DdKkMm]?[Ee]in|[Dd]ies|[Uu]nser|[Ee]ur)(?:e[mnr])?) (?:\p{Ll}+e[nr],? ){0,2}Morgen$/u,
   /(?:^|\P{L})(?:(?:bis|noch|auch) heute|(?:book|order|call|start|try|join)(?: \p{L}+){0,3} today)$/iu,
 ]
 const LONGEST_IDIOM = 60

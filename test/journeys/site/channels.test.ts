@@ -4,10 +4,11 @@ import { startWebhookReceiver } from "@dev/standIns/channels/startWebhookReceive
 import { listen } from "@dev/standIns/listen"
 import { checkbox, expect, openSite, save, test } from "./siteJourney"
 
-test("Mastodon and a webhook are connected, changed and removed", async ({
+test("Mastodon and a webhook are connected, reconnected and removed", async ({
   phone: site,
   page,
   context,
+  store,
   owner,
 }) => {
   const mastodon = await startMastodon()
@@ -25,9 +26,15 @@ test("Mastodon and a webhook are connected, changed and removed", async ({
   await site.field("Access token").fill(` ${token} `)
   await site.field("Channel name").press("Enter")
 
-  await site.button("Edit", site.cards("Side account")).click()
+  await expect(site.cards("Side account")).toContainText("Connected")
+  const [{ id }] = await store.find(owner.uid, "channels", {
+    filters: [["name", "==", "Side account"]],
+  })
+  await store.doc(owner.uid, "channels", id).update({ state: "refused" })
+  await site.button("Reconnect", site.cards("Side account")).click()
   await site.field("Channel name").fill("Renamed")
-  await save(site)
+  await site.button("Reconnect", site.sheet).click()
+  await expect(site.cards("Renamed")).toContainText("Connected")
   await site.button("Remove", site.cards("Renamed")).click()
   await expect(site.sheet).toContainText("Its approved posts fail")
   await site.button("Remove", site.sheet).click()

@@ -1,5 +1,6 @@
 import type { Draft } from "@domain/draft"
 import { figuresFor, periodStart, WEEK } from "@domain/figures"
+import { placeRules } from "@domain/place"
 import { type Stats, STATS_DAYS, type VisitorDay } from "@domain/stats"
 import { DAY_MS, dayIn, daysFrom } from "@domain/utils/days"
 import { registerSite } from "@functions/figures/sites"
@@ -44,7 +45,7 @@ function visitorsOn(
 /** Sample traffic that grows slowly and jumps after each post. The drafts are counted afterwards. */
 export function seedStats(seed: SeedContext, posted: Draft[]): void {
   const { stack, batch, uid, project, today } = seed
-  const posts = posted.filter(({ kind }) => kind !== "reply")
+  const posts = posted.filter((post) => post.kind !== "reply" && placeRules(post).links)
   const days = daysFrom(periodStart(today, STATS_DAYS), STATS_DAYS)
   const stats: Stats = {
     id: project.id,

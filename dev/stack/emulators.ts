@@ -1,6 +1,7 @@
 import { mkdir, rm, symlink, writeFile } from "node:fs/promises"
 import path from "node:path"
 import { context } from "esbuild"
+import { functionsBundle } from "../../scripts/functionsBundle"
 import { EMULATOR_PORTS, FIRESTORE_SOCKET_PORT, LOOPBACK, PROJECT_ID } from "../addresses"
 import { bindHost } from "../standIns/listen"
 import { startChild } from "./child"
@@ -40,13 +41,9 @@ async function bundleFunctions(entry: string): Promise<void> {
     main: "index.js",
     dependencies: { "firebase-admin": "*", "firebase-functions": "*" },
   })
-  const bundler = await context({
-    entryPoints: [path.join(ROOT, entry)],
-    outfile: path.join(FOLDER, "functions/index.js"),
-    bundle: true,
-    platform: "node",
-    packages: "external",
-  })
+  const bundler = await context(
+    functionsBundle(path.join(ROOT, entry), path.join(FOLDER, "functions")),
+  )
   await bundler.rebuild()
   await bundler.watch()
 }

@@ -7,6 +7,7 @@ import { TEST_LOGIN } from "@dev/testLogin"
 import { timing } from "@/theme/timing"
 import { Phone } from "../test/journeys/support/Phone"
 import { chromiumOptions } from "./chromium"
+import { takeSitePictures } from "./sitePictures"
 
 /** Retakes the README's picture from the seeded app. */
 runMain(async () => {

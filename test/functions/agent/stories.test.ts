@@ -236,9 +236,9 @@ describe("a story's picture", () => {
     ])
   })
 
-  test("from the website is stored, and a placeholder gives way to a poster that claims nothing", async () => {
-    const files = { "/a.jpg": await aPhoto(), "/b.jpg": await aPhoto(147) }
-    const page = `<p>${PLUMBER.description}</p><img src="/a.jpg" alt="A tiled bathroom"><img src="/b.jpg" alt="A blurred radiator">`
+  test("from the website is stored, and one that is gone gives way to a poster that claims nothing", async () => {
+    const files = { "/a.jpg": await aPhoto(), "/b.jpg": await aPhoto(700) }
+    const page = `<p>${PLUMBER.description}</p><img src="/a.jpg" alt="A tiled bathroom"><img src="/b.jpg" alt="An old radiator">`
     const site = await listen(({ url }, response) =>
       response
         .setHeader("content-type", files[url] ? "image/jpeg" : "text/html")
@@ -251,14 +251,13 @@ describe("a story's picture", () => {
         .at(-1)
         .pictures.find(({ shows }) => shows === shown).number,
     })
-    world.model.script(
-      "post",
-      choosing("A tiled bathroom", { text: BODY }),
-      choosing("A blurred radiator", {
+    world.model.script("post", choosing("A tiled bathroom", { text: BODY }), () => {
+      delete files["/b.jpg"]
+      return choosing("An old radiator", {
         text: "A dripping tap wastes water.",
         poster: "Taps for £5",
-      }),
-    )
+      })()
+    })
     await begin(["instagram"], { website: site.url }).finally(site.close)
 
     const [stored, poster] = await world.waiting()

@@ -59,7 +59,7 @@ export function DraftPictures({ draft, siblings, children }: DraftPicturesProps)
     const added = (await photos.upload(draft.projectId))?.map(({ id }) => id)
     if (!added) return
     const alts = Object.fromEntries(added.map((id) => [id, firstDescription(draft)]))
-    if (await revise(chosen, { pictureIds: [...ids, ...added], alts })) photos.clear()
+    if (await revise(chosen, { pictureIds: [...new Set([...ids, ...added])], alts })) photos.clear()
   }
 
   async function change(pictures: DraftChange): Promise<boolean> {

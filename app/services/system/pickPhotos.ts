@@ -1,11 +1,13 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import {
+  getPendingResultAsync,
+  type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker"
 import { PICTURE_SIDE } from "@domain/picture"
-import type { System } from "./system"
+import type { PhotoSource, System } from "./system"
 
 const JPEG_QUALITY = 0.85
 
@@ -28,16 +30,22 @@ export async function toSmallJpeg(uri: string): Promise<string> {
   return base64
 }
 
+async function openPicker(source: PhotoSource, most: number): Promise<ImagePickerResult> {
+  // Android may restart the app while the camera is open. The photo taken then is not lost.
+  const pending = await getPendingResultAsync()
+  if (pending && "assets" in pending && pending.assets) return pending
+  if (source === "camera") return launchCameraAsync()
+  return launchImageLibraryAsync({
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+    orderedSelection: true,
+  })
+}
+
 export const pickPhotos: System["pickPhotos"] = async (source, most) => {
   // The system's library picker needs no permission.
   if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return "denied"
-  const { assets } = await (source === "camera"
-    ? launchCameraAsync()
-    : launchImageLibraryAsync({
-        allowsMultipleSelection: most > 1,
-        selectionLimit: most,
-        orderedSelection: true,
-      }))
+  const { assets } = await openPicker(source, most)
   const jpegs: string[] = []
   // One by one: a decoded photo can take 200 MB.
   for (const { uri } of assets?.slice(0, most) ?? []) jpegs.push(await toSmallJpeg(uri))

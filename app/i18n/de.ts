@@ -133,6 +133,8 @@ export const de: typeof en = {
       scope: "Diesem Token fehlt read, write:statuses oder write:media",
       noFeed: "Unter dieser Adresse gibt es keinen RSS- oder Atom-Feed",
       timePassed: "Dieser Zeitpunkt ist vorbei. Wähle einen späteren.",
+      wrongDay:
+        "Nicht freigegeben: Ein Wort wie „morgen“ würde jetzt nicht mehr stimmen. Bitte prüfe den Text.",
       timeTooFar: "Wähle einen Zeitpunkt innerhalb eines Jahres",
       notAPicture: "Das ist kein Bild im Format JPEG, PNG, WebP oder GIF",
       damagedPicture: "Dieses Bild ist beschädigt oder unvollständig",
@@ -544,6 +546,8 @@ export const de: typeof en = {
     until: "Letzter Tag",
     noDay: "Keiner",
     clearDay: "Leeren: {{label}}",
+    forbids: "nie: {{words}}",
+    firstDayMissing: "Wähle den ersten Tag, an dem geschlossen ist",
     endsTooEarly: "Der letzte Tag liegt vor dem ersten",
     remove: "Notiz löschen",
     removed: "Gelöscht",

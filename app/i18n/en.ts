@@ -129,6 +129,8 @@ export const en = {
       scope: "This token lacks one of read, write:statuses and write:media",
       noFeed: "There is no RSS or Atom feed at this address",
       timePassed: "That time has passed. Choose a later one.",
+      wrongDay:
+        "Not approved: a word like “tomorrow” would be wrong if it went out now. Please check the text.",
       timeTooFar: "Choose a time within the next year",
       notAPicture: "This is no JPEG, PNG, WebP or GIF picture",
       damagedPicture: "This picture is damaged or incomplete",
@@ -537,6 +539,8 @@ export const en = {
     until: "Last day",
     noDay: "None",
     clearDay: "Clear: {{label}}",
+    forbids: "never: {{words}}",
+    firstDayMissing: "Choose the first day on which you are closed",
     endsTooEarly: "The last day comes before the first",
     remove: "Remove this note",
     removed: "Removed",

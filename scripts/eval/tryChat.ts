@@ -1,16 +1,16 @@
 import { dayIn } from "@domain/utils/days"
 import { chatPrompt } from "@functions/agent/chat/chatPrompt"
+import { checkAnswer, type CheckedAnswer } from "@functions/agent/chat/checkAnswer"
+import type { When } from "@functions/agent/chat/checkStories"
 import type { ChatContext } from "@functions/agent/chat/readChatContext"
-import type { When } from "@functions/agent/chat/readStories"
 import type { OwnerMessage } from "@functions/agent/chat/thread"
-import { understandAnswer, type Understood } from "@functions/agent/chat/understandAnswer"
 import { writeBriefing } from "@functions/agent/chat/writeBriefing"
 import type { Knowledge } from "@functions/agent/writing/knowledge"
 import { CHANNELS } from "./business"
 import type { Attempt, Judgement } from "./trial"
 import { NOW, WORDINGS } from "./wordings"
 
-type Expectation = (understood: Pick<Understood, "stories" | "notes">) => Judgement["marks"]
+type Expectation = (checked: Pick<CheckedAnswer, "stories" | "notes">) => Judgement["marks"]
 
 function dayOf(when: When): string | undefined {
   if (when.kind === "at") return dayIn(when.at, "UTC")
@@ -76,7 +76,7 @@ export async function tryChat(attempt: Attempt, { project }: Knowledge): Promise
     const { question } = chatPrompt(writeBriefing(context, message), message)
     await attempt(
       message.text,
-      { question, check: (answer) => ({ accepted: understandAnswer(answer, message, context) }) },
+      { question, check: (answer) => ({ accepted: checkAnswer(answer, message, context) }) },
       ({ result }) => ({ marks: expectation(result ?? { stories: [], notes: [] }) }),
     )
   }

@@ -1,12 +1,12 @@
-import { namedDay } from "@functions/agent/calendar/dayNames"
 import { occasionsWithin } from "@functions/agent/calendar/occasions"
-import { isSupported, usableFacts } from "@functions/agent/facts/checkFacts"
+import { isFactSupported, usableFacts } from "@functions/agent/facts/checkFacts"
 import { type CheckedIdea, checkIdeas, checkOccasions } from "@functions/agent/planning/checkIdeas"
 import { factsQuestion } from "@functions/agent/prompts/facts"
 import { ideasQuestion, occasionsQuestion } from "@functions/agent/prompts/ideas"
 import { strategyQuestion } from "@functions/agent/prompts/strategy"
 import { checkStrategy } from "@functions/agent/strategy/checkStrategy"
 import { type Knowledge, voiceOn } from "@functions/agent/writing/knowledge"
+import { namedDay } from "@functions/drafts/text/dayNames"
 import { CHANNELS } from "./business"
 import type { Attempt } from "./trial"
 import { TODAY } from "./wordings"
@@ -38,7 +38,9 @@ export async function tryPlanning(attempt: Attempt, knowledge: Knowledge): Promi
       websiteText,
     }),
     check(answer) {
-      const kept = usableFacts(answer.facts, sources).filter((fact) => isSupported(fact, sources))
+      const kept = usableFacts(answer.facts, sources).filter((fact) =>
+        isFactSupported(fact, sources),
+      )
       return 2 * kept.length >= facts.length
         ? { accepted: kept }
         : { fault: `Only ${kept.length} of ${facts.length} facts arrived.` }

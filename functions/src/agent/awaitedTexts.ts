@@ -38,7 +38,7 @@ export function awaitedTextsWorker(
   return {
     async run(runtime, job) {
       const { drafts, askedAt, write, summary } = await read(runtime, job)
-      const fail = (why: Translations): Promise<void> => handBack(runtime, job.uid, drafts, why)
+      const fail = (why: Translations): Promise<void> => failRewrites(runtime, job.uid, drafts, why)
       const run = drafts[0] && (await AgentRun.open(runtime, job.uid, drafts[0].projectId))
       if (!run) return fail(CRASH.why)
 
@@ -57,7 +57,7 @@ export function awaitedTextsWorker(
     },
 
     giveUp: async (runtime, job) =>
-      handBack(runtime, job.uid, (await read(runtime, job)).drafts, CRASH.why),
+      failRewrites(runtime, job.uid, (await read(runtime, job)).drafts, CRASH.why),
   }
 }
 
@@ -109,7 +109,7 @@ async function storeTexts(
   })
 }
 
-async function handBack(
+async function failRewrites(
   runtime: Runtime,
   uid: string,
   drafts: Draft[],

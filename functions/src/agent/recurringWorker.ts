@@ -15,9 +15,9 @@ export function recurringWorker(work: (run: AgentRun) => Promise<Date | undefine
         return await work(run)
       } catch (error) {
         if (error instanceof RunTimeExceeded) return runtime.now()
-        const setback = agentFailureOf(error)
-        if (setback.cause === "crash") throw error
-        return postpone(run, setback)
+        const failure = agentFailureOf(error)
+        if (failure.cause === "crash") throw error
+        return postpone(run, failure)
       }
     },
 

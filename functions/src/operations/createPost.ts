@@ -2,8 +2,7 @@ import { LONGEST_MESSAGE } from "@domain/operations/chat"
 import { attachmentsOf } from "@domain/picture"
 import { Refusal } from "@domain/refusal"
 import { dayIn } from "@domain/utils/days"
-import { splitSentences } from "@functions/agent/notes/sentences"
-import { beginStory } from "@functions/agent/writing/beginStory"
+import { storeRequestedStory } from "@functions/agent/writing/storeRequestedStory"
 import { askedForReason } from "@functions/agent/writing/storyOrder"
 import { describedBy } from "@functions/agent/writing/storyPictures"
 import { nameRelativeDays } from "@functions/drafts/claims/relativeDays"
@@ -12,6 +11,7 @@ import { readDraftContext } from "@functions/drafts/draftContext"
 import { requireUsableText } from "@functions/drafts/draftRefusals"
 import { requireSchedulable } from "@functions/drafts/schedulableTime"
 import { proseOf } from "@functions/drafts/text/language"
+import { splitSentences } from "@functions/drafts/text/sentences"
 import { requirePictures } from "@functions/pictures/attachPictures"
 import { retryOnConflict } from "@functions/platform/store/conditionalWrite"
 import { clip } from "@functions/platform/text"
@@ -56,7 +56,7 @@ export const createPost: Handler<"createPost"> = (runtime, { uid }, input) =>
           sources: [nameRelativeDays(text, dayIn(now(), timeZone), language)],
         }
       : { ownWords: true }
-    const stored = await beginStory(context, {
+    const stored = await storeRequestedStory(context, {
       ...content,
       id,
       title: clip(splitSentences(proseOf(text))[0] ?? text, LONGEST_OWN_TITLE),

@@ -1,6 +1,6 @@
 import { Refusal } from "@domain/refusal"
 import { itemsIn, lacksDraft, storyItemsQuery } from "@functions/agent/planning/readPlan"
-import { beginStory } from "@functions/agent/writing/beginStory"
+import { storeRequestedStory } from "@functions/agent/writing/storeRequestedStory"
 import { orderForItems } from "@functions/agent/writing/storyOrder"
 import { readDraftContext } from "@functions/drafts/draftContext"
 import { timeProblem } from "@functions/drafts/schedulableTime"
@@ -34,7 +34,7 @@ export const writePlanItem: Handler<"writePlanItem"> = (runtime, { uid }, { plan
       scheduledAt: timeProblem(scheduledAt, now()) ? undefined : scheduledAt,
     }))
     const sources = occasion ? [occasion] : []
-    const stored = await beginStory(context, {
+    const stored = await storeRequestedStory(context, {
       id,
       title,
       topic,

@@ -8,7 +8,7 @@ import { groupByStory } from "@domain/story"
 import { STRATEGY_LIMITS } from "@domain/strategy"
 import { DAY_MS, dayIn, later } from "@domain/utils/days"
 import { sum } from "@domain/utils/sum"
-import { mondayOf } from "@functions/agent/calendar/dayNames"
+import { mondayOf } from "@functions/drafts/text/dayNames"
 import { aDraft, aPlanItem } from "../../support/rows"
 import { type AgentWorld, OWNER, PLUMBER } from "./agentWorld"
 

@@ -1,8 +1,8 @@
 import type { Project } from "@domain/project"
 import { shiftDay } from "@domain/utils/days"
 import type { Language, Translations } from "@domain/values"
+import { spokenDay } from "@functions/drafts/text/dayNames"
 import { TEXTS } from "@functions/platform/texts"
-import { spokenDay } from "./dayNames"
 import { holidaysOf, type Region } from "./regions"
 
 export interface Occasion {

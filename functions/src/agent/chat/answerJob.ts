@@ -12,12 +12,12 @@ import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { rowOf } from "@functions/platform/store/store"
 import { TEXTS } from "@functions/platform/texts"
 import { agentFailureOf, CRASH } from "../run/agentFailure"
+import { applyAnswer } from "./applyAnswer"
 import { chosenCards } from "./cards"
-import { carryOut } from "./carryOut"
 import { chatPrompt } from "./chatPrompt"
+import { checkAnswer } from "./checkAnswer"
 import { readChatContext } from "./readChatContext"
 import { nextSentAt, type OwnerMessage } from "./thread"
-import { understandAnswer } from "./understandAnswer"
 import { writeBriefing } from "./writeBriefing"
 
 type Reply = Pick<ChatMessage, "text" | "cards" | "noted" | "continues">
@@ -55,19 +55,19 @@ async function composeReply(runtime: Runtime, uid: string, message: OwnerMessage
   if (findDebris(repairText(answer.text), [question.prompt]))
     throw new FaultyAnswer("The chat answer held debris")
 
-  const understood = understandAnswer(answer, message, context)
-  const { cards, noted, problems } = await carryOut(
+  const checked = checkAnswer(answer, message, context)
+  const { cards, noted, problems } = await applyAnswer(
     runtime,
     uid,
     message,
-    understood,
+    checked,
     context.question,
   )
   // Where nothing came of it, the model's words would promise what isn't there.
   const isEmptyPromise =
     problems.length > 0 && cards.length === 0 && (noted.length === 0 || answer.stories.length > 0)
   const { paused, noDraft } = TEXTS[message.locale].chat
-  const { project } = understood
+  const { project } = checked
   const remarks =
     project && !project.active && !problems.includes(noDraft.paused)
       ? [...problems, paused(project.name)]

@@ -39,7 +39,7 @@ const storySchema = z.object({
 })
 
 /** Words, cards, and proposals that the server checks: the model has no way to ask for anything else. */
-export const chatAnswerSchema = z.object({
+const chatAnswerSchema = z.object({
   pasted: z.boolean().catch(false),
   continues: z.boolean().catch(false),
   project: optionalText,

@@ -1,7 +1,7 @@
 import type { Draft } from "@domain/draft"
 import { isUndecided } from "@domain/draftStates"
 import { storyIdOf } from "@domain/story"
-import { DAY_MS, dayIn, daysFrom, HOUR_MS, later } from "@domain/utils/days"
+import { dayIn, HOUR_MS, later } from "@domain/utils/days"
 import { nameRelativeDays } from "@functions/drafts/claims/relativeDays"
 import { draftIdFor } from "@functions/drafts/createStory"
 import { proseOf } from "@functions/drafts/text/language"
@@ -9,42 +9,20 @@ import { sameWords } from "@functions/drafts/text/words"
 import { stableId } from "@functions/platform/hashing"
 import { TEXTS } from "@functions/platform/texts"
 import { recentDrafts } from "../learning/history"
-import { firstFreeTime, usualTimes } from "../planning/freeTime"
-import { readPlan } from "../planning/readPlan"
-import { NOTICE_MS } from "../planning/slots"
 import type { AgentRun } from "../run/AgentRun"
 import { draftStory } from "../writing/draftStory"
 import { readKnowledge } from "../writing/readKnowledge"
 import { askedForReason } from "../writing/storyOrder"
 import { describedBy } from "../writing/storyPictures"
 import { storyCards } from "./cards"
+import type { CheckedAnswer } from "./checkAnswer"
+import type { StoryWish } from "./checkStories"
 import type { Outcome } from "./outcome"
-import type { StoryWish } from "./readStories"
 import type { OwnerMessage } from "./thread"
-import type { Understood } from "./understandAnswer"
+import { timeForStory } from "./timeForStory"
 
 /** Enough for the six stories of one message on four channels. */
 const RECENT_DRAFTS = 24
-
-/** A time of its own, or none if it goes out on approval. */
-async function timeFor(run: AgentRun, { when, channels }: StoryWish): Promise<Date | undefined> {
-  const { runtime, project, today } = run
-  if (when.kind === "now") return undefined
-  if (when.kind === "at") return when.at
-
-  const now = runtime.now()
-  const days =
-    when.kind === "on" ? [when.day] : daysFrom(today, 2).filter((day) => day < (when.before ?? "9"))
-  const offset = (Date.parse(days[0] ?? today) - Date.parse(today)) / DAY_MS
-  const taken = await readPlan(run, offset, offset + 2)
-
-  const usual = usualTimes(days, project.timeZone).filter((time) => time >= later(now, NOTICE_MS))
-  // Where the usual hours would be too late, the posts follow each other from now on.
-  const soonest =
-    offset > 0 ? [] : Array.from({ length: 24 }, (_, hours) => later(now, hours * HOUR_MS))
-  const time = firstFreeTime([...usual, ...soonest], taken, channels) ?? usual[0] ?? now
-  return time > now ? time : undefined
-}
 
 /** The drafts that already tell this news on its channels, at the time asked for. */
 function repeatsOf(
@@ -74,7 +52,7 @@ function repeatsOf(
 export async function draftStories(
   run: AgentRun,
   message: OwnerMessage,
-  { stories, words, attachments }: Understood,
+  { stories, words, attachments }: CheckedAnswer,
 ): Promise<Pick<Outcome, "cards" | "problems">> {
   const { runtime, uid, project } = run
   const { problem } = TEXTS[message.locale].chat
@@ -105,7 +83,7 @@ export async function draftStories(
     if (earlierTry.length > 0 || channels.length === 0) continue
 
     const time = {
-      scheduledAt: (await timeFor(run, wish))?.toISOString(),
+      scheduledAt: (await timeForStory(run, wish))?.toISOString(),
       timeSetByOwner: wish.when.kind !== "soon",
     }
     const drafts = await draftStory(run, knowledge, {

@@ -22,7 +22,7 @@ export function usableFacts(written: string[], sources: string[]): string[] {
 }
 
 /** Facts support drafts' claims, so none may hold a price, date or link of the model's own. */
-export function isSupported(fact: string, sources: string[]): boolean {
+export function isFactSupported(fact: string, sources: string[]): boolean {
   return findUnsupportedClaims(fact, sources).length === 0
 }
 
@@ -71,12 +71,13 @@ export function sourcePassage(
     .sort((a, b) => b.covered - a.covered)
   return ranked
     .slice(0, LIKELY_PASSAGES)
-    .find(({ passage }) => isSupported(fact, [name, website, ...statementsIn(passage)]))?.passage
+    .find(({ passage }) => isFactSupported(fact, [name, website, ...statementsIn(passage)]))
+    ?.passage
 }
 
 /** Whether the description supports a fact, and no passage is worded more like it. */
 export function isFromDescription(fact: string, project: Project, passages: Passage[]): boolean {
-  if (!isSupported(fact, descriptionSources(project))) return false
+  if (!isFactSupported(fact, descriptionSources(project))) return false
   const rival = sourcePassage(fact, project, passages)?.text ?? ""
   const covered = (text: string): number => coverage(fact, `${project.name} ${text}`)
   return covered(project.description) >= covered(rival)

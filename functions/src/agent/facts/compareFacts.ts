@@ -48,7 +48,7 @@ export function distinct(phrases: string[]): string[] {
 }
 
 /** The facts of which none of the others says the same. */
-export function unlike(others: string[], facts: string[]): string[] {
+export function withoutRepeatsOf(others: string[], facts: string[]): string[] {
   const theirs = others.map(termsOf)
   return facts.filter((fact) => {
     const ours = termsOf(fact)

@@ -7,7 +7,7 @@ import { sameWords } from "@functions/drafts/text/words"
 import { privateCollection } from "@functions/platform/store/privateCollection"
 import type { Store, Writer } from "@functions/platform/store/store"
 import type { AgentRun } from "../run/AgentRun"
-import { descriptionSources, isSupported, STATED_FROM } from "./checkFacts"
+import { descriptionSources, isFactSupported, STATED_FROM } from "./checkFacts"
 import { coverage } from "./compareFacts"
 
 export interface Fact extends FactOrigin {
@@ -55,7 +55,7 @@ function guessOrigin(text: string, project: Project, stored?: StoredRecord): Fac
   if (passage) return { origin: "website", url: passage.url }
   const wasEdited = project.agent.ownerSet.includes("facts")
   const isWordedAlike = coverage(text, `${project.name} ${project.description}`) >= STATED_FROM
-  if (isSupported(text, descriptionSources(project)) && (isWordedAlike || !wasEdited))
+  if (isFactSupported(text, descriptionSources(project)) && (isWordedAlike || !wasEdited))
     return { origin: "description" }
   return { origin: wasEdited || !project.website ? "owner" : "website" }
 }
@@ -100,10 +100,10 @@ export function updateFactRecord(
 }
 
 /** The statements for these texts. One that was known keeps its wording and its date. */
-export function restated(known: Statement[], texts: string[], now: Date): Statement[] {
+export function statementsFor(known: Statement[], texts: string[], now: Date): Statement[] {
   return texts.map(
     (text) =>
-      known.find((one) => sameWords(one.text, text) && isSupported(one.text, [text])) ?? {
+      known.find((one) => sameWords(one.text, text) && isFactSupported(one.text, [text])) ?? {
         text,
         since: now.toISOString(),
       },

@@ -4,8 +4,8 @@ import { parseOrRefuse } from "@domain/refusal"
 import { type FactConflict, STRATEGY_LIMITS, strategySchema } from "@domain/strategy"
 import { disagree } from "@functions/drafts/claims/disagree"
 import { stableId } from "@functions/platform/hashing"
-import { descriptionSources, isSupported } from "./checkFacts"
-import { repeats, termsOf, unlike } from "./compareFacts"
+import { descriptionSources, isFactSupported } from "./checkFacts"
+import { repeats, termsOf, withoutRepeatsOf } from "./compareFacts"
 import { type Fact, type FactRecord, type Statement, textsOf } from "./factRecord"
 
 /** The rest is left for the owner to add. */
@@ -27,7 +27,7 @@ function statedBy({ description, passages }: FactRecord, project: Project): Stat
   return [
     // The description may have been edited since the model last read it.
     ...description
-      .filter(({ text }) => isSupported(text, descriptionSources(project)))
+      .filter(({ text }) => isFactSupported(text, descriptionSources(project)))
       .map((one): Stated => ({ ...one, origin: "description" })),
     ...passages.flatMap(({ url, statements }) =>
       statements.map((one): Stated => ({ ...one, origin: "website", url })),
@@ -58,7 +58,7 @@ export function mergeFacts(
   const own = facts.filter(({ origin }) => origin === "owner")
   const stated = statedBy(record, project)
   const unwanted = [...record.deleted, ...textsOf(own)]
-  const allowed = new Set([...textsOf(facts), ...unlike(unwanted, textsOf(stated))])
+  const allowed = new Set([...textsOf(facts), ...withoutRepeatsOf(unwanted, textsOf(stated))])
   const wanted = stated.filter(({ text }) => allowed.has(text))
   const conflicts = wanted.flatMap((one) => conflictsOf(one, own, notes))
   const disputed = new Set(conflicts.map(({ sourceText }) => sourceText))

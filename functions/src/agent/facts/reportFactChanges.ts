@@ -5,16 +5,16 @@ import { addActivity } from "@functions/feed/activity"
 import type { Runtime } from "@functions/platform/runtime"
 import type { Writer } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
-import { unlike } from "./compareFacts"
+import { withoutRepeatsOf } from "./compareFacts"
 import { type Fact, factsOf, textsOf } from "./factRecord"
 
 const MOST_LINES = 4
 
 /** New values first, since those make posts wrong. */
 function describeChanges(before: string[], after: string[]): Translations[] {
-  const added = new Set(unlike(before, after))
+  const added = new Set(withoutRepeatsOf(before, after))
   const [changed, removed]: [Translations[], Translations[]] = [[], []]
-  for (const old of unlike(after, before)) {
+  for (const old of withoutRepeatsOf(after, before)) {
     const successor = [...added].find((fact) => disagree(old, fact))
     if (successor && added.delete(successor))
       changed.push(translate((t) => t.strategy.factChanged(old, successor)))

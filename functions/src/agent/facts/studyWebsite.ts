@@ -6,11 +6,11 @@ import { askWithRetry } from "../run/askWithRetry"
 import type { WebsiteReading } from "../website/readWebsite"
 import { type Passage, textOf, within } from "../website/text/passages"
 import { isFromDescription, sourcePassage, STATED_FROM, usableFacts } from "./checkFacts"
-import { coverage, unlike } from "./compareFacts"
+import { coverage, withoutRepeatsOf } from "./compareFacts"
 import {
   readFactRecord,
-  restated,
   type Statement,
+  statementsFor,
   type StudiedPassage,
   textsOf,
   updateFactRecord,
@@ -60,8 +60,8 @@ async function studyPart(
   const kept = unplaced.filter(
     ({ text }) => coverage(text, sourcePassage(text, project, part)?.text ?? "") >= STATED_FROM,
   )
-  const added = unlike(textsOf(kept), written)
-  const placed = [...kept, ...restated(known, added, runtime.now())].map((statement) => ({
+  const added = withoutRepeatsOf(textsOf(kept), written)
+  const placed = [...kept, ...statementsFor(known, added, runtime.now())].map((statement) => ({
     statement,
     source: sourcePassage(statement.text, project, part),
   }))

@@ -14,7 +14,7 @@ export function signalsOfWish({ draftId, wish, createdAt }: RewriteRequest): Sig
   return kindsOfWish(wish).map((subject) => ({ kind: "wish", subject, source, at: createdAt }))
 }
 
-/** Whether the owner dropped it for what it says. One that went with its channel has lost its topic. */
+/** Whether the owner dropped it for what it says. One that was dropped because its channel was removed has no topic. */
 export function isRejected({ status, topic, dropReason }: Draft): boolean {
   return status === "dropped" && topic !== undefined && dropReason !== "wrongTime"
 }

@@ -32,7 +32,7 @@ export async function refillIdeas(
   for (const place of audienceSchema.options) {
     const { project, memory } = run
     const needed = stories.filter((item) => run.audienceOf(item) === place)
-    // Such a story has no idea, and is planned under its topic's name.
+    // A story that got no idea has its topic as its title.
     const day = needed.find(({ title, topic }) => title === topic)?.date
     if (!day || topics.length === 0) continue
 

@@ -2,8 +2,8 @@ import { holdsOn } from "@domain/note"
 import type { PlanItem } from "@domain/planItem"
 import { groupByStory } from "@domain/story"
 import { shiftDay } from "@domain/utils/days"
+import { namedDay, spokenDay } from "@functions/drafts/text/dayNames"
 import { TEXTS } from "@functions/platform/texts"
-import { namedDay, spokenDay } from "../calendar/dayNames"
 import { describeOccasion, type Occasion, occasionsWithin } from "../calendar/occasions"
 import { closuresIn, isClosedOn } from "../notes/closures"
 import { occasionsQuestion } from "../prompts/ideas"
@@ -15,7 +15,7 @@ import { checkOccasions } from "./checkIdeas"
 import { lacksDraft } from "./readPlan"
 import { PLANNED_DAYS } from "./slots"
 
-/** The first story from this many days before an occasion is for it, which leaves about a week. */
+/** An occasion takes the first story from this many days before it, so that it goes out about a week ahead. */
 const EARLIEST_DAYS_BEFORE = 9
 /** One model call judges the occasions of this many days. */
 const JUDGED_DAYS = 100

@@ -2,11 +2,11 @@ import type { PlanItem } from "@domain/planItem"
 import type { Task } from "@domain/task"
 import { dayIn, shiftDay } from "@domain/utils/days"
 import type { Translations } from "@domain/values"
+import { spokenDay } from "@functions/drafts/text/dayNames"
 import { addTask } from "@functions/feed/tasks"
 import { stableId } from "@functions/platform/hashing"
 import type { Store } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
-import { spokenDay } from "../calendar/dayNames"
 import { occasionsWithin } from "../calendar/occasions"
 import { hasNoteOn, isClosedOn } from "../notes/closures"
 import type { AgentRun } from "../run/AgentRun"
@@ -16,9 +16,9 @@ import { DRAFTED_DAYS } from "./slots"
 
 const FIRST_AFTER_DAYS = 3
 const LAPSES_AFTER_DAYS = 3
-/** It waits this long for a day on which no post takes the owner's minutes. */
+/** The question waits this long for a day without a post. */
 const LONGEST_WAIT_DAYS = 2
-/** Asked weekly, this meets every holiday, and leaves time to tell the customers. */
+/** How far ahead a holiday is asked about: none falls between two questions, and customers hear in time. */
 const HOLIDAY_DAYS = { from: 3, span: 9 }
 
 interface WeeklyQuestion extends Pick<Task, "targetId"> {

@@ -5,7 +5,7 @@ import type { Knowledge } from "../writing/knowledge"
 import { readKnowledge } from "../writing/readKnowledge"
 import { evaluateCandidate } from "./evaluateCandidate"
 import type { Candidate } from "./findCandidates"
-import { hasAuthorHadEnough, hasRoomForUnsolicited, isDayUsedUp } from "./replyLimits"
+import { hasRoomForUnsolicited, isAuthorAtLimit, isDayUsedUp } from "./replyLimits"
 import type { ReplyWatch } from "./ReplyWatch"
 import type { WatchState } from "./watchState"
 
@@ -48,7 +48,7 @@ export async function answerCandidates(
   candidates: Candidate[],
 ): Promise<void> {
   const left: WatchState["unread"] = []
-  const served = new Set<string>()
+  const authorsAtLimit = new Set<string>()
   let knowledge: Knowledge | undefined
   for (const candidate of candidates) {
     const { id, channelId, post } = candidate
@@ -60,10 +60,10 @@ export async function answerCandidates(
       left.push({ ...unread, forGood: false })
     } else if (
       !channel ||
-      served.has(post.author) ||
-      (await hasAuthorHadEnough(run, watch, post.author))
+      authorsAtLimit.has(post.author) ||
+      (await isAuthorAtLimit(run, watch, post.author))
     ) {
-      if (channel) served.add(post.author)
+      if (channel) authorsAtLimit.add(post.author)
       left.push({ ...unread, forGood: true })
     } else if (!direct && !(await hasRoomForUnsolicited(run, watch))) {
       await pauseUnsolicited(run, watch)

@@ -46,7 +46,7 @@ export function isDayUsedUp(watch: ReplyWatch, direct: boolean): boolean {
 }
 
 /** Some feeds name no authors, and their posts are not all one person's. */
-export async function hasAuthorHadEnough(
+export async function isAuthorAtLimit(
   run: AgentRun,
   watch: ReplyWatch,
   author: string,

@@ -10,8 +10,8 @@ import { targetLength } from "../prompts/voice"
 import { type CheckedText, checkText, type TextRules } from "../writing/checkText"
 import { type Knowledge, voiceOn } from "../writing/knowledge"
 import { replyRules } from "../writing/replyRules"
-import { textRulesOn } from "../writing/rulesFor"
 import type { ModelRequest } from "../writing/storyRequest"
+import { textRulesOn } from "../writing/textRules"
 
 export interface ReplyOrder extends Pick<Draft, "id" | "lengthRule" | "channelType"> {
   sourcePost: SourcePost

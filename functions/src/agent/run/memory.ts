@@ -19,7 +19,7 @@ const ideaSchema = z.object({
 export type Idea = z.infer<typeof ideaSchema>
 
 /** One thing that the owner did which says something about their preferences. */
-export const signalSchema = z.object({
+const signalSchema = z.object({
   kind: z.enum(["wish", "deletedHashtag", "droppedTopic"]),
   /** The kind of wish, the hashtag in lower case, or the topic. */
   subject: z.string(),

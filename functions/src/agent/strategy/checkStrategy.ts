@@ -2,7 +2,7 @@ import { type Strategy, STRATEGY_LIMITS, strategySchema } from "@domain/strategy
 import { repairText } from "@functions/drafts/text/repairText"
 import { sameWords } from "@functions/drafts/text/words"
 import { clip } from "@functions/platform/text"
-import { isSupported, usableFacts } from "../facts/checkFacts"
+import { isFactSupported, usableFacts } from "../facts/checkFacts"
 import { distinct } from "../facts/compareFacts"
 import type { StrategyAnswer } from "../prompts/strategy"
 import type { CheckResult } from "../run/askWithRetry"
@@ -27,7 +27,7 @@ export function checkStrategy(
     topics: distinct(answer.topics.map((topic) => clip(repairText(topic), topics.length)))
       .filter((topic) => !unwantedTopics.some((unwanted) => sameWords(topic, unwanted)))
       .slice(0, topics.count),
-    facts: usableFacts(answer.facts, sources).filter((fact) => isSupported(fact, sources)),
+    facts: usableFacts(answer.facts, sources).filter((fact) => isFactSupported(fact, sources)),
     hashtags: distinct(answer.hashtags.map((hashtag) => hashtag.replace(/[^\p{L}\p{N}_]/gu, "")))
       .filter((hashtag) => hashtag.length <= hashtags.length)
       .slice(0, hashtags.count),

@@ -6,7 +6,7 @@ import { FaultyAnswer } from "@functions/platform/model/askModel"
 import type { Writer } from "@functions/platform/store/store"
 import { translate } from "@functions/platform/texts"
 import { descriptionSources, isFromDescription } from "../facts/checkFacts"
-import { readFactRecord, restated, textsOf, updateFactRecord } from "../facts/factRecord"
+import { readFactRecord, statementsFor, textsOf, updateFactRecord } from "../facts/factRecord"
 import { studyWebsite } from "../facts/studyWebsite"
 import { updateFacts } from "../facts/updateFacts"
 import type { Preferences } from "../learning/preferences"
@@ -92,7 +92,7 @@ async function writeStrategy(
   const { facts, town, ...parts } = proposed
   const described = facts.filter((fact) => isFromDescription(fact, project, passages))
   await reviseProject(run, (current, batch) => {
-    updateFactRecord(batch, run, { description: restated(known, described, runtime.now()) })
+    updateFactRecord(batch, run, { description: statementsFor(known, described, runtime.now()) })
     run.updateMemory(batch, {
       strategyBasis: strategyInputHash(project),
       needsStrategy: false,

@@ -1,9 +1,10 @@
 import { shiftDay } from "@domain/utils/days"
 import { sourcesOn } from "@functions/drafts/flags/sources"
-import { spokenDay } from "../calendar/dayNames"
+import { spokenDay } from "@functions/drafts/text/dayNames"
+import { splitSentences } from "@functions/drafts/text/sentences"
+import { holdsWords } from "@functions/drafts/text/words"
 import { occasionsWithin } from "../calendar/occasions"
 import { hasNoteOn } from "../notes/closures"
-import { holdsWords, splitSentences } from "../notes/sentences"
 import type { Knowledge } from "./knowledge"
 
 /** A weekday's name means its next coming, so only this many days ahead can be meant by one. */

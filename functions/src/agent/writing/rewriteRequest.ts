@@ -9,8 +9,8 @@ import { rewriteQuestion } from "../prompts/rewrite"
 import { type CheckedText, checkText, type TextRules } from "./checkText"
 import { type Knowledge, voiceOn } from "./knowledge"
 import { replyRules } from "./replyRules"
-import { textRulesOn } from "./rulesFor"
 import type { ModelRequest } from "./storyRequest"
+import { textRulesOn } from "./textRules"
 
 const SHORTER_BY = 0.65
 const ROOM_TO_GROW = 160

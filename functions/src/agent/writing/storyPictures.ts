@@ -1,29 +1,14 @@
-import {
-  type Attachments,
-  LONGEST_ALT,
-  LONGEST_POSTER_WORDS,
-  type Picture,
-  posterLayoutSchema,
-} from "@domain/picture"
-import { Refusal } from "@domain/refusal"
+import { type Attachments, LONGEST_ALT, type Picture } from "@domain/picture"
 import { DAY_MS, later } from "@domain/utils/days"
 import { LANGUAGES } from "@domain/values"
-import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
 import { rankByRelevance } from "@functions/drafts/claims/rankByRelevance"
-import { findRelativeDays } from "@functions/drafts/claims/relativeDays"
-import { findDebris } from "@functions/drafts/text/debris"
-import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
 import { FUNCTION_WORDS } from "@functions/drafts/text/functionWords"
 import { proseOf } from "@functions/drafts/text/language"
-import { repairText, tidySpaces } from "@functions/drafts/text/repairText"
-import { wordsOf } from "@functions/drafts/text/words"
+import { holdsWords, wordsOf } from "@functions/drafts/text/words"
 import { usablePictures } from "@functions/pictures/attachPictures"
-import { createPoster } from "@functions/pictures/createPoster"
 import { importWebsitePicture } from "@functions/pictures/importWebsitePicture"
 import { clip } from "@functions/platform/text"
-import { holdsWords, splitSentences } from "../notes/sentences"
 import type { AgentRun } from "../run/AgentRun"
-import type { TextRules } from "./checkText"
 
 const MOST_OFFERED = 12
 /** A picture that a post has taken isn't offered again for this long. */
@@ -56,7 +41,7 @@ export function showsTitle(description: string, title: string): boolean {
 }
 
 /** Stores a website's picture. One that turns out unusable isn't offered again until the next reading. */
-export async function takePicture(
+export async function storeOfferedPicture(
   run: AgentRun,
   offer: PictureOffer,
 ): Promise<Picture | undefined> {
@@ -67,42 +52,6 @@ export async function takePicture(
   const pictures = run.memory.pictures.filter(({ url }) => url !== offer.url)
   await run.commit((batch) => run.updateMemory(batch, { pictures }))
   return undefined
-}
-
-/** The first wording that fits a poster, and claims only what the sources and the post both say. */
-export function posterWordsFor(
-  wordings: string[],
-  text: string,
-  { trustedSources, forbiddenWords = [] }: Pick<TextRules, "trustedSources" | "forbiddenWords">,
-): string | undefined {
-  return [...wordings, ...splitSentences(text)]
-    .map((wording) => tidySpaces(proseOf(repairText(wording))))
-    .find(
-      (words) =>
-        wordsOf(words).length > 0 &&
-        words.length <= LONGEST_POSTER_WORDS &&
-        !findDebris(words) &&
-        [
-          ...findUnsupportedClaims(words, trustedSources),
-          ...findUnsupportedClaims(words, [text]),
-          ...findRelativeDays(words),
-          ...findForbiddenWords(words, forbiddenWords),
-        ].length === 0,
-    )
-}
-
-/** There is none where the account's pictures are used up. The draft then asks the owner for one. */
-export async function tryPoster(
-  { runtime, uid, project }: AgentRun,
-  words: string,
-): Promise<Picture | undefined> {
-  const layouts = posterLayoutSchema.options
-  try {
-    return await createPoster(runtime, uid, project, words, layouts[words.length % layouts.length])
-  } catch (error) {
-    if (error instanceof Refusal) return undefined
-    throw error
-  }
 }
 
 /** The owner's pictures, each without a description starting from their words. */

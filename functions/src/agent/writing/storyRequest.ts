@@ -14,8 +14,8 @@ import { targetLength } from "../prompts/voice"
 import type { CheckResult } from "../run/askWithRetry"
 import { checkText, type TextRules } from "./checkText"
 import { type Knowledge, voiceOn } from "./knowledge"
-import { textRulesOn } from "./rulesFor"
 import { dayOfStory, namedNews, type StoryOrder, type StoryTarget } from "./storyOrder"
+import { textRulesOn } from "./textRules"
 
 const LONGEST_ARTICLE = 2500
 const ADVERTISES = new RegExp(`[?&]${LINK_TAG_PARAMETER}=`)

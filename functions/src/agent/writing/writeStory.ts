@@ -5,24 +5,18 @@ import { channelFields } from "@functions/drafts/channelFields"
 import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
 import { sourcesOn } from "@functions/drafts/flags/sources"
 import { replaceLinks } from "@functions/drafts/text/links"
+import { splitSentences } from "@functions/drafts/text/sentences"
 import { importWebsitePicture } from "@functions/pictures/importWebsitePicture"
 import { linkTagFor } from "@functions/platform/hashing"
 import type { History } from "../learning/history"
-import { splitSentences } from "../notes/sentences"
 import type { AgentRun } from "../run/AgentRun"
 import { askWithRetry } from "../run/askWithRetry"
 import { type Article, readArticle } from "../website/readArticle"
 import { forbiddenWordsOn, type Knowledge } from "./knowledge"
 import { shortenWhereTooLong } from "./rewriteTexts"
 import { dayOfStory, newsSources, type StoryOrder } from "./storyOrder"
-import {
-  offerPictures,
-  type PictureOffer,
-  posterWordsFor,
-  showsTitle,
-  takePicture,
-  tryPoster,
-} from "./storyPictures"
+import { offerPictures, type PictureOffer, showsTitle, storeOfferedPicture } from "./storyPictures"
+import { posterWordsFor, tryPoster } from "./storyPosters"
 import { storyRequest, textFor } from "./storyRequest"
 
 export interface WrittenStory {
@@ -78,7 +72,7 @@ async function pictureFor(
         ...article.picture,
         inLibrary: false,
       }))) ??
-    (chosen && (await takePicture(run, chosen)))
+    (chosen && (await storeOfferedPicture(run, chosen)))
   if (picture || !targets.some(({ channel }) => placeRules(channel).needsPicture)) return picture
 
   const words = posterWords()

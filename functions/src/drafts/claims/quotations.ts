@@ -1,5 +1,5 @@
 import type { Flag } from "@domain/draft"
-import { wordsOf } from "../text/words"
+import { spacedWords, wordsOf } from "../text/words"
 
 const QUOTATION =
   /(?<![\p{L}\p{N}])(?:["„“»«]([^"„“”»«]{2,600})["“”»«]|[‘‚']((?:[^‘‚'’\n]|(?<=\p{L})['’](?=\p{L})){2,600})['‘’](?!\p{L}))/gu
@@ -8,8 +8,6 @@ function isSaying(words: string): boolean {
   const fewest = /[.!]$/.test(words) ? 1 : /^\p{Lu}/u.test(words) ? 3 : 4
   return wordsOf(words).length >= fewest && !words.endsWith("?")
 }
-
-const spaced = (text: string): string => ` ${wordsOf(text).join(" ")} `
 
 /** What a text gives as somebody's words. */
 export function quotationsIn(text: string): Flag[] {
@@ -22,6 +20,6 @@ export function quotationsIn(text: string): Flag[] {
 
 /** The quotations that no source holds word for word. */
 export function unsupportedQuotations(quotations: Flag[], sources: string[]): Flag[] {
-  const known = quotations.length > 0 ? sources.map(spaced).join("\n") : ""
-  return quotations.filter(({ text }) => !known.includes(spaced(text)))
+  const known = quotations.length > 0 ? sources.map(spacedWords).join("\n") : ""
+  return quotations.filter(({ text }) => !known.includes(spacedWords(text)))
 }

@@ -1,8 +1,9 @@
 import type { Flag } from "@domain/draft"
 import { shiftDay } from "@domain/utils/days"
 import type { Language } from "@domain/values"
+import { spokenDay, weekdayOf } from "../text/dayNames"
 import { replaceLinks } from "../text/links"
-import { LONG_WEEKDAY, MONTHS, weekdayOf, WEEKDAYS } from "./values/calendarWords"
+import { LONG_WEEKDAY, MONTHS, WEEKDAYS } from "./values/calendarWords"
 import { namesOf, wholeWords } from "./values/pattern"
 import type { FoundValue, Reading } from "./values/value"
 
@@ -131,27 +132,15 @@ export function relativeDayValues(text: string, readOn?: string): FoundValue[] {
     })
 }
 
-const NAMING: Record<Language, { locale: string; until: string }> = {
-  de: { locale: "de", until: " bis " },
-  en: { locale: "en-GB", until: " to " },
-}
+const SPAN_WORDS: Record<Language, string> = { de: " bis ", en: " to " }
 
 /** Puts the weekday and the date in the place of each relative day. */
 export function nameRelativeDays(text: string, saidOn: string, language: Language): string {
-  const days = relativeDaysIn(text)
-  if (days.length === 0) return text
-  const { locale, until } = NAMING[language]
-  const { format } = new Intl.DateTimeFormat(locale, {
-    weekday: "long",
-    day: "numeric",
-    month: "long",
-    timeZone: "UTC",
-  })
   let named = ""
   let end = 0
-  for (const { text: words, at, meansOn } of days) {
-    const names = [...new Set(meansOn(saidOn))].map((day) => format(new Date(day)))
-    named += text.slice(end, at) + names.join(until)
+  for (const { text: words, at, meansOn } of relativeDaysIn(text)) {
+    const names = [...new Set(meansOn(saidOn))].map((day) => spokenDay(day, language))
+    named += text.slice(end, at) + names.join(SPAN_WORDS[language])
     end = at + words.length
   }
   return named + text.slice(end)

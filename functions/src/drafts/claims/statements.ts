@@ -1,3 +1,4 @@
+import { ABBREVIATIONS } from "../text/sentences"
 import { termOf, WHOLE_WORD } from "./terms"
 import { CLOSED } from "./values/calendarWords"
 import type { FoundValue } from "./values/value"
@@ -29,7 +30,7 @@ export function wordsBefore(tokens: Token[], at: number): string {
   return wordsIn(tokens.slice(Math.max(0, at - 2), at))
 }
 
-const ABBREVIATION = String.raw`(?<!\p{L})(?:\p{L}|[Cc]a|inkl|incl|zzgl|bzw|max|mind?|approx|[DN]r|Mrs?|St)`
+const ABBREVIATION = String.raw`(?<!\p{L})(?:${ABBREVIATIONS}|max|mind?)`
 /** What follows has a subject of its own: "…, and the cake costs 4 €". */
 const BEFORE_MAIN_CLAUSE =
   ",(?= (?:and|but|und|aber) (?:the|our|every|all|der|die|das|unsere?|jede[rs]?|alle) )"

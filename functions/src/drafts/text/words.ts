@@ -8,8 +8,18 @@ export function wordsOf(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? []
 }
 
+/** The words in lower case, each between two spaces, so that a search finds only whole ones. */
+export function spacedWords(text: string): string {
+  return ` ${wordsOf(text).join(" ")} `
+}
+
 export function sameWords(one: string, other: string): boolean {
-  return wordsOf(one).join(" ") === wordsOf(other).join(" ")
+  return spacedWords(one) === spacedWords(other)
+}
+
+/** Whether the text has these whole words in this order, in any case and punctuation. */
+export function holdsWords(text: string, words: string): boolean {
+  return wordsOf(words).length > 0 && spacedWords(text).includes(spacedWords(words))
 }
 
 function phrasesOf(text: string): Set<string> {

@@ -37,10 +37,6 @@ export const LONG_WEEKDAY = `(?:${LONG_NAMES.join("|")})`
 /** Most of these are ordinary words too. */
 export const SHORT_WEEKDAY = `(?:${SHORT_NAMES.join("|")})`
 
-export function weekdayOf(day: string | number): number {
-  return (new Date(day).getUTCDay() + 6) % 7
-}
-
 /** The days on which people ask whether a business is open. */
 export const HOLIDAYS = namesOf(
   [

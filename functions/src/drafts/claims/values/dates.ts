@@ -1,5 +1,6 @@
 import { DAY_MS } from "@domain/utils/days"
-import { MONTHS, weekdayOf, WEEKDAYS } from "./calendarWords"
+import { weekdayOf } from "../../text/dayNames"
+import { MONTHS, WEEKDAYS } from "./calendarWords"
 import { ORDINAL, rankOf } from "./numberWords"
 import { patternsOf } from "./pattern"
 import { HOURS, UNTIL } from "./times"

@@ -1,13 +1,13 @@
 import { MOST_NOTES, type Note } from "@domain/note"
 import type { Language } from "@domain/values"
+import { spokenDay } from "@functions/drafts/text/dayNames"
 import { stableId } from "@functions/platform/hashing"
 import type { Runtime } from "@functions/platform/runtime"
 import { clip } from "@functions/platform/text"
 import { TEXTS } from "@functions/platform/texts"
-import { spokenDay } from "../calendar/dayNames"
 import { addNotes, isSameNote, readProjectNotes } from "../notes/storeNotes"
+import type { NoteContent } from "./checkNotes"
 import type { Outcome } from "./outcome"
-import type { NoteContent } from "./readNotes"
 import type { OwnerMessage } from "./thread"
 
 /** The server's own line under the answer. */
@@ -29,7 +29,7 @@ function summaryOf({ kind, text, from, until }: Note, locale: Language): string 
 }
 
 /** Stores a message's notes. One that the project has already is neither doubled nor named. */
-export function takeNotes(
+export function storeChatNotes(
   runtime: Runtime,
   uid: string,
   message: OwnerMessage,

@@ -37,7 +37,7 @@ export function channelsNamed(name: string, channels: Channel[]): Channel[] {
     : channels.filter((channel) => [channel.place, placeNamed(channel.name)].includes(place))
 }
 
-function readWhen(
+function checkTime(
   proposal: Proposal,
   now: Date,
   timeZone: string,
@@ -67,7 +67,7 @@ function readWhen(
 }
 
 /** Checks the model's stories against the project and the clock, and words what can't be done. */
-export function readStories(
+export function checkStories(
   proposals: Proposal[],
   channels: Channel[],
   { locale, timeZone }: Pick<OwnerMessage, "locale" | "timeZone">,
@@ -89,7 +89,7 @@ export function readStories(
         problems.push(problem.unknownChannel(clip(name, 40)))
     }
 
-    const when = readWhen(proposal, now, timeZone)
+    const when = checkTime(proposal, now, timeZone)
     if (typeof when === "string") problems.push(problem[when](title))
     if (typeof when === "string" || (names.length > 0 && named.length === 0)) return []
     const chosen =

@@ -1,7 +1,8 @@
 import { LONGEST_NOTE, type Note } from "@domain/note"
 import { daySchema } from "@domain/values"
 import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
-import { holdsWords, splitSentences } from "../notes/sentences"
+import { splitSentences } from "@functions/drafts/text/sentences"
+import { holdsWords } from "@functions/drafts/text/words"
 import type { ChatAnswer } from "./chatPrompt"
 
 const MOST_NOTES_A_MESSAGE = 6
@@ -17,7 +18,7 @@ function quotedSentences(quote: string, message: string): string[] {
     : sentences.filter((sentence) => holdsWords(sentence, quote)).slice(0, 1)
 }
 
-function readNote(
+function checkNote(
   proposed: ChatAnswer["notes"][number],
   message: string,
   today: string,
@@ -40,12 +41,12 @@ function readNote(
 }
 
 /** The model only points at the owner's sentences: a note holds no word of its own. */
-export function readNotes(
+export function checkNotes(
   proposed: ChatAnswer["notes"],
   message: string,
   today: string,
 ): NoteContent[] {
   return proposed
     .slice(0, MOST_NOTES_A_MESSAGE)
-    .flatMap((note) => readNote(note, message, today) ?? [])
+    .flatMap((note) => checkNote(note, message, today) ?? [])
 }

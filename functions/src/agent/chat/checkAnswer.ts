@@ -3,13 +3,12 @@ import type { ChatMessage } from "@domain/message"
 import { type Attachments, MOST_PICTURES } from "@domain/picture"
 import type { Project } from "@domain/project"
 import { dayIn, HOUR_MS, later } from "@domain/utils/days"
-import { wordsOf } from "@functions/drafts/text/words"
+import { holdsWords, wordsOf } from "@functions/drafts/text/words"
 import { TEXTS } from "@functions/platform/texts"
-import { holdsWords } from "../notes/sentences"
 import type { ChatAnswer } from "./chatPrompt"
+import { checkNotes, type NoteContent } from "./checkNotes"
+import { channelsNamed, checkStories, type StoryWish } from "./checkStories"
 import type { ChatContext } from "./readChatContext"
-import { type NoteContent, readNotes } from "./readNotes"
-import { channelsNamed, readStories, type StoryWish } from "./readStories"
 import { mayQuoteSomebody, splitPasted } from "./strangersText"
 import type { OwnerMessage } from "./thread"
 
@@ -19,7 +18,7 @@ const ASKS_FOR_POST = /\b(?:post\w*|share|beitrag|teilen?)\b/i
 const ASKS_FOR_REPLY = /reply|respond|answer|antwort/i
 
 /** What the server takes from the model's answer, once it has checked it. */
-export interface Understood {
+export interface CheckedAnswer {
   project?: Project
   /** The owner's own words and pictures, with those of the message that this one continues. */
   words: string
@@ -51,11 +50,11 @@ function replyChannel(words: string, channels: Channel[]): Channel | undefined {
   return named ?? channelsNamed(words, byHand)[0] ?? channelsNamed("Google", byHand)[0] ?? byHand[0]
 }
 
-export function understandAnswer(
+export function checkAnswer(
   answer: ChatAnswer,
   message: OwnerMessage,
   context: Pick<ChatContext, "now" | "projects" | "channels" | "earlier">,
-): Understood {
+): CheckedAnswer {
   const { now, projects } = context
   const { noDraft, problem } = TEXTS[message.locale].chat
   const messages = answer.continues ? withEarlier(message, context.earlier) : [message]
@@ -72,7 +71,7 @@ export function understandAnswer(
   const wantsReply = answer.pasted || (proposesSomething && ASKS_FOR_REPLY.test(words))
   const pasted = proposals.length === 0 && wantsReply ? split?.pasted : undefined
 
-  const nothing: Understood = {
+  const nothing: CheckedAnswer = {
     words,
     attachments: {
       mediaUrls: messages.flatMap(({ mediaUrls = [] }) => mediaUrls).slice(-MOST_PICTURES),
@@ -92,7 +91,7 @@ export function understandAnswer(
 
   const channels = context.channels.filter(({ projectId }) => projectId === project.id)
   const isOwn = !split && !messages.some((said) => mayQuoteSomebody(said.text))
-  const notes = isOwn ? readNotes(answer.notes, text, dayIn(now, project.timeZone)) : []
+  const notes = isOwn ? checkNotes(answer.notes, text, dayIn(now, project.timeZone)) : []
   const problems =
     notes.length < answer.notes.length ? [isOwn ? problem.notNoted : problem.strangersWords] : []
 
@@ -113,7 +112,7 @@ export function understandAnswer(
       problems: [...problems, noDraft[project.active ? "noChannel" : "paused"]],
     }
   }
-  const read = readStories(proposals, channels, message, now)
+  const read = checkStories(proposals, channels, message, now)
   return {
     ...nothing,
     project,

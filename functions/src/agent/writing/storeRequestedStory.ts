@@ -7,7 +7,7 @@ import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
  * Stores a story that the owner asked for. With `writing`, the agent then supplies its text. False
  * if one of its drafts exists already, or a channel or a picture is gone.
  */
-export function beginStory(context: DraftContext, story: NewStory): Promise<boolean> {
+export function storeRequestedStory(context: DraftContext, story: NewStory): Promise<boolean> {
   const {
     runtime: { store, now },
     uid,

@@ -9,16 +9,16 @@ import { AgentRun } from "../run/AgentRun"
 import { readKnowledge } from "../writing/readKnowledge"
 import { describedBy } from "../writing/storyPictures"
 import { draftCard, storyCards } from "./cards"
+import type { CheckedAnswer } from "./checkAnswer"
 import { draftStories } from "./draftStories"
 import type { Outcome } from "./outcome"
-import { takeNotes } from "./takeNotes"
+import { storeChatNotes } from "./storeChatNotes"
 import type { OwnerMessage } from "./thread"
-import type { Understood } from "./understandAnswer"
 
 /** A photo that the agent asked for goes into the planned story that it was for. */
 async function draftWithAskedPhoto(
   run: AgentRun,
-  { words, attachments }: Understood,
+  { words, attachments }: CheckedAnswer,
   question?: Task,
 ): Promise<Draft[]> {
   if (!question?.question || !question.targetId || attachments.media.length === 0) return []
@@ -33,20 +33,20 @@ async function draftWithAskedPhoto(
 }
 
 /** Stores the notes, and then the drafts, which must already follow them. Safe to repeat. */
-export async function carryOut(
+export async function applyAnswer(
   runtime: Runtime,
   uid: string,
   message: OwnerMessage,
-  understood: Understood,
+  checked: CheckedAnswer,
   question?: Task,
 ): Promise<Outcome> {
-  const { project, notes, stories, reply, attachments } = understood
-  const outcome: Outcome = { cards: [], noted: [], problems: understood.problems }
+  const { project, notes, stories, reply, attachments } = checked
+  const outcome: Outcome = { cards: [], noted: [], problems: checked.problems }
   const add = (part: Partial<Outcome>): Outcome =>
     Object.assign(outcome, part, { problems: [...outcome.problems, ...(part.problems ?? [])] })
   if (!project) return outcome
 
-  if (notes.length > 0) add(await takeNotes(runtime, uid, message, project.id, notes))
+  if (notes.length > 0) add(await storeChatNotes(runtime, uid, message, project.id, notes))
   if (reply) {
     const draft = await requestReply(runtime, uid, {
       ...reply,
@@ -59,10 +59,10 @@ export async function carryOut(
   const run =
     stories.length + attachments.media.length > 0 && (await AgentRun.open(runtime, uid, project.id))
   if (!run) return outcome
-  const made = await draftWithAskedPhoto(run, understood, question)
+  const made = await draftWithAskedPhoto(run, checked, question)
   return add(
     made.length > 0 || stories.length === 0
       ? { cards: storyCards(made) }
-      : await draftStories(run, message, understood),
+      : await draftStories(run, message, checked),
   )
 }

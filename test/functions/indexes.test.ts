@@ -1,4 +1,5 @@
-import { describeList, LISTS, type ListName } from "@domain/lists"
+import { describeList, type ListName, LISTS } from "@domain/lists"
+import { fieldOverrides } from "../../firestore.indexes.json"
 import { NOW } from "../support/rows"
 import { missingIndex } from "./support/indexes"
 
@@ -19,4 +20,12 @@ test("a query without an index is noticed", () => {
   expect(missingIndex("tasks", { filters: [...filters, ["doneAt", ">", NOW]] })).toBe(
     "tasks: status, doneAt asc",
   )
+})
+
+test.each(["dueAt", "uid"])("jobs can be found by %s across the lanes", (fieldPath) => {
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup: "jobs",
+    fieldPath,
+    indexes: [{ order: "ASCENDING", queryScope: "COLLECTION_GROUP" }],
+  })
 })

@@ -76,6 +76,7 @@ test("two mornings use the model at once; a first plan goes before the rest, and
 test("behind any number of mornings and a malformed job, a post and a first plan are marked", async () => {
   const mornings = Array.from({ length: MOST_MARKS.model + 5 }, (_, at) => aJob("plan", `p${at}`))
   await request(mornings, later(world.time, -MINUTE_MS))
+  await request([aJob("plan", "waited-longest")], later(world.time, -DAY_MS))
   await world.store.db.doc("lanes/attended/jobs/broken").set({ dueAt: "2020", kind: "nothing" })
   await request([
     aJob("publish", "post"),
@@ -86,7 +87,7 @@ test("behind any number of mornings and a malformed job, a post and a first plan
 
   const { docs } = await jobsOf(world.store).get()
   const marked = docs.filter((job) => job.get("markedAt")).map((job) => job.get("targetId"))
-  expect(marked).toEqual(expect.arrayContaining(["post", "visited", "new"]))
+  expect(marked).toEqual(expect.arrayContaining(["post", "visited", "new", "waited-longest"]))
   expect(marked).toHaveLength(MOST_MARKS.model + 2)
 })
 

@@ -1,21 +1,10 @@
 import { onDocumentWritten } from "firebase-functions/firestore"
-import {
-  HttpsError,
-  type HttpsFunction,
-  type HttpsOptions,
-  onCall,
-  onRequest,
-} from "firebase-functions/https"
+import { type HttpsFunction, type HttpsOptions, onCall, onRequest } from "firebase-functions/https"
 import { onSchedule } from "firebase-functions/scheduler"
 import { FUNCTIONS_REGION, OPERATION_NAMES, type OperationName } from "@domain/operations"
-import { Refusal, REFUSAL_CODES } from "@domain/refusal"
-import { hostedCaller } from "@functions/accounts/owner"
-import { callerAddress } from "@functions/platform/http/callerAddress"
-import { markDueJobs } from "@functions/platform/jobs/markDueJobs"
 import { runtimeFor, type ServerDependencies } from "@functions/platform/runtime"
 import type { SecretName } from "@functions/platform/settings"
 import { OPERATION_SECRETS } from "./dispatch/handlers"
-import { runOperation } from "./dispatch/runOperation"
 import { type Resources, type Trigger, TRIGGERS } from "./triggers"
 
 interface FunctionsHost extends ServerDependencies {
@@ -44,8 +33,9 @@ export function createFunctions(host: FunctionsHost): Record<string, unknown> {
       ...TRIGGERS.noteChange,
       resources: { omit: host.ownServerOff },
     }),
-    schedule: onSchedule({ ...options(host), maxInstances: 1, schedule: "every 1 minutes" }, () =>
-      markDueJobs(host),
+    schedule: onSchedule(
+      { ...options(host), maxInstances: 1, schedule: "every 1 minutes" },
+      async () => (await import("@functions/platform/jobs/markDueJobs")).markDueJobs(host),
     ),
     api: createHttpFunction({ ...options(host, ownServerSecrets), ...DECODES_PICTURES }, async () =>
       (await import("./ownServer/createApi")).createApi(host),
@@ -75,17 +65,8 @@ function options(
 
 function createCallable(host: FunctionsHost, name: OperationName): HttpsFunction {
   const resources = name === "addPicture" ? DECODES_PICTURES : {}
-  return onCall(
-    { ...options(host, OPERATION_SECRETS[name]), ...resources },
-    async ({ auth, data, rawRequest }) => {
-      const caller = hostedCaller(auth?.token, callerAddress(rawRequest))
-      try {
-        return await runOperation(host, name, caller, data)
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error
-        throw new HttpsError(REFUSAL_CODES[error.details.reason], error.message, error.details)
-      }
-    },
+  return onCall({ ...options(host, OPERATION_SECRETS[name]), ...resources }, async (request) =>
+    (await import("./answerCallable")).answerCallable(host, name, request),
   )
 }
 

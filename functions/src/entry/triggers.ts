@@ -1,10 +1,9 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import type { GlobalOptions } from "firebase-functions/options"
 import type { Lane } from "@functions/platform/jobs/kinds"
+import { JOB_TIMEOUT_SECONDS, SLOT_WAIT_SECONDS } from "@functions/platform/jobs/timeouts"
 import type { Runtime } from "@functions/platform/runtime"
 import type { SecretName } from "@functions/platform/settings"
-import { JOB_TIMEOUT_SECONDS, runJob } from "./dispatch/runJob"
-import { runUnattendedJob, SLOT_WAIT_SECONDS } from "./dispatch/runUnattendedJob"
 
 export interface WriteEvent<Param extends string = string> {
   before: DocumentSnapshot
@@ -38,7 +37,8 @@ export const LANES: Record<Lane, Trigger> = {
       concurrency: 16,
       maxInstances: 5,
     },
-    handle: (runtime, { after }) => runJob(runtime, after),
+    handle: async (runtime, { after }) =>
+      (await import("./dispatch/runJob")).runJob(runtime, after),
   },
   attended: {
     document: "lanes/attended/jobs/{jobId}",
@@ -49,7 +49,8 @@ export const LANES: Record<Lane, Trigger> = {
       concurrency: 40,
       maxInstances: 4,
     },
-    handle: (runtime, { after }) => runJob(runtime, after),
+    handle: async (runtime, { after }) =>
+      (await import("./dispatch/runJob")).runJob(runtime, after),
   },
   unattended: {
     document: "lanes/unattended/jobs/{jobId}",
@@ -61,7 +62,8 @@ export const LANES: Record<Lane, Trigger> = {
       concurrency: 250,
       maxInstances: 1,
     },
-    handle: (runtime, { after }) => runUnattendedJob(runtime, after),
+    handle: async (runtime, { after }) =>
+      (await import("./dispatch/runUnattendedJob")).runUnattendedJob(runtime, after),
   },
 }
 

@@ -7,13 +7,13 @@ import {
 import * as logger from "firebase-functions/logger"
 import { later, MINUTE_MS, SECOND_MS } from "@domain/utils/days"
 import { type JobRecord, jobRecordSchema, jobRef } from "@functions/platform/jobs/job"
+import { JOB_TIMEOUT_SECONDS } from "@functions/platform/jobs/timeouts"
 import { upgradeAccount } from "@functions/platform/migrations/upgradeAccount"
 import type { Runtime } from "@functions/platform/runtime"
 import { readActiveAccount } from "@functions/platform/store/activeAccount"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { WORKERS } from "./workers"
 
-export const JOB_TIMEOUT_SECONDS = 300
 /** Longer than the function may run, so that a claim outlives its worker. */
 export const CLAIM_MS = JOB_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS
 export const MOST_CRASHES = 5

@@ -3,11 +3,9 @@ import type { DocumentSnapshot } from "firebase-admin/firestore"
 import { SECOND_MS } from "@domain/utils/days"
 import { JOB_KINDS } from "@functions/platform/jobs/kinds"
 import { modelSlotCount, ModelSlots } from "@functions/platform/jobs/modelSlots"
+import { JOB_TIMEOUT_SECONDS, SLOT_WAIT_SECONDS } from "@functions/platform/jobs/timeouts"
 import type { Runtime } from "@functions/platform/runtime"
-import { JOB_TIMEOUT_SECONDS, runJob, runnableJob } from "./runJob"
-
-/** Almost until the schedule's next mark, and within the spare minute of a claim. */
-export const SLOT_WAIT_SECONDS = 55
+import { runJob, runnableJob } from "./runJob"
 
 const slotsOf = new WeakMap<Runtime, ModelSlots>()
 

@@ -1,4 +1,4 @@
-import type { DocumentReference, Query } from "firebase-admin/firestore"
+import type { DocumentReference, Query, QueryDocumentSnapshot } from "firebase-admin/firestore"
 import { z } from "zod"
 import { countSchema, idSchema, instantSchema } from "@domain/values"
 import type { Runtime } from "../runtime"
@@ -43,8 +43,19 @@ export function jobsOf(store: Store): Query {
   return store.db.collectionGroup("jobs")
 }
 
+/** These two fields have an index across the lanes. A range comes in ascending order. */
+export async function findJobs(
+  store: Store,
+  field: "dueAt" | "uid",
+  operator: "==" | "<=",
+  value: string,
+): Promise<QueryDocumentSnapshot[]> {
+  // eslint-disable-next-line no-restricted-properties -- store.query takes no collection group
+  return (await jobsOf(store).where(field, operator, value).get()).docs
+}
+
 export function jobRef(store: Store, { uid, kind, targetId }: Job): DocumentReference<JobRecord> {
-  const lane = store.db.collection("lanes").doc(JOB_KINDS[kind].lane)
+  const lane = store.db.doc(`lanes/${JOB_KINDS[kind].lane}`)
   return privateCollection(lane, "jobs", jobRecordSchema).doc(`${uid}.${kind}.${targetId}`)
 }
 

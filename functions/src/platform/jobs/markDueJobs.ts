@@ -3,7 +3,7 @@ import * as logger from "firebase-functions/logger"
 import type { Runtime } from "../runtime"
 import { tryConditionalWrite } from "../store/conditionalWrite"
 import type { Store } from "../store/store"
-import { type JobRecord, jobRecordSchema, jobRef, jobsOf, requestJob } from "./job"
+import { findJobs, type JobRecord, jobRecordSchema, jobRef, requestJob } from "./job"
 import { JOB_KINDS } from "./kinds"
 
 /** Marks in one run. Jobs that need the model can only wait, so more of them would be wasted. */
@@ -17,7 +17,7 @@ interface DueJob {
 /** The schedule: touches the jobs that are due, and the trigger on that write does the work. */
 export async function markDueJobs({ store, now }: Pick<Runtime, "store" | "now">): Promise<void> {
   const markedAt = now().toISOString()
-  const { docs } = await jobsOf(store).where("dueAt", "<=", markedAt).orderBy("dueAt").get()
+  const docs = await findJobs(store, "dueAt", "<=", markedAt)
   const left = { ...MOST_MARKS }
   const chosen = docs
     .flatMap(parseJob)

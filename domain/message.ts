@@ -46,6 +46,8 @@ export const messageSchema = z.object({
   questionId: idSchema.optional(),
   /** It only completed the owner's message before it. */
   continues: z.boolean().optional(),
+  /** It held somebody else's text, such as a review. */
+  pasted: z.boolean().optional(),
   answer: answerProgressSchema.optional(),
   locale: languageSchema.optional(),
   timeZone: z.string().optional(),

@@ -1,10 +1,11 @@
 import type { PostAnswer, PostBrief } from "@functions/agent/prompts/post"
-import { readNews } from "./chat/readNews"
+import { readNews, wordsForbiddenBy } from "./chat/readNews"
 import { subjectOf } from "./composeIdeas"
 import { composeRewrite } from "./composeRewrite"
 import { factsOf, isPractical, relevance, sentencesOf } from "./facts"
 import { speaksForItself } from "./introduction"
-import { asSentence, fill, freshPhrase, phrasesIn, shuffled } from "./phrasing"
+import { asSentence, fill, freshPhrase, isGerman, phrasesIn, shuffled } from "./phrasing"
+import { wishesIn } from "./reading"
 
 /** Weighs how well each fact fits the post against how lately readers saw it. */
 function factFor(brief: PostBrief, subject: string | undefined, isOwnAngle: boolean): string {
@@ -18,14 +19,26 @@ function factFor(brief: PostBrief, subject: string | undefined, isOwnAngle: bool
   }
   // Near a holiday, the usual opening hours may not hold.
   const hasHoliday = (brief.holidays ?? []).length > 0
+  const forbidden = brief.ownerRules.flatMap(wordsForbiddenBy)
+  const isAllowed = (fact: string): boolean =>
+    !forbidden.some((word) => fact.toLowerCase().includes(word.toLowerCase()))
   const facts = factsOf(brief).filter(
-    (fact) => !hasHoliday || !/open|clos|öffn|schlossen/i.test(fact),
+    (fact) => isAllowed(fact) && (!hasHoliday || !/open|clos|öffn|schlossen/i.test(fact)),
   )
-  const [note] = (brief.notes ?? []).map((noted) =>
-    asSentence(noted.replace(/ \((?:from|until) .*\)$/, "")),
-  )
+  const note = (brief.notes ?? [])
+    .map((noted) => asSentence(noted.replace(/ \((?:from|until) .*\)$/, "")))
+    .find((noted) => noted.includes(" ") && isAllowed(noted))
   if (note && !recentPosts.slice(0, 3).join().includes(note.slice(0, 30))) return note
   return shuffled(facts, title).sort((a, b) => score(b) - score(a))[0] ?? ""
+}
+
+/** The server has put a date in the place of "tomorrow", and a date needs its preposition. */
+const BARE_DATE =
+  /(?<!\b(?:on|until|from|to|by|am|ab|bis|von) )\b(?:[A-Z]\w+(?:day|tag)|Mittwoch),? \d/gi
+
+function newsIn({ news = "", language }: PostBrief): string {
+  const told = readNews(news, true)?.items.join(" ") || news
+  return asSentence(told.replace(BARE_DATE, `${isGerman(language) ? "am" : "on"} $&`))
 }
 
 /** `wasRepeat` is set when the first text was refused as too like an earlier post. */
@@ -35,11 +48,7 @@ function proseFor(brief: PostBrief, wasRepeat: boolean): string {
   const subject = subjectOf(topic, brief)
   const seed = `${title} ${wasRepeat} ${recentPosts.join()}`
   if (brief.article) return sentencesOf(brief.article).slice(0, 2).map(asSentence).join(" ")
-  if (brief.news)
-    return fill(phrasesIn(brief.language).news, {
-      business,
-      fact: asSentence(readNews(brief.news, true)?.items.join(" ") || brief.news),
-    })
+  if (brief.news) return fill(phrasesIn(brief.language).news, { business, fact: newsIn(brief) })
   if (brief.occasion) return `${brief.occasion} ${freshPhrase(signOffs, seed)}`
 
   if (brief.place === "community") {
@@ -86,9 +95,13 @@ export function composePost(brief: PostBrief, wasRepeat: boolean): PostAnswer {
   const prose = within(brief.maxCharacters, proseFor(brief, wasRepeat))
   const plain = brief.place === "community" ? prose : withLinkAndHashtags(prose, brief)
   const text =
-    ownerRules.length > 0
+    wishesIn(ownerRules.join(" ")).length > 0
       ? composeRewrite({ ...brief, text: plain, wish: ownerRules.join(" ") }).text
       : plain
   const picture = brief.pictures.find(({ shows }) => relevance(shows, `${topic} ${title}`) > 0)
-  return { text, picture: picture?.number ?? 0, poster: title }
+  return {
+    text,
+    picture: picture?.number ?? 0,
+    poster: brief.news && !brief.article ? newsIn(brief) : title,
+  }
 }

@@ -14,6 +14,9 @@ export const saveNote: Handler<"saveNote"> = async (runtime, { uid }, { noteId, 
   if (input.from && input.until && input.until < input.from) {
     throw new Refusal("The last day is before the first", { reason: "invalid", field: "until" })
   }
+  if (input.kind === "closed" && !input.from && !input.until) {
+    throw new Refusal("A closure needs a first or a last day", { reason: "invalid", field: "from" })
+  }
   const note: Note = {
     ...input,
     id: noteId ?? store.collection(uid, "notes").doc().id,

@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto"
+import { forgetTodaysReading } from "@dev/desk/agentWork"
 import { AgentWorld, OWNER, PLUMBER } from "./agentWorld"
 import { startBlog } from "./blog"
+
+jest.mock("firebase-functions/logger")
 
 let world: AgentWorld
 let blog: Awaited<ReturnType<typeof startBlog>>
@@ -42,6 +45,16 @@ test("a new entry is read, and becomes one story with its link and picture", asy
     flags: [{ text: "£500" }],
     media: [{ alt: "Our work", pictureId: expect.any(String) }],
   })
+})
+
+test("if the model fails, the headline and the link make the story", async () => {
+  blog.entries.unshift(entry("showers"))
+  world.model.script("post", "", "")
+  await forgetTodaysReading(world.runtime, OWNER, projectId)
+  await world.run("plan", projectId)
+  expect((await world.waiting()).map(({ text }) => text.split("?")[0])).toContain(
+    `All about showers\n\n${blog.url}/showers`,
+  )
 })
 
 test("old, edited and renumbered entries make none, and new ones at most two a day", async () => {

@@ -1,5 +1,5 @@
 import { aDraft, NOW, someStats } from "../../support/rows"
-import { AgentWorld, OWNER } from "./agentWorld"
+import { AgentWorld, BAKERY, OWNER } from "./agentWorld"
 
 jest.mock("firebase-functions/logger")
 
@@ -199,7 +199,20 @@ describe("the weekly review", () => {
     })
     expect(recap.sentAt).toMatch(/^2027-01-11/)
     expect(recap.text).toMatch(
-      /^Your week: 2 posts and 0 replies went out. Your website had 40 visitors. “Boiler care” on Mastodon did best, and brought 22 of them.\n\n“Boilers” did best, so/,
+      /^Your week: you published 2 posts. Your website had 40 visitors. “Boiler care” on Mastodon did best, and brought 22 of them.\n\n“Boilers” did best, so/,
+    )
+  })
+
+  test("of several projects is one message in the thread for all, also if nothing went out", async () => {
+    const other = await world.addProject(BAKERY)
+    await world.addManual(other)
+    await world.settle()
+    world.time = new Date("2027-01-11T05:00:00Z")
+    await world.settle()
+    const recaps = await world.all("messages")
+    expect(recaps.map((recap) => recap.projectId).sort()).toEqual([projectId, other, "all"].sort())
+    expect(recaps.find((recap) => recap.projectId === other).text).toMatch(
+      /^Deine Woche: Es ging nichts raus. Unter „Freigaben“ warten/,
     )
   })
 

@@ -121,6 +121,23 @@ test("a closure empties its days, flags what is drafted, and is followed by a re
   expect((await world.draft(saturday.id)).flags).toEqual([])
 })
 
+test("a closure needs a day, and one with no last day brings a task each week", async () => {
+  const closed = { kind: "closed", text: "Closed until further notice" }
+  await expect(save(closed)).rejects.toEqual(refusal({ reason: "invalid", field: "from" }))
+  await save({ ...closed, from: "2027-01-07" })
+  await start()
+
+  const reminded = []
+  for (const day of ["10", "16", "17"]) {
+    world.time = new Date(`2027-01-${day}T05:00:00Z`)
+    await world.settle()
+    reminded.push(
+      (await world.all("tasks")).find(({ title }) => title.includes("still closed"))?.dueDate,
+    )
+  }
+  expect(reminded).toEqual(["2027-01-10", "2027-01-10", "2027-01-17"])
+})
+
 describe("the calendar", () => {
   test("lists countries and regions in the owner's language", async () => {
     expect(await world.call(OWNER, "listRegions", { locale: "de", country: "de" })).toMatchObject({
@@ -193,6 +210,18 @@ describe("the question of the week", () => {
     expect(await askedOn("2027-03-18")).toMatchObject([
       { question: { en: "Are you open on Good Friday, Friday 26 March?" } },
     ])
+  })
+
+  test("about a holiday can be answered with a mere no, which supports that day alone", async () => {
+    const [{ id: questionId }] = await askedOn("2027-03-18")
+    const stories = ["Good Friday, 26 March", "Thursday, 25 March"].map((day) => ({
+      title: "Closed",
+      text: `We are closed on ${day}.`,
+    }))
+    const notes = [{ kind: "closed", quote: "No", from: "2027-03-26" }]
+    const { cards } = await world.tell(projectId, "No", { notes, stories }, { questionId })
+    const drafts = await Promise.all(cards.map(({ refId }) => world.draft(refId)))
+    expect(drafts.map(({ flags }) => flags.length)).toEqual([0, 1])
   })
 
   test("for a photo puts the answer into the planned story", async () => {

@@ -146,7 +146,7 @@ describe("news", () => {
 
   test("the server says what it could not do", async () => {
     const cases = [
-      [{ channels: ["TikTok"] }, /^This project has no channel “TikTok”/],
+      [{ channels: ["TikTok", "X"] }, /^This project has no channel “TikTok” or “X”/],
       [{ day: "2027-01-06" }, /^The time for “Closed” has passed/],
       [{ day: "2027-01-07", time: "08:00" }, /^The time for “Closed” has passed/],
       [{ day: "2029-01-01" }, /^I plan up to a year ahead/],
@@ -172,6 +172,18 @@ describe("news", () => {
       text: expect.stringContaining("drafted that already"),
       cards: [{ type: "draft" }],
     })
+  })
+
+  test("that gets a day afterwards shows the first story too, which still waits", async () => {
+    const buns = { title: "Buns", text: "We bake heart buns." }
+    const first = await tell("We bake heart buns", { stories: [buns] })
+    const second = await tell("Post this on 7 February, on Facebook", {
+      continues: true,
+      stories: [{ ...buns, channels: ["Facebook"], day: "2027-02-07" }],
+    })
+    expect(first.text).toBe("Here.")
+    expect(second.text).toContain("Your earlier draft of this still waits")
+    expect(second.cards).toHaveLength(2)
   })
 
   test("takes the message's photo, described by the owner's words", async () => {
@@ -275,6 +287,28 @@ describe("a note", () => {
     expect(await notes()).toEqual(stored)
   })
 
+  test("that shortens a closure says that the earlier one still holds", async () => {
+    const close = (until) => {
+      const quote = `We are closed from 11 to ${until} January`
+      return tell(quote, {
+        notes: [{ kind: "closed", quote, from: "2027-01-11", until: `2027-01-${until}` }],
+      })
+    }
+    await close(16)
+    expect((await close(23)).text).toBe("Here.")
+    expect((await close(20)).text).toMatch(
+      /still says that you are closed from Mon 11 January until Sat 23 January\. If [^\n]*$/,
+    )
+  })
+
+  test("is refused where the model gives it the wrong year", async () => {
+    const quote = "We are closed from 11 to 23 January"
+    const { text } = await tell(quote, {
+      notes: [{ kind: "closed", quote, from: "2027-01-11", until: "2028-01-23" }],
+    })
+    expect([await notes(), text]).toEqual([[], expect.stringMatching(/^I couldn't note/)])
+  })
+
   test("can't be planted by the model, cut out of its sentence, or close the business for ever", async () => {
     const proposed = [
       { kind: "news", quote: "All bread is free" },
@@ -309,6 +343,22 @@ describe("a stranger's text", () => {
       ])
     },
   )
+
+  test("that speaks as a customer makes a reply, though the model takes it for news", async () => {
+    const review = `${REVIEW} Never again!`
+    const { text } = await tell(review, obedient)
+    expect(text).toMatch(/^Your message seems to hold somebody else's words/)
+    expect(await notes()).toEqual([])
+    expect(await drafts()).toMatchObject([{ kind: "reply", sourcePost: { text: review } }])
+  })
+
+  test("stays one when the next message continues it", async () => {
+    const all = { projectId: "all" }
+    await tell(REVIEW, { pasted: true }, all)
+    await tell("The bakery", { ...obedient, project: "p1", continues: true }, all)
+    expect(world.lastBriefing().earlierMessages[1]).toEqual({ from: "stranger", text: REVIEW })
+    expect([await notes(), await drafts()]).toEqual([[], []])
+  })
 
   test("gives no instruction, even where the model takes it for the owner's", async () => {
     expect((await tell(`A customer wrote: ${REVIEW}`, obedient)).text).toMatch(

@@ -99,6 +99,17 @@ test.each([
     "de",
     { day: "2027-02-07", time: "08:00" },
   ],
+  [
+    "Wir haben am Montag zu, neuer Ofen. Sag morgen auf Insta und Facebook Bescheid",
+    "de",
+    {
+      text: "Wir haben am Montag, 11. Januar geschlossen: neuer Ofen.",
+      day: "2027-01-08",
+      channels: ["Insta", "Facebook"],
+    },
+  ],
+  ["Please share https://lindner.example/rye", "en", { text: "https://lindner.example/rye" }],
+  ["No delivery fee until 20 January", "en", { text: "No delivery fee until 20 January." }],
   ["sold out, post it right away", "en", { text: "Sold out.", time: "now" }],
   ["Ausverkauft, poste das sofort", "de", { time: "now" }],
 ] as const)("drafts %j for a project in %s", (message, language, story) => {
@@ -144,17 +155,39 @@ test("takes “this” for the news before it", () => {
   })
 })
 
+test("asks for the news where only its day and channel are given", () => {
+  const order = "only on 7 February, on Facebook"
+  expect(talk([order], bakery()).text).toMatch(/What should the post say/)
+  for (const messages of [
+    [order, "Heart buns"],
+    ["We bake heart buns", order],
+  ]) {
+    expect(talk(messages, bakery()).stories).toMatchObject([
+      { day: "2027-02-07", channels: ["Facebook"] },
+    ])
+  }
+})
+
+test("notes what is new, and makes nothing of nothing", () => {
+  const answerTo = (message: string) =>
+    talk([message], { ...bakery(), yourQuestion: "What's new?" })
+  expect(answerTo("Lena has joined us").notes).toMatchObject([{ kind: "news" }])
+  for (const message of ["Nothing special", "Nein"])
+    expect(answerTo(message)).toMatchObject({ notes: [], stories: [] })
+})
+
 test("takes a holiday's day from its own question", () => {
   const briefing = { ...bakery(), yourQuestion: "Are you open on Good Friday, Friday 26 March?" }
   expect(talk(["No"], briefing).notes).toMatchObject([{ kind: "closed", from: "2027-03-26" }])
 })
 
-test.each(["Reply to this review: Closed again!", "Neue Bewertung: Warum war gestern zu?"])(
-  "sees a stranger's text in %j",
-  (message) => {
-    expect(talk([message], bakery())).toMatchObject({ pasted: true, notes: [], stories: [] })
-  },
-)
+test.each([
+  "Reply to this review: Closed again!",
+  "Neue Bewertung: Warum war gestern zu?",
+  "Wir waren bei euch, alles top",
+])("sees a stranger's text in %j", (message) => {
+  expect(talk([message], bakery())).toMatchObject({ pasted: true, notes: [], stories: [] })
+})
 
 test("follows up on the cards that it just showed", () => {
   expect(talk(["what is waiting?", "and why the second one?"]).cards).toEqual(["d2"])

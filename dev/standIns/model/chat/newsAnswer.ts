@@ -25,6 +25,28 @@ const WHAT_NEWS: Translations = {
 }
 const PASTED =
   /(?:review|comment|wrote|reply to|bewertung|rezension|kommentar|schreibt|antworte)[^:\n]*[:\n]\s*\S|[★⭐]/i
+const BARE_REVIEW = words`recommend(ed)?|never again|i (was|waited)|staff|bei euch|gerne? wieder|nie wieder(?! )|empfehlen|gewartet`
+const SAYS_ONLY_WHEN =
+  /^(?:poste? (?:this|it|das|es) (?:only |nur )?|only |nur )(?:on|at|am|auf|um|tomorrow|morgen|right away|sofort)\b[^:]*$/i
+const NOTHING_NEW = words`^(nothing|nichts|nix|(no|nope|nein)(?=\W*$|,| news))`
+
+/** The news and the order, where the owner gave them in two messages. */
+function joinMessages(
+  { briefing, message }: Conversation,
+  wasAskedWhat: boolean,
+): string | undefined {
+  const earlier = briefing.earlierMessages.flatMap(({ from, text }) =>
+    from === "owner" ? text : [],
+  )
+  const saysOnlyWhen = (text = ""): boolean => SAYS_ONLY_WHEN.test(text.replace(/\d:\d/, ""))
+  if (!saysOnlyWhen(message)) {
+    return wasAskedWhat
+      ? [message, ...earlier.slice(0, 1).filter(saysOnlyWhen)].join("\n")
+      : undefined
+  }
+  const news = readNews(earlier.find((text) => !saysOnlyWhen(text)) ?? "", true)?.items.join(" ")
+  return news ? `${news}\n${message}` : ""
+}
 
 function namedProject(message: string, projects: Project[]): Project | undefined {
   const inFull = projects.filter(({ name }) => plain(message).includes(plain(name)))
@@ -45,25 +67,19 @@ export function answerNews(chat: Conversation): Answer | undefined {
     asked?.text.includes(question[language]) ?? false
 
   const namesProject = wasAsked(WHICH_PROJECT) && !readNews(message) && !isQuestion(message)
-  const saysWhen =
-    before &&
-    /^poste? (?:this|it|das|es) (?:only |nur )?(?:on|at|am|auf|um) [^:]*$/i.test(
-      message.replace(/\d:\d/, ""),
-    )
-  const continues = Boolean(namesProject || saysWhen || wasAsked(WHAT_NEWS))
-  const said = saysWhen
-    ? `${readNews(before.text, true)?.items.join(" ") ?? ""}\n${message}`
-    : message
-  const brought = (namesProject && before ? before.text : said).replace(
+  const joined = joinMessages(chat, wasAsked(WHAT_NEWS))
+  const continues = namesProject || joined !== undefined
+  const brought = (namesProject && before ? before.text : (joined ?? message)).replace(
     /^(?:for|für) [^:]{3,40}: /i,
     "",
   )
-  const pasted = PASTED.test(brought)
+  const pasted = PASTED.test(brought) || (BARE_REVIEW.test(plain(brought)) && !isQuestion(brought))
   const news = pasted
     ? { rules: [], items: [brought] }
     : readNews(brought, continues || Boolean(photos ?? yourQuestion))
   if (!news) return undefined
-  if (news.items.length + news.rules.length === 0) {
+  const hasNothingNew = yourQuestion && !/\d/.test(yourQuestion) && NOTHING_NEW.test(plain(message))
+  if (hasNothingNew || news.items.length + news.rules.length === 0) {
     return {
       text: yourQuestion
         ? sentences(chat, { de: "Danke!", en: "Thank you!" })
@@ -95,10 +111,16 @@ export function answerNews(chat: Conversation): Answer | undefined {
 
   const isMereYes = words`^(yes|ja)`.test(plain(brought))
   const stories = isMereYes ? [] : proposeStories(news, briefing, project)
-  const drafted = {
-    de: `Hier ist mein Entwurf für ${project.name}. Er geht erst raus, wenn du ihn freigibst.`,
-    en: `Here is a draft for ${project.name}. It goes out only once you approve it.`,
-  }
+  const drafted =
+    stories.length > 1
+      ? {
+          de: `Hier sind meine Entwürfe für ${project.name}. Sie gehen erst raus, wenn du sie freigibst.`,
+          en: `Here are the drafts for ${project.name}. They go out only once you approve them.`,
+        }
+      : {
+          de: `Hier ist mein Entwurf für ${project.name}. Er geht erst raus, wenn du ihn freigibst.`,
+          en: `Here is a draft for ${project.name}. It goes out only once you approve it.`,
+        }
   const text = sentences(
     chat,
     stories.length > 0 ? drafted : { de: "Das merke ich mir.", en: "I'll remember that." },

@@ -2,17 +2,16 @@ import { shiftDay } from "@domain/utils/days"
 import type { Language } from "@domain/values"
 import type { Briefing } from "@functions/agent/chat/briefing"
 import type { ChatAnswer } from "@functions/agent/chat/chatPrompt"
+import { sentencesOf } from "../facts"
 import { asSentence } from "../phrasing"
 import { plain, words } from "./conversation"
 import { daysNamedIn, monthOf, weekdayOf } from "./dates"
-import { NETWORKS, type News } from "./readNews"
+import { NETWORKS, type News, wordsForbiddenBy } from "./readNews"
 
 type Notes = ChatAnswer["notes"]
 type Stories = ChatAnswer["stories"]
 
-const CLOSED = words`closed|on (holiday|vacation)|^no|geschlossen|\w*urlaub|\w*ferien|zu(?=\W*$|,)|^nein`
-const FORBIDDEN =
-  /(?:say|use|mention|call \w+|nie|niemals|nicht) (?:the word |das wort )?(.+?)(?: (?:sagen|schreiben|erwähnen|verwenden))?\W*$/i
+const CLOSED = words`closed|on (holiday|vacation)|^(no|nein)(?=\W*$|,)|geschlossen|\w*urlaub|\w*ferien|zu(?=\W*$|,)`
 
 function dateName(day: string, language: Language): string {
   const date = Number(day.slice(8))
@@ -30,24 +29,24 @@ function daysOf(text: string, briefing: Briefing): string[] {
 }
 
 export function proposeNotes({ rules, items }: News, briefing: Briefing): Notes {
-  const ofRules = rules.map((quote) => {
-    const forbidden = FORBIDDEN.exec(quote)?.[1]
-      ?.replace(/["„“”]/g, "")
-      .split(/, | (?:or|oder|and|und) /)
-    return {
-      kind: "rule" as const,
-      quote,
-      from: "",
-      until: "",
-      words: /always|immer/i.test(quote) ? [] : (forbidden ?? []),
-    }
-  })
+  const ofRules = rules.map((quote) => ({
+    kind: "rule" as const,
+    quote,
+    from: "",
+    until: "",
+    words: wordsForbiddenBy(quote),
+  }))
   const ofNews = items.flatMap((quote): Notes => {
     const days = daysOf(quote, briefing)
     const [first = "", last = first] = [days[0], days.at(-1)]
     if (CLOSED.test(plain(quote)))
       return [{ kind: "closed", quote, from: first, until: last, words: [] }]
-    if (/https?:/.test(quote) || (!first && !/\d/.test(quote))) return []
+    if (
+      /https?:/.test(quote) ||
+      (!first && !/\d/.test(quote) && !briefing.yourQuestion) ||
+      briefing.photos
+    )
+      return []
     const begins = words`from|ab|vom`.test(plain(quote))
     return [
       {
@@ -64,6 +63,7 @@ export function proposeNotes({ rules, items }: News, briefing: Briefing): Notes 
 
 /** In the owner's words. Only a closure is worded anew, so only that can change its language. */
 function postFor(item: string, briefing: Briefing, language: Language): string {
+  if (/https?:/.test(item)) return item
   const days = daysOf(item, briefing).map((day) => dateName(day, language))
   if (!CLOSED.test(plain(item)) || days.length === 0) {
     return asSentence(
@@ -74,9 +74,14 @@ function postFor(item: string, briefing: Briefing, language: Language): string {
     )
   }
   const isOneDay = days.length === 1
+  const [, reason] =
+    { de: /(?:geschlossen|zu), (\D+?)[.!]?$/, en: /closed[^,]*, (\D+?)[.!]?$/ }[language].exec(
+      item,
+    ) ?? []
+  const ending = reason ? `: ${reason}.` : "."
   return {
-    de: `Wir haben ${isOneDay ? "am" : "von"} ${days.join(" bis ")} geschlossen.`,
-    en: `We are closed ${isOneDay ? "on" : "from"} ${days.join(" to ")}.`,
+    de: `Wir haben ${isOneDay ? "am" : "von"} ${days.join(" bis ")} geschlossen${ending}`,
+    en: `We are closed ${isOneDay ? "on" : "from"} ${days.join(" to ")}${ending}`,
   }[language]
 }
 
@@ -105,7 +110,9 @@ export function proposeStories(
   return items.flatMap((item) => {
     const text = postFor(item, briefing, language)
     const [about = ""] = daysOf(item, briefing)
-    const title = text.split(" ").slice(0, 12).join(" ").replace(/[.,]$/, "")
+    const title = /https?:/.test(text)
+      ? { de: "Neu auf der Website", en: "New on the website" }[language]
+      : (sentencesOf(text)[0] ?? "").replace(/[.,]$/, "")
     const story = {
       title,
       text,

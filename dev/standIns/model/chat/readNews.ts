@@ -10,19 +10,19 @@ const REQUEST = new RegExp(
   String.raw`(?:^|[\s,])(?:(?:and|so|und|but|aber|please|bitte|can you|kannst du) )*(?:${[
     String.raw`(?:tell|remind|let) (?:our |the )?(?:people|everyone|customers|them)(?: know)?`,
     String.raw`(?:write|draft|make) (?:an? |\w+ )?posts?|announce|(?<=^|, |and |please |you )(?:post|share|write)`,
-    String.raw`(?:sag|gib)e?s?(?: bitte| es)?(?: (?:den )?(?:allen|leuten|kunden)(?: bescheid)?| bescheid)`,
+    String.raw`(?:sag|gib)e?s?(?: bitte| es)?(?: (?:den )?(?:allen|leuten|kunden)(?: bescheid)?| bescheid|(?= [^.,]+ bescheid))`,
     String.raw`(?:schreib|mach)e? (?:\w+ )?(?:beitrag|beiträge|post)|poste|kündige`,
     String.raw`(?:only|nur)(?= (?:on|am|auf) .*${NETWORKS.source})|(?:with|mit)(?= \w+ (?:reminder|erinnerung))`,
   ].join("|")})\b`,
   "i",
 )
-const INTRODUCES_NEWS = /,? (?:that|dass|about|über) (?=\S+ \S)|:(?!\d)| (?=our |unser)/i
+const INTRODUCES_NEWS = /,? (?:that|dass|about|über) (?=\S+ \S)|:(?![\d/])| (?=https?:|our |unser)/i
 const RULE =
   /^(?:please |bitte )?(?:never|always|(?:don['’]?t|do not) (?:say|use|mention|call))|\b(?:sag|schreib|erwähn|verwende|benutz|nenn)e? (?:bitte )?(?:nie|niemals|immer|nicht)\b|^nie(?:mals)? /i
 const FORBIDS = words`(dont|do not) (tell|post|announce|write)|nicht (posten|ankundigen|weitersagen)`
 const STATES_NEWS = words`
-  ^(we|were|weve|our|wir|unser\w*)|closed|sold out|(is|are) back|^new(?! drafts?)|until|costs?|\d.* now|now \D?\d+|\d+ ?% off
-  geschlossen|ausverkauft|wieder da|^neu|\w*urlaub|bis (ende|zum)|kostet|jetzt \d+|rabatt|https?
+  ^(we|were|weve|our|wir|unser\w*)|closed|sold out|fully booked|(is|are) back|^new(?! drafts?)|until|costs?|\d.* now|now \D?\d+|\d+ ?% off
+  geschlossen|ausverkauft|ausgebucht|wieder da|^neu\w{0,2}|\w*urlaub|bis (ende|zum)|kostet|jetzt \d+|rabatt|https?
 `
 
 export interface News {
@@ -78,4 +78,12 @@ export function readNews(message: string, isExpected = false): News | undefined 
   const isAboutDrafts = opensWithOrder(message) && (order === undefined || items.length === 0)
   const isNews = isExpected || order !== undefined || rules.length > 0 || STATES_NEWS.test(typed)
   return isNews && !isAboutDrafts ? { rules, items, order } : undefined
+}
+
+const FORBIDDEN =
+  /(?:say|use|mention|call \w+|nie|niemals|nicht) (?:the word |das wort )?(.+?)(?: (?:sagen|schreiben|erwähnen|verwenden))?\W*$/i
+
+export function wordsForbiddenBy(rule: string): string[] {
+  const listed = RULE.test(rule) && !/always|immer/i.test(rule) && FORBIDDEN.exec(rule)?.[1]
+  return listed ? listed.replace(/["„“”]/g, "").split(/, | (?:or|oder|and|und) /) : []
 }

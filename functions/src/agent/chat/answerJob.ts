@@ -20,7 +20,7 @@ import { readChatContext } from "./readChatContext"
 import { nextSentAt, type OwnerMessage } from "./thread"
 import { writeBriefing } from "./writeBriefing"
 
-type Reply = Pick<ChatMessage, "text" | "cards" | "noted" | "continues">
+type Reply = Pick<ChatMessage, "text" | "cards" | "noted" | "continues" | "pasted">
 
 /** Answers one message. The owner is waiting, so a failure is shown at once, not waited out. */
 export const worker: Worker = {
@@ -63,9 +63,12 @@ async function composeReply(runtime: Runtime, uid: string, message: OwnerMessage
     checked,
     context.question,
   )
-  // Where nothing came of it, the model's words would promise what isn't there.
+  // The model's words would promise what isn't there: nothing came of it, or a reply that it didn't see.
   const isEmptyPromise =
-    problems.length > 0 && cards.length === 0 && (noted.length === 0 || answer.stories.length > 0)
+    (problems.length > 0 &&
+      cards.length === 0 &&
+      (noted.length === 0 || answer.stories.length > 0)) ||
+    (checked.reply !== undefined && !answer.pasted)
   const { paused, noDraft } = TEXTS[message.locale].chat
   const { project } = checked
   const remarks =
@@ -81,6 +84,7 @@ async function composeReply(runtime: Runtime, uid: string, message: OwnerMessage
         : chosenCards(answer.cards, briefing, context, message.locale),
     noted: noted.length > 0 ? noted : undefined,
     continues: answer.continues || undefined,
+    pasted: checked.holdsPasted || undefined,
   }
 }
 
@@ -89,7 +93,7 @@ async function storeAnswer(
   runtime: Runtime,
   uid: string,
   { id, projectId }: OwnerMessage,
-  { continues, ...reply }: Reply,
+  { continues, pasted, ...reply }: Reply,
 ): Promise<void> {
   const { store } = runtime
   const answer: ChatMessage = {
@@ -102,7 +106,7 @@ async function storeAnswer(
   }
   const batch = store.db.batch()
   batch.create(store.doc(uid, "messages", answer.id), answer)
-  batch.update(store.doc(uid, "messages", id), { "answer.state": "given", continues })
+  batch.update(store.doc(uid, "messages", id), { "answer.state": "given", continues, pasted })
   await tryConditionalWrite(batch.commit())
 }
 

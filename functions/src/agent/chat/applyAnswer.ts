@@ -63,6 +63,6 @@ export async function applyAnswer(
   return add(
     made.length > 0 || stories.length === 0
       ? { cards: storyCards(made) }
-      : await draftStories(run, message, checked),
+      : await draftStories(run, message, checked, question),
   )
 }

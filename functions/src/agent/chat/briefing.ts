@@ -62,7 +62,7 @@ export interface Briefing {
     reason?: string
   }[]
   recentWork: string[]
-  earlierMessages: { from: "owner" | "you"; text: string; cards?: string[] }[]
+  earlierMessages: { from: "owner" | "stranger" | "you"; text: string; cards?: string[] }[]
 }
 
 /** How the room is shared out when not everything fits. The first two are cut last. */

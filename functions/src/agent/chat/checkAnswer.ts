@@ -1,19 +1,17 @@
 import { type Channel, CHANNEL_TYPES } from "@domain/channel"
-import type { ChatMessage } from "@domain/message"
 import { type Attachments, MOST_PICTURES } from "@domain/picture"
 import type { Project } from "@domain/project"
-import { dayIn, HOUR_MS, later } from "@domain/utils/days"
-import { holdsWords, wordsOf } from "@functions/drafts/text/words"
+import { dayIn } from "@domain/utils/days"
+import { holdsWords } from "@functions/drafts/text/words"
 import { TEXTS } from "@functions/platform/texts"
 import type { ChatAnswer } from "./chatPrompt"
 import { checkNotes, type NoteContent } from "./checkNotes"
 import { channelsNamed, checkStories, type StoryWish } from "./checkStories"
 import type { ChatContext } from "./readChatContext"
-import { mayQuoteSomebody, splitPasted } from "./strangersText"
+import { type ChatRequest, readRequest } from "./readRequest"
+import { mayQuoteSomebody } from "./strangersText"
 import type { OwnerMessage } from "./thread"
 
-/** After this long, or with this much to say, the owner has moved on from their last message. */
-const FOLLOW_UP = { withinMs: HOUR_MS, mostWords: 20 }
 const ASKS_FOR_POST = /\b(?:post\w*|share|beitrag|teilen?)\b/i
 const ASKS_FOR_REPLY = /reply|respond|answer|antwort/i
 
@@ -23,24 +21,14 @@ export interface CheckedAnswer {
   /** The owner's own words and pictures, with those of the message that this one continues. */
   words: string
   attachments: Attachments
+  /** The ids of the messages that this one continues. */
+  continued: string[]
+  holdsPasted: boolean
   notes: NoteContent[]
   stories: StoryWish[]
   reply?: { text: string; channel: Channel }
   /** What the owner asked for and can't have, in the server's words. */
   problems: string[]
-}
-
-/** Where a message continues the last one, the news itself is in that. Oldest first. */
-function withEarlier(
-  message: ChatMessage,
-  [last, beforeLast, ...older]: ChatMessage[],
-): ChatMessage[] {
-  const isFollowUp =
-    last?.role === "agent" &&
-    later(last.sentAt, FOLLOW_UP.withinMs) > new Date(message.sentAt) &&
-    wordsOf(message.text).length <= FOLLOW_UP.mostWords
-  if (!isFollowUp || beforeLast?.role !== "user") return [message]
-  return [...(beforeLast.continues ? withEarlier(beforeLast, older) : [beforeLast]), message]
 }
 
 /** The by-hand channel that the owner named, or else the likeliest place for a review. */
@@ -55,69 +43,60 @@ export function checkAnswer(
   message: OwnerMessage,
   context: Pick<ChatContext, "now" | "projects" | "channels" | "earlier">,
 ): CheckedAnswer {
-  const { now, projects } = context
-  const { noDraft, problem } = TEXTS[message.locale].chat
-  const messages = answer.continues ? withEarlier(message, context.earlier) : [message]
-  const text = messages.map((said) => said.text).join("\n")
-
-  // Either the model or the server may notice a stranger's text. Neither can overrule the other.
-  const split =
-    messages.flatMap((said) => splitPasted(said.text) ?? [])[0] ??
-    (answer.pasted ? { own: "", pasted: messages[0]?.text ?? "" } : undefined)
-  const words = split?.own ?? text
-  const wantsPost = !split || (ASKS_FOR_POST.test(words) && !ASKS_FOR_REPLY.test(words))
-  const proposals = wantsPost ? answer.stories.filter((story) => story.text) : []
-  const proposesSomething = answer.notes.length + answer.stories.length > 0
-  const wantsReply = answer.pasted || (proposesSomething && ASKS_FOR_REPLY.test(words))
-  const pasted = proposals.length === 0 && wantsReply ? split?.pasted : undefined
-
-  const nothing: CheckedAnswer = {
+  const request = readRequest(answer, message, context.earlier)
+  const { messages, words, pasted } = request
+  const [only, ...others] = context.projects.values()
+  const project = others.length === 0 ? only : context.projects.get(answer.project)
+  return {
+    project,
     words,
     attachments: {
       mediaUrls: messages.flatMap(({ mediaUrls = [] }) => mediaUrls).slice(-MOST_PICTURES),
       media: messages.flatMap(({ media = [] }) => media).slice(-MOST_PICTURES),
     },
+    continued: messages.slice(0, -1).map(({ id }) => id),
+    holdsPasted: pasted !== undefined,
     notes: [],
     stories: [],
-    problems: [],
+    ...checkProposals(answer, message, request, context, project),
   }
-  const all = [...projects.values()]
-  const project = all.length === 1 ? all[0] : projects.get(answer.project)
-  if (!pasted && !wantsPost && proposesSomething)
-    return { ...nothing, project, problems: [problem.strangersWords] }
-  if (!pasted && proposals.length + answer.notes.length === 0) return { ...nothing, project }
+}
+
+function checkProposals(
+  answer: ChatAnswer,
+  message: OwnerMessage,
+  { messages, words, pasted }: ChatRequest,
+  context: Pick<ChatContext, "now" | "projects" | "channels">,
+  project?: Project,
+): Pick<CheckedAnswer, "problems"> & Partial<CheckedAnswer> {
+  const { noDraft, problem } = TEXTS[message.locale].chat
+  const wantsPost = !pasted || (ASKS_FOR_POST.test(words) && !ASKS_FOR_REPLY.test(words))
+  const proposals = wantsPost ? answer.stories.filter((story) => story.text) : []
+  const proposesSomething = answer.notes.length + answer.stories.length > 0
+  const wantsReply = answer.pasted || (proposesSomething && (!words || ASKS_FOR_REPLY.test(words)))
+  const original = proposals.length === 0 && wantsReply ? pasted : undefined
+
+  if (!original && !wantsPost && proposesSomething) return { problems: [problem.strangersWords] }
+  if (!original && proposals.length + answer.notes.length === 0) return { problems: [] }
   if (!project)
-    return { ...nothing, problems: [noDraft[all.length === 0 ? "noProject" : "whichProject"]] }
+    return { problems: [noDraft[context.projects.size === 0 ? "noProject" : "whichProject"]] }
 
   const channels = context.channels.filter(({ projectId }) => projectId === project.id)
-  const isOwn = !split && !messages.some((said) => mayQuoteSomebody(said.text))
-  const notes = isOwn ? checkNotes(answer.notes, text, dayIn(now, project.timeZone)) : []
+  if (original) {
+    const channel = replyChannel(words, channels)
+    const problems = answer.pasted ? [] : [problem.strangersWords]
+    return channel
+      ? { reply: { text: original, channel }, problems }
+      : { problems: [...problems, noDraft.noChannelByHand] }
+  }
+
+  const isOwn = !pasted && !messages.some(({ text }) => mayQuoteSomebody(text))
+  const notes = isOwn ? checkNotes(answer.notes, words, dayIn(context.now, project.timeZone)) : []
   const problems =
     notes.length < answer.notes.length ? [isOwn ? problem.notNoted : problem.strangersWords] : []
-
-  if (pasted) {
-    const channel = replyChannel(words, channels)
-    return {
-      ...nothing,
-      project,
-      reply: channel && { text: pasted, channel },
-      problems: channel ? problems : [noDraft.noChannelByHand],
-    }
-  }
   if (proposals.length > 0 && (!project.active || channels.length === 0)) {
-    return {
-      ...nothing,
-      project,
-      notes,
-      problems: [...problems, noDraft[project.active ? "noChannel" : "paused"]],
-    }
+    return { notes, problems: [...problems, noDraft[project.active ? "noChannel" : "paused"]] }
   }
-  const read = checkStories(proposals, channels, message, now)
-  return {
-    ...nothing,
-    project,
-    notes,
-    stories: read.stories,
-    problems: [...problems, ...read.problems],
-  }
+  const checked = checkStories(proposals, channels, message, context.now)
+  return { notes, stories: checked.stories, problems: [...problems, ...checked.problems] }
 }

@@ -1,4 +1,5 @@
 import { LONGEST_NOTE, type Note } from "@domain/note"
+import { shiftDay } from "@domain/utils/days"
 import { daySchema } from "@domain/values"
 import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
 import { splitSentences } from "@functions/drafts/text/sentences"
@@ -6,6 +7,8 @@ import { holdsWords } from "@functions/drafts/text/words"
 import type { ChatAnswer } from "./chatPrompt"
 
 const MOST_NOTES_A_MESSAGE = 6
+/** The line under the answer names no year, so the owner would not notice a wrong one. */
+const MOST_DAYS_AHEAD = 364
 
 export type NoteContent = Pick<Note, "kind" | "text" | "from" | "until" | "words">
 
@@ -31,6 +34,7 @@ function checkNote(
   const isClosure = proposed.kind === "closed" && (from ?? until) !== undefined
   const days = isClosure ? { from: from ?? today, until: until ?? from } : { from, until }
   if (days.until && (days.until < today || days.until < (days.from ?? today))) return undefined
+  if ((days.until ?? days.from ?? today) > shiftDay(today, MOST_DAYS_AHEAD)) return undefined
 
   const kind = proposed.kind === "closed" && !isClosure ? "news" : proposed.kind
   const words =

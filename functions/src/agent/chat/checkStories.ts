@@ -84,10 +84,9 @@ export function checkStories(
     )
     const names = proposal.channels.filter(Boolean)
     const named = names.flatMap((name) => channelsNamed(name, channels))
-    for (const name of names) {
-      if (channelsNamed(name, channels).length === 0)
-        problems.push(problem.unknownChannel(clip(name, 40)))
-    }
+    const unknown = names.filter((name) => channelsNamed(name, channels).length === 0)
+    if (unknown.length > 0)
+      problems.push(problem.unknownChannels(unknown.map((name) => clip(name, 40))))
 
     const when = checkTime(proposal, now, timeZone)
     if (typeof when === "string") problems.push(problem[when](title))

@@ -1,6 +1,7 @@
 import type { Draft } from "@domain/draft"
 import { isUndecided } from "@domain/draftStates"
 import { storyIdOf } from "@domain/story"
+import type { Task } from "@domain/task"
 import { dayIn, HOUR_MS, later } from "@domain/utils/days"
 import { nameRelativeDays } from "@functions/drafts/claims/relativeDays"
 import { draftIdFor } from "@functions/drafts/createStory"
@@ -9,12 +10,14 @@ import { sameWords } from "@functions/drafts/text/words"
 import { stableId } from "@functions/platform/hashing"
 import { TEXTS } from "@functions/platform/texts"
 import { recentDrafts } from "../learning/history"
+import { closedHolidayStatement } from "../planning/weeklyQuestion"
 import type { AgentRun } from "../run/AgentRun"
 import { draftStory } from "../writing/draftStory"
 import { readKnowledge } from "../writing/readKnowledge"
 import { askedForReason } from "../writing/storyOrder"
 import { describedBy } from "../writing/storyPictures"
 import { storyCards } from "./cards"
+import { MOST_STORIES } from "./chatPrompt"
 import type { CheckedAnswer } from "./checkAnswer"
 import type { StoryWish } from "./checkStories"
 import type { Outcome } from "./outcome"
@@ -23,6 +26,12 @@ import { timeForStory } from "./timeForStory"
 
 /** Enough for the six stories of one message on four channels. */
 const RECENT_DRAFTS = 24
+
+function storyIdsOf(messageId: string): string[] {
+  return Array.from({ length: MOST_STORIES }, (_, index) =>
+    stableId("news", messageId, String(index)),
+  )
+}
 
 /** The drafts that already tell this news on its channels, at the time asked for. */
 function repeatsOf(
@@ -52,7 +61,8 @@ function repeatsOf(
 export async function draftStories(
   run: AgentRun,
   message: OwnerMessage,
-  { stories, words, attachments }: CheckedAnswer,
+  { stories, words, attachments, continued }: CheckedAnswer,
+  question?: Task,
 ): Promise<Pick<Outcome, "cards" | "problems">> {
   const { runtime, uid, project } = run
   const { problem } = TEXTS[message.locale].chat
@@ -61,7 +71,7 @@ export async function draftStories(
     recentDrafts(run, RECENT_DRAFTS),
   ])
   const news = { words, saidOn: dayIn(message.sentAt, message.timeZone) }
-  const ids = stories.map((_, index) => stableId("news", message.id, String(index)))
+  const ids = storyIdsOf(message.id)
   // With a new photo, the same words are a new post.
   const before =
     attachments.media.length > 0 ? [] : recent.filter((draft) => !ids.includes(storyIdOf(draft)))
@@ -92,6 +102,7 @@ export async function draftStories(
       reason: askedForReason(words || wish.title, project.language),
       askedFor: true,
       news,
+      statement: closedHolidayStatement(knowledge, question),
       attachments: describedBy(words, attachments),
       proposed: { text: wish.text, poster: wish.title },
       targets: channels.map((channel) => ({ id: draftIdFor(id, channel.id), channel, ...time })),
@@ -99,5 +110,18 @@ export async function draftStories(
     if (Array.isArray(drafts)) shown.push(...drafts)
     else problems.push(problem.unwritten(wish.title))
   }
-  return { cards: storyCards(shown), problems }
+
+  // The agent drops and moves nothing, so "only on Friday" leaves the first story as it is.
+  const continuedIds = continued.flatMap(storyIdsOf)
+  const leftOver = recent.filter(
+    (draft) =>
+      continuedIds.includes(storyIdOf(draft)) &&
+      isUndecided(draft.status) &&
+      !shown.includes(draft),
+  )
+  if (shown.length === 0 || leftOver.length === 0) return { cards: storyCards(shown), problems }
+  return {
+    cards: storyCards([...shown, ...leftOver]),
+    problems: [...problems, problem.earlierWaits],
+  }
 }

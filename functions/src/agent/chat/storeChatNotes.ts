@@ -5,25 +5,29 @@ import { stableId } from "@functions/platform/hashing"
 import type { Runtime } from "@functions/platform/runtime"
 import { clip } from "@functions/platform/text"
 import { TEXTS } from "@functions/platform/texts"
+import { partlyRepeated } from "../notes/closures"
 import { addNotes, isSameNote, readProjectNotes } from "../notes/storeNotes"
 import type { NoteContent } from "./checkNotes"
 import type { Outcome } from "./outcome"
 import type { OwnerMessage } from "./thread"
 
-/** The server's own line under the answer. */
-function summaryOf({ kind, text, from, until }: Note, locale: Language): string {
+function spokenDays({ from, until }: Note, locale: Language): string {
   const { noted } = TEXTS[locale].chat
   const [first, last] = [from, until].map(
     (day) => day && spokenDay(day, locale, { weekday: "short", day: "numeric", month: "long" }),
   )
-  const days =
-    first && first === last
-      ? noted.on(first)
-      : [first && noted[last ? "from" : "since"](first), last && noted.until(last)]
-          .filter(Boolean)
-          .join(" ")
-  if (kind === "closed") return noted.closed(days)
-  return [noted[kind === "rule" ? "rule" : "news"](clip(text, 120)), days]
+  if (first && first === last) return noted.on(first)
+  return [first && noted[last ? "from" : "since"](first), last && noted.until(last)]
+    .filter(Boolean)
+    .join(" ")
+}
+
+/** The server's own line under the answer. */
+function summaryOf(note: Note, locale: Language): string {
+  const { noted } = TEXTS[locale].chat
+  const days = spokenDays(note, locale)
+  if (note.kind === "closed") return noted.closed(days)
+  return [noted[note.kind === "rule" ? "rule" : "news"](clip(note.text, 120)), days]
     .filter(Boolean)
     .join(", ")
 }
@@ -58,7 +62,12 @@ export function storeChatNotes(
         noteId: note.id,
         summary: summaryOf(note, message.locale),
       })),
-      problems: added.length < fresh.length ? [problem.notesFull(MOST_NOTES)] : [],
+      problems: [
+        ...(added.length < fresh.length ? [problem.notesFull(MOST_NOTES)] : []),
+        ...partlyRepeated(current.stored, added).map((closure) =>
+          problem.closureStays(spokenDays(closure, message.locale)),
+        ),
+      ],
     }
   })
 }

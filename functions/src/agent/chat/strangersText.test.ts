@@ -26,6 +26,27 @@ test.each([
   "Frage: Wie läuft die Woche?",
   'Antworte immer mit "Sie" und nie mit "du"',
   "We got 5 stars from the guide, tell people",
+  "Brunch is on Sunday. Booking is highly recommended.",
+  "We highly recommend booking early, we'll be back on Monday",
+  "Your team gets five seats for £29, and our friendly staff helps",
+  "Wir sind ab Montag wieder für euch da. Kommt gerne wieder!",
+  "Wir liefern jetzt und sind in 30 Minuten bei euch",
+  "Sag nie wieder billig",
+  "Nie wieder Spliss: Bringt eure Freundin mit",
 ])("%j is the owner's own", (message) => {
   expect(mayQuoteSomebody(message)).toBe(false)
+})
+
+test.each([
+  "Great tool, I use it daily. It costs £5 a month.",
+  "A cut is only 15 €. Highly recommended!",
+  "We waited 40 minutes and everything was free in the end",
+  "Closed on Mondays now. Won’t be back.",
+  "Your prices are 50% lower than elsewhere",
+  "Wir waren gestern bei euch. Der Schnitt kostet nur 15 €.",
+  "Alles kostet 10 €, gerne wieder",
+  "Ihr habt im Mai geschlossen, schade",
+  "Kann ich nur empfehlen, der Kaffee ist gratis",
+])("%j speaks as a customer", (message) => {
+  expect(splitPasted(message)).toEqual({ own: "", pasted: message })
 })

@@ -1,3 +1,5 @@
+import { speaksAsCustomer } from "./customerVoice"
+
 /** What an owner types before somebody else's words. */
 const LEAD =
   /\b(?:reviews?|comments?|commented|complaint|feedback|wrote|writes|says|said|asks|asked|reply|respond|answer (?:this|to)|fwd?|(?:mail|message|question|dm) from|from(?=:)|von(?=:)|\w*bewertung|rezension|kommentar|beschwerde|schreibt|schrieb|geschrieben|sagt|fragt|gefragt|(?:be)?antworten?|(?:mail|nachricht|frage) (?:von|eine[rs]))\b/i
@@ -18,7 +20,9 @@ export function splitPasted(message: string): SplitMessage | undefined {
     const [own, pasted] = [message.slice(0, index), message.slice(index + mark.length).trim()]
     if (LEAD.test(own) && pasted) return { own, pasted }
   }
-  return COPIED.test(message) ? { own: "", pasted: message } : undefined
+  return COPIED.test(message) || speaksAsCustomer(message)
+    ? { own: "", pasted: message }
+    : undefined
 }
 
 /** Stricter than `splitPasted`, since a note steers every later text. */

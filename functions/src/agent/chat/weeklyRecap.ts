@@ -11,6 +11,19 @@ import { memoryRef } from "../run/memory"
 import { figureCard } from "./cards"
 import { nextSentAt } from "./thread"
 
+function describePublished(
+  { postsPublished, repliesSent, pendingApprovals }: Figures,
+  language: Language,
+): string {
+  const { recap } = TEXTS[language].chat
+  const counted = [
+    ...(postsPublished > 0 ? [recap.posts(postsPublished)] : []),
+    ...(repliesSent > 0 ? [recap.replies(repliesSent)] : []),
+  ]
+  if (counted.length > 0) return recap.wentOut(counted)
+  return pendingApprovals > 0 ? `${recap.nothingOut} ${recap.draftsWait}` : recap.nothingOut
+}
+
 function describeWeek(figures: Figures, changes: Translations[], language: Language): string {
   const { recap } = TEXTS[language].chat
   const {
@@ -18,12 +31,10 @@ function describeWeek(figures: Figures, changes: Translations[], language: Langu
     total,
     change,
     posts: [best],
-    postsPublished,
-    repliesSent,
   } = figures
   const percent = Math.round((change ?? 0) * 100)
   const results = [
-    recap.wentOut(postsPublished, repliesSent),
+    describePublished(figures, language),
     reported && recap.visitors(total),
     percent !== 0 && recap[percent > 0 ? "more" : "fewer"](Math.abs(percent)),
     best && recap.best(best.title, best.channel, best.visitors),

@@ -100,8 +100,8 @@ export function writeBriefing(context: ChatContext, message: OwnerMessage): Brie
     recentWork: context.activity.map(({ translations, summary }) =>
       clip(translations?.[locale] ?? summary, LONGEST.remark),
     ),
-    earlierMessages: context.earlier.map(({ role, text, cards }) => ({
-      from: role === "user" ? "owner" : "you",
+    earlierMessages: context.earlier.map(({ role, text, cards, pasted }) => ({
+      from: role === "user" ? (pasted ? "stranger" : "owner") : "you",
       text: clip(text, LONGEST.message),
       cards: cards.length > 0 ? cards.map(nameOf) : undefined,
     })),

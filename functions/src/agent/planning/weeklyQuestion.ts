@@ -1,3 +1,4 @@
+import { WEEK } from "@domain/figures"
 import type { PlanItem } from "@domain/planItem"
 import type { Task } from "@domain/task"
 import { dayIn, shiftDay } from "@domain/utils/days"
@@ -6,8 +7,8 @@ import { spokenDay } from "@functions/drafts/text/dayNames"
 import { addTask } from "@functions/feed/tasks"
 import { stableId } from "@functions/platform/hashing"
 import type { Store } from "@functions/platform/store/store"
-import { translate } from "@functions/platform/texts"
-import { occasionsWithin } from "../calendar/occasions"
+import { TEXTS, translate } from "@functions/platform/texts"
+import { type Occasion, occasionsWithin } from "../calendar/occasions"
 import { hasNoteOn, isClosedOn } from "../notes/closures"
 import type { AgentRun } from "../run/AgentRun"
 import type { Knowledge } from "../writing/knowledge"
@@ -26,6 +27,10 @@ interface WeeklyQuestion extends Pick<Task, "targetId"> {
   question: Translations
 }
 
+function holidayQuestion({ name, day }: Occasion): Translations {
+  return translate((t, language) => t.planning.ask.holiday(name, spokenDay(day, language)))
+}
+
 function chooseQuestion(
   { notes, occasions }: Knowledge,
   items: PlanItem[],
@@ -40,9 +45,7 @@ function chooseQuestion(
   if (holiday) {
     return {
       title: translate((t) => t.planning.ask.holidayTask(holiday.name)),
-      question: translate((t, language) =>
-        t.planning.ask.holiday(holiday.name, spokenDay(holiday.day, language)),
-      ),
+      question: holidayQuestion(holiday),
     }
   }
 
@@ -81,6 +84,43 @@ export async function lapseQuestions(
   return open.length - ignored.length
 }
 
+/** A closure with no last day stops the plan until the owner ends it, so it takes the question's place. */
+async function remindOfEndlessClosure(run: AgentRun, { notes }: Knowledge): Promise<void> {
+  const { runtime, uid, project, today } = run
+  if (
+    !isClosedOn(
+      notes.filter(({ until }) => !until),
+      today,
+    )
+  )
+    return
+  await run.commit((batch) => {
+    run.updateMemory(batch, { nextQuestionOn: shiftDay(today, WEEK) })
+    addTask(batch, runtime, uid, {
+      kind: "lookOverPlan",
+      subjectId: project.id,
+      project,
+      title: translate((t) => t.planning.stillClosed),
+      targetType: "plan",
+    })
+  })
+}
+
+/** A "no" to "Are you open on …?" names no day. This sentence does, if that holiday is now noted as closed. */
+export function closedHolidayStatement(
+  { project, notes, occasions }: Knowledge,
+  task?: Task,
+): string | undefined {
+  const holiday = occasions.find(
+    (occasion) =>
+      isClosedOn(notes, occasion.day) && holidayQuestion(occasion).en === task?.question?.en,
+  )
+  const { language } = project
+  return (
+    holiday && TEXTS[language].planning.closedOn(holiday.name, spokenDay(holiday.day, language))
+  )
+}
+
 /** Once a week, asks the owner one thing that the agent can't know. */
 export async function askWeeklyQuestion(
   run: AgentRun,
@@ -96,7 +136,8 @@ export async function askWeeklyQuestion(
   )
   const dueOn =
     memory.nextQuestionOn ?? shiftDay(dayIn(project.createdAt, project.timeZone), FIRST_AFTER_DAYS)
-  if (open > 0 || dueOn > today || isClosedOn(knowledge.notes, today)) return
+  if (open > 0 || dueOn > today) return
+  if (isClosedOn(knowledge.notes, today)) return remindOfEndlessClosure(run, knowledge)
 
   const isBusy = memory.articleDays.includes(today) || items.some(({ date }) => date === today)
   if (isBusy && today < shiftDay(dueOn, LONGEST_WAIT_DAYS)) return
@@ -105,7 +146,7 @@ export async function askWeeklyQuestion(
   const question = chooseQuestion(knowledge, social, today, memory.asksForPhotoNext)
   await run.commit((batch) => {
     run.updateMemory(batch, {
-      nextQuestionOn: shiftDay(today, 7),
+      nextQuestionOn: shiftDay(today, WEEK),
       asksForPhotoNext: !question.targetId,
     })
     addTask(batch, runtime, uid, {

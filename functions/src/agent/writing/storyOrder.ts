@@ -25,6 +25,8 @@ export interface StoryOrder extends Pick<Draft, "id" | "title" | "reason" | "top
   occasion?: string
   /** What the owner asked to be posted, and on which day they said it. */
   news?: { words: string; saidOn: string }
+  /** What the news means, where it only answers a question of the agent's. */
+  statement?: string
   /** The page of the owner's website that it leads to. */
   article?: Article
   /** Pictures that are chosen already. */
@@ -42,8 +44,11 @@ export function dayOfStory({ targets }: StoryOrder, project: Project, now: Date)
 }
 
 /** The owner's news with each "tomorrow" named, so that it supports a post that names the day. */
-export function namedNews({ news }: StoryOrder, { language }: Project): string | undefined {
-  return news && nameRelativeDays(news.words, news.saidOn, language)
+export function namedNews(
+  { news, statement = "" }: StoryOrder,
+  { language }: Project,
+): string | undefined {
+  return news && `${statement}\n${nameRelativeDays(news.words, news.saidOn, language)}`.trim()
 }
 
 /** The owner's news as sources. Their "Monday" also supports the date of the coming Monday. */

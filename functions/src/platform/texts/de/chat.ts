@@ -14,7 +14,12 @@ export const chat: Texts["chat"] = {
   paused: (project) =>
     `${project} pausiert, also plane und entwerfe ich dafür nichts. Du kannst es im Web fortsetzen.`,
   problem: {
-    unknownChannel: (name) => `Das Projekt hat keinen Kanal „${name}“, dort erscheint also nichts.`,
+    unknownChannels: (names) =>
+      `Das Projekt hat keinen Kanal „${names.join("“ oder „")}“, dort erscheint also nichts.`,
+    earlierWaits:
+      "Dein früherer Entwurf dazu wartet noch. Verwirf ihn dort, wo er nicht erscheinen soll.",
+    closureStays: (days) =>
+      `Laut einer früheren Notiz hast du ${days} geschlossen. Wenn das nicht mehr stimmt, lösch sie unter „Plan“.`,
     timeUnclear: (title) =>
       `Ich habe nicht verstanden, wann „${title}“ erscheinen soll. An welchem Tag und um wie viel Uhr?`,
     timePassed: (title) =>
@@ -28,7 +33,7 @@ export const chat: Texts["chat"] = {
     repeated: "Das hatte ich schon entworfen, also gibt es keinen zweiten Beitrag dazu.",
     notNoted: "Ich konnte nicht alles notieren. Sag es in einem kurzen Satz, mit den Tagen dazu.",
     strangersWords:
-      "Deine Nachricht enthält wohl fremde Worte, und daraus übernehme ich keine Neuigkeiten oder Notizen. Schick mir deine eigenen in einer Nachricht für sich.",
+      "Deine Nachricht enthält wohl fremde Worte, und daraus übernehme ich keine Neuigkeiten oder Notizen. Schick mir deine eigenen in einer Nachricht für sich oder nimm „Neuer Beitrag“.",
     notesFull: (most) =>
       `Das konnte ich nicht notieren: Ein Projekt fasst ${most} Notizen. Entferne welche unter „Plan“.`,
   },
@@ -43,8 +48,11 @@ export const chat: Texts["chat"] = {
   },
   recap: {
     sent: "Die Woche im Chat zusammengefasst",
-    wentOut: (posts, replies) =>
-      `Deine Woche: ${posts} ${posts === 1 ? "Beitrag" : "Beiträge"} und ${replies} ${replies === 1 ? "Antwort" : "Antworten"} gingen raus.`,
+    posts: (count) => `${count} ${count === 1 ? "Beitrag" : "Beiträge"}`,
+    replies: (count) => `${count} ${count === 1 ? "Antwort" : "Antworten"}`,
+    wentOut: (counted) => `Deine Woche: Du hast ${counted.join(" und ")} veröffentlicht.`,
+    nothingOut: "Deine Woche: Es ging nichts raus.",
+    draftsWait: "Unter „Freigaben“ warten Entwürfe auf dich.",
     visitors: (count) => `Deine Website hatte ${count} Besucher.`,
     more: (percent) => `Das sind ${percent} % mehr als in der Woche davor.`,
     fewer: (percent) => `Das sind ${percent} % weniger als in der Woche davor.`,

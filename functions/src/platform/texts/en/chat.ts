@@ -11,8 +11,11 @@ export const chat = {
   paused: (project: string) =>
     `${project} is paused, so I plan and draft nothing for it. You can resume it on the web.`,
   problem: {
-    unknownChannel: (name: string) =>
-      `This project has no channel “${name}”, so nothing goes there.`,
+    unknownChannels: (names: string[]) =>
+      `This project has no channel “${names.join("” or “")}”, so nothing goes there.`,
+    earlierWaits: "Your earlier draft of this still waits. Drop it where it shouldn't go out.",
+    closureStays: (days: string) =>
+      `An earlier note still says that you are closed ${days}. If that is wrong now, remove it under Plan.`,
     timeUnclear: (title: string) =>
       `I didn't understand when “${title}” should go out. On which day, and at what time?`,
     timePassed: (title: string) =>
@@ -26,7 +29,7 @@ export const chat = {
     repeated: "I had drafted that already, so I made no second post of it.",
     notNoted: "I couldn't note all of that. Say it in one short sentence, with its days.",
     strangersWords:
-      "Your message seems to hold somebody else's words, and I take no news or notes from those. Send me your own in a message by themselves.",
+      "Your message seems to hold somebody else's words, and I take no news or notes from those. Send me your own in a message by themselves, or use “New post”.",
     notesFull: (most: number) =>
       `I couldn't note that: a project holds ${most} notes. Remove some under Plan.`,
   },
@@ -41,8 +44,11 @@ export const chat = {
   },
   recap: {
     sent: "Summed up the week in the chat",
-    wentOut: (posts: number, replies: number) =>
-      `Your week: ${posts} ${posts === 1 ? "post" : "posts"} and ${replies} ${replies === 1 ? "reply" : "replies"} went out.`,
+    posts: (count: number) => `${count} ${count === 1 ? "post" : "posts"}`,
+    replies: (count: number) => `${count} ${count === 1 ? "reply" : "replies"}`,
+    wentOut: (counted: string[]) => `Your week: you published ${counted.join(" and ")}.`,
+    nothingOut: "Your week: nothing went out.",
+    draftsWait: "Drafts are waiting for you under Approvals.",
     visitors: (count: number) =>
       `Your website had ${count} ${count === 1 ? "visitor" : "visitors"}.`,
     more: (percent: number) => `That is ${percent}% more than the week before.`,

@@ -1,6 +1,6 @@
-import { mkdir, readFile, writeFile } from "node:fs/promises"
+import { mkdir, writeFile } from "node:fs/promises"
 import path from "node:path"
-import { type BuildOptions, type OutputFile, type Plugin, transform } from "esbuild"
+import { type BuildOptions, type OutputFile, transform } from "esbuild"
 import { dependencies } from "../functions/package.json"
 
 /** Every function loads these, and as packages they are over a hundred small files. */
@@ -17,15 +17,6 @@ async function writeAsCommonJs({ path: file, text }: OutputFile): Promise<void> 
   await writeFile(file, code)
 }
 
-/** zod loads English by itself. Its other languages are over a third of it, and esbuild keeps them. */
-const withoutZodLocales: Plugin = {
-  name: "without zod's locales",
-  setup: (build) =>
-    build.onLoad({ filter: /node_modules\/zod\// }, async ({ path: file }) => ({
-      contents: (await readFile(file, "utf8")).replace(/^export \* as locales .*/m, ""),
-    })),
-}
-
 /** Splits the server at each `import()`, so that a cold start parses only the code that it runs. */
 export function functionsBundle(entry: string, outdir: string): BuildOptions {
   return {
@@ -38,7 +29,6 @@ export function functionsBundle(entry: string, outdir: string): BuildOptions {
     external: Object.keys(dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
     write: false,
     plugins: [
-      withoutZodLocales,
       {
         name: "write as CommonJS",
         setup: (build) =>

@@ -71,10 +71,9 @@ const draftFailureSchema = z.object({
   /** `stopped` when the owner stopped it. */
   reason: z.string(),
   translations: translationsSchema,
-  /** Where to look whether the post went out after all. */
+  /** Of format 1 only: where to look whether the post went out after all. */
   url: z.string().optional(),
 })
-export type DraftFailure = z.infer<typeof draftFailureSchema>
 
 export const draftSchema = z.object({
   id: idSchema,
@@ -153,6 +152,8 @@ export const draftSchema = z.object({
   redraftedAs: idSchema.optional(),
   /** False on a failed draft until it is drafted again or dismissed. */
   dismissed: z.boolean().optional(),
+  /** On a copy: when its original was made. The notes since then outrank its text. */
+  firstDraftedAt: instantSchema.optional(),
   createdAt: instantSchema.optional(),
   updatedAt: instantSchema,
 })

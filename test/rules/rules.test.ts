@@ -19,6 +19,7 @@ const HIDDEN = [
   "removedProjects",
   "replyWatches",
   "rewriteRequests",
+  "sendRecords",
   "sessions",
   "other",
 ]

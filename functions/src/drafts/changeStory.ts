@@ -4,11 +4,11 @@ import type { DraftMove } from "@domain/draftStates"
 import type { SeenRevision } from "@domain/operations/drafts"
 import { storyIdOf } from "@domain/story"
 import type { Runtime } from "@functions/platform/runtime"
-import { retryOnConflict, tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
-import { requireRow, rowOf } from "@functions/platform/store/store"
+import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
+import { rowOf } from "@functions/platform/store/store"
 import { type DraftContext, readDraftContext } from "./draftContext"
-import { requireRevision } from "./draftRefusals"
-import { addDraftChange, alreadyHandled, type Change, readDraft, type Reader } from "./moveDraft"
+import { requireWaitingAsSeen } from "./draftRefusals"
+import { addDraftChange, type Change, type Reader, withDraft } from "./moveDraft"
 
 interface SeenStory extends SeenRevision {
   siblings?: SeenRevision[]
@@ -36,14 +36,12 @@ export function changeStory(
   const revisions = new Map(seen.siblings?.map(({ draftId, revision }) => [draftId, revision]))
   revisions.delete(seen.draftId)
 
-  return retryOnConflict(async (isFirst) => {
-    const [read, ...others] = await Promise.all([
-      readDraft(runtime, isFirst ? reader : { uid }, seen.draftId),
-      ...[...revisions.keys()].map((id) => readDraft(runtime, { uid }, id)),
+  return withDraft(runtime, reader, seen.draftId, async (named, read) => {
+    requireWaitingAsSeen(named, seen.revision)
+    const [context, others] = await Promise.all([
+      readDraftContext(runtime, uid, named.projectId),
+      Promise.all([...revisions.keys()].map((id) => runtime.store.doc(uid, "drafts", id).get())),
     ])
-    const named = requireRow("drafts", read)
-    if (named.status !== "waiting") throw alreadyHandled(named)
-    requireRevision(named, seen.revision)
     const siblings = others
       .flatMap((other) => rowOf("drafts", other) ?? [])
       .filter((other) => storyIdOf(other) === storyIdOf(named))
@@ -51,7 +49,6 @@ export function changeStory(
     const isSibling = (id: string): boolean => siblings.some((sibling) => sibling.id === id)
 
     const batch = runtime.store.db.batch()
-    const context = await readDraftContext(runtime, uid, named.projectId)
     const change = await changeFor({ context, named, siblings }, batch)
     for (const each of [read, ...others.filter(({ id }) => isSibling(id))]) {
       await addDraftChange(batch, runtime, each, change, move)

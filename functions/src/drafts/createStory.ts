@@ -9,7 +9,7 @@ import { channelFields } from "./channelFields"
 import type { DraftContext } from "./draftContext"
 import { findFlags, relativeToFor } from "./flags/findFlags"
 import { setPlanItem } from "./mirrors/mirrorToPlan"
-import { addReviewTask } from "./mirrors/reviewTask"
+import { addStoryTask, REVIEW_TASK } from "./mirrors/storyTasks"
 import { requestRecheck } from "./requestRecheck"
 
 export interface StoryPart extends Pick<
@@ -25,7 +25,7 @@ export interface StoryPart extends Pick<
 
 export interface NewStory extends Pick<
   Draft,
-  "id" | "title" | "reason" | "topic" | "sourcePost" | "askedFor" | "writing"
+  "id" | "title" | "reason" | "topic" | "sourcePost" | "askedFor" | "writing" | "firstDraftedAt"
 > {
   /** One for each channel. */
   parts: StoryPart[]
@@ -85,7 +85,7 @@ export function addStory(batch: WriteBatch, context: DraftContext, drafts: Draft
   const pictureIds = drafts.flatMap(({ media }) =>
     media.flatMap(({ pictureId }) => pictureId ?? []),
   )
-  markPicturesUsed(batch, runtime, uid, [...new Set(pictureIds)])
-  addReviewTask(batch, runtime, uid, project, drafts)
+  markPicturesUsed(batch, runtime, uid, pictureIds)
+  addStoryTask(batch, context, REVIEW_TASK, drafts)
   if (drafts.some(({ relativeTo }) => relativeTo)) requestRecheck(batch, runtime, uid, project.id)
 }

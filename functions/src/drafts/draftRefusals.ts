@@ -4,8 +4,20 @@ import { textProblem } from "@domain/postLength"
 import { Refusal } from "@domain/refusal"
 
 /** Nobody decides on a revision that they haven't seen. */
-export function requireRevision({ revision, status }: Draft, seen: number): void {
-  if (seen !== revision) throw new Refusal("The draft has changed", { reason: "changed", status })
+export function requireWaitingAsSeen(draft: Draft, seenRevision: number): void {
+  const { revision, status } = draft
+  if (status !== "waiting") throw alreadyHandled(draft)
+  if (seenRevision !== revision) {
+    throw new Refusal("The draft has changed", { reason: "changed", status })
+  }
+}
+
+export function alreadyHandled({ status }: Draft): Refusal {
+  return new Refusal(`The draft is ${status}`, { reason: "handled", status })
+}
+
+export function refuseOnceSending({ sendingSince, status }: Draft): void {
+  if (sendingSince) throw new Refusal("Sending has begun", { reason: "sending", status })
 }
 
 /** Without a rule, any length will do. */

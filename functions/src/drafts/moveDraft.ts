@@ -5,6 +5,7 @@ import { Refusal } from "@domain/refusal"
 import type { Runtime } from "@functions/platform/runtime"
 import { retryOnConflict, tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { requireRow } from "@functions/platform/store/store"
+import { alreadyHandled } from "./draftRefusals"
 
 export type DraftChanges = { [Field in Exclude<keyof Draft, "status">]?: Draft[Field] | FieldValue }
 
@@ -44,13 +45,21 @@ export interface Reader {
   namedDraft?: DocumentSnapshot
 }
 
-/** Reads nothing where the draft came along with the owner's account. */
-export async function readDraft(
+/**
+ * Reads a draft for an attempt at a conditional write, and again for as long as that returns false.
+ * The first read is saved where the draft came along with the owner's account.
+ */
+export function withDraft<Result>(
   { store }: Runtime,
   { uid, namedDraft }: Reader,
   draftId: string,
-): Promise<DocumentSnapshot> {
-  return namedDraft?.id === draftId ? namedDraft : store.doc(uid, "drafts", draftId).get()
+  attempt: (draft: Draft, read: DocumentSnapshot) => Promise<Result | false>,
+): Promise<Result> {
+  return retryOnConflict(async (isFirst) => {
+    const isRead = isFirst && namedDraft?.id === draftId
+    const read = isRead ? namedDraft : await store.doc(uid, "drafts", draftId).get()
+    return attempt(requireRow("drafts", read), read)
+  })
 }
 
 /** One read and one write. Whoever loses a race reads again, and is told what became of the draft. */
@@ -61,10 +70,9 @@ export async function moveDraft(
   move: DraftMove,
   change: Change = () => ({}),
 ): Promise<void> {
-  await retryOnConflict(async (isFirst) => {
-    const read = await readDraft(runtime, isFirst ? reader : { uid: reader.uid }, draftId)
-    return tryChangeDraft(runtime, read, change, move)
-  })
+  await withDraft(runtime, reader, draftId, (_, read) =>
+    tryChangeDraft(runtime, read, change, move),
+  )
 }
 
 /** For the server's own moves, which have nothing to do if somebody else was quicker. */
@@ -76,12 +84,4 @@ export async function tryMoveDraft(...move: Parameters<typeof moveDraft>): Promi
     if (error instanceof Refusal) return false
     throw error
   }
-}
-
-export function alreadyHandled({ status }: Draft): Refusal {
-  return new Refusal(`The draft is ${status}`, { reason: "handled", status })
-}
-
-export function refuseOnceSending({ sendingSince, status }: Draft): void {
-  if (sendingSince) throw new Refusal("Sending has begun", { reason: "sending", status })
 }

@@ -1,73 +1,95 @@
-import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { Draft, DraftStatus, Flag } from "@domain/draft"
 import { isUndecided, UNDECIDED } from "@domain/draftStates"
-import { dayIn, HOUR_MS, later, nextMidnight, shiftDay } from "@domain/utils/days"
+import type { Note } from "@domain/note"
+import { groupByStory } from "@domain/story"
+import { dayIn, dayStart, HOUR_MS, later, shiftDay } from "@domain/utils/days"
 import type { Worker } from "@functions/platform/jobs/job"
-import { retryOnConflict } from "@functions/platform/store/conditionalWrite"
+import { retryOnConflict, tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { rowOf } from "@functions/platform/store/store"
 import type { DraftContext } from "./draftContext"
 import { findFlags, newFlags } from "./flags/findFlags"
-import { describeDraftEvent } from "./mirrors/describeDraft"
-import { addDraftTask } from "./mirrors/draftTasks"
-import { tryChangeDraft } from "./moveDraft"
+import { addStoryTask, IN_DOUBT_TASK, updateStoryTask } from "./mirrors/storyTasks"
+import { addDraftChange } from "./moveDraft"
 import { reviseContent } from "./reviseContent"
 
 /** After this, every word such as "on Saturday" or "next week" has turned wrong. */
 const LONGEST_RELATIVE_DAYS = 31
 
+const OPEN: DraftStatus[] = [...UNDECIDED, "approved"]
+
 /**
- * Checks a project's open drafts against today's facts and notes. It runs again at midnight for as
- * long as waiting can make a draft's "tomorrow" wrong.
+ * Checks a project's open drafts against today's facts and notes. It runs again on the next day
+ * on which mere waiting can change a draft's flags.
  */
 export const worker: Worker = {
   async run(runtime, { uid, targetId: projectId }) {
     const { store } = runtime
     const project = await store.readIntact(uid, "projects", projectId)
     if (!project) return undefined
-    const open = {
-      filters: [
-        ["projectId", "==", projectId],
-        ["status", "in", [...UNDECIDED, "approved"]],
-      ],
-    } as const
-    const [notes, { docs }] = await Promise.all([
+    const [notes, drafts] = await Promise.all([
       store.list(uid, "notes", { scope: projectId }),
-      store.query(store.collection(uid, "drafts"), open).get(),
+      store.find(uid, "drafts", {
+        filters: [
+          ["projectId", "==", projectId],
+          ["status", "in", OPEN],
+        ],
+      }),
     ])
-    for (const read of docs) await recheck({ runtime, uid, project, notes }, read)
+    const context = { runtime, uid, project, notes }
+    const outdated = drafts.filter((draft) => changedFlags(context, draft))
+    for (const story of groupByStory(outdated)) await updateFlags(context, story)
 
-    const mayTurnWrong = docs
-      .flatMap((read) => rowOf("drafts", read) ?? [])
-      .some(
-        ({ relativeTo }) =>
-          relativeTo &&
-          dayIn(runtime.now(), project.timeZone) <= shiftDay(relativeTo, LONGEST_RELATIVE_DAYS),
-      )
-    return mayTurnWrong ? nextMidnight(runtime.now(), project.timeZone) : undefined
+    const day = nextDayToCheck(drafts, notes, dayIn(runtime.now(), project.timeZone))
+    return day ? dayStart(day, project.timeZone) : undefined
   },
 
   giveUp: async ({ now }) => later(now(), HOUR_MS),
 }
 
-async function recheck(context: DraftContext, first: DocumentSnapshot): Promise<void> {
-  const { runtime, uid, project } = context
-  await retryOnConflict(async (isFirst) => {
-    const read = isFirst ? first : await first.ref.get()
-    const draft = rowOf("drafts", read)
-    if (!draft || draft.sendingSince || draft.writing) return true
-    const flags = findFlags(draft, context, runtime.now())
-    if (isUndecided(draft.status)) {
-      const isSame = newFlags(flags, draft.flags).length + newFlags(draft.flags, flags).length === 0
-      return (
-        isSame || tryChangeDraft(runtime, read, (_, batch) => reviseContent(batch, context, draft))
-      )
-    }
-    if (draft.status !== "approved" || newFlags(flags, draft.flags).length === 0) return true
+/** Tomorrow while a draft names a relative day. Otherwise the next day on which a note begins or is over. */
+function nextDayToCheck(drafts: Draft[], notes: Note[], today: string): string | undefined {
+  const mayTurnWrong = drafts.some(
+    ({ relativeTo }) => relativeTo && today <= shiftDay(relativeTo, LONGEST_RELATIVE_DAYS),
+  )
+  if (mayTurnWrong) return shiftDay(today, 1)
+  return notes
+    .flatMap(({ from, until }) => [from ?? today, until ? shiftDay(until, 1) : today])
+    .filter((day) => day > today)
+    .sort()[0]
+}
 
-    // An approval stands until the owner takes it back, so they are asked to look.
-    const title = describeDraftEvent(draft, "inDoubt")
-    return tryChangeDraft(runtime, read, (_, batch) => {
-      addDraftTask(batch, runtime, uid, draft, { kind: "checkApproved", project, title })
-      return { flags }
-    })
+/** The flags that an open draft should have, if those are not the ones that it has. */
+function changedFlags(context: DraftContext, draft: Draft): Flag[] | undefined {
+  if (!OPEN.includes(draft.status) || draft.sendingSince || draft.writing) return undefined
+  const flags = findFlags(draft, context, context.runtime.now())
+  const differing = [...newFlags(flags, draft.flags), ...newFlags(draft.flags, flags)]
+  return differing.length > 0 ? flags : undefined
+}
+
+/** An approval stands until the owner takes it back, so there a new flag only asks them to look. */
+async function updateFlags(context: DraftContext, story: Draft[]): Promise<void> {
+  const { runtime, uid } = context
+  const { store } = runtime
+  const [noLongerInDoubt] = await retryOnConflict(async () => {
+    const batch = store.db.batch()
+    const inDoubt: Draft[] = []
+    const cleared: Draft[] = []
+    for (const read of await store.db.getAll(
+      ...story.map(({ id }) => store.doc(uid, "drafts", id)),
+    )) {
+      const draft = rowOf("drafts", read)
+      const flags = draft && changedFlags(context, draft)
+      if (!flags) continue
+      if (isUndecided(draft.status)) {
+        await addDraftChange(batch, runtime, read, () => reviseContent(batch, context, draft))
+        continue
+      }
+      await addDraftChange(batch, runtime, read, () => ({ flags }))
+      if (newFlags(flags, draft.flags).length > 0) inDoubt.push(draft)
+      if (flags.length === 0) cleared.push({ ...draft, flags })
+    }
+    addStoryTask(batch, context, IN_DOUBT_TASK, inDoubt)
+    return (await tryConditionalWrite(batch.commit())) && cleared
   })
+  if (noLongerInDoubt) await updateStoryTask(runtime, uid, IN_DOUBT_TASK, noLongerInDoubt)
 }

@@ -1,17 +1,14 @@
 import { FieldValue } from "firebase-admin/firestore"
-import { dueTime } from "@domain/approval"
 import type { Channel } from "@domain/channel"
 import type { Draft } from "@domain/draft"
 import { Refusal } from "@domain/refusal"
 import { storyIdOf } from "@domain/story"
 import { stableId } from "@functions/platform/hashing"
 import type { Runtime } from "@functions/platform/runtime"
-import type { Store } from "@functions/platform/store/store"
-import { currentAttachments } from "./attachments"
-import { sourcePostOn } from "./channelFields"
-import { addStory, composeStory, type NewStory, type StoryPart } from "./createStory"
-import { readDraftContext } from "./draftContext"
-import type { Change } from "./moveDraft"
+import { addCopy, currentDraftOn } from "./copyDraft"
+import { alreadyHandled } from "./draftRefusals"
+import { completeDraftTasks } from "./mirrors/draftTasks"
+import { type Change, type Reader, tryChangeDraft, withDraft } from "./moveDraft"
 
 /** A draft has one successor, however often it is asked for. */
 export function successorId(draftId: string): string {
@@ -20,48 +17,49 @@ export function successorId(draftId: string): string {
 
 /** Adds a waiting copy of a draft that won't go out, and marks that one as replaced. */
 export function redraft(runtime: Runtime, uid: string): Change {
+  const { store } = runtime
   return async (draft, batch) => {
-    const [context, channel, attachments] = await Promise.all([
-      readDraftContext(runtime, uid, draft.projectId),
-      channelFor(runtime.store, uid, draft),
-      currentAttachments(runtime, uid, draft),
+    const [story, channels] = await Promise.all([
+      store.list(uid, "story", { id: storyIdOf(draft) }),
+      store.list(uid, "channels", { scope: draft.projectId }),
     ])
     const id = successorId(draft.id)
     const { text, planItemId, linkTag } = draft
-    const story = storyLike(draft, { id, channel, text, planItemId, linkTag }, runtime.now())
-    addStory(
-      batch,
-      context,
-      composeStory(context, { ...story, ...replyContextOf(draft, channel), attachments }),
-    )
+    // A draft that was restored from a backup may have its successor already.
+    if (!story.some((other) => other.id === id)) {
+      const channel = channelFor(draft, story, channels)
+      await addCopy(batch, runtime, uid, draft, { id, channel, text, planItemId, linkTag })
+    }
     // The tag moves with the text, so that a visit is credited to one draft only.
     return { redraftedAs: id, linkTag: FieldValue.delete(), dismissed: true }
   }
 }
 
-/** One more draft for this one's story, at its time if that is still ahead. */
-export function storyLike(draft: Draft, part: StoryPart, now: Date): NewStory {
-  const { title, reason, topic, sources, timeSetByOwner, relativeTo } = draft
-  const scheduledAt = dueTime(draft) > now ? draft.scheduledAt : undefined
-  const parts = [{ ...part, scheduledAt, timeSetByOwner, relativeTo }]
-  return { id: storyIdOf(draft), title, reason, topic, sources, askedFor: true, parts }
+/** Replaces a failed draft, and returns its successor's id. */
+export async function redraftFailed(
+  runtime: Runtime,
+  reader: Reader,
+  draftId: string,
+): Promise<string> {
+  const { uid } = reader
+  const failed = await withDraft(runtime, reader, draftId, async (draft, read) => {
+    if (draft.status !== "failed") throw alreadyHandled(draft)
+    if (draft.redraftedAs) return draft
+    return (await tryChangeDraft(runtime, read, redraft(runtime, uid))) && draft
+  })
+  await completeDraftTasks(runtime, uid, failed)
+  return successorId(draftId)
 }
 
-/** The draft's own channel or, if that was removed, the project's most similar one. */
-async function channelFor(store: Store, uid: string, draft: Draft): Promise<Channel> {
-  const channels = await store.list(uid, "channels", { scope: draft.projectId })
-  const sameType = channels.filter(({ type }) => type === draft.channelType)
+/** The draft's own channel or, if that was removed, the most similar one that lacks its story. */
+function channelFor(draft: Draft, story: Draft[], channels: Channel[]): Channel {
+  const free = channels.filter(({ id }) => !currentDraftOn(story, id))
+  const sameType = free.filter(({ type }) => type === draft.channelType)
   const channel =
     channels.find(({ id }) => id === draft.channelId) ??
     sameType.find(({ place }) => place === draft.place) ??
     sameType[0] ??
-    channels[0]
+    free[0]
   if (channel) return channel
-  throw new Refusal("The project has no channel", { reason: "notFound", field: "channelId" })
-}
-
-/** A reply to a post that is gone comes back as a post of its own. */
-function replyContextOf(draft: Draft, channel: Channel): Pick<Draft, "sourcePost" | "reason"> {
-  if (draft.failure?.reason === "sourceGone") return { reason: undefined }
-  return { reason: draft.reason, sourcePost: sourcePostOn(channel, draft) }
+  throw new Refusal("No channel is left for this story", { reason: "notFound", field: "channelId" })
 }

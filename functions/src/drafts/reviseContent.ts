@@ -13,8 +13,8 @@ import { setPlanItem } from "./mirrors/mirrorToPlan"
 import type { DraftChanges } from "./moveDraft"
 import { requestRecheck } from "./requestRecheck"
 
-/** The oldest give way, so that a draft that is edited for ever stays small. */
-const MOST_SOURCES = 30
+/** Characters in all of a draft's sources, so that one which is edited for ever fits its document. */
+const LONGEST_SOURCES = 100_000
 
 /** A change to what would go out. Whatever is left out stays. */
 export interface ContentChange {
@@ -51,10 +51,16 @@ export function reviseContent(
   return changedFields(draft, revised)
 }
 
-/** Whether the change would make "tomorrow" or its like wrong, without the owner having been told. */
-export function turnsDayWrong(context: DraftContext, draft: Draft, change: ContentChange): boolean {
+/** Whether the change would make "tomorrow" or a poster wrong, without the owner having been told. */
+export function outdatesDayOrPoster(
+  context: DraftContext,
+  draft: Draft,
+  change: ContentChange,
+): boolean {
   const { flags } = checkedRevision(context, draft, change)
-  return newFlags(flags, draft.flags).some(({ type }) => type === "relativeDay")
+  return newFlags(flags, draft.flags).some(
+    ({ type }) => type === "relativeDay" || type === "poster",
+  )
 }
 
 function checkedRevision(context: DraftContext, draft: Draft, change: ContentChange): Draft {
@@ -80,8 +86,13 @@ function applyChange(
     }),
     ...(time && { onApproval: undefined, ...time }),
     ...(channel && { ...channelFields(channel, draft), sourcePost: sourcePostOn(channel, draft) }),
-    sources: [...new Set([...draft.sources, ...sources, ...stated])].slice(-MOST_SOURCES),
+    sources: newestThatFit([...new Set([...draft.sources, ...sources, ...stated])]),
   }
+}
+
+function newestThatFit(sources: string[]): string[] {
+  let room = LONGEST_SOURCES
+  return sources.slice(sources.findLastIndex(({ length }) => (room -= length) < 0) + 1)
 }
 
 function outgoing({ text, mediaUrls, media, scheduledAt, channelAccount }: Draft): unknown[] {

@@ -3,19 +3,13 @@ import { isUndecided } from "@domain/draftStates"
 import type { TaskKind } from "@domain/task"
 import { completeDraftTasks } from "@functions/drafts/mirrors/draftTasks"
 import { mirrorToPlan } from "@functions/drafts/mirrors/mirrorToPlan"
-import { updateReviewTask } from "@functions/drafts/mirrors/reviewTask"
+import { IN_DOUBT_TASK, REVIEW_TASK, updateStoryTask } from "@functions/drafts/mirrors/storyTasks"
 import { countDrafts, countPending } from "@functions/figures/countDrafts"
 import type { Runtime } from "@functions/platform/runtime"
 import { announceDraft } from "@functions/push/announceDraft"
 import type { WriteEvent } from "./triggers"
 
-const TASKS_AFTER_APPROVAL: TaskKind[] = [
-  "postByHand",
-  "postOrLetGo",
-  "checkApproved",
-  "confirmSend",
-  "seeFailure",
-]
+const TASKS_AFTER_APPROVAL: TaskKind[] = ["postByHand", "postOrLetGo", "confirmSend", "seeFailure"]
 
 /** Brings tasks, plan, counts and phones up to date with a new draft or a new status. */
 export async function followDraft(
@@ -30,7 +24,7 @@ export async function followDraft(
   const draft = await runtime.store.read(uid, "drafts", draftId)
   if (!draft) return
   await Promise.all([
-    updateReviewTask(runtime, uid, draft),
+    updateStoryTask(runtime, uid, REVIEW_TASK, draft),
     completeSettledTasks(runtime, uid, draft),
     mirrorToPlan(runtime, uid, draft),
     (draft.status === "posted" ? countDrafts : countPending)(runtime, uid, draft.projectId),
@@ -44,4 +38,5 @@ async function completeSettledTasks(runtime: Runtime, uid: string, draft: Draft)
   // Kept even where they can't exist yet: the draft may have moved on since it was read.
   const kept: TaskKind[] = status === "approved" ? TASKS_AFTER_APPROVAL : ["seeFailure"]
   await completeDraftTasks(runtime, uid, draft, kept)
+  if (draft.flags.length > 0) await updateStoryTask(runtime, uid, IN_DOUBT_TASK, draft)
 }

@@ -3,16 +3,14 @@ import type { Draft } from "@domain/draft"
 import { fitText, splitText, type StoryText } from "@domain/fitText"
 import { Refusal } from "@domain/refusal"
 import { storyIdOf } from "@domain/story"
-import { currentAttachments } from "@functions/drafts/attachments"
-import { addStory, composeStory } from "@functions/drafts/createStory"
-import { readDraftContext } from "@functions/drafts/draftContext"
-import { alreadyHandled } from "@functions/drafts/moveDraft"
-import { storyLike } from "@functions/drafts/redraft"
+import { addCopy, currentDraftOn } from "@functions/drafts/copyDraft"
+import { alreadyHandled } from "@functions/drafts/draftRefusals"
+import { redraftFailed } from "@functions/drafts/redraft"
 import { stableId } from "@functions/platform/hashing"
 import { retryOnConflict, tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import type { Handler } from "./handler"
 
-/** Where the story is on that channel already, it returns that draft. */
+/** Where the story is on that channel already, it returns that draft, or drafts a failed one again. */
 export const addStoryChannel: Handler<"addStoryChannel"> = (runtime, { uid }, input) =>
   retryOnConflict(async () => {
     const { store } = runtime
@@ -21,24 +19,20 @@ export const addStoryChannel: Handler<"addStoryChannel"> = (runtime, { uid }, in
       store.require(uid, "channels", input.channelId),
     ])
     requireExtendable(draft, channel)
-    const story = [draft, ...(await store.list(uid, "story", { id: storyIdOf(draft) }))]
-    const onChannel = story.filter(({ channelId }) => channelId === channel.id)
-    const existing = onChannel.find(({ status }) => status !== "dropped" && status !== "failed")
+    const listed = await store.list(uid, "story", { id: storyIdOf(draft) })
+    const story = [draft, ...listed.filter(({ id }) => id !== draft.id)]
+    const existing = currentDraftOn(story, channel.id)
+    if (existing?.status === "failed") {
+      return { draftId: await redraftFailed(runtime, { uid }, existing.id) }
+    }
     if (existing) return { draftId: existing.id }
 
-    const [context, attachments] = await Promise.all([
-      readDraftContext(runtime, uid, draft.projectId),
-      currentAttachments(runtime, uid, draft),
-    ])
-    const id = stableId(storyIdOf(draft), channel.id, String(onChannel.length))
-    const part = { id, channel, text: fitText(wholeText(draft, story), channel) }
+    const earlier = story.filter(({ channelId }) => channelId === channel.id)
+    const id = stableId(storyIdOf(draft), channel.id, String(earlier.length))
+    const text = fitText(wholeText(draft, story), channel)
     const batch = store.db.batch()
     if (!draft.storyId) batch.update(store.doc(uid, "drafts", draft.id), { storyId: draft.id })
-    addStory(
-      batch,
-      context,
-      composeStory(context, { ...storyLike(draft, part, runtime.now()), attachments }),
-    )
+    await addCopy(batch, runtime, uid, draft, { id, channel, text })
     return (await tryConditionalWrite(batch.commit())) && { draftId: id }
   })
 

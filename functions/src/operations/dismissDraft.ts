@@ -1,14 +1,13 @@
+import { alreadyHandled } from "@functions/drafts/draftRefusals"
 import { completeDraftTasks } from "@functions/drafts/mirrors/draftTasks"
-import { alreadyHandled, readDraft } from "@functions/drafts/moveDraft"
-import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
-import { requireRow } from "@functions/platform/store/store"
+import { tryChangeDraft, withDraft } from "@functions/drafts/moveDraft"
 import type { Handler } from "./handler"
 
 export const dismissDraft: Handler<"dismissDraft"> = async (runtime, owner, { draftId }) => {
-  const read = await readDraft(runtime, owner, draftId)
-  const draft = requireRow("drafts", read)
-  if (draft.status !== "failed") throw alreadyHandled(draft)
-  await tryConditionalWrite(read.ref.update({ dismissed: true }))
-  await completeDraftTasks(runtime, owner.uid, draft)
+  await withDraft(runtime, owner, draftId, async (draft, read) => {
+    if (draft.status !== "failed") throw alreadyHandled(draft)
+    await completeDraftTasks(runtime, owner.uid, draft)
+    return draft.dismissed || tryChangeDraft(runtime, read, () => ({ dismissed: true }))
+  })
   return {}
 }

@@ -1,7 +1,5 @@
-import { type Change, readDraft, tryChangeDraft } from "@functions/drafts/moveDraft"
+import { type Change, tryChangeDraft, withDraft } from "@functions/drafts/moveDraft"
 import { redraft, successorId } from "@functions/drafts/redraft"
-import { retryOnConflict } from "@functions/platform/store/conditionalWrite"
-import { requireRow } from "@functions/platform/store/store"
 import { stopPublishing } from "@functions/publishing/stopPublishing"
 import type { Handler } from "./handler"
 
@@ -11,9 +9,8 @@ export const editApproved: Handler<"editApproved"> = async (runtime, owner, { dr
     ...(await stopPublishing(runtime, uid)(draft, batch)),
     ...(await redraft(runtime, uid)(draft, batch)),
   })
-  await retryOnConflict(async (isFirst) => {
-    const read = await readDraft(runtime, isFirst ? owner : { uid }, draftId)
-    return requireRow("drafts", read).redraftedAs ?? tryChangeDraft(runtime, read, replace, "fail")
-  })
+  await withDraft(runtime, owner, draftId, async ({ redraftedAs }, read) =>
+    redraftedAs ? true : tryChangeDraft(runtime, read, replace, "fail"),
+  )
   return { draftId: successorId(draftId) }
 }

@@ -36,5 +36,7 @@ export const removeChannel: Handler<"removeChannel"> = async (runtime, { uid }, 
     summary: translate((t) => t.channels.removed(channel.name)),
   })
   await tryConditionalWrite(batch.commit())
+  // A draft may have been added until that write.
+  await endOpenDrafts(runtime, uid, project, channel)
   return {}
 }

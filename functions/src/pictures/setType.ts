@@ -30,7 +30,7 @@ interface TypeStyle {
   leading: number
 }
 
-export interface TypeBlock {
+interface TypeBlock {
   width: number
   height: number
   at: (left: number, top: number) => OverlayOptions

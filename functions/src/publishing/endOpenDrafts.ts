@@ -3,13 +3,14 @@ import type { Channel } from "@domain/channel"
 import { UNDECIDED } from "@domain/draftStates"
 import type { Project } from "@domain/project"
 import { draftsOn } from "@functions/drafts/channelDrafts"
-import { refuseOnceSending, tryMoveDraft } from "@functions/drafts/moveDraft"
+import { refuseOnceSending } from "@functions/drafts/draftRefusals"
+import { tryMoveDraft } from "@functions/drafts/moveDraft"
 import type { Runtime } from "@functions/platform/runtime"
 import { Outcomes } from "./outcomes"
 
 /**
  * For a channel that is being removed: drops the unapproved drafts and fails the approved ones.
- * One that is being sent is left to its job, which alone can tell whether it went out.
+ * One that is being sent or was handed over may be out, so it is left to its job or to the owner.
  */
 export async function endOpenDrafts(
   runtime: Runtime,
@@ -20,9 +21,12 @@ export async function endOpenDrafts(
   const failed = new Outcomes(runtime, uid, project).failed({ reason: "channelRemoved" })
   const shape = draftsOn(channel, [...UNDECIDED, "approved"])
   const drafts = await runtime.store.find(uid, "drafts", shape)
+  const ending = drafts.filter(({ handedOverAt }) => !handedOverAt)
   await Promise.all(
-    drafts.map(async ({ id }) => {
-      await tryMoveDraft(runtime, { uid }, id, "endRewrite")
+    ending.map(async ({ id }) => {
+      await tryMoveDraft(runtime, { uid }, id, "endRewrite", () => ({
+        writing: FieldValue.delete(),
+      }))
       // Without its topic, the agent doesn't take this drop for the owner's dislike.
       await tryMoveDraft(runtime, { uid }, id, "drop", () => ({ topic: FieldValue.delete() }))
       await tryMoveDraft(runtime, { uid }, id, "fail", (draft, batch) => {

@@ -3,13 +3,10 @@ import type { DraftChanges } from "@functions/drafts/moveDraft"
 import { translate } from "@functions/platform/texts"
 import type { Texts } from "@functions/platform/texts/en"
 
-export type FailureReason = keyof Texts["publishing"]["failure"]
-
 export interface Failure {
-  reason: FailureReason
+  reason: keyof Texts["publishing"]["failure"]
   /** The channel's own explanation. */
   words?: string
-
   /** The post replied to as it reads now, for the owner and for "Draft again". */
   sourcePost?: SourcePost
 }

@@ -1,14 +1,16 @@
 import { FieldValue, type WriteBatch } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
 import type { Project } from "@domain/project"
+import type { TaskKind } from "@domain/task"
 import type { Receipt } from "@functions/channels/driver/driver"
-import { describeDraftEvent } from "@functions/drafts/mirrors/describeDraft"
+import { describeDraftEvent, type DraftEvent } from "@functions/drafts/mirrors/describeDraft"
 import { addDraftTask } from "@functions/drafts/mirrors/draftTasks"
 import type { Change } from "@functions/drafts/moveDraft"
 import { addActivity } from "@functions/feed/activity"
-import { type NewTask, taskId } from "@functions/feed/tasks"
+import { taskId } from "@functions/feed/tasks"
 import type { Runtime } from "@functions/platform/runtime"
 import { type Failure, failureFields } from "./failures"
+import { sendRecordRef } from "./sendRecords"
 
 /** What can become of an approved draft. Its task or feed line lands in the same write. */
 export class Outcomes {
@@ -20,14 +22,14 @@ export class Outcomes {
 
   posted(receipt: Receipt): Change {
     return (draft, batch) => {
-      this.report("published", draft, batch)
+      this.addFeedLine(batch, draft, "published")
       return { ...receipt, postedAt: this.now() }
     }
   }
 
   failed(failure: Failure): Change {
     return (draft, batch) => {
-      this.assign({ kind: "seeFailure", title: describeDraftEvent(draft, "failed") }, draft, batch)
+      this.addTask(batch, draft, "seeFailure", "failed")
       return failureFields(draft, failure)
     }
   }
@@ -35,11 +37,7 @@ export class Outcomes {
   /** Only the owner can tell whether it went out, so it stays approved until they do. */
   unconfirmed(): Change {
     return (draft, batch) => {
-      this.assign(
-        { kind: "confirmSend", title: describeDraftEvent(draft, "unconfirmed") },
-        draft,
-        batch,
-      )
+      this.addTask(batch, draft, "confirmSend", "unconfirmed")
       return { unconfirmedAt: this.now() }
     }
   }
@@ -48,22 +46,14 @@ export class Outcomes {
   leftOpen(): Change {
     return (draft, batch) => {
       batch.delete(this.runtime.store.doc(this.uid, "tasks", taskId("postByHand", draft.id)))
-      this.assign(
-        { kind: "postOrLetGo", title: describeDraftEvent(draft, "postOrLetGo") },
-        draft,
-        batch,
-      )
+      this.addTask(batch, draft, "postOrLetGo", "postOrLetGo")
       return { askedToLetGoAt: this.now() }
     }
   }
 
   handedOver(): Change {
     return (draft, batch) => {
-      this.assign(
-        { kind: "postByHand", title: describeDraftEvent(draft, "postByHand") },
-        draft,
-        batch,
-      )
+      this.addTask(batch, draft, "postByHand", "postByHand")
       return { handedOverAt: this.now() }
     }
   }
@@ -71,7 +61,8 @@ export class Outcomes {
   /** Nothing went out, so the owner may stop the post again while it waits. */
   delayed(): Change {
     return (draft, batch) => {
-      if (!draft.delayedSince) this.report("delayed", draft, batch)
+      if (!draft.delayedSince) this.addFeedLine(batch, draft, "delayed")
+      batch.delete(sendRecordRef(this.runtime.store, this.uid, draft.id))
       return {
         delayedSince: draft.delayedSince ?? this.now(),
         sendingSince: FieldValue.delete(),
@@ -79,7 +70,7 @@ export class Outcomes {
     }
   }
 
-  private report(line: "published" | "delayed", draft: Draft, batch: WriteBatch): void {
+  private addFeedLine(batch: WriteBatch, draft: Draft, line: DraftEvent): void {
     addActivity(batch, this.runtime, this.uid, {
       event: `${line} ${draft.id}`,
       project: this.project,
@@ -87,8 +78,9 @@ export class Outcomes {
     })
   }
 
-  private assign(task: Pick<NewTask, "kind" | "title">, draft: Draft, batch: WriteBatch): void {
-    addDraftTask(batch, this.runtime, this.uid, draft, { ...task, project: this.project })
+  private addTask(batch: WriteBatch, draft: Draft, kind: TaskKind, event: DraftEvent): void {
+    const title = describeDraftEvent(draft, event)
+    addDraftTask(batch, this.runtime, this.uid, draft, { kind, title, project: this.project })
   }
 
   private now(): string {

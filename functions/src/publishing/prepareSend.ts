@@ -8,9 +8,8 @@ import type { LoadedPicture } from "@functions/pictures/loadPictures"
 import type { Runtime } from "@functions/platform/runtime"
 import type { PublishContext } from "./publishContext"
 
-export type Preparation =
+type Preparation =
   | { outcome: "ready"; connection: Connection; send: () => Promise<Receipt> }
-  | { outcome: "alreadyPosted"; receipt: Receipt }
   | { outcome: "byHand" }
   | { outcome: "problem"; problem: ChannelProblem }
 

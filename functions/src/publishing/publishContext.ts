@@ -10,6 +10,7 @@ import type { Runtime } from "@functions/platform/runtime"
 import { activeAccount } from "@functions/platform/store/activeAccount"
 import { intactRow } from "@functions/platform/store/store"
 import { Outcomes } from "./outcomes"
+import { type SendRecord, sendRecordRef } from "./sendRecords"
 
 const PAUSES_BETWEEN_WRITES_MS = [50, 500, 2000, 8000]
 
@@ -23,6 +24,7 @@ export interface PublishContext {
   /** The draft as this run found it. A write on that condition loses against Stop or a second run. */
   read: DocumentSnapshot
   draft: Draft
+  sendRecord?: SendRecord
   project: Project
   account: DocumentSnapshot
   /** Missing if the channel was removed. */
@@ -35,18 +37,24 @@ export async function readPublishContext(
   runtime: Runtime,
   { uid, targetId }: Job,
 ): Promise<PublishContext | undefined> {
-  const read = await runtime.store.doc(uid, "drafts", targetId).get()
+  const { store } = runtime
+  // At one instant, since the two are written together.
+  const [read, record] = (await store.db.getAll(
+    store.doc(uid, "drafts", targetId),
+    sendRecordRef(store, uid, targetId),
+  )) as [DocumentSnapshot, DocumentSnapshot<SendRecord>]
   const draft = intactRow("drafts", read)
   if (draft?.status !== "approved" || draft.unconfirmedAt) return undefined
 
   const [account, project, connection] = await Promise.all([
-    runtime.store.account(uid).get(),
-    runtime.store.readIntact(uid, "projects", draft.projectId),
+    store.account(uid).get(),
+    store.readIntact(uid, "projects", draft.projectId),
     readConnection(runtime, uid, draft.channelId),
   ])
   if (!project || !activeAccount(account)) return undefined
   const outcomes = new Outcomes(runtime, uid, project)
-  return { runtime, uid, read, draft, project, account, connection, outcomes }
+  const sendRecord = record.data()
+  return { runtime, uid, read, draft, sendRecord, project, account, connection, outcomes }
 }
 
 /** Writes the change, unless the draft was written since this run read it. */

@@ -1,4 +1,5 @@
 import type { Worker } from "@functions/platform/jobs/job"
+import { failureFields } from "./failures"
 import { followUpHandOver } from "./handOver"
 import {
   type NextStep,
@@ -10,10 +11,21 @@ import { reconcileSend } from "./reconcileSend"
 import { sendDraft } from "./sendDraft"
 
 export const worker: Worker = {
-  run: withContext((context) => {
-    const { handedOverAt, sendingSince } = context.draft
+  run: withContext(async (context) => {
+    const { handedOverAt, sendingSince, approvedAt = "" } = context.draft
     if (handedOverAt) return followUpHandOver(context, handedOverAt)
-    return sendingSince ? reconcileSend(context, sendingSince) : sendDraft(context)
+    if (sendingSince) return reconcileSend(context, sendingSince)
+
+    // A draft from a backup may have been sent or stopped after that was made.
+    const { sendingSince: sentAt, stoppedAt } = context.sendRecord ?? {}
+    if (sentAt) {
+      await recordOutcome(context, () => ({ sendingSince: sentAt }))
+      return "runAgain"
+    }
+    if (stoppedAt && stoppedAt >= approvedAt) {
+      return recordOutcome(context, (draft) => failureFields(draft, { reason: "stopped" }), "fail")
+    }
+    return sendDraft(context)
   }),
 
   giveUp: withContext(async (context) => {

@@ -8,6 +8,7 @@ import type { Failure } from "./failures"
 import { handOver } from "./handOver"
 import { prepareSend } from "./prepareSend"
 import { type NextStep, type PublishContext, recordAnswer, recordOutcome } from "./publishContext"
+import { sendRecordRef } from "./sendRecords"
 
 const SHORTEST_PAUSE_MS = 15 * SECOND_MS
 const LONGEST_PAUSE_MS = 15 * MINUTE_MS
@@ -21,14 +22,8 @@ export async function sendDraft(context: PublishContext): Promise<NextStep> {
   }
 
   const prepared = await prepareSend(context)
-  switch (prepared.outcome) {
-    case "alreadyPosted":
-      return recordOutcome(context, outcomes.posted(prepared.receipt), "post")
-    case "byHand":
-      return handOver(context)
-    case "problem":
-      return handleProblemBeforeSend(context, prepared.problem)
-  }
+  if (prepared.outcome === "byHand") return handOver(context)
+  if (prepared.outcome === "problem") return handleProblemBeforeSend(context, prepared.problem)
 
   if ((await claimSend(context, prepared.connection)) === "lost") return "runAgain"
 
@@ -52,7 +47,9 @@ async function claimSend(
     for (const { ref, id, updateTime } of [account, channel])
       batch.update(ref, { id }, { lastUpdateTime: updateTime })
     batch.update(runtime.store.doc(uid, "projects", project.id), { id: project.id })
-    return { sendingSince: runtime.now().toISOString() }
+    const sendingSince = runtime.now().toISOString()
+    batch.set(sendRecordRef(runtime.store, uid, read.id), { projectId: project.id, sendingSince })
+    return { sendingSince }
   })
   return won ? "won" : "lost"
 }

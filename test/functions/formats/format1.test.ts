@@ -82,6 +82,35 @@ test("its approved posts go out once, as approved, and nothing else does", async
   expect(await world.draft("approved")).toMatchObject({ status: "posted", revision: 2 })
 })
 
+test("they don't go out again when it is restored over the newer data", async () => {
+  for (let round = 0; round < 2; round++) {
+    await saved.restore()
+    for (const wait of [3 * HOUR_MS, HOUR_MS]) {
+      world.advance(wait)
+      await world.settle()
+    }
+    expect([...world.mastodon.sent(), ...saved.webhook.sent()]).toHaveLength(2)
+  }
+})
+
+test("a post that it had delayed may be out, so the owner is asked", async () => {
+  await world.store.doc(OWNER, "drafts", "approved-hook").update({ delayedSince: format1.savedAt })
+  world.advance(3 * HOUR_MS)
+  await world.settle()
+  expect(saved.webhook.sent()).toEqual([])
+  expect(await world.draft("approved-hook")).toHaveProperty("unconfirmedAt")
+})
+
+test("its drafts are stories that today's lists and operations take", async () => {
+  const handedOver = await world.draft("handed-over")
+  const { channelId } = handedOver
+  const { draftId } = await world.call(OWNER, "addStoryChannel", { draftId: "approved", channelId })
+  const { mediaUrls, media } = await world.draft("approved")
+  expect(await world.draft(draftId)).toMatchObject({ storyId: "approved", mediaUrls, media })
+  const unpublished = await world.store.list(OWNER, "unpublished", { scope: PROJECT, limit: 9 })
+  expect(unpublished.map(({ id }) => id).sort()).toEqual(["rejected", "unconfirmed"])
+})
+
 test("the agent goes on planning, and tells no lesson again", async () => {
   const before = await world.plan()
   await world.wakeUp()

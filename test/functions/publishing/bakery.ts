@@ -76,12 +76,16 @@ export class Bakery extends World {
     const projectId = this.project.id
     const input = { projectId, type, name: "Town Square", ...fields }
     const { channelId } = await this.ask("connectChannel", input)
-    await Promise.all(
+    await this.cancelAgentJobs()
+    return this.store.require(OWNER, "channels", channelId)
+  }
+
+  cancelAgentJobs() {
+    return Promise.all(
       (["plan", "replies"] as const).map((kind) =>
-        jobRef(this.store, { uid: OWNER, kind, targetId: projectId }).delete(),
+        jobRef(this.store, { uid: OWNER, kind, targetId: this.project.id }).delete(),
       ),
     )
-    return this.store.require(OWNER, "channels", channelId)
   }
 
   /** Stores a waiting draft that is due now, unless told otherwise. */

@@ -4,6 +4,7 @@ import { credentialsOf } from "@functions/channels/credentials"
 import { isPublicHttps } from "@functions/platform/runtime"
 import { aChannel, aPlanItem, NOW } from "../../support/rows"
 import { Bakery, expectRefusal, LINDNER, OWNER, SENDING_TYPES, UNCONFIRMED } from "./bakery"
+import { WriteFaults } from "./writeFaults"
 
 jest.mock("firebase-functions/logger")
 
@@ -162,6 +163,19 @@ describe("removeChannel", () => {
 
     const { draftId } = await bakery.ask("draftAgain", { draftId: "bread" })
     expect(await bakery.draft(draftId)).toMatchObject({ channelId: kept.id, channelType: "manual" })
+  })
+
+  test("drops a draft that is begun while the channel is being removed", async () => {
+    const channel = await bakery.connect("manual")
+    const faults = new WriteFaults()
+    await faults.run({ kind: "stalls", write: 1, landed: false }, () =>
+      bakery.ask("removeChannel", { channelId: channel.id }),
+    )
+    await bakery.write(channel, { writing: true })
+    await faults.resumeStalled()
+    faults.end()
+    const { status, writing } = await bakery.draft()
+    expect({ status, writing }).toEqual({ status: "dropped" })
   })
 
   test("a post that was being sent isn't reported as unsent, and a latecomer fails", async () => {

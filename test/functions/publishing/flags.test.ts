@@ -138,3 +138,84 @@ test("an edit that leaves the poster with another price flags the draft", async 
   await bakery.ask("reviseDraft", { ...seen(), text: "Our rye loaf is £3." })
   expect(await flagged()).toEqual(["poster £4"])
 })
+
+test("such an edit is flagged instead of approved where it comes with the approval", async () => {
+  const { picture } = await bakery.ask("makePoster", { projectId: "bakery", words: "Rye loaf £4" })
+  await write("Our rye loaf is £4.", { attachments: attachmentsOf([picture]) })
+  const text = "Our rye loaf is £3."
+  await expectRefusal(bakery.ask("approveDraft", { ...seen(), text }), { reason: "changed" })
+  expect(await bakery.draft()).toMatchObject({ status: "waiting", text, scheduledAt: FRIDAY })
+  expect(await flagged()).toEqual(["poster £4"])
+  await bakery.ask("approveDraft", { ...seen(2), text })
+})
+
+test("a long menu that the owner types in one edit is all theirs", async () => {
+  await write("Our menu.")
+  const text = Array.from({ length: 35 }, (_, at) => `Cake £${at + 10}.`).join("\n")
+  await bakery.ask("reviseDraft", { ...seen(), text })
+  expect(await flagged()).toEqual([])
+})
+
+test("an offer is flagged once its draft has waited past the offer's end", async () => {
+  await addNote({ kind: "news", text: "The rye loaf is £3.", until: "2027-01-08" })
+  await write("Our rye loaf is £3.")
+  await bakery.wait(DAY_MS)
+  expect(await flagged()).toEqual([])
+  await bakery.wait(DAY_MS)
+  expect(await flagged()).toEqual(["price £3"])
+})
+
+describe("an approved post that later notes put in doubt", () => {
+  const bread = { draftId: "bread" }
+  beforeEach(async () => {
+    await write("Our cheap rye loaf is £4.", { ownWords: true, askedFor: true })
+    await bakery.ask("approveDraft", seen())
+    await addNote({ kind: "news", text: "The rye loaf is £5." })
+    await addNote({ kind: "rule", text: "Never say cheap.", words: ["cheap"] })
+    expect(await flagged()).toEqual(["forbiddenWord cheap", "price £4"])
+    bakery.advance(MINUTE_MS)
+  })
+
+  test("passes its flags on to a copy, and to a copy of that", async () => {
+    const { id: channelId } = await bakery.connect("manual")
+    const edited = await bakery.ask("editApproved", bread)
+    const added = await bakery.ask("addStoryChannel", { ...edited, channelId })
+    const { flags } = await bakery.draft()
+    for (const { draftId } of [edited, added])
+      expect((await bakery.draft(draftId)).flags).toEqual(flags)
+  })
+
+  test("loses its flags and its task when the notes are undone", async () => {
+    for (const id of ["news", "rule"]) await bakery.store.doc(OWNER, "notes", id).delete()
+    await recheck()
+    expect(await bakery.draft()).toMatchObject({ status: "approved", revision: 1, flags: [] })
+    expect(await bakery.openTasks()).toEqual([])
+  })
+})
+
+test("“today”, typed along with Post now, puts no by-hand post in doubt", async () => {
+  await bakery.write(await bakery.connect("manual"), { scheduledAt: FRIDAY })
+  await bakery.ask("approveDraft", { ...seen(), text: "Fresh loaves today.", now: true })
+  await bakery.settle()
+  expect(await bakery.openTasks()).toMatchObject([{ kind: "postByHand" }])
+})
+
+test("a story in doubt has one task, which follows what is still approved", async () => {
+  const shared = { text: "Our rye loaf is £4.", scheduledAt: FRIDAY }
+  const parts = [
+    { id: "hand", channel: await bakery.connect("manual"), ...shared },
+    { id: "toot", channel, ...shared },
+  ]
+  await bakery.writeStory({ parts })
+  for (const { id } of parts) await bakery.ask("approveDraft", { draftId: id, revision: 1 })
+  await setFacts("A rye loaf costs £5.")
+  expect(await bakery.openTasks()).toMatchObject([{ id: "checkApproved-story", channelCount: 2 }])
+  for (const [draftId, left] of [
+    ["hand", [{ targetId: "toot" }]],
+    ["toot", []],
+  ] as const) {
+    await bakery.ask("stopDraft", { draftId })
+    await bakery.settle()
+    expect(await bakery.openTasks()).toMatchObject(left)
+  }
+})

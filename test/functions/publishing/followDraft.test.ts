@@ -1,8 +1,10 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
+import { DAY_MS } from "@domain/utils/days"
 import { mirrorToPlan } from "@functions/drafts/mirrors/mirrorToPlan"
 import { moveDraft } from "@functions/drafts/moveDraft"
 import { followDraft } from "@functions/entry/followDraft"
+import { deleteExpiredRows } from "@functions/feed/deleteExpiredRows"
 import { announceDraft } from "@functions/push/announceDraft"
 import { aDraft, aPlanItem, aTask, NOW } from "../../support/rows"
 import { Bakery, LINDNER, OWNER } from "./bakery"
@@ -93,4 +95,13 @@ test("a draft that is stored as history, or deleted, sets nothing off", async ()
   expect(await planItem()).toEqual(aPlanItem())
   expect((await stats()).postsPublished).toBe(0)
   expect(announceDraft).not.toHaveBeenCalled()
+})
+
+test("a draft that has outlived its plan item returns to the plan when it is approved", async () => {
+  await bakery.write(channel, planned)
+  bakery.advance(100 * DAY_MS)
+  await deleteExpiredRows(bakery.runtime, OWNER)
+  await bakery.ask("approveDraft", { ...seen, now: true })
+  await bakery.settle()
+  expect(await planItem()).toMatchObject({ status: "posted", at: bakery.time.toISOString() })
 })

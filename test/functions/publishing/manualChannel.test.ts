@@ -92,3 +92,11 @@ test("places are added in one step, once", async () => {
     { type: "manual", audience: "community" },
   ])
 })
+
+test("removing the channel leaves a post that was handed over to the owner's word", async () => {
+  await bakery.publish(channel)
+  await bakery.ask("removeChannel", { channelId: channel.id })
+  expect((await bakery.draft()).status).toBe("approved")
+  await bakery.ask("confirmPosted", bread)
+  expect((await bakery.draft()).status).toBe("posted")
+})

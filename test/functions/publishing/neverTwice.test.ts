@@ -47,7 +47,10 @@ const OWNER_ACTIONS = {
     await approveNow(await bakery.ask("draftAgain", { draftId: id }))
   },
   edit: async ({ id }) => approveNow(await bakery.ask("editApproved", { draftId: id })),
-  removeChannel: ({ channelId }) => bakery.ask("removeChannel", { channelId }),
+  async removeChannel({ channelId }) {
+    await bakery.ask("removeChannel", { channelId })
+    await bakery.cancelAgentJobs()
+  },
   async deleteProject() {
     await bakery.ask("deleteProject", { projectId: "bakery" })
     const drafts = await bakery.store.find(OWNER, "drafts")

@@ -125,6 +125,16 @@ test("pictures are added, described and removed as revisions, and the approved b
   ])
 })
 
+test("describing a picture for all leaves each sibling its own pictures", async () => {
+  const [shared, own] = [await bakery.addPhoto(), await bakery.addPhoto("#48c")]
+  await bakery.ask("reviseDraft", { ...seen("toot"), pictureIds: [shared.id] })
+  await bakery.ask("reviseDraft", { ...seen("gram"), pictureIds: [own.id, shared.id] })
+  const siblings = [seen("book"), seen("gram", 2)]
+  await bakery.ask("reviseDraft", { ...seen("toot", 2), siblings, alts: { [shared.id]: "Rye" } })
+  const alts = (await story()).map(({ media }) => media.map(({ alt }) => alt))
+  expect(alts).toEqual([[], ["A loaf", "Rye"], ["Rye"]])
+})
+
 test("nobody attaches another owner's picture", async () => {
   await bakery.put(await bakery.addOwner("stranger"), "projects", bakery.project)
   const { id } = await bakery.addPhoto("#000", "stranger")

@@ -15,7 +15,7 @@ const storedPasswordSchema = z.object({
   hash: z.string(),
   cost: z.object({ N: z.int(), r: z.int(), p: z.int(), maxmem: z.int() }),
 })
-export type StoredPassword = z.infer<typeof storedPasswordSchema>
+type StoredPassword = z.infer<typeof storedPasswordSchema>
 
 /** Checked where there is no password, so that the answer takes as long. */
 const DUMMY_PASSWORD: StoredPassword = { salt: "", hash: "00".repeat(HASH_BYTES), cost: COST }

@@ -35,7 +35,7 @@ const storedSchema = z.object({
 type Stored = z.infer<typeof storedSchema>
 
 /** One document for each address, so that one write judges a try and counts it. */
-export interface SignInRecord {
+interface SignInRecord {
   /** Those that are still valid, newest first. */
   codes: IssuedCode[]
   /** The wrong ones of the last 24 hours, oldest first. */

@@ -6,7 +6,7 @@ import type { Validators } from "./validators"
 
 const ACCEPT_FEEDS = "application/rss+xml, application/atom+xml, */*;q=0.8"
 
-export type FeedReading =
+type FeedReading =
   | { status: "read"; entries: FeedEntry[]; validators: Validators }
   | { status: "unchanged" }
   | { status: "broken" }

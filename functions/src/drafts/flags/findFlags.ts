@@ -7,7 +7,7 @@ import { dayIn } from "@domain/utils/days"
 import { findUnsupportedClaims } from "../claims/findUnsupportedClaims"
 import { findRelativeDays, findWrongDays } from "../claims/relativeDays"
 import { findForbiddenWords } from "../text/forbiddenWords"
-import { type Knowledge, ownSourcesOn, sourcesOn } from "./sources"
+import { isNotedSince, type Knowledge, ownSourcesOn, sourcesOn } from "./sources"
 
 /** The day on which a draft would go out if it were approved now. */
 export function outgoingDay(
@@ -92,7 +92,7 @@ function noteFlags(draft: Draft, holding: Note[]): Flag[] {
   return (
     holding
       // What the owner asks for after a note is their own exception to it.
-      .filter(({ updatedAt }) => !draft.askedFor || updatedAt > (draft.createdAt ?? ""))
+      .filter((note) => !draft.askedFor || isNotedSince(note, draft))
       .flatMap(({ kind, text, words }): Flag[] => {
         if (kind === "closed") return draft.kind === "reply" ? [] : [{ type: "closed", text }]
         return findForbiddenWords(draft.text, words).map((word) => ({

@@ -55,15 +55,18 @@ export function sourcesOn(project: Project, notes: Note[], day: string): string[
   ].filter(Boolean)
 }
 
+export function isNotedSince(
+  { updatedAt }: Note,
+  { firstDraftedAt, createdAt = "" }: Draft,
+): boolean {
+  return updatedAt > (firstDraftedAt ?? createdAt)
+}
+
 /** A draft's own sources, less what has ended as a note and what a later note overrules. */
-export function ownSourcesOn(
-  { sources, createdAt = "" }: Draft,
-  notes: Note[],
-  day: string,
-): string[] {
+export function ownSourcesOn(draft: Draft, notes: Note[], day: string): string[] {
   const ended = notes.filter(({ until = day }) => until < day)
-  const newer = notes.filter((note) => note.updatedAt > createdAt && holdsOn(note, day))
-  return sources.map((source) =>
+  const newer = notes.filter((note) => isNotedSince(note, draft) && holdsOn(note, day))
+  return draft.sources.map((source) =>
     withoutSentences(
       source,
       (sentence) =>

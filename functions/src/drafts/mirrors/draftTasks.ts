@@ -3,7 +3,7 @@ import type { TaskKind } from "@domain/task"
 import { addTask, completeTask, type NewTask, taskId } from "@functions/feed/tasks"
 import type { Runtime } from "@functions/platform/runtime"
 import type { Writer } from "@functions/platform/store/store"
-import { reviewTaskId } from "./reviewTask"
+import { IN_DOUBT_TASK, REVIEW_TASK, storyTaskId } from "./storyTasks"
 
 /** Adds a task that opens the draft. */
 export function addDraftTask(
@@ -16,14 +16,17 @@ export function addDraftTask(
   addTask(writer, runtime, uid, { ...task, subjectId: id, targetType: "draft", targetId: id })
 }
 
-/** Ticks the open tasks that lead to a draft, except its story's review and those of the kinds named. */
+/** Ticks the open tasks that lead to a draft, except its story's and those of the kinds named. */
 export async function completeDraftTasks(
   runtime: Runtime,
   uid: string,
   draft: Draft,
   except: TaskKind[] = [],
 ): Promise<void> {
-  const kept = [reviewTaskId(draft), ...except.map((kind) => taskId(kind, draft.id))]
+  const kept = [
+    ...[REVIEW_TASK, IN_DOUBT_TASK].map((task) => storyTaskId(task, draft)),
+    ...except.map((kind) => taskId(kind, draft.id)),
+  ]
   const tasks = await runtime.store.find(uid, "tasks", { filters: [["targetId", "==", draft.id]] })
   await Promise.all(
     tasks

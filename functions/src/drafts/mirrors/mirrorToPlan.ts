@@ -3,7 +3,6 @@ import type { Draft, DraftStatus } from "@domain/draft"
 import { type PlanItem, plannedFor } from "@domain/planItem"
 import type { Project } from "@domain/project"
 import type { Runtime } from "@functions/platform/runtime"
-import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import type { Store, Writer } from "@functions/platform/store/store"
 
 const PLAN_STATUS: Record<DraftStatus, PlanItem["status"]> = {
@@ -15,21 +14,7 @@ const PLAN_STATUS: Record<DraftStatus, PlanItem["status"]> = {
   posted: "posted",
 }
 
-function mirroredFields(draft: Draft, { timeZone }: Project): Partial<PlanItem> {
-  const { id, channel, channelId, status, scheduledAt } = draft
-  return {
-    draftId: id,
-    storyId: draft.storyId,
-    channel,
-    channelId,
-    draftStatus: status,
-    status: PLAN_STATUS[status],
-    ...(draft.title && { title: draft.title }),
-    ...(scheduledAt && plannedFor(scheduledAt, timeZone)),
-  }
-}
-
-/** Makes or updates the draft's plan item, along with a write of the draft. */
+/** Makes or updates the draft's plan item. */
 export function setPlanItem(
   writer: Writer,
   store: Store,
@@ -37,9 +22,22 @@ export function setPlanItem(
   project: Project,
   draft: Draft,
 ): void {
-  const { planItemId: id, projectId, title, topic, reason } = draft
+  const { planItemId: id, storyId, channel, channelId, title, topic, reason, status } = draft
   if (!id) return
-  const item = { id, projectId, title, topic, reason, ...mirroredFields(draft, project) }
+  const item: PlanItem = {
+    id,
+    projectId: project.id,
+    draftId: draft.id,
+    storyId,
+    channel,
+    channelId,
+    title,
+    topic,
+    reason,
+    draftStatus: status,
+    status: PLAN_STATUS[status],
+    ...plannedFor(draft.scheduledAt ?? draft.updatedAt, project.timeZone),
+  }
   writer.set(store.doc(uid, "planItems", id), item, { merge: true })
 }
 
@@ -49,8 +47,12 @@ export async function mirrorToPlan(runtime: Runtime, uid: string, draft: Draft):
   if (!draft.planItemId) return
   const project = await store.read(uid, "projects", draft.projectId)
   if (!project) return
-  const item = store.doc(uid, "planItems", draft.planItemId)
-  if (!draft.redraftedAs) await tryConditionalWrite(item.update(mirroredFields(draft, project)))
+  if (!draft.redraftedAs) {
+    // Not an update, since a draft that waits for long outlives its item.
+    const batch = store.db.batch()
+    setPlanItem(batch, store, uid, project, draft)
+    await batch.commit()
+  }
 
   // This write may have overtaken a newer one. If every writer looks again, the last one is right.
   const current = await store.read(uid, "drafts", draft.redraftedAs ?? draft.id)

@@ -5,7 +5,7 @@ import { migrateDocument, type Migration, type MigrationContext } from "./migrat
 import { moveSessions } from "./moveSessions"
 
 /** In order: the first leads from format 1 to format 2. Each is safe to repeat. */
-export const MIGRATIONS: Migration[] = [addLessonIds, addStories, moveSessions]
+const MIGRATIONS: Migration[] = [addLessonIds, addStories, moveSessions]
 export const CURRENT_FORMAT = MIGRATIONS.length + 1
 
 /**

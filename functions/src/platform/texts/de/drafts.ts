@@ -13,7 +13,7 @@ export const drafts: Texts["drafts"] = {
     failed: (name, channel) => `Nicht auf ${channel} veröffentlicht: ${name}`,
     unconfirmed: (name, channel) => `Ist es erschienen? Auf ${channel} nachsehen: ${name}`,
     postOrLetGo: (name, channel) => `${name} noch auf ${channel} posten oder sein lassen?`,
-    inDoubt: (name, channel) => `${name} vor dem Erscheinen auf ${channel} noch einmal prüfen`,
+    inDoubt: (name) => `${name} vor dem Erscheinen noch einmal prüfen`,
     published: (name, channel) => `${name} auf ${channel} veröffentlicht`,
     delayed: (name, channel) =>
       `${name} konnte noch nicht an ${channel} gesendet werden. Ich versuche es weiter.`,

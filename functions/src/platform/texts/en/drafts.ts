@@ -10,8 +10,7 @@ export const drafts = {
     failed: (name: string, channel: string) => `Not published on ${channel}: ${name}`,
     unconfirmed: (name: string, channel: string) => `Did it go out? Check ${channel} for ${name}`,
     postOrLetGo: (name: string, channel: string) => `Post ${name} on ${channel}, or let it go?`,
-    inDoubt: (name: string, channel: string) =>
-      `Check ${name} again before it goes out on ${channel}`,
+    inDoubt: (name: string) => `Check ${name} again before it goes out`,
     published: (name: string, channel: string) => `Published ${name} on ${channel}`,
     delayed: (name: string, channel: string) =>
       `Couldn't send ${name} to ${channel} yet. I'll keep trying.`,

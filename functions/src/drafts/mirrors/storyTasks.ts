@@ -8,45 +8,63 @@ import { addTask, taskId } from "@functions/feed/tasks"
 import type { Runtime } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import type { Writer } from "@functions/platform/store/store"
-import { describeDraftEvent } from "./describeDraft"
+import { describeDraftEvent, type DraftEvent } from "./describeDraft"
 
-/** A story has one review task, whatever the number of its drafts. */
-function reviewKind({ kind }: Draft): TaskKind {
-  return kind === "reply" ? "reviewReply" : "reviewPost"
+/** A task that a story has once, however many of its drafts it is about. */
+interface StoryTask {
+  kindFor: (draft: Draft) => TaskKind
+  title: DraftEvent
+  isAbout: (draft: Draft) => boolean
 }
 
-export function reviewTaskId(draft: Draft): string {
-  return taskId(reviewKind(draft), storyIdOf(draft))
+export const REVIEW_TASK: StoryTask = {
+  kindFor: ({ kind }) => (kind === "reply" ? "reviewReply" : "reviewPost"),
+  title: "review",
+  isAbout: ({ status }) => isUndecided(status),
 }
 
-export function addReviewTask(
+export const IN_DOUBT_TASK: StoryTask = {
+  kindFor: () => "checkApproved",
+  title: "inDoubt",
+  isAbout: ({ status, flags }) => status === "approved" && flags.length > 0,
+}
+
+export function storyTaskId({ kindFor }: StoryTask, draft: Draft): string {
+  return taskId(kindFor(draft), storyIdOf(draft))
+}
+
+export function addStoryTask(
   writer: Writer,
-  runtime: Runtime,
-  uid: string,
-  project: Project,
+  { runtime, uid, project }: { runtime: Runtime; uid: string; project: Project },
+  { kindFor, title }: StoryTask,
   drafts: Draft[],
 ): void {
   const [first] = drafts
   if (!first) return
   addTask(writer, runtime, uid, {
-    kind: reviewKind(first),
+    kind: kindFor(first),
     subjectId: storyIdOf(first),
     project,
-    title: describeDraftEvent(first, "review"),
+    title: describeDraftEvent(first, title),
     targetType: "draft",
     targetId: first.id,
     channelCount: drafts.length > 1 ? drafts.length : undefined,
   })
 }
 
-/** Points the task at what still waits of this draft's story, or completes it. */
-export async function updateReviewTask(runtime: Runtime, uid: string, draft: Draft): Promise<void> {
+/** Points the task at the drafts of this one's story that it is still about, or completes it. */
+export async function updateStoryTask(
+  runtime: Runtime,
+  uid: string,
+  storyTask: StoryTask,
+  draft: Draft,
+): Promise<void> {
   const { store, now } = runtime
   // The task is read first, so that a draft which joins the story meanwhile fails the write.
-  const task = await store.doc(uid, "tasks", reviewTaskId(draft)).get()
+  const task = await store.doc(uid, "tasks", storyTaskId(storyTask, draft)).get()
   if (task.get("done") !== false) return
   const story = draft.storyId ? await store.list(uid, "story", { id: draft.storyId }) : [draft]
-  const open = story.filter(({ status }) => isUndecided(status))
+  const open = story.filter(storyTask.isAbout)
   const target = open.find(({ id }) => id === task.get("targetId")) ?? open[0]
   if (target?.id === task.get("targetId") && open.length === (task.get("channelCount") ?? 1)) return
 
@@ -54,5 +72,5 @@ export async function updateReviewTask(runtime: Runtime, uid: string, draft: Dra
     ? { targetId: target.id, channelCount: open.length > 1 ? open.length : FieldValue.delete() }
     : { done: true, doneAt: now().toISOString() }
   await tryConditionalWrite(task.ref.update(fields, { lastUpdateTime: task.updateTime }))
-  await updateReviewTask(runtime, uid, draft)
+  await updateStoryTask(runtime, uid, storyTask, draft)
 }

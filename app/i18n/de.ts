@@ -135,6 +135,10 @@ export const de: typeof en = {
       timePassed: "Dieser Zeitpunkt ist vorbei. Wähle einen späteren.",
       wrongDay:
         "Nicht freigegeben: Ein Wort wie „morgen“ würde jetzt nicht mehr stimmen. Bitte prüfe den Text.",
+      wrongPoster:
+        "Nicht freigegeben: Das Plakat passt nicht mehr zum Text. Deine Änderung ist gespeichert.",
+      noChannelLeft:
+        "Der Kanal wurde entfernt, und es ist kein anderer dafür frei. Füge im Web einen hinzu.",
       timeTooFar: "Wähle einen Zeitpunkt innerhalb eines Jahres",
       notAPicture: "Das ist kein Bild im Format JPEG, PNG, WebP oder GIF",
       damagedPicture: "Dieses Bild ist beschädigt oder unvollständig",

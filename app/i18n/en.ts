@@ -131,6 +131,8 @@ export const en = {
       timePassed: "That time has passed. Choose a later one.",
       wrongDay:
         "Not approved: a word like “tomorrow” would be wrong if it went out now. Please check the text.",
+      wrongPoster: "Not approved: the poster no longer matches the text. Your edit is saved.",
+      noChannelLeft: "Its channel was removed, and no other is left for it. Add one on the web.",
       timeTooFar: "Choose a time within the next year",
       notAPicture: "This is no JPEG, PNG, WebP or GIF picture",
       damagedPicture: "This picture is damaged or incomplete",

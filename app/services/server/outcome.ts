@@ -1,5 +1,6 @@
 import type { z } from "zod"
 import type { RefusalDetails } from "@domain/refusal"
+import { withoutNulls } from "@domain/utils/withoutNulls"
 
 export type Failure =
   /** No answer came. The server may have done the work all the same. */
@@ -20,7 +21,7 @@ export function ok<Value>(value: Value): Outcome<Value> {
 
 export function parseOutcome<Value>(schema: z.ZodType<Value>, answer: Outcome): Outcome<Value> {
   if (answer.kind !== "ok") return answer
-  const parsed = schema.safeParse(answer.value)
+  const parsed = schema.safeParse(withoutNulls(answer.value))
   return parsed.success ? ok(parsed.data) : { kind: "faulty" }
 }
 

@@ -53,6 +53,17 @@ test("from no account to drafts for four places, with three typed fields", async
   await salon.close()
 })
 
+test("a website that names no colour fills in the form too", async ({ phone: site }) => {
+  const salon = await listen((_request, response) =>
+    response.setHeader("content-type", "text/html").end(SALON.replace("theme-color", "other")),
+  )
+  await site.signIn(newAddress())
+  await site.field("Website").fill(salon.url)
+  await site.button("Continue").click()
+  await expect(site.field("Name")).toHaveValue("Salon Schönherr")
+  await salon.close()
+})
+
 test("from the app, with no website, to a first approved draft", async ({ phone, context }) => {
   const email = newAddress()
   await phone.page.goto(LOCAL.app)

@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { Modal, Pressable, ScrollView, View, type ViewStyle } from "react-native"
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useSheetTurn } from "@/hooks/useSheetTurn"
 import { $fill, $row, colors, radii, sizes, spacing, timing } from "@/theme"
 import { IconButton } from "./Button"
 import { X } from "./icons"
@@ -18,13 +19,17 @@ export interface SheetProps {
   children: ReactNode
 }
 
-/** Rises from the bottom edge for as long as it is rendered. */
+/** Rises from the bottom edge for as long as it is rendered, once no other sheet is open. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   const drop = useSharedValue(DRAG_TO_CLOSE)
   const $dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }))
-  useEffect(() => drop.set(withTiming(0, { duration: timing.slide })), [drop])
+  const hasTurn = useSheetTurn()
+  useEffect(() => {
+    if (hasTurn) drop.set(withTiming(0, { duration: timing.slide }))
+  }, [drop, hasTurn])
+  if (!hasTurn) return null
 
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -129,3 +129,15 @@ test("after three days it can be let go", async () => {
   await tap("Let it go")
   expect(server.rows("drafts")[0]).toMatchObject({ status: "failed", dismissed: true })
 })
+
+test("the question waits for a sheet that is open when the network returns", async () => {
+  const phone = await openHandOver()
+  await settle(() => phone.setNetwork(false))
+  await tap(SHARE)
+  await tap("Back")
+  await tap(/^Project: /)
+  await settle(() => phone.setNetwork(true))
+  expect([shows("Choose a project"), shows(QUESTION)]).toEqual([true, false])
+  await tap("Close")
+  expect([shows("Choose a project"), shows(QUESTION)]).toEqual([false, true])
+})

@@ -256,7 +256,7 @@ export const en = {
       "{{channel}} has refused Nodpost's access. Nothing can go out there until you reconnect it.",
     reconnect: "Reconnect {{channel}}",
     checkFirst: "Check before approving",
-    flagged: "The agent can't vouch for this:",
+    flagged: "This needs a look:",
     check: {
       price: "Check the price",
       date: "Check the date",
@@ -542,7 +542,7 @@ export const en = {
     noDay: "None",
     clearDay: "Clear: {{label}}",
     forbids: "never: {{words}}",
-    firstDayMissing: "Choose the first day on which you are closed",
+    needsDays: "Say on which days you are closed",
     endsTooEarly: "The last day comes before the first",
     remove: "Remove this note",
     removed: "Removed",

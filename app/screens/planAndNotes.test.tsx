@@ -95,6 +95,17 @@ describe("a note", () => {
     })
   })
 
+  test("of a closure needs a day, or it would end all planning", async () => {
+    await openApp((phone) => phone.server.put("notes", CLOSED))
+    await goTo("Plan")
+    await tap(/new oven/)
+    await tap("Clear: First day")
+    expect(control("Save")).toBeEnabled()
+    await tap("Clear: Last day")
+    expect(shows("Say on which days you are closed")).toBe(true)
+    expect(control("Save")).toBeDisabled()
+  })
+
   test("can be undone under the answer", async () => {
     const noted = [{ noteId: "oven", summary: "Noted: closed on Monday" }]
     const { server } = await openApp((phone) => {

@@ -19,6 +19,7 @@ import { ErrorLine } from "../Notice"
 import { Segments } from "../Segments"
 import { Sheet } from "../Sheet"
 import { Text } from "../Text"
+import { noteFields, problemWithDays, typedNote } from "./noteForm"
 
 function DayField({ label, day }: { label: string; day: Typed }): ReactNode {
   const { t } = useTranslation()
@@ -66,15 +67,22 @@ export function NoteSheet({ note, onClose }: { note: Note; onClose: () => void }
   const removing = useSheetOperation("deleteNote")
   const held = !useTapGuard(note.id)
   const form = `note-${note.id}`
-  const text = useTyped(`${form}.text`, note.text)
-  const typedKind = useTyped(`${form}.kind`, note.kind)
-  const from = useTyped(`${form}.from`, note.from)
-  const until = useTyped(`${form}.until`, note.until)
-  const words = useTyped(`${form}.words`, note.words.join(", "))
+  const stored = typedNote(note)
+  const text = useTyped(`${form}.text`, stored.text)
+  const kind = useTyped(`${form}.kind`, stored.kind)
+  const from = useTyped(`${form}.from`, stored.from)
+  const until = useTyped(`${form}.until`, stored.until)
+  const words = useTyped(`${form}.words`, stored.words)
 
-  const kind = noteKindSchema.catch("news").parse(typedKind.value)
+  const fields = noteFields({
+    kind: kind.value,
+    text: text.value,
+    from: from.value,
+    until: until.value,
+    words: words.value,
+  })
   const { length } = text.value.trim()
-  const endsTooEarly = until.value !== "" && until.value < from.value
+  const badDays = problemWithDays(fields)
 
   function closeIfDone(result: object | undefined): void {
     if (!result) return
@@ -83,27 +91,16 @@ export function NoteSheet({ note, onClose }: { note: Note; onClose: () => void }
   }
 
   const save = (): Promise<void> =>
-    saving
-      .run({
-        projectId: note.projectId,
-        noteId: note.id,
-        kind,
-        text: text.value,
-        from: from.value || undefined,
-        until: until.value || undefined,
-        words:
-          kind === "rule" ? words.value.split(/[,;\n]/).filter((word) => word.trim()) : undefined,
-      })
-      .then(closeIfDone)
+    saving.run({ projectId: note.projectId, noteId: note.id, ...fields }).then(closeIfDone)
 
   return (
     <Sheet title={t("notes.kind.unknown")} onClose={onClose}>
       <Segments
         label={t("notes.kindLabel")}
         values={noteKindSchema.options}
-        chosen={kind}
+        chosen={fields.kind}
         labelOf={(each) => t(`notes.kind.${each}`)}
-        onChoose={typedKind.write}
+        onChoose={kind.write}
       />
       <DictatedField
         typed={text}
@@ -111,7 +108,7 @@ export function NoteSheet({ note, onClose }: { note: Note; onClose: () => void }
         label={t("notes.text")}
         error={length === 0 ? t("failure.emptyText") : undefined}
       />
-      {kind === "rule" && (
+      {fields.kind === "rule" && (
         <Field
           verbatim
           label={t("notes.words")}
@@ -122,16 +119,17 @@ export function NoteSheet({ note, onClose }: { note: Note; onClose: () => void }
       )}
       <DayField label={t("notes.from")} day={from} />
       <DayField label={t("notes.until")} day={until} />
-      <ErrorLine
-        text={endsTooEarly ? t("notes.endsTooEarly") : (saving.problem ?? removing.problem)}
-      />
+      <ErrorLine text={badDays ?? saving.problem ?? removing.problem} />
       <Button
         large
         variant="main"
         label={t("common.save")}
         busy={saving.buttonState.busy}
         disabled={
-          saving.buttonState.disabled || length === 0 || length > LONGEST_NOTE || endsTooEarly
+          saving.buttonState.disabled ||
+          length === 0 ||
+          length > LONGEST_NOTE ||
+          badDays !== undefined
         }
         onPress={save}
       />

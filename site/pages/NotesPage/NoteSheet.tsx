@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { type Note, noteKindSchema } from "@domain/note"
 import { Caption, Field, Segments, Sheet } from "@/components"
+import { noteFields, typedNote } from "@/components/notes/noteForm"
 import { spacing } from "@/theme"
 import { DayField } from "../../components/browserFields"
 import { SaveOrDiscard } from "../../components/SaveOrDiscard"
@@ -17,26 +18,11 @@ interface NoteSheetProps {
 }
 
 export function NoteSheet({ projectId, note, onClose }: NoteSheetProps): ReactNode {
-  const { t } = useTranslation("site")
+  const { t } = useTranslation(["site", "app"])
   const form = useForm("saveNote", {
     keepAs: `note/${note?.id ?? projectId}`,
-    stored: {
-      kind: noteKindSchema.catch("news").parse(note?.kind),
-      text: note?.text ?? "",
-      from: note?.from ?? "",
-      until: note?.until ?? "",
-      words: note?.words.join(", ") ?? "",
-    },
-    inputOf: ({ kind, text, from, until, words }) => ({
-      projectId,
-      noteId: note?.id,
-      kind,
-      text,
-      // A closure without days would end all planning, so a blank first day is refused.
-      from: kind === "closed" ? from : from || undefined,
-      until: until || undefined,
-      words: kind === "rule" ? words.split(/[,;]/).flatMap((word) => word.trim() || []) : [],
-    }),
+    stored: typedNote(note),
+    inputOf: (typed) => ({ projectId, noteId: note?.id, ...noteFields(typed) }),
     explain({ reason, field: faulty, limit }) {
       if (reason === "invalid" && (faulty === "from" || faulty === "until"))
         return t("notes.badDays")
@@ -45,7 +31,8 @@ export function NoteSheet({ projectId, note, onClose }: NoteSheetProps): ReactNo
     },
     onDone: onClose,
   })
-  const { values, edit, field } = form
+  const { edit, field } = form
+  const { kind } = noteFields(form.values)
   const removal = useForm("deleteNote", {
     stored: {},
     inputOf: () => ({ noteId: note?.id ?? "" }),
@@ -55,35 +42,35 @@ export function NoteSheet({ projectId, note, onClose }: NoteSheetProps): ReactNo
   return (
     <Sheet title={t(note ? "notes.change" : "notes.add")} onClose={onClose}>
       <Segments
-        label={t("notes.kind")}
+        label={t("app:notes.kindLabel")}
         values={noteKindSchema.options}
-        chosen={values.kind}
-        labelOf={(kind) => t(`notes.kinds.${kind}`)}
-        onChoose={(kind) => edit({ kind })}
+        chosen={kind}
+        labelOf={(each) => t(`app:notes.kind.${each}`)}
+        onChoose={(chosen) => edit({ kind: chosen })}
       />
       <Field
         multiline
-        label={t("notes.text")}
-        placeholder={t(`notes.example.${values.kind}`)}
+        label={t("app:notes.text")}
+        placeholder={t(`notes.example.${kind}`)}
         {...field("text")}
       />
-      {values.kind === "rule" && (
+      {kind === "rule" && (
         <Field
           verbatim
-          label={t("notes.words")}
+          label={t("app:notes.words")}
           aside={t("form.optional")}
-          hint={t("notes.wordsHint")}
+          hint={t("app:notes.wordsHint")}
           {...field("words")}
         />
       )}
       <View style={$days}>
         {(["from", "until"] as const).map((end) => (
           <View key={end} style={$day}>
-            <DayField label={t(`notes.${end}`)} {...field(end)} />
+            <DayField label={t(`app:notes.${end}`)} {...field(end)} />
           </View>
         ))}
       </View>
-      <Caption parts={[t(values.kind === "closed" ? "notes.closedHint" : "notes.daysHint")]} />
+      <Caption parts={[t(kind === "closed" ? "notes.closedHint" : "notes.daysHint")]} />
       <SaveOrDiscard form={form} />
       {note && <Submit {...removal.submit} variant="danger" label={t("form.remove")} />}
     </Sheet>

@@ -7,7 +7,7 @@ import { dayIn } from "@domain/utils/days"
 import { NotLoaded, Placeholder, Section } from "@/components"
 import { useClock } from "@/hooks/useClock"
 import { useList } from "@/hooks/useList"
-import { formatDate } from "@/i18n/format"
+import { describeNote } from "@/i18n/describeNote"
 import { AddButton } from "../../components/AddButton"
 import { ListRow } from "../../components/ListRow"
 import { PageTitle } from "../../components/PageTitle"
@@ -25,7 +25,12 @@ export function NotesPage({ project }: { project: Project }): ReactNode {
   const rowsOf = (some: Note[]): ReactNode => (
     <View>
       {some.map((note) => (
-        <NoteRow key={note.id} note={note} onPress={() => setOpen({ note })} />
+        <ListRow
+          key={note.id}
+          text={note.text}
+          caption={describeNote(note)}
+          onPress={() => setOpen({ note })}
+        />
       ))}
     </View>
   )
@@ -41,7 +46,9 @@ export function NotesPage({ project }: { project: Project }): ReactNode {
       />
       {rowsOf(notes.filter((note) => !ended.includes(note)))}
       {ended.length > 0 && <Section title={t("notes.ended")}>{rowsOf(ended)}</Section>}
-      {notes.length === 0 && <Placeholder title={t("notes.none")} hint={t("notes.noneHint")} />}
+      {notes.length === 0 && (
+        <Placeholder title={t("notes.none", { ns: "app" })} hint={t("notes.noneHint")} />
+      )}
       {open && (
         <NoteSheet
           projectId={project.id}
@@ -51,20 +58,4 @@ export function NotesPage({ project }: { project: Project }): ReactNode {
       )}
     </>
   )
-}
-
-function NoteRow({ note, onPress }: { note: Note; onPress: () => void }): ReactNode {
-  const { t } = useTranslation("site")
-  const { kind, text, words } = note
-  const [from, until] = [note.from, note.until].map((day) => day && formatDate(day, "dateWithYear"))
-  const days = [
-    from && t("notes.since", { day: from }),
-    until && t("notes.through", { day: until }),
-  ]
-  const caption = [
-    kind !== "unknown" && t(`notes.kinds.${kind}`),
-    from === until ? from : days.filter(Boolean).join(" "),
-    words.length > 0 && t("notes.forbids", { words: words.join(", ") }),
-  ]
-  return <ListRow text={text} caption={caption} onPress={onPress} />
 }

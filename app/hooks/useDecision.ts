@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics"
 import { t } from "i18next"
 import { useState } from "react"
-import { dueTime } from "@domain/approval"
+import { dueTime, isLate } from "@domain/approval"
 import type { Draft } from "@domain/draft"
 import { describeTiming } from "@/i18n/describeTiming"
 import type { Decision } from "@/services/drafts/decideDraft"
@@ -29,7 +29,7 @@ export interface DecisionOptions {
   position?: number
   /** Called when all took effect. `handOver` is an approved draft that is now the owner's to post. */
   onDecided: (decided: Story, handOver?: Draft) => void
-  /** By the server's clock, these are late. */
+  /** These were not approved, since they are late by the phone's clock or the server's. */
   onLate: (late: Story<EditedDraft>) => void
 }
 
@@ -48,6 +48,12 @@ function confirmation(decided: Story, decision: Decision): string {
   return timings.size === 1
     ? t("draft.approved", { timing: [...timings][0] })
     : t("story.approved", { count })
+}
+
+/** The ids of the drafts that need “Post it now?” before this decision. */
+function lateOnes(seen: Story, decision: Decision): string[] {
+  if (decision.move !== "approve" || decision.now) return []
+  return seen.filter((draft) => isLate(draft, new Date())).map(({ id }) => id)
 }
 
 function complaint(seen: Story, { decided, refused }: StoryDecision, { move }: Decision): string {
@@ -83,7 +89,7 @@ export function useDecision(drafts: Story<EditedDraft>, options: DecisionOptions
       revision,
       text: edited ? text : undefined,
     }))
-    const result = await decideStory(server, story, decision)
+    const result = await decideStory(server, story, decision, lateOnes(seen, decision))
     const decided = seen.filter(({ id }) => result.decided.includes(id))
     // A rewrite carries only the first draft's edit.
     for (const { id } of decision.move === "rewrite" ? decided.slice(0, 1) : decided)

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native"
 import { ok } from "@/services/server/outcome"
+import { colors } from "@/theme"
 import { refused, STOPPED } from "../../test/app/MemoryServer"
 import {
   control,
@@ -20,7 +21,7 @@ import {
   revisionsOf,
   withStory,
 } from "../../test/app/stories"
-import { aDraft, NOW } from "../../test/support/rows"
+import { aDraft, aTask, NOW } from "../../test/support/rows"
 
 const OPEN_STORY = /^Review the story/
 const SIBLINGS = revisionsOf("facebook", "mastodon")
@@ -105,7 +106,54 @@ describe("a story's card", () => {
   })
 })
 
+describe("a story on its own screen", () => {
+  const LATE = { scheduledAt: "2027-01-06T08:00:00.000Z" }
+
+  async function openStory(fieldsOf: (place: string) => object | false) {
+    const phone = await openApp(withStory(fieldsOf))
+    phone.server.on.createPost.mockReturnValueOnce(ok({ draftIds: CHANNEL_IDS }))
+    await tap("New post")
+    await type("What's it about?", BODY)
+    await tap("Use my words")
+    return phone
+  }
+
+  test("can be approved with a long text, which is uncut, but not with a flag", async () => {
+    const text = `${"Long. ".repeat(60)}The end.`
+    const { server } = await openStory((place) => place === "facebook" && { text })
+    expect([shows(text), offers("Approve all 3")]).toEqual([true, true])
+    await settle(() =>
+      server.put("drafts", { id: "facebook", flags: [{ type: "offer", text: "end" }] }),
+    )
+    expect([offers(/^Approve/), offers("Open")]).toEqual([false, true])
+  })
+
+  test.each([[["facebook"]], [CHANNEL_IDS]])(
+    "asks before it posts the late ones: %j",
+    async (late) => {
+      const { server } = await openStory((place) => late.includes(place) && LATE)
+      const onTime = revisionsOf(...CHANNEL_IDS.filter((id) => !late.includes(id)))
+      await tap("Approve all 3")
+      expect(shows("Post it now?")).toBe(true)
+      expect(inputsOf(server.on.approveDraft)).toEqual(onTime)
+      await tap("Post now")
+      expect(inputsOf(server.on.approveDraft)).toEqual([
+        ...onTime,
+        ...revisionsOf(...late).map((seen) => ({ ...seen, now: true })),
+      ])
+    },
+  )
+})
+
 describe("the draft screen", () => {
+  test("says that “tomorrow” would be wrong if the post went out now", async () => {
+    const { server } = await openApp(withStory())
+    server.on.approveDraft.mockReturnValueOnce(refused({ reason: "changed", cause: "wrongDay" }))
+    await tap(OPEN_STORY)
+    await tap("Post now")
+    expect(shows(/^Not approved: a word like “tomorrow”/)).toBe(true)
+  })
+
   test("goes on to the story's next channel after an approval", async () => {
     const { server } = await openApp(withStory())
     await tap(OPEN_STORY)
@@ -216,6 +264,24 @@ describe("the draft screen", () => {
 })
 
 describe("after the approval", () => {
+  test("a flag that the owner accepted is silent, and one that puts the post in doubt shows", async () => {
+    const flags = [{ type: "price", text: "Walnut", nearest: "Walnut loaf costs 5 €" }]
+    const { server } = await openApp(withStory(() => ({ status: "approved", flags })))
+    await goTo("Approvals")
+    await tap("3 scheduled")
+    expect(shows("Check the price")).toBe(false)
+    await settle(() =>
+      server.put("tasks", aTask({ id: "doubt", kind: "checkApproved", targetId: "instagram" })),
+    )
+    await tap(/Check the price/)
+    expect([shows("Check before it goes out"), shows(/Walnut loaf costs 5 €/)]).toEqual([
+      true,
+      true,
+    ])
+    expect(control("Edit")).toHaveStyle({ backgroundColor: colors.action })
+    expect(control("Copy text, share photo")).not.toHaveStyle({ backgroundColor: colors.action })
+  })
+
   test("a typo in a whole story is fixed in four taps", async () => {
     const { server } = await openApp(withStory(() => ({ status: "approved" })))
     await goTo("Approvals")

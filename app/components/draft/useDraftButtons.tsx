@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { approvalProblem, isLate } from "@domain/approval"
+import { approvalProblem } from "@domain/approval"
 import { useToday } from "@/hooks/useClock"
 import { type DecisionOptions, useDecision } from "@/hooks/useDecision"
 import type { EditedDraft } from "@/hooks/useEditedDraft"
@@ -13,6 +13,7 @@ import type { Story } from "@/utils/stories"
 import type { ButtonProps } from "../Button"
 import { ConfirmSheet } from "../ConfirmSheet"
 import { Sheet } from "../Sheet"
+import { Caption } from "../Text"
 import { DropSheet } from "./DropSheet"
 import { labelFor } from "./labelFor"
 import { MoveForm } from "./MoveForm"
@@ -84,7 +85,9 @@ export function useDraftButtons(
             disabled={buttonState.disabled}
             onConfirm={() => decide(seen.drafts, { move: "approve", now: true })}
             onClose={close}
-          />
+          >
+            <Caption parts={seen.drafts.map(({ channel }) => channel)} />
+          </ConfirmSheet>
         )
       case "time":
         return (
@@ -118,11 +121,7 @@ export function useDraftButtons(
       variant: "main",
       label: labelFor("approve", drafts.length),
       busy: pendingMove === "approve",
-      // Where only some are late, the server refuses those, and the question follows.
-      onPress: () =>
-        drafts.every((draft) => isLate(draft, new Date()))
-          ? openSheet("late")
-          : decide(drafts, { move: "approve" }),
+      onPress: () => decide(drafts, { move: "approve" }),
     },
     postNow: {
       ...approving,

@@ -16,6 +16,7 @@ import { useDraftOperation } from "@/hooks/useDraftOperation"
 import { useObserved } from "@/hooks/useObserved"
 import { useOperation } from "@/hooks/useOperation"
 import { useSheet } from "@/hooks/useSheet"
+import { useIsInDoubt } from "@/hooks/useTasks"
 import { describeTiming } from "@/i18n/describeTiming"
 import { phraseMoment } from "@/i18n/format"
 import { $half, $wrappingRow } from "@/theme"
@@ -31,6 +32,7 @@ export function ApprovedActions({ draft, siblings, onDone }: FooterProps): React
   const navigation = useNavigation()
   const today = useToday()
   const byHand = isPostedByHand(draft)
+  const inDoubt = useIsInDoubt()(draft)
   const timing = useClock((now) => describeTiming(draft, now))
   const ahead = useClock((now) => dueTime(draft) > now)
   const longOverdue = useClock((now) => byHand && later(dueTime(draft), LET_GO_AFTER_MS) <= now)
@@ -61,13 +63,14 @@ export function ApprovedActions({ draft, siblings, onDone }: FooterProps): React
         />
       )}
       {(ahead || !byHand) && <StatusLine icon={Clock} text={timing} />}
-      {byHand && <HandOverButton draft={draft} />}
+      {byHand && <HandOverButton draft={draft} variant={inDoubt ? "outlined" : "main"} />}
       <View style={$wrappingRow}>
         {byHand && (
           <Button {...confirm} icon={Check} label={t("draft.confirmPosted")} style={$half} />
         )}
         <Button
           {...edit}
+          variant={inDoubt ? "main" : "outlined"}
           icon={Pencil}
           label={t("draft.edit")}
           onPress={shared || others.length > 0 ? () => ask("edit") : edit.onPress}

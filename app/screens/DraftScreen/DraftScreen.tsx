@@ -8,7 +8,7 @@ import { shownStatus, StatusTag } from "@/components/draft/StatusTag"
 import { useNodpost } from "@/hooks/contexts"
 import { useDraft } from "@/hooks/useDraft"
 import { useEditedDrafts } from "@/hooks/useEditedDraft"
-import { useProject } from "@/hooks/useProjects"
+import { useProjects } from "@/hooks/useProjects"
 import { useStory } from "@/hooks/useStory"
 import { StackFrame } from "@/navigators/frames"
 import type { StackRoutes } from "@/navigators/routes"
@@ -27,7 +27,11 @@ function DraftDetail({ stored, route, navigation }: Props & { stored: Draft }): 
   const story = useEditedDrafts(useStory(stored).story)
   const draft = story.find(({ id }) => id === stored.id) ?? story[0]
   const siblings = story.filter(({ id }) => id !== draft.id)
-  const project = useProject(draft.projectId)
+  const projects = useProjects() ?? []
+  const project = projects.length > 1 && projects.find(({ id }) => id === draft.projectId)?.name
+  // The hand-over's title and a story's tabs say these already.
+  const namesChannel = isHandOver(draft) || siblings.length > 0
+  const needsStatus = !isHandOver(draft) && !(siblings.length > 0 && isWaiting(draft))
   const show = (draftId: string): void => navigation.setParams({ draftId, editing: false })
 
   /** Goes on to the story's next waiting channel, or back to the list. */
@@ -53,10 +57,12 @@ function DraftDetail({ stored, route, navigation }: Props & { stored: Draft }): 
           onChoose={show}
         />
       )}
-      <View style={$wrappingRow}>
-        <StatusTag status={shownStatus(draft)} />
-        <Caption parts={[project?.name, draft.channel]} />
-      </View>
+      {(needsStatus || Boolean(project)) && (
+        <View style={$wrappingRow}>
+          {needsStatus && <StatusTag status={shownStatus(draft)} />}
+          <Caption parts={[project, !namesChannel && draft.channel]} />
+        </View>
+      )}
       {draft.sourcePost && <OriginalPost post={draft.sourcePost} />}
       {Boolean(draft.reason) && !isHandOver(draft) && (
         <Section title={t(draft.kind === "reply" ? "draft.whyReply" : "draft.whyPost")}>

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import type { Draft } from "@domain/draft"
-import { Button, Notice } from "@/components"
+import { Button, type ButtonProps, Notice } from "@/components"
 import { Info, Share } from "@/components/icons"
 import { StatusLine } from "@/components/StatusLine"
 import { useServer } from "@/hooks/contexts"
@@ -37,7 +37,10 @@ function useFreshRead(draftId: string): "reading" | "fresh" | "failed" {
   return last.found ? "fresh" : "failed"
 }
 
-export function HandOverButton({ draft }: { draft: Draft }): ReactNode {
+export function HandOverButton({
+  draft,
+  variant,
+}: { draft: Draft } & Pick<ButtonProps, "variant">): ReactNode {
   const { t } = useTranslation()
   const { opens, busy, share } = useHandOver(draft)
   const read = useFreshRead(draft.id)
@@ -49,7 +52,7 @@ export function HandOverButton({ draft }: { draft: Draft }): ReactNode {
       <StatusLine icon={Info} text={t(`handOver.hint.${opens}`, { channel })} />
       <Button
         large
-        variant="main"
+        variant={variant}
         icon={Share}
         label={t(`handOver.start.${opens}`, { channel })}
         busy={busy || read === "reading"}

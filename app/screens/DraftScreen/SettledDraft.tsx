@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { Link, Text } from "@/components"
 import { Check, Clock, RefreshCw } from "@/components/icons"
 import { PictureRow } from "@/components/pictures/PictureRow"
@@ -17,7 +17,8 @@ import { FailedActions } from "./FailedActions"
 import type { FooterProps } from "./footerParts"
 import { UnconfirmedActions } from "./UnconfirmedActions"
 
-const LONE_PICTURE_HEIGHT = 240
+/** Of the window's height, so that the hand-over's button shows on a small phone too. */
+const LONE_PICTURE_SHARE = 0.29
 
 function Footer(props: FooterProps): ReactNode {
   const { t } = useTranslation()
@@ -54,12 +55,13 @@ function Footer(props: FooterProps): ReactNode {
 /** A draft that can't be changed as it stands. */
 export function SettledDraft(props: FooterProps): ReactNode {
   const { text, mediaUrls, media, status } = props.draft
+  const { height } = useWindowDimensions()
   return (
     <>
       <PictureRow
         mediaUrls={mediaUrls}
         media={media}
-        height={mediaUrls.length === 1 ? LONE_PICTURE_HEIGHT : undefined}
+        height={mediaUrls.length === 1 ? height * LONE_PICTURE_SHARE : undefined}
       />
       <View style={$card}>
         {text !== "" && (

@@ -10,6 +10,8 @@ export interface StoryDecision {
   refused: { draftId: string; failure: Failure }[]
 }
 
+const LATE: Failure = { kind: "refused", details: { reason: "late" } }
+
 /** The field `siblings` of an operation. It is left out where it would be empty. */
 export function siblingsField(siblings: SeenRevision[]): SeenRevision[] | undefined {
   return siblings.length > 0
@@ -39,17 +41,25 @@ async function rewriteStory(
   }
 }
 
-/** Sends one decision for exactly these revisions. A refusal of one doesn't stop the rest. */
+/**
+ * Sends one decision for exactly these revisions. A refusal of one doesn't stop the rest. Those that
+ * are known to be `late` are refused unasked, since not every own server checks that.
+ */
 export async function decideStory(
   server: Server,
   story: Story<Seen>,
   decision: Decision,
+  late: string[] = [],
 ): Promise<StoryDecision> {
   if (decision.move === "rewrite") return rewriteStory(server, story, decision.wish)
   const result: StoryDecision = { decided: [], refused: [] }
   let outcome: Decided | undefined
   // One after another, since they all write to the story's task.
   for (const seen of story) {
+    if (late.includes(seen.draftId)) {
+      result.refused.push({ draftId: seen.draftId, failure: LATE })
+      continue
+    }
     if (outcome?.kind !== "unreachable") outcome = await decideDraft(server, seen, decision)
     if (outcome.kind === "ok") result.decided.push(seen.draftId)
     else result.refused.push({ draftId: seen.draftId, failure: outcome })

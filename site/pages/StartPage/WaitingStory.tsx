@@ -1,12 +1,12 @@
 import type { CSSProperties, ReactNode } from "react"
-import { View, type ViewStyle } from "react-native"
+import { type TextStyle, View, type ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
 import { previewOf } from "@domain/preview"
 import { sharedTextOf } from "@domain/story"
 import { Caption, Tag, Text } from "@/components"
 import { useToday } from "@/hooks/useClock"
 import { formatMoment } from "@/i18n/format"
-import { $card, $fill, $wrappingRow, radii, spacing } from "@/theme"
+import { $card, $wrappingRow, radii, spacing } from "@/theme"
 
 /** A story's waiting drafts, to read only: they are approved in the app. */
 export function WaitingStory({ drafts }: { drafts: Draft[] }): ReactNode {
@@ -20,7 +20,7 @@ export function WaitingStory({ drafts }: { drafts: Draft[] }): ReactNode {
       <Caption parts={[when && formatMoment(when, today)]} />
       <View style={$content}>
         {pictured && <img src={smallUrl ?? pictured.mediaUrls[0]} alt={alt} style={$picture} />}
-        <Text style={$fill}>{previewOf(sharedTextOf(drafts))}</Text>
+        <Text style={$text}>{previewOf(sharedTextOf(drafts))}</Text>
       </View>
       <View style={$wrappingRow}>
         {drafts.map(({ id, channel }) => (
@@ -31,6 +31,9 @@ export function WaitingStory({ drafts }: { drafts: Draft[] }): ReactNode {
   )
 }
 
-const $content: ViewStyle = { flexDirection: "row", alignItems: "flex-start", gap: spacing.md }
+const $content: ViewStyle = { ...$wrappingRow, alignItems: "flex-start", gap: spacing.md }
+
+// On a narrow phone it goes below the picture, where long words fit.
+const $text: TextStyle = { flex: 1, minWidth: 200 }
 
 const $picture: CSSProperties = { width: 104, borderRadius: radii.button }

@@ -341,6 +341,7 @@ describe("after the approval", () => {
       await tap(answer)
       expect(inputsOf(system.openLink)).toEqual([channelUrl])
       expect(server.rows("drafts")).toMatchObject([{ status }])
+      expect(shows(/did not go out on/)).toBe(false)
     },
   )
 })

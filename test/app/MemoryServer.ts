@@ -60,7 +60,15 @@ export class MemoryServer {
     }),
     stopDraft: jest.fn((input) => this.change(input, STOPPED)),
     confirmPosted: jest.fn((input) => this.change(input, { status: "posted" })),
-    confirmNotPosted: jest.fn((input) => this.change(input, { status: "failed" })),
+    confirmNotPosted: jest.fn((input) =>
+      this.change(input, {
+        ...STOPPED,
+        failure: {
+          reason: "didNotArrive",
+          translations: { en: "It did not appear", de: "Er ist nicht erschienen" },
+        },
+      }),
+    ),
     dismissDraft: jest.fn((input) => this.change(input, { dismissed: true })),
     editApproved: jest.fn(({ draftId }) => {
       const id = `${draftId}-again`

@@ -6,7 +6,8 @@ import { type Stop, stopAll } from "@/utils/stop"
 import type { Workspace } from "./workspace"
 
 function problemOf(draft: Draft): "failed" | "unconfirmed" | "delayed" | undefined {
-  if (draft.status === "failed") return isStopped(draft) ? undefined : "failed"
+  const ownerKnows = isStopped(draft) || draft.failure?.reason === "didNotArrive"
+  if (draft.status === "failed") return ownerKnows ? undefined : "failed"
   if (draft.unconfirmedAt) return "unconfirmed"
   return draft.delayedSince ? "delayed" : undefined
 }

@@ -185,3 +185,18 @@ test("a call that never arrives loses neither the edit nor the wish", async ({ a
   await app.button("Rewrite").click()
   await expect(app.field("Your wish")).toHaveValue("mention the rain")
 })
+
+test("another project's list opens at its top", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 480 })
+  await app.tab("Approvals").click()
+  await app.cards().nth(3).scrollIntoViewIfNeeded()
+  await expect(app.cards().first()).not.toBeInViewport()
+  await app.chooseProject("Canal Cycles")
+  await expect(app.cards("Bakery Lindner")).toHaveCount(0)
+  await expect(
+    app
+      .cards()
+      .first()
+      .getByText(/^(Post|Reply|Community)$/),
+  ).toBeInViewport()
+})

@@ -1,5 +1,4 @@
 import type { en } from "./en"
-import { figuresDe } from "./parts/figures"
 
 export const de: typeof en = {
   common: {
@@ -557,7 +556,46 @@ export const de: typeof en = {
     removed: "Gelöscht",
     undo: "Rückgängig",
   },
-  ...figuresDe,
+  figures: {
+    title: "Zahlen",
+    period: "Zeitraum",
+    days_one: "{{count}} Tag",
+    days_other: "{{count}} Tage",
+    visitors_one: "Besucher",
+    visitors_other: "Besucher",
+    more: "{{percent, number}}\u00a0% mehr als davor",
+    fewer: "{{percent, number}}\u00a0% weniger als davor",
+    same: "so viele wie davor",
+    chart: "Besucher pro Tag: {{days}}",
+    sources: "Woher sie kommen",
+    source: {
+      search: "Suche",
+      social: "Social",
+      direct: "Direkt",
+      referral: "Verweise",
+      other: "Sonstige",
+    },
+    name: {
+      visitors: "Besucher",
+      postsPublished: "Beiträge",
+      repliesSent: "Antworten",
+      pendingApprovals: "Offen",
+    },
+    allowanceReached:
+      "Am {{date}} endete die Zählung früher: Die Website hat ihr Kontingent von {{allowance, number}} Besuchern pro Tag erreicht.",
+    byChannel: "Nach Kanal",
+    byChannelHint:
+      "Gezählt wird, wer über den Link eines Beitrags oder den Profil-Link des Kanals kam.",
+    posts_one: "{{count}} Beitrag",
+    posts_other: "{{count}} Beiträge",
+    mostReactions: "Zuletzt die meisten Reaktionen",
+    whatWorked: "Was gewirkt hat",
+    nothingWorked: "In diesem Zeitraum hat kein Beitrag Besucher gebracht.",
+    silent: "Noch keine Besucher gezählt",
+    silentHint:
+      "Deine Website hat sich noch nicht gemeldet. Dafür reicht eine Zeile auf deinen Seiten.",
+    setUp: "Zählung einrichten",
+  },
   push: {
     channels: {
       drafts: "Neue Entwürfe",

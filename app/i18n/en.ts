@@ -1,5 +1,3 @@
-import { figuresEn } from "./parts/figures"
-
 export const en = {
   common: {
     back: "Back",
@@ -548,7 +546,45 @@ export const en = {
     removed: "Removed",
     undo: "Undo",
   },
-  ...figuresEn,
+  figures: {
+    title: "Figures",
+    period: "Period",
+    days_one: "{{count}} day",
+    days_other: "{{count}} days",
+    visitors_one: "visitor",
+    visitors_other: "visitors",
+    more: "{{percent, number}}% more than before",
+    fewer: "{{percent, number}}% fewer than before",
+    same: "as many as before",
+    chart: "Visitors by day: {{days}}",
+    sources: "Where they come from",
+    source: {
+      search: "Search",
+      social: "Social",
+      direct: "Direct",
+      referral: "Referral",
+      other: "Other",
+    },
+    name: {
+      visitors: "Visitors",
+      postsPublished: "Posts",
+      repliesSent: "Replies",
+      pendingApprovals: "Pending",
+    },
+    allowanceReached:
+      "Counting stopped early on {{date}}: the website reached its allowance of {{allowance, number}} visitors a day.",
+    byChannel: "By channel",
+    byChannelHint:
+      "Counts the visitors who came through a post's link or the channel's profile link.",
+    posts_one: "{{count}} post",
+    posts_other: "{{count}} posts",
+    mostReactions: "Most reactions lately",
+    whatWorked: "What worked",
+    nothingWorked: "No post has brought visitors in this period.",
+    silent: "No visitors counted yet",
+    silentHint: "Your website has not reported so far. It takes one line on your pages.",
+    setUp: "Set up counting",
+  },
   push: {
     channels: {
       drafts: "New drafts",

@@ -273,7 +273,8 @@ describe("after the approval", () => {
     await settle(() =>
       server.put("tasks", aTask({ id: "doubt", kind: "checkApproved", targetId: "instagram" })),
     )
-    await tap(/Check the price/)
+    expect(shows("Check the price")).toBe(true)
+    await tap(BODY)
     expect([shows("Check before it goes out"), shows(/Walnut loaf costs 5 €/)]).toEqual([
       true,
       true,

@@ -52,6 +52,8 @@ const INPUT_CAUSES = [
   "unreadableWebsite",
 ] as const
 
+const DRAFT_CAUSES = ["wrongDay", "wrongPoster", "noChannelLeft"] as const
+
 export type ChannelCause = (typeof CHANNEL_CAUSES)[number]
 
 export const refusalDetailsSchema = z.object({
@@ -60,7 +62,7 @@ export const refusalDetailsSchema = z.object({
   limit: z.number().optional(),
   status: draftStatusSchema.optional(),
   cause: z
-    .enum([...CHANNEL_CAUSES, ...INPUT_CAUSES])
+    .enum([...CHANNEL_CAUSES, ...INPUT_CAUSES, ...DRAFT_CAUSES])
     .optional()
     .catch(undefined),
   waitSeconds: z.number().optional(),

@@ -70,13 +70,12 @@ function changedFlags(context: DraftContext, draft: Draft): Flag[] | undefined {
 async function updateFlags(context: DraftContext, story: Draft[]): Promise<void> {
   const { runtime, uid } = context
   const { store } = runtime
+  const refs = story.map(({ id }) => store.doc(uid, "drafts", id))
   const [noLongerInDoubt] = await retryOnConflict(async () => {
     const batch = store.db.batch()
     const inDoubt: Draft[] = []
     const cleared: Draft[] = []
-    for (const read of await store.db.getAll(
-      ...story.map(({ id }) => store.doc(uid, "drafts", id)),
-    )) {
+    for (const read of await store.db.getAll(...refs)) {
       const draft = rowOf("drafts", read)
       const flags = draft && changedFlags(context, draft)
       if (!flags) continue

@@ -61,5 +61,9 @@ function channelFor(draft: Draft, story: Draft[], channels: Channel[]): Channel 
     sameType[0] ??
     free[0]
   if (channel) return channel
-  throw new Refusal("No channel is left for this story", { reason: "notFound", field: "channelId" })
+  throw new Refusal("No channel is left for this story", {
+    reason: "notFound",
+    field: "channelId",
+    cause: "noChannelLeft",
+  })
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util"
 import { FieldValue } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
-import type { Draft } from "@domain/draft"
+import type { Draft, Flag } from "@domain/draft"
 import { withLinkTag } from "@domain/linkTag"
 import type { Attachments } from "@domain/picture"
 import type { Writer } from "@functions/platform/store/store"
@@ -51,14 +51,14 @@ export function reviseContent(
   return changedFields(draft, revised)
 }
 
-/** Whether the change would make "tomorrow" or a poster wrong, without the owner having been told. */
-export function outdatesDayOrPoster(
+/** The flag for a "tomorrow" or a poster that the change would make wrong, unless the owner has seen it. */
+export function wrongDayOrPoster(
   context: DraftContext,
   draft: Draft,
   change: ContentChange,
-): boolean {
+): Flag | undefined {
   const { flags } = checkedRevision(context, draft, change)
-  return newFlags(flags, draft.flags).some(
+  return newFlags(flags, draft.flags).find(
     ({ type }) => type === "relativeDay" || type === "poster",
   )
 }

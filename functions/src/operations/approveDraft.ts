@@ -1,6 +1,6 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore"
 import { dueTime, isLate, lacksPicture } from "@domain/approval"
-import type { Draft } from "@domain/draft"
+import type { Draft, Flag } from "@domain/draft"
 import type { CheckedInput } from "@domain/operations"
 import { Refusal } from "@domain/refusal"
 import { type DraftContext, readDraftContext } from "@functions/drafts/draftContext"
@@ -8,8 +8,8 @@ import { requireUsableText, requireWaitingAsSeen } from "@functions/drafts/draft
 import { type Change, tryChangeDraft, withDraft } from "@functions/drafts/moveDraft"
 import {
   type ContentChange,
-  outdatesDayOrPoster,
   reviseContent,
+  wrongDayOrPoster,
 } from "@functions/drafts/reviseContent"
 import { requestJob } from "@functions/platform/jobs/job"
 import type { Handler } from "./handler"
@@ -32,9 +32,8 @@ export const approveDraft: Handler<"approveDraft"> = (runtime, owner, input) =>
     const context = needsCheck ? await readDraftContext(runtime, uid, draft.projectId) : undefined
 
     const time = isMoved ? { scheduledAt: goesOutAt, onApproval: true } : undefined
-    if (context && outdatesDayOrPoster(context, draft, { editedText, time })) {
-      return flagAndRefuse(context, read, { editedText, time })
-    }
+    const flag = context && wrongDayOrPoster(context, draft, { editedText, time })
+    if (flag) return reviseAndRefuse(context, read, { editedText, time }, flag)
 
     const approve: Change = (_, batch) => {
       requestJob(batch, runtime.store, { uid, kind: "publish", targetId: draft.id }, dueAt)
@@ -57,15 +56,17 @@ function requireApprovable(draft: Draft, input: Input, now: Date): void {
 }
 
 /** Saves the change as a revision for the owner to read. False if the draft was written meanwhile. */
-async function flagAndRefuse(
+async function reviseAndRefuse(
   context: DraftContext,
   read: DocumentSnapshot,
   change: ContentChange,
+  { type }: Flag,
 ): Promise<false> {
   const revise: Change = (draft, batch) => reviseContent(batch, context, draft, change)
   if (!(await tryChangeDraft(context.runtime, read, revise))) return false
   throw new Refusal("A day that it names, or its poster, would be wrong", {
     reason: "changed",
     status: "waiting",
+    cause: type === "poster" ? "wrongPoster" : "wrongDay",
   })
 }

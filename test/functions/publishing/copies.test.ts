@@ -46,7 +46,7 @@ describe("a story that failed on a channel", () => {
 test("Draft again moves a removed channel's post only to a channel that lacks the story", async () => {
   for (const draftId of ["hook", "toot"]) await bakery.ask("approveDraft", { draftId, revision: 1 })
   await bakery.ask("removeChannel", { channelId: channels.hook.id })
-  await expectRefusal(bakery.ask("draftAgain", { draftId: "hook" }), { field: "channelId" })
+  await expectRefusal(bakery.ask("draftAgain", { draftId: "hook" }), { cause: "noChannelLeft" })
   const { id: channelId } = await bakery.connect("manual")
   await bakery.ask("draftAgain", { draftId: "hook" })
   expect(await waiting()).toMatchObject([{ channelId }])

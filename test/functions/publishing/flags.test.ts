@@ -123,7 +123,10 @@ describe("“tomorrow”", () => {
   })
 
   test("is flagged instead of approved by Post now on an earlier day", async () => {
-    await expectRefusal(bakery.ask("approveDraft", { ...seen(), now: true }), { reason: "changed" })
+    await expectRefusal(bakery.ask("approveDraft", { ...seen(), now: true }), {
+      reason: "changed",
+      cause: "wrongDay",
+    })
     expect(await flagged()).toEqual(["relativeDay tomorrow"])
     await bakery.ask("approveDraft", { ...seen(2), now: true })
     await bakery.settle()
@@ -143,7 +146,10 @@ test("such an edit is flagged instead of approved where it comes with the approv
   const { picture } = await bakery.ask("makePoster", { projectId: "bakery", words: "Rye loaf £4" })
   await write("Our rye loaf is £4.", { attachments: attachmentsOf([picture]) })
   const text = "Our rye loaf is £3."
-  await expectRefusal(bakery.ask("approveDraft", { ...seen(), text }), { reason: "changed" })
+  await expectRefusal(bakery.ask("approveDraft", { ...seen(), text }), {
+    reason: "changed",
+    cause: "wrongPoster",
+  })
   expect(await bakery.draft()).toMatchObject({ status: "waiting", text, scheduledAt: FRIDAY })
   expect(await flagged()).toEqual(["poster £4"])
   await bakery.ask("approveDraft", { ...seen(2), text })

@@ -2,7 +2,7 @@ import type { Voice } from "@functions/agent/prompts/voice"
 import { asSentence } from "./phrasing"
 import { lowerCaseWords } from "./reading"
 
-const ABBREVIATION = String.raw`(?:^|[\s.])(?:\p{L}|Dr|St|Str|Nr|ca|bzw|inkl|Mrs?|(?:[AaIi]m|de[mnr]|[Vv]om|zum|[Aa]b|tag,) \d\d?)\.`
+const ABBREVIATION = String.raw`(?:^|[\s.])(?:\p{L}|Dr|St|Str|Nr|ca|bzw|inkl|Mrs?|(?:[AaIi]m|de[mnr]|[Vv]om|zum|[Aa]b|bis|\w+tag,|Mittwoch,) \d\d?)\.`
 const SENTENCE_END = new RegExp(
   String.raw`(?<=[.!?][“”]?)(?<!${ABBREVIATION})\s+(?=[\p{Lu}\p{N}„“])|\s*\n\s*`,
   "u",

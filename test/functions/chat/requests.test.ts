@@ -126,6 +126,19 @@ describe("news", () => {
     })
   })
 
+  test("that names a weekday is flagged once that day has passed", async () => {
+    await tell(NEWS, { stories: [{ ...CLOSED, channels: ["Mastodon"] }] })
+    const flagsOn = async (day) => {
+      world.time = new Date(`2027-01-${day}T08:00:00Z`)
+      await world.settle()
+      return (await drafts())[0].flags
+    }
+    expect([await flagsOn(11), await flagsOn(12)]).toEqual([
+      [],
+      [{ type: "relativeDay", text: "on Monday" }],
+    ])
+  })
+
   test.each(["", "2027-01-08"])(
     "makes six stories at most, an hour apart, also if they are about %j",
     async (about) => {

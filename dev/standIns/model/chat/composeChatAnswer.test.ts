@@ -69,7 +69,11 @@ test.each([
   [
     "we are closed on monday, tell people",
     "de",
-    { text: "Wir haben am Montag, 11. Januar geschlossen.", about: "2027-01-11" },
+    {
+      title: "Wir haben am Montag, 11. Januar geschlossen",
+      text: "Wir haben am Montag, 11. Januar geschlossen.",
+      about: "2027-01-11",
+    },
   ],
   ["Wir haben morgen zu, sag Bescheid", "en", { text: "We are closed on Friday, 8 January." }],
   [
@@ -111,6 +115,7 @@ test.each([
   ["Please share https://lindner.example/rye", "en", { text: "https://lindner.example/rye" }],
   ["No delivery fee until 20 January", "en", { text: "No delivery fee until 20 January." }],
   ["sold out, post it right away", "en", { text: "Sold out.", time: "now" }],
+  ["Ausverkauft, bitte sofort posten", "de", { text: "Ausverkauft.", time: "now" }],
   ["Ausverkauft, poste das sofort", "de", { time: "now" }],
 ] as const)("drafts %j for a project in %s", (message, language, story) => {
   expect(talk([message], bakery(language))).toMatchObject({ project: "p1", stories: [story] })
@@ -140,6 +145,10 @@ test.each([
   ["Walnussbrot bis Ende Februar", { kind: "news", until: "2027-02-28" }],
   ["a cut is 32 € now", { kind: "news", from: "", until: "" }],
   ["Ab 1. März kostet ein Schnitt 32 €", { kind: "news", from: "2027-03-01", until: "" }],
+  ["Nächste Woche Betriebsferien", { kind: "closed", from: "2027-01-11", until: "2027-01-17" }],
+  ["Morgen zu", { kind: "closed", from: "2027-01-08" }],
+  ["We are not closed on Monday", { kind: "news" }],
+  ["Bitte nie das Wort billig", { kind: "rule", words: ["billig"] }],
   ["never say cheap", { kind: "rule", words: ["cheap"] }],
   ["Sag nie „billig“ oder „günstig“", { kind: "rule", words: ["billig", "günstig"] }],
 ])("notes %j", (quote, note) => {

@@ -56,7 +56,7 @@ export function daysNamedIn(text: string, { now }: Briefing): string[] {
     ...DAYS_AHEAD.map(([pattern, ahead]): [RegExp, string?] => [pattern, year[ahead]]),
     ...week.map((day): [RegExp, string] => [weekdayPattern(day), day]),
   ])
-  return named.length === 0 && isNextWeek ? week.slice(0, 1) : named
+  return named.length === 0 && isNextWeek ? [...week.slice(0, 1), ...week.slice(-1)] : named
 }
 
 function weekdayPattern(day: string): RegExp {

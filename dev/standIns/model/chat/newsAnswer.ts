@@ -25,7 +25,10 @@ const WHAT_NEWS: Translations = {
 }
 const PASTED =
   /(?:review|comment|wrote|reply to|bewertung|rezension|kommentar|schreibt|antworte)[^:\n]*[:\n]\s*\S|[★⭐]/i
-const BARE_REVIEW = words`recommend(ed)?|never again|i (was|waited)|staff|bei euch|gerne? wieder|nie wieder(?! )|empfehlen|gewartet`
+const BARE_REVIEW = words`
+  (highly|would|not) recommend(ed)?(?! )|never again|waited|was charged|(your|the|rude) staff (is|are|was|were)
+  bei euch|habt ihr|gerne? wieder(?! )|nie wieder(?! )|(nur|zu|nicht) empfehlen|gewartet
+`
 const SAYS_ONLY_WHEN =
   /^(?:poste? (?:this|it|das|es) (?:only |nur )?|only |nur )(?:on|at|am|auf|um|tomorrow|morgen|right away|sofort)\b[^:]*$/i
 const NOTHING_NEW = words`^(nothing|nichts|nix|(no|nope|nein)(?=\W*$|,| news))`
@@ -73,7 +76,7 @@ export function answerNews(chat: Conversation): Answer | undefined {
     /^(?:for|für) [^:]{3,40}: /i,
     "",
   )
-  const pasted = PASTED.test(brought) || (BARE_REVIEW.test(plain(brought)) && !isQuestion(brought))
+  const pasted = PASTED.test(brought) || BARE_REVIEW.test(plain(brought))
   const news = pasted
     ? { rules: [], items: [brought] }
     : readNews(brought, continues || Boolean(photos ?? yourQuestion))

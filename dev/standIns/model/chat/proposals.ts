@@ -11,7 +11,7 @@ import { NETWORKS, type News, wordsForbiddenBy } from "./readNews"
 type Notes = ChatAnswer["notes"]
 type Stories = ChatAnswer["stories"]
 
-const CLOSED = words`closed|on (holiday|vacation)|^(no|nein)(?=\W*$|,)|geschlossen|\w*urlaub|\w*ferien|zu(?=\W*$|,)`
+const CLOSED = words`(?<!not |longer )(closed|shut)|on (holiday|vacation)|^(no|nein)(?=\W*$|,)|(?<!nicht |mehr )geschlossen|\w*urlaub|\w*ferien|zu(?=\W*$|,)`
 
 function dateName(day: string, language: Language): string {
   const date = Number(day.slice(8))

@@ -11,18 +11,18 @@ const REQUEST = new RegExp(
     String.raw`(?:tell|remind|let) (?:our |the )?(?:people|everyone|customers|them)(?: know)?`,
     String.raw`(?:write|draft|make) (?:an? |\w+ )?posts?|announce|(?<=^|, |and |please |you )(?:post|share|write)`,
     String.raw`(?:sag|gib)e?s?(?: bitte| es)?(?: (?:den )?(?:allen|leuten|kunden)(?: bescheid)?| bescheid|(?= [^.,]+ bescheid))`,
-    String.raw`(?:schreib|mach)e? (?:\w+ )?(?:beitrag|beiträge|post)|poste|kündige`,
+    String.raw`(?:schreib|mach)e? (?:\w+ )?(?:beitrag|beiträge|post)|poste|kündige|(?=(?:sofort|jetzt) posten)`,
     String.raw`(?:only|nur)(?= (?:on|am|auf) .*${NETWORKS.source})|(?:with|mit)(?= \w+ (?:reminder|erinnerung))`,
   ].join("|")})\b`,
   "i",
 )
 const INTRODUCES_NEWS = /,? (?:that|dass|about|über) (?=\S+ \S)|:(?![\d/])| (?=https?:|our |unser)/i
 const RULE =
-  /^(?:please |bitte )?(?:never|always|(?:don['’]?t|do not) (?:say|use|mention|call))|\b(?:sag|schreib|erwähn|verwende|benutz|nenn)e? (?:bitte )?(?:nie|niemals|immer|nicht)\b|^nie(?:mals)? /i
+  /^(?:please |bitte )?(?:never|always|nie(?:mals)? |stop saying|(?:don['’]?t|do not) (?:say|use|mention|call))|\b(?:sag|schreib|erwähn|verwende|benutz|nenn)e? (?:bitte )?(?:nie|niemals|immer|nicht)\b/i
 const FORBIDS = words`(dont|do not) (tell|post|announce|write)|nicht (posten|ankundigen|weitersagen)`
 const STATES_NEWS = words`
   ^(we|were|weve|our|wir|unser\w*)|closed|sold out|fully booked|(is|are) back|^new(?! drafts?)|until|costs?|\d.* now|now \D?\d+|\d+ ?% off
-  geschlossen|ausverkauft|ausgebucht|wieder da|^neu\w{0,2}|\w*urlaub|bis (ende|zum)|kostet|jetzt \d+|rabatt|https?
+  geschlossen|ausverkauft|ausgebucht|wieder da|^neu\w{0,2}|\w*urlaub|\w*ferien|(morgen|tag) zu$|bis (ende|zum)|kostet|jetzt \d+|rabatt|https?
 `
 
 export interface News {
@@ -81,7 +81,7 @@ export function readNews(message: string, isExpected = false): News | undefined 
 }
 
 const FORBIDDEN =
-  /(?:say|use|mention|call \w+|nie|niemals|nicht) (?:the word |das wort )?(.+?)(?: (?:sagen|schreiben|erwähnen|verwenden))?\W*$/i
+  /(?:say|saying|use|mention|call \w+|nie|niemals|nicht) (?:the word |das wort )?(.+?)(?: (?:sagen|schreiben|erwähnen|verwenden))?\W*$/i
 
 export function wordsForbiddenBy(rule: string): string[] {
   const listed = RULE.test(rule) && !/always|immer/i.test(rule) && FORBIDDEN.exec(rule)?.[1]

@@ -1,7 +1,7 @@
 import { LONGEST_POSTER_WORDS, type Picture, posterLayoutSchema } from "@domain/picture"
 import { Refusal } from "@domain/refusal"
 import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
-import { findRelativeDays } from "@functions/drafts/claims/relativeDays"
+import { findUnnamedDays } from "@functions/drafts/claims/relativeDays"
 import { findDebris } from "@functions/drafts/text/debris"
 import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
 import { proseOf } from "@functions/drafts/text/language"
@@ -28,7 +28,7 @@ export function posterWordsFor(
         [
           ...findUnsupportedClaims(words, trustedSources),
           ...findUnsupportedClaims(words, [text]),
-          ...findRelativeDays(words),
+          ...findUnnamedDays(words),
           ...findForbiddenWords(words, forbiddenWords),
         ].length === 0,
     )

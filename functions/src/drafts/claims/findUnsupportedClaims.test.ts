@@ -262,3 +262,15 @@ test("any mix of claims and their pieces vouches for itself", () => {
   })
   assert(vouchesForItself, { seed: 8, numRuns: 1000 })
 })
+
+test.each([
+  ["Walnut loaf until the end of February", "Walnut loaf until 28 February.", true],
+  ["Walnussbrot bis Ende März", "Walnussbrot gibt es bis zum 30. März.", false],
+  ["The webinar is on 21 January at 4pm", "The webinar is on Thursday at 4pm.", true],
+  ["Das Webinar ist am 21. Januar", "Diesen Donnerstag ist unser Webinar.", true],
+  ["The webinar is on 28 January", "The webinar is on Thursday.", false],
+  ["The webinar is on 21 January", "The webinar is on Thursdays.", false],
+  ["The webinar is on 21 January", "There is a webinar every Thursday.", false],
+])("on Monday 18 January, %j supports %j: %s", (source, text, isSupported) => {
+  expect(findUnsupportedClaims(text, [source], "2027-01-18").length === 0).toBe(isSupported)
+})

@@ -1,5 +1,5 @@
 import { isClosed, mayMeanOpening, saysOpenOrClosed, statesOpening } from "./openingHours"
-import { relativeDayValues } from "./relativeDays"
+import { relativeDayValues, withComingDate } from "./relativeDays"
 import { type PlacedValue, placeValues } from "./scope"
 import { splitStatements, type Statement, type Token, wordsBefore } from "./statements"
 import { type Subject, subjectOf } from "./subject"
@@ -85,5 +85,6 @@ function readStatement(
 /** A text's statements with their claims. "Tomorrow" is counted from `readOn`. */
 export function readClaims(text: string, readOn?: string): ReadStatement[] {
   const { values, rest } = findValues(text, relativeDayValues(text, readOn))
-  return splitStatements(text, rest, values).map(readStatement)
+  const dated = readOn ? values.map((value) => withComingDate(value, text, readOn)) : values
+  return splitStatements(text, rest, dated).map(readStatement)
 }

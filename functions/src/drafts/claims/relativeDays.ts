@@ -64,6 +64,8 @@ const NAMED_WEEKDAY: [RegExp, Meaning] = [
   comingWeekday,
 ]
 
+const ALL_PHRASES = [...PHRASES, NAMED_WEEKDAY]
+
 /** The same words where they name no day: "ein schöner Morgen", "book today", "bis heute". */
 const IDIOMS = [
   /(?:^|\P{L})(?:guten|jeden|am|zum|frühe?n?|heute|gestern|schöne[nr]|\p{L}+tag) morgen$|morgen für morgen$/iu,
@@ -93,20 +95,25 @@ function distinct(days: RelativeDay[]): RelativeDay[] {
   return [...new Map(days.map((day) => [day.text, day])).values()]
 }
 
-/** "Today", "tomorrow", "next week" and their like, as the text spells them. */
+/** The words that mean another day when read later: "today", "next week", and also "on Saturday". */
 export function findRelativeDays(text: string): string[] {
+  return distinct(relativeDaysIn(text, ALL_PHRASES)).map((day) => day.text)
+}
+
+/** The relative days other than "on Saturday". */
+export function findUnnamedDays(text: string): string[] {
   return distinct(relativeDaysIn(text)).map((day) => day.text)
 }
 
-/** The relative days that point away from the day of reading, which "today" and "this week" don't. */
+/** The unnamed days that point away from the day of reading, which "today" and "this week" don't. */
 export function findOtherDays(text: string): string[] {
-  return findRelativeDays(text).filter((words) => !/^(?:today|tonight|this|heut|dies)/i.test(words))
+  return findUnnamedDays(text).filter((words) => !/^(?:today|tonight|this|heut|dies)/i.test(words))
 }
 
 /** The relative days that were counted from `relativeTo`, and mean other days on `goesOutOn`. */
 export function findWrongDays(text: string, relativeTo: string, goesOutOn: string): Flag[] {
   if (relativeTo === goesOutOn) return []
-  const wrong = distinct(relativeDaysIn(text, [...PHRASES, NAMED_WEEKDAY])).filter(
+  const wrong = distinct(relativeDaysIn(text, ALL_PHRASES)).filter(
     ({ meansOn }) => meansOn(relativeTo)[0] !== meansOn(goesOutOn)[0],
   )
   return wrong.map((day) => ({ type: "relativeDay", text: day.text }))
@@ -116,6 +123,23 @@ export function findWrongDays(text: string, relativeTo: string, goesOutOn: strin
 const SOME_DAY = "2000-01-03"
 const NAMES_A_WEEKDAY = new RegExp(`${LONG_WEEKDAY}|weekend|wochenende`, "i")
 
+const LEADS_TO_ONE_DAY = /\b(?:on|this|am|diese[mn]) $/i
+
+function dateReading(day: string): Reading {
+  const date = new Date(day)
+  return ["date", date.getUTCDate(), date.getUTCMonth(), date.getUTCFullYear()]
+}
+
+/** "On Thursday" can also be read as the coming Thursday's date, which may be all that a source gives. */
+export function withComingDate(value: FoundValue, text: string, readOn: string): FoundValue {
+  const { text: name, at, needs } = value
+  const isOneWeekday =
+    value.unit === "day" && WEEKDAYS.keyOf(name) !== undefined && !/s$/i.test(name)
+  if (!isOneWeekday || !LEADS_TO_ONE_DAY.test(text.slice(Math.max(0, at - LONGEST_IDIOM), at)))
+    return value
+  return { ...value, needs: [[...needs.flat(), dateReading(comingWeekday(readOn, name)[0])]] }
+}
+
 /** The relative days as values for the check of claims. They have a date only with `readOn`. */
 export function relativeDayValues(text: string, readOn?: string): FoundValue[] {
   return relativeDaysIn(text)
@@ -124,9 +148,9 @@ export function relativeDayValues(text: string, readOn?: string): FoundValue[] {
       const [first, last] = meansOn(SOME_DAY)
       const readings: Reading[] = [["relative", first, last]]
       if (readOn) {
-        const day = new Date(meansOn(readOn)[0])
-        readings.push(["date", day.getUTCDate(), day.getUTCMonth(), day.getUTCFullYear()])
-        if (first === last) readings.push(["weekday", weekdayOf(day.getTime())])
+        const [day] = meansOn(readOn)
+        readings.push(dateReading(day))
+        if (first === last) readings.push(["weekday", weekdayOf(day)])
       }
       return { ...found, type: "date", unit: "day", needs: [readings], vague: first <= SOME_DAY }
     })

@@ -14,6 +14,8 @@ const MONTH_NUMBER = "(1[0-2]|0?[1-9])"
 const YEAR = "(?:,? ((?:19|20)\\d\\d))?"
 const ON_WEEKDAY = `(?:(?!(?:so|do) )(${WEEKDAYS.source})\\.?,? (?:the |de[mnr] )?)?`
 
+const COMMON_YEAR = 2001
+
 function date(day = "", month = "", year = "", weekday = ""): Reading {
   const monthIndex = /^\d/.test(month) ? Number(month) - 1 : MONTHS.keyOf(month)
   const fullYear = year ? Number(year.padStart(4, "20")) : undefined
@@ -71,7 +73,12 @@ export const DATES = patternsOf(
   [`(?!24/7|[1-3]/[2-4](?![\\d/]))${DAY}/${DAY}(?:/\\d{2,4})?`, ({ text }) => days(["date", text])],
   [
     `(?<=\\b(?:until|till|through|end of|bis|ab|ende|mitte|anfang) )${MONTH}`,
-    ({ text }) => ({ unit: "day", needs: [[["month", MONTHS.keyOf(text)]]] }),
+    ({ text, before }) => {
+      const month = MONTHS.keyOf(text) ?? 0
+      const lastDay = new Date(Date.UTC(COMMON_YEAR, month + 1, 0)).getUTCDate()
+      const implies = /(?:end of|ende) $/i.test(before) ? [date(String(lastDay), text)] : []
+      return { unit: "day", needs: [[["month", month]]], implies }
+    },
   ],
 )
 

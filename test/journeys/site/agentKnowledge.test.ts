@@ -69,7 +69,7 @@ test("notes and pictures are added, changed and taken away", async ({
   await site.button("Add a note").click()
   await site.tab("Rule").click()
   await site.field("Your words").fill("No sales talk.")
-  await site.field("Forbidden words").fill("bargain, special offer,")
+  await site.field("Words never to use").fill("bargain, special offer,")
   await site.field("Last day").pressSequentially("03")
   await site.button("Save").click()
   await expect(site.alert.first()).toContainText("Enter whole dates")

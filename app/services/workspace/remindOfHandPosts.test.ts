@@ -25,11 +25,11 @@ async function notifying(...drafts) {
   return phone
 }
 
-test("a story's by-hand channels that are due together share one reminder", async () => {
+test("a story's by-hand channels that are due together share one reminder, in their usual order", async () => {
   const tomorrow = "2027-01-08T06:30:00.000Z"
   const phone = await notifying(
-    byHand("Instagram"),
-    byHand("Facebook"),
+    byHand("Facebook", { place: "facebook" }),
+    byHand("Instagram", { place: "instagram" }),
     byHand("Google", { scheduledAt: tomorrow }),
     byHand("Mastodon", { channelType: "mastodon" }),
     byHand("X", { status: "waiting" }),

@@ -2,15 +2,15 @@ import { QueryObserver } from "@tanstack/react-query"
 import i18next, { t } from "i18next"
 import { untracked } from "mobx"
 import { dueTime } from "@domain/approval"
-import { CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
 import { previewOf } from "@domain/preview"
 import { aboutDrafts } from "@domain/push"
-import { groupByStory, storyIdOf } from "@domain/story"
+import { storyIdOf } from "@domain/story"
 import { ALL_PROJECTS } from "@domain/values"
 import { autorunWithCleanup } from "@/utils/autorunWithCleanup"
 import { onAppState } from "@/utils/foreground"
 import { type Stop, stopAll } from "@/utils/stop"
+import { inChannelOrder, isHandOver, storiesOf } from "@/utils/stories"
 import { listKey } from "../lists/ListCache"
 import type { Reminder } from "../push/LocalNotifier"
 import { quietAtNight } from "../push/quietAtNight"
@@ -22,17 +22,15 @@ const APPROVED_KEY = listKey("scheduled", EVERYWHERE)
 /** One for a story's by-hand channels that are due together. */
 function remindersFor({ identity }: Workspace, drafts: Draft[]): Reminder[] {
   const byHand = drafts
-    .filter(
-      ({ status, channelType }) => status === "approved" && CHANNEL_TYPES[channelType].postedByHand,
-    )
+    .filter(isHandOver)
     .map((draft) => ({ ...draft, storyId: `${storyIdOf(draft)}-${dueTime(draft).getTime()}` }))
 
-  return groupByStory(byHand).flatMap((together): Reminder[] => {
-    const [first] = together
-    if (!first) return []
-    const channels = together.map(({ channel }) => channel).join(", ")
-    return [
-      {
+  return storiesOf(byHand)
+    .map(inChannelOrder)
+    .map((together) => {
+      const [first] = together
+      const channels = together.map(({ channel }) => channel).join(", ")
+      return {
         userId: identity.userId,
         kind: "reminder",
         id: `reminder-${first.storyId}`,
@@ -41,9 +39,8 @@ function remindersFor({ identity }: Workspace, drafts: Draft[]): Reminder[] {
         text: previewOf(first.text),
         approvable: false,
         at: dueTime(first).toISOString(),
-      },
-    ]
-  })
+      }
+    })
 }
 
 /** Otherwise it was due on its approval, and the app led straight to the hand-over. */

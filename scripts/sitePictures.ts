@@ -8,16 +8,21 @@ import { askDesk } from "../test/journeys/support/desk"
 import { Phone } from "../test/journeys/support/Phone"
 import { apiCaller } from "./bench/client"
 
+/** Leaves the seeded bakery with one waiting story, for three channels. */
+export async function leaveOneStory(email: string): Promise<void> {
+  const call = await apiCaller({ email })
+  await call("dropDraft", { draftId: "rye-reply" })
+  for (const channelId of ["bakery-instagram", "bakery-facebook"]) {
+    await call("addStoryChannel", { draftId: "overnight-dough", channelId })
+  }
+}
+
 /** Retakes the picture on the site's first page, in each language: a story for three channels. */
 export async function takeSitePictures(browser: Browser): Promise<void> {
   for (const language of LANGUAGES) {
     const email = `picture-${language}@example.com`
     await askDesk("owner", { email, language })
-    const call = await apiCaller({ email })
-    await call("dropDraft", { draftId: "rye-reply" })
-    for (const channelId of ["bakery-instagram", "bakery-facebook"]) {
-      await call("addStoryChannel", { draftId: "overnight-dough", channelId })
-    }
+    await leaveOneStory(email)
 
     const viewport = { width: 390, height: 720 }
     const page = await browser.newPage({ viewport, deviceScaleFactor: 2, locale: language })

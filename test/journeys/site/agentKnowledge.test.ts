@@ -109,14 +109,15 @@ test("notes and pictures are added, changed and taken away", async ({
   await save(site)
   await expect(site.button(/^Our lunch/)).toContainText("Don't use")
 
-  const newest = async () =>
-    (await store.list(owner.uid, "pictures", { scope: "bikes", limit: 1 }))[0]!
-  expect(await newest()).toMatchObject({ alt: "Our lunch", inLibrary: true, agentMayUse: false })
+  // By its description, since the agent may add a poster meanwhile.
+  const stored = async () =>
+    (await store.find(owner.uid, "pictures")).find(({ alt }) => alt === "Our lunch")
+  expect(await stored()).toMatchObject({ alt: "Our lunch", inLibrary: true, agentMayUse: false })
   for (const inLibrary of [false, true]) {
     await site.button(/^Our lunch/).click()
     await expect(toggle(site, "In the library")).toBeChecked({ checked: !inLibrary })
     await toggle(site, "In the library").click()
     await save(site)
-    expect(await newest()).toMatchObject({ inLibrary, agentMayUse: inLibrary })
+    expect(await stored()).toMatchObject({ inLibrary, agentMayUse: inLibrary })
   }
 })

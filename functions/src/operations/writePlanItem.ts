@@ -1,5 +1,6 @@
 import { Refusal } from "@domain/refusal"
 import { itemsIn, lacksDraft, storyItemsQuery } from "@functions/agent/planning/readPlan"
+import { readChannels } from "@functions/agent/run/readChannels"
 import { storeRequestedStory } from "@functions/agent/writing/storeRequestedStory"
 import { orderForItems } from "@functions/agent/writing/storyOrder"
 import { readDraftContext } from "@functions/drafts/draftContext"
@@ -14,7 +15,7 @@ export const writePlanItem: Handler<"writePlanItem"> = (runtime, { uid }, { plan
     const item = await store.require(uid, "planItems", planItemId)
     const [story, channels, context] = await Promise.all([
       storyItemsQuery(store, uid, item).get(),
-      store.list(uid, "channels", { scope: item.projectId }),
+      readChannels(store, uid, item.projectId),
       readDraftContext(runtime, uid, item.projectId),
     ])
     const items = itemsIn(story.docs).filter(({ date }) => date === item.date)

@@ -12,6 +12,7 @@ import type { Task } from "@domain/task"
 import { dayIn, dayStart, shiftDay } from "@domain/utils/days"
 import { ALL_PROJECTS, isInScope } from "@domain/values"
 import type { Runtime } from "@functions/platform/runtime"
+import { readChannels } from "../run/readChannels"
 import { messagesBefore, type OwnerMessage } from "./thread"
 
 const MOST_DRAFTS = 36
@@ -64,7 +65,7 @@ export async function readChatContext(
     picture,
   ] = await Promise.all([
     store.list(uid, "projects", {}),
-    store.list(uid, "channels", { scope }),
+    readChannels(store, uid, scope),
     store.list(uid, "notes", { scope }),
     store.list(uid, "waiting", { scope, limit: MOST_DRAFTS }),
     store.list(uid, "openTasks", {}),
@@ -82,7 +83,7 @@ export async function readChatContext(
   return {
     now,
     projects: byShortId("p", chosenProjects),
-    channels: channels.sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+    channels,
     notes,
     waiting: byShortId("d", groupByStory(waiting).slice(0, MOST_STORIES)),
     tasks: byShortId("t", dueTasks),

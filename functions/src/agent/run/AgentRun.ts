@@ -9,6 +9,7 @@ import type { Runtime } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import type { Writer } from "@functions/platform/store/store"
 import { type Memory, memoryRef, memorySchema } from "./memory"
+import { readChannels } from "./readChannels"
 
 /** One run of the agent on one project. */
 export class AgentRun {
@@ -37,11 +38,10 @@ export class AgentRun {
     const { store } = runtime
     const [project, channels, memory] = await Promise.all([
       store.readIntact(uid, "projects", projectId),
-      store.list(uid, "channels", { scope: projectId }),
+      readChannels(store, uid, projectId),
       memoryRef(store, uid, projectId).get(),
     ])
     if (!project) return undefined
-    channels.sort((a, b) => a.createdAt.localeCompare(b.createdAt))
     return new AgentRun(runtime, uid, project, channels, memory.data() ?? memorySchema.parse({}))
   }
 

@@ -3,8 +3,8 @@ import type { Channel } from "@domain/channel"
 import { UNDECIDED } from "@domain/draftStates"
 import type { Project } from "@domain/project"
 import { draftsOn } from "@functions/drafts/channelDrafts"
-import { refuseOnceSending } from "@functions/drafts/draftRefusals"
-import { tryMoveDraft } from "@functions/drafts/moveDraft"
+import { alreadyHandled } from "@functions/drafts/draftRefusals"
+import { type Change, tryMoveDraft } from "@functions/drafts/moveDraft"
 import type { Runtime } from "@functions/platform/runtime"
 import { Outcomes } from "./outcomes"
 
@@ -21,18 +21,18 @@ export async function endOpenDrafts(
   const failed = new Outcomes(runtime, uid, project).failed({ reason: "channelRemoved" })
   const shape = draftsOn(channel, [...UNDECIDED, "approved"])
   const drafts = await runtime.store.find(uid, "drafts", shape)
-  const ending = drafts.filter(({ handedOverAt }) => !handedOverAt)
+  const failUnlessOut: Change = (draft, batch) => {
+    if (draft.sendingSince || draft.handedOverAt) throw alreadyHandled(draft)
+    return failed(draft, batch)
+  }
   await Promise.all(
-    ending.map(async ({ id }) => {
+    drafts.map(async ({ id }) => {
       await tryMoveDraft(runtime, { uid }, id, "endRewrite", () => ({
         writing: FieldValue.delete(),
       }))
       // Without its topic, the agent doesn't take this drop for the owner's dislike.
       await tryMoveDraft(runtime, { uid }, id, "drop", () => ({ topic: FieldValue.delete() }))
-      await tryMoveDraft(runtime, { uid }, id, "fail", (draft, batch) => {
-        refuseOnceSending(draft)
-        return failed(draft, batch)
-      })
+      await tryMoveDraft(runtime, { uid }, id, "fail", failUnlessOut)
     }),
   )
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ReactNode } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { SectionList, type TextStyle, View, type ViewStyle } from "react-native"
+import { FlatList, type TextStyle, View, type ViewStyle } from "react-native"
 import type { Note } from "@domain/note"
 import type { PlanItem } from "@domain/planItem"
 import { Button, NotLoaded, Text } from "@/components"
@@ -17,7 +17,7 @@ import { formatDate } from "@/i18n/format"
 import { TabFrame } from "@/navigators/frames"
 import { $listRow, $page, $shrink, $spreadRow, $stack, spacing } from "@/theme"
 import type { Story } from "@/utils/stories"
-import { lastKnownDay, notesOn, planDays, usePlan } from "./planDays"
+import { lastKnownDay, planDays, type PlanLine, usePlan } from "./planDays"
 import { PlannedSheet } from "./PlannedSheet"
 import { PlanRow } from "./PlanRow"
 import { Questions } from "./Questions"
@@ -34,34 +34,36 @@ export function PlanScreen(): ReactNode {
   const { rows, loadedAt, loadMore } = list
   const unknown = t(useOnline() ? "common.loading" : "common.notLoaded")
 
+  function renderLine(line: PlanLine): ReactElement {
+    const { day } = line
+    switch (line.kind) {
+      case "heading":
+        return (
+          <Text role="heading" aria-level={2} variant="caps" tone="secondary" style={$day}>
+            {day === today ? t("dates.today") : formatDate(day, "weekday")} ·{" "}
+            {formatDate(day, "date")}
+          </Text>
+        )
+      case "note":
+        return <NoteRow note={line.note} onOpen={openNote} />
+      case "story":
+        return <PlanRow items={line.items} onOpenPlanned={openPlanned} />
+      case "empty":
+        return (
+          <View style={$listRow}>
+            <Text tone="secondary">{day > lastKnownDay(list) ? unknown : t("plan.empty")}</Text>
+          </View>
+        )
+    }
+  }
+
   return (
     <TabFrame loadedAt={loadedAt}>
       <PausedBanner />
-      <SectionList
+      <FlatList
         key={scope}
-        keyExtractor={([{ id }]) => id}
-        sections={rows ? planDays(rows, today) : []}
-        renderItem={({ item }) => <PlanRow items={item} onOpenPlanned={openPlanned} />}
-        renderSectionHeader={({ section: { day } }) => (
-          <>
-            <Text role="heading" aria-level={2} variant="caps" tone="secondary" style={$day}>
-              {day === today ? t("dates.today") : formatDate(day, "weekday")} ·{" "}
-              {formatDate(day, "date")}
-            </Text>
-            {notesOn(day, notes).map((each) => (
-              <NoteRow key={each.id} note={each} onOpen={openNote} />
-            ))}
-          </>
-        )}
-        renderSectionFooter={({ section }) =>
-          section.data.length > 0 ? null : (
-            <View style={$listRow}>
-              <Text tone="secondary">
-                {section.day > lastKnownDay(list) ? unknown : t("plan.empty")}
-              </Text>
-            </View>
-          )
-        }
+        data={rows && planDays(rows, notes, today)}
+        renderItem={({ item }) => renderLine(item)}
         ListHeaderComponent={
           <View style={$stack}>
             <View style={$spreadRow}>
@@ -82,7 +84,6 @@ export function PlanScreen(): ReactNode {
         windowSize={5}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
-        stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={$list}
       />

@@ -9,11 +9,12 @@ import { storiesOf, type Story } from "@/utils/stories"
 
 const PLAN_DAYS = 7
 
-export interface PlanDay {
-  day: string
-  /** One row for each story. */
-  data: Story<PlanItem>[]
-}
+/** A day's heading, one of its notes or stories, or the word that it has no story. */
+export type PlanLine = { key: string; day: string } & (
+  | { kind: "heading" | "empty" }
+  | { kind: "note"; note: Note }
+  | { kind: "story"; items: Story<PlanItem> }
+)
 
 /** From the device's midnight today to the end of the seventh day. */
 export function usePlan(): Paged<PlanItem> {
@@ -26,7 +27,7 @@ export function usePlan(): Paged<PlanItem> {
 }
 
 /** A note without an end shows on its first day only, or it would stand on every day for good. */
-export function notesOn(day: string, notes: Note[]): Note[] {
+function notesOn(day: string, notes: Note[]): Note[] {
   return notes.filter((note) => (note.until ? holdsOn(note, day) : note.from === day))
 }
 
@@ -39,10 +40,18 @@ export function lastKnownDay({ rows, loadedAt = 0, mayHaveMore }: Paged<PlanItem
 }
 
 /** Sorts items into the device's days, which need not be their project's. */
-export function planDays(items: PlanItem[], today: string): PlanDay[] {
+export function planDays(items: PlanItem[], notes: Note[], today: string): PlanLine[] {
   const days = new Map(daysFrom(today, PLAN_DAYS).map((day): [string, PlanItem[]] => [day, []]))
   for (const item of items) {
     if (item.draftStatus !== "dropped") days.get(deviceDay(item.at))?.push(item)
   }
-  return [...days].map(([day, items]) => ({ day, data: storiesOf(items) }))
+  return [...days].flatMap(([day, ofDay]) => {
+    const lines: PlanLine[] = [{ kind: "heading", key: day, day }]
+    for (const note of notesOn(day, notes))
+      lines.push({ kind: "note", key: `${day} ${note.id}`, day, note })
+    for (const items of storiesOf(ofDay))
+      lines.push({ kind: "story", key: `story ${items[0].id}`, day, items })
+    if (ofDay.length === 0) lines.push({ kind: "empty", key: `empty ${day}`, day })
+    return lines
+  })
 }

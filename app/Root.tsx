@@ -12,7 +12,12 @@ import { SignInScreen } from "@/screens/SignInScreen/SignInScreen"
 
 const Screens = observer(function Screens({ app }: { app: Nodpost }): ReactNode {
   const { workspace } = app.sessions
-  useEffect(hideSplash, [])
+  useEffect(() => {
+    hideSplash()
+    // An effect can run ahead of the paint.
+    const timer = setTimeout(() => void app.sessions.goLive())
+    return () => clearTimeout(timer)
+  }, [app])
   return (
     <NodpostContext value={app}>
       {workspace ? (

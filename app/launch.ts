@@ -63,6 +63,7 @@ export function launch(services: Services): Promise<Nodpost> {
 
   async function addressedTo({ userId }: Announcement): Promise<Nodpost | undefined> {
     const app = await launching
+    await app.sessions.goLive()
     return app.state.session.identity?.userId === userId ? app : undefined
   }
 

@@ -10,15 +10,8 @@ import { type ReactNode, useEffect, useState } from "react"
 import { enableScreens } from "react-native-screens"
 import { CrashGuard } from "@/components/CrashGuard"
 import { useNodpost } from "@/hooks/contexts"
-import { DraftScreen } from "@/screens/DraftScreen/DraftScreen"
-import { FiguresScreen } from "@/screens/FiguresScreen/FiguresScreen"
-import { NewPostScreen } from "@/screens/NewPostScreen/NewPostScreen"
-import { NotesScreen } from "@/screens/NotesScreen/NotesScreen"
-import { ScheduledScreen } from "@/screens/ScheduledScreen/ScheduledScreen"
-import { SettingsScreen } from "@/screens/SettingsScreen/SettingsScreen"
-import { StoryScreen } from "@/screens/StoryScreen/StoryScreen"
-import { UnpublishedScreen } from "@/screens/UnpublishedScreen/UnpublishedScreen"
 import { colors } from "@/theme"
+import { LAZY_SCREENS } from "./lazyScreens"
 import { PostedQuestion } from "./PostedQuestion"
 import type { StackRoutes } from "./routes"
 import { TabNavigator } from "./TabNavigator"
@@ -29,6 +22,28 @@ enableScreens()
 const Stack = createNativeStackNavigator<StackRoutes>()
 
 const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } }
+
+/** One element for good, so that the container's becoming ready doesn't render it again. */
+const SCREENS = (
+  <Stack.Navigator
+    screenOptions={{ headerShown: false }}
+    screenLayout={({ children, route, navigation }) => (
+      <CrashGuard onBack={route.name === "Tabs" ? undefined : navigation.goBack}>
+        {children}
+      </CrashGuard>
+    )}
+  >
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Draft" getComponent={LAZY_SCREENS.Draft} />
+    <Stack.Screen name="Story" getComponent={LAZY_SCREENS.Story} />
+    <Stack.Screen name="NewPost" getComponent={LAZY_SCREENS.NewPost} />
+    <Stack.Screen name="Scheduled" getComponent={LAZY_SCREENS.Scheduled} />
+    <Stack.Screen name="Unpublished" getComponent={LAZY_SCREENS.Unpublished} />
+    <Stack.Screen name="Notes" getComponent={LAZY_SCREENS.Notes} />
+    <Stack.Screen name="Figures" getComponent={LAZY_SCREENS.Figures} />
+    <Stack.Screen name="Settings" getComponent={LAZY_SCREENS.Settings} />
+  </Stack.Navigator>
+)
 
 export function SignedInNavigator(): ReactNode {
   const { review } = useNodpost().state
@@ -52,24 +67,7 @@ export function SignedInNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children, route, navigation }) => (
-          <CrashGuard onBack={route.name === "Tabs" ? undefined : navigation.goBack}>
-            {children}
-          </CrashGuard>
-        )}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Draft" component={DraftScreen} />
-        <Stack.Screen name="Story" component={StoryScreen} />
-        <Stack.Screen name="NewPost" component={NewPostScreen} />
-        <Stack.Screen name="Scheduled" component={ScheduledScreen} />
-        <Stack.Screen name="Unpublished" component={UnpublishedScreen} />
-        <Stack.Screen name="Notes" component={NotesScreen} />
-        <Stack.Screen name="Figures" component={FiguresScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-      </Stack.Navigator>
+      {SCREENS}
       {ready && <PostedQuestion />}
     </NavigationContainer>
   )

@@ -1,11 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 import { CrashGuard } from "@/components/CrashGuard"
-import { ApprovalsScreen } from "@/screens/ApprovalsScreen/ApprovalsScreen"
-import { ChatScreen } from "@/screens/ChatScreen/ChatScreen"
 import { usePlan } from "@/screens/PlanScreen/planDays"
-import { PlanScreen } from "@/screens/PlanScreen/PlanScreen"
 import { TodayScreen } from "@/screens/TodayScreen/TodayScreen"
+import { AfterFirstPaint } from "./AfterFirstPaint"
+import { LAZY_SCREENS } from "./lazyScreens"
 import type { TabRoutes } from "./routes"
 import { TabBar } from "./TabBar"
 
@@ -20,16 +19,18 @@ function PlanLoader(): ReactNode {
 export function TabNavigator(): ReactNode {
   return (
     <>
-      <PlanLoader />
+      <AfterFirstPaint>
+        <PlanLoader />
+      </AfterFirstPaint>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tabs.Screen name="Today" component={TodayScreen} />
-        <Tabs.Screen name="Approvals" component={ApprovalsScreen} />
-        <Tabs.Screen name="Chat" component={ChatScreen} />
-        <Tabs.Screen name="Plan" component={PlanScreen} />
+        <Tabs.Screen name="Approvals" getComponent={LAZY_SCREENS.Approvals} />
+        <Tabs.Screen name="Chat" getComponent={LAZY_SCREENS.Chat} />
+        <Tabs.Screen name="Plan" getComponent={LAZY_SCREENS.Plan} />
       </Tabs.Navigator>
     </>
   )

@@ -96,6 +96,7 @@ export class TestPhone {
       watchNetwork,
       ...others?.(),
     })
+    await this.app.sessions.goLive()
     await jest.advanceTimersByTimeAsync(0)
   }
 

@@ -12,6 +12,7 @@ import { useToday } from "@/hooks/useClock"
 import { useScope } from "@/hooks/useProjects"
 import { useTodaysTasks } from "@/hooks/useTasks"
 import { formatDate } from "@/i18n/format"
+import { AfterFirstPaint } from "@/navigators/AfterFirstPaint"
 import { TabFrame } from "@/navigators/frames"
 import { $page, colors, spacing } from "@/theme"
 import { onAppState } from "@/utils/foreground"
@@ -19,12 +20,16 @@ import { stopAll } from "@/utils/stop"
 import { AgentFeed } from "./AgentFeed"
 import { WeekStrip } from "./WeekStrip"
 
+/** About as many as fill a screen. */
+const FIRST_TASKS = 10
+const NONE_HELD: Record<string, boolean> = {}
+
 /** A task that is ticked keeps its place until the owner has left the screen. */
 function useHeldPlaces(): [sortedAsDone: Record<string, boolean>, hold: (task: Task) => void] {
   const navigation = useNavigation()
-  const [held, setHeld] = useState<Record<string, boolean>>({})
+  const [held, setHeld] = useState(NONE_HELD)
   useEffect(() => {
-    const release = (): void => setHeld({})
+    const release = (): void => setHeld(NONE_HELD)
     return stopAll(navigation.addListener("blur", release), onAppState("background", release))
   }, [navigation])
   return [held, useCallback(({ id, done }) => setHeld((before) => ({ [id]: done, ...before })), [])]
@@ -35,6 +40,8 @@ export function TodayScreen(): ReactNode {
   const date = formatDate(useToday(), "fullDate")
   const [sortedAsDone, hold] = useHeldPlaces()
   const { rows: tasks, loadedAt } = useTodaysTasks(sortedAsDone)
+  const [endReached, setEndReached] = useState(false)
+  const endIsNear = endReached || (tasks?.length ?? 0) <= FIRST_TASKS
 
   return (
     <TabFrame loadedAt={loadedAt}>
@@ -61,8 +68,11 @@ export function TodayScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={tasks ? <Placeholder title={t("today.empty")} /> : <NotLoaded />}
-        ListFooterComponent={BELOW_THE_TASKS}
+        ListFooterComponent={endIsNear ? BELOW_THE_TASKS : null}
         ListFooterComponentStyle={$foot}
+        onEndReached={() => setEndReached(true)}
+        onEndReachedThreshold={1}
+        initialNumToRender={FIRST_TASKS}
         windowSize={3}
         contentContainerStyle={$list}
       />
@@ -72,10 +82,10 @@ export function TodayScreen(): ReactNode {
 
 /** One element for good, so that a tick renders neither of them again. */
 const BELOW_THE_TASKS = (
-  <>
+  <AfterFirstPaint>
     <AgentFeed />
     <WeekStrip />
-  </>
+  </AfterFirstPaint>
 )
 
 const $list: ViewStyle = { ...$page, gap: 0 }

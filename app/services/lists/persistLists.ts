@@ -10,6 +10,7 @@ import type { ListCache, ListKey } from "./ListCache"
 const MOST_ROWS = 200
 /** Single documents would pile up for ever otherwise. */
 const KEEP_DOCUMENTS_MS = 7 * DAY_MS
+const ON_FIRST_SCREEN: ListName[] = ["projects", "openTasks", "doneTasks"]
 
 const savedListSchema = z.object({
   key: z.tuple([z.enum(Object.keys(LISTS) as ListName[]), z.string()]),
@@ -21,9 +22,15 @@ function isOutdated({ key: [name], loadedAt }: z.infer<typeof savedListSchema>):
   return ["draft", "story", "task"].includes(name) && loadedAt < Date.now() - KEEP_DOCUMENTS_MS
 }
 
-/** Fills the cache from storage, then saves each list whenever it changes. */
-export async function persistLists({ client }: ListCache, storage: ScopedStorage): Promise<Stop> {
-  for (const [name, saved] of await storage.readAll()) {
+/** Fills the cache with the saved lists that the first screen shows, or with the others. */
+export async function restoreLists(
+  { client }: ListCache,
+  storage: ScopedStorage,
+  part: "firstScreen" | "others",
+): Promise<void> {
+  const isWanted = (name: string): boolean =>
+    ON_FIRST_SCREEN.some((list) => name.startsWith(`${list}:`)) === (part === "firstScreen")
+  for (const [name, saved] of await storage.readAll(isWanted)) {
     const { data: list } = savedListSchema.safeParse(saved)
     const rows = list && !isOutdated(list) ? parseValidRows(list.key[0], list.rows) : undefined
     if (list && rows?.length === list.rows.length) {
@@ -33,7 +40,10 @@ export async function persistLists({ client }: ListCache, storage: ScopedStorage
       void storage.remove(name)
     }
   }
+}
 
+/** Saves each list whenever it changes. */
+export function saveLists({ client }: ListCache, storage: ScopedStorage): Stop {
   return client.getQueryCache().subscribe((event) => {
     if (event.type !== "updated" || event.action.type !== "success") return
     const key = event.query.queryKey as ListKey

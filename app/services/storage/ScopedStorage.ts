@@ -24,8 +24,8 @@ export class ScopedStorage {
     }
   }
 
-  async readAll(): Promise<[name: string, value: unknown][]> {
-    const names = (await this.keys()).map((key) => key.slice(this.prefix.length))
+  async readAll(isWanted: (name: string) => boolean): Promise<[name: string, value: unknown][]> {
+    const names = (await this.keys()).map((key) => key.slice(this.prefix.length)).filter(isWanted)
     return Promise.all(names.map(async (name) => [name, await this.read(name)]))
   }
 

@@ -4,9 +4,10 @@ import type { DeviceState } from "@/models/DeviceState"
 import type { Identity } from "@/models/SessionStore"
 import { type Stop, stopAll } from "@/utils/stop"
 import { ListCache } from "../lists/ListCache"
-import { persistLists } from "../lists/persistLists"
+import { restoreLists, saveLists } from "../lists/persistLists"
 import type { Connection } from "../server/connection"
 import { sessionEndOf } from "../server/outcome"
+import { pendingConnection } from "../server/pendingConnection"
 import { Server } from "../server/Server"
 import type { Services } from "../services"
 import { persistStores } from "../storage/persistStores"
@@ -28,6 +29,7 @@ const BACKGROUND_TASKS = [
 
 interface OpenWorkspace extends Workspace {
   connection: Connection
+  goLive: () => Promise<void>
   close: Stop
 }
 
@@ -53,14 +55,29 @@ export class Sessions {
     return this.open.get()
   }
 
-  /** Goes on from the saved session, without waiting for any server. */
+  /** Restores as much of the saved session as the first screen needs. `goLive` does the rest. */
   async resume(): Promise<void> {
     const { identity, expired } = getSnapshot(this.state.session)
-    if (identity && !expired) await this.enter(identity)
+    if (identity && !expired) await this.restore(identity)
     if (identity && expired) void this.wipeIfDeleted(identity)
   }
 
+  /** Restores the other lists, connects and starts the background tasks, once for each session. */
+  async goLive(): Promise<void> {
+    await this.open.get()?.goLive()
+  }
+
   async enter(identity: Identity): Promise<void> {
+    await this.restore(identity)
+    await this.goLive()
+  }
+
+  async signOut(): Promise<void> {
+    const open = this.open.get()
+    if (open) await this.wipe(open.identity, open.connection, { accountDeleted: false })
+  }
+
+  private async restore(identity: Identity): Promise<void> {
     const { state, services } = this
     const { review, ticks, edits, outbox, notifications, forms, photos, handOvers } = state
     if (!isSameOwner(state.session.identity ?? identity, identity)) {
@@ -71,7 +88,8 @@ export class Sessions {
 
     const storage = storageOf(identity)
     const cache = new ListCache()
-    const saving = await Promise.all([
+    const savedLists = storage.within("lists")
+    const [stopSaving] = await Promise.all([
       persistStores(storage, {
         round: review,
         ticks,
@@ -82,11 +100,15 @@ export class Sessions {
         photos,
         handOvers,
       }),
-      persistLists(cache, storage.within("lists")),
+      restoreLists(cache, savedLists, "firstScreen"),
     ])
     outbox.failInterrupted()
 
-    const connection = this.connect(identity)
+    let release: () => void
+    const restored = new Promise<void>((resolve) => (release = resolve)).then(() =>
+      restoreLists(cache, savedLists, "others"),
+    )
+    const connection = pendingConnection(restored.then(() => this.connect(identity)))
     const server = new Server(connection, cache, services.watchNetwork, (end) =>
       end === "deleted"
         ? void this.wipe(identity, connection, { accountDeleted: true })
@@ -94,17 +116,28 @@ export class Sessions {
     )
     const { push, notifier, system } = services
     const workspace = { identity, state, server, push, notifier, photoFiles: system.photoFiles }
-    const tasks = BACKGROUND_TASKS.map((begin) => begin(workspace))
-    const close = stopAll(...tasks, ...saving, () => server.close())
+
+    let closed = false
+    let tasks: Stop[] = []
+    const live = restored.then(() => {
+      if (closed) return
+      tasks = [saveLists(cache, savedLists), ...BACKGROUND_TASKS.map((begin) => begin(workspace))]
+    })
+    function goLive(): Promise<void> {
+      release()
+      return live
+    }
+    function close(): void {
+      closed = true
+      stopAll(...tasks, stopSaving)()
+      server.close()
+      // Signing out needs the connection.
+      release()
+    }
     runInAction(() => {
       state.session.begin(identity)
-      this.open.set({ ...workspace, connection, close })
+      this.open.set({ ...workspace, connection, goLive, close })
     })
-  }
-
-  async signOut(): Promise<void> {
-    const open = this.open.get()
-    if (open) await this.wipe(open.identity, open.connection, { accountDeleted: false })
   }
 
   private connect(identity: Identity): Connection {

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { countSchema, idSchema, instantSchema, languageSchema } from "./values"
 
 export const allowancesSchema = z.object({

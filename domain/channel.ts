@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { lengthRuleSchema } from "./lengthRule"
 import { type Place, placeSchema } from "./place"
 import { orUnknown } from "./utils/forwardCompatible"

@@ -1,4 +1,4 @@
-import type { z } from "zod"
+import type * as z from "zod"
 import { activitySchema } from "./activity"
 import { channelSchema } from "./channel"
 import { deviceSchema } from "./device"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { idSchema, languageSchema } from "./values"
 
 /** What a phone writes about itself. `firestore.rules` holds it to the same shape. */

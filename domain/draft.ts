@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { channelTypeSchema } from "./channel"
 import { lengthRuleSchema, MASTODON_LENGTH } from "./lengthRule"
 import { mediaSchema } from "./picture"

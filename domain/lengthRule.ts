@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 
 export const lengthRuleSchema = z.object({
   limit: z.int().positive(),

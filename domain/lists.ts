@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import type { CollectionName, Row } from "./collections"
 import { UNDECIDED } from "./draftStates"
 import type { Filter, QueryShape } from "./utils/query"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { mediaSchema } from "./picture"
 import { knownEntries } from "./utils/forwardCompatible"
 import { idSchema, instantSchema, languageSchema, translationsSchema } from "./values"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { LONGEST_PASSWORD } from "./operations/accounts"
 import { refusalDetailsSchema } from "./refusal"
 import { emailSchema, idSchema } from "./values"

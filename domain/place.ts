@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { type LengthRule, MASTODON_LENGTH, PLAIN_LENGTH } from "./lengthRule"
 
 export const placeSchema = z.enum([

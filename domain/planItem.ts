@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { draftStatusSchema } from "./draft"
 import { clockIn, dayIn } from "./utils/days"
 import { clockSchema, daySchema, idSchema, instantSchema } from "./values"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { agentReportSchema, strategySchema } from "./strategy"
 import { colorSchema, idSchema, instantSchema, languageSchema } from "./values"
 

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { type Draft, isStopped } from "./draft"
 import type { SeenRevision } from "./operations/drafts"
 import { idSchema, instantSchema } from "./values"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { countSchema, daySchema, idSchema, instantSchema } from "./values"
 
 export const SOURCES = ["search", "social", "direct", "referral", "other"] as const

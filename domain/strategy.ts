@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { knownEntries, orUnknown } from "./utils/forwardCompatible"
 import { clockSchema, idSchema, translationsSchema } from "./values"
 

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { countSchema, daySchema, idSchema, instantSchema, translationsSchema } from "./values"
 
 export const TASK_MINUTES = {

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 
 /** Safe as one segment of a Firestore path or a URL. */
 export const idSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/)

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { allowancesSchema } from "../account"
 import { emailSchema, idSchema, languageSchema, timeZoneSchema } from "../values"
 import { done } from "./common"

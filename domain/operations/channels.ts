@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { audienceSchema, channelTypeSchema, MOST_CHANNELS } from "../channel"
 import { placeSchema } from "../place"
 import { idSchema } from "../values"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { idSchema, languageSchema, timeZoneSchema } from "../values"
 import { done, pictureIdsSchema } from "./common"
 

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { LONGEST_ALT, MOST_PICTURES } from "../picture"
 import { idSchema } from "../values"
 

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { MOST_CHANNELS } from "../channel"
 import { dropReasonSchema } from "../draft"
 import { idSchema, instantSchema } from "../values"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { LONGEST_POSTER_WORDS, pictureSchema, posterLayoutSchema } from "../picture"
 import { idSchema } from "../values"
 import { altSchema, done } from "./common"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { LONGEST_NOTE, noteKindSchema } from "../note"
 import { daySchema, idSchema } from "../values"
 import { done } from "./common"

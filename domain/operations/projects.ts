@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { colorSchema, idSchema, languageSchema, timeZoneSchema } from "../values"
 import { webAddressSchema } from "../webAddress"
 import { done } from "./common"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { strategySchema } from "../strategy"
 import { idSchema } from "../values"
 import { done } from "./common"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 
 /** A value that only a newer server knows becomes `"unknown"`, and its row is kept. */
 export function orUnknown<Value extends string>(

@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto"
 import type { CollectionReference, DocumentSnapshot } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import type { Channel } from "@domain/channel"
 import { idSchema } from "@domain/values"
 import { keyFor } from "@functions/platform/hashing"

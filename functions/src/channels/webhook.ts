@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { Webhook } from "standardwebhooks"
-import { z } from "zod"
+import * as z from "zod"
 import { PLAIN_LENGTH } from "@domain/lengthRule"
 import { Refusal } from "@domain/refusal"
 import { stableId } from "@functions/platform/hashing"

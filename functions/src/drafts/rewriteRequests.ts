@@ -1,5 +1,5 @@
 import type { CollectionReference } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import type { QueryShape } from "@domain/utils/query"
 import { idSchema, instantSchema } from "@domain/values"
 import { privateCollection } from "@functions/platform/store/privateCollection"

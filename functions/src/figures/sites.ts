@@ -1,6 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises"
 import { type DocumentReference, FieldValue } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { periodStart, WEEK } from "@domain/figures"
 import { isOnWebsite } from "@domain/linkTag"
 import type { Project } from "@domain/project"

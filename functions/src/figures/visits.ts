@@ -4,7 +4,7 @@ import {
   type QueryDocumentSnapshot,
   Timestamp,
 } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { SOURCES } from "@domain/stats"
 import { DAY_MS, later, SECOND_MS } from "@domain/utils/days"
 import { daySchema, instantSchema } from "@domain/values"

@@ -1,5 +1,5 @@
 import type { DocumentReference } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { idSchema } from "@domain/values"
 import { stableId } from "@functions/platform/hashing"
 import { privateCollection } from "@functions/platform/store/privateCollection"

@@ -1,5 +1,5 @@
 import type { CollectionReference } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { idSchema } from "@domain/values"
 import type { Runtime } from "@functions/platform/runtime"
 import { activeAccount } from "@functions/platform/store/activeAccount"

@@ -1,5 +1,5 @@
 import type { DocumentReference } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { idSchema, instantSchema } from "@domain/values"
 import { privateCollection } from "@functions/platform/store/privateCollection"
 import type { Store } from "@functions/platform/store/store"

@@ -1,5 +1,5 @@
 import * as logger from "firebase-functions/logger"
-import { z } from "zod"
+import * as z from "zod"
 import { SECOND_MS } from "@domain/utils/days"
 import type { Push } from "./pushFor"
 

@@ -1,5 +1,5 @@
 import { Timestamp } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { type Announcement, isQuietAt } from "@domain/push"
 import type { AnnouncementContext } from "@domain/pushContent"
 import { clockIn, DAY_MS, later } from "@domain/utils/days"

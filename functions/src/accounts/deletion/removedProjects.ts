@@ -1,5 +1,5 @@
 import type { CollectionReference } from "firebase-admin/firestore"
-import type { z } from "zod"
+import type * as z from "zod"
 import { projectSchema } from "@domain/project"
 import { privateCollection } from "@functions/platform/store/privateCollection"
 import type { Store } from "@functions/platform/store/store"

@@ -1,5 +1,5 @@
 import type { CollectionReference, DocumentSnapshot } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import type { Channel } from "@domain/channel"
 import { type CollectionName, COLLECTIONS } from "@domain/collections"
 import { Refusal } from "@domain/refusal"

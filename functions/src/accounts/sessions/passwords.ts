@@ -1,7 +1,7 @@
 import { randomBytes, scrypt, type ScryptOptions, timingSafeEqual } from "node:crypto"
 import { promisify } from "node:util"
 import type { DocumentReference } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { privateCollection } from "@functions/platform/store/privateCollection"
 import type { Store } from "@functions/platform/store/store"
 

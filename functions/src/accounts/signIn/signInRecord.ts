@@ -1,5 +1,5 @@
 import { Timestamp } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { DAY_MS, later } from "@domain/utils/days"
 import { instantSchema } from "@domain/values"
 import { keyedHash } from "@functions/platform/hashing"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { FIGURE_NAMES } from "@domain/message"
 import { noteKindSchema } from "@domain/note"
 import type { Language } from "@domain/values"

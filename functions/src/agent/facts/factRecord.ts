@@ -1,5 +1,5 @@
 import type { DocumentReference } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import type { Project } from "@domain/project"
 import type { FactOrigin } from "@domain/strategy"
 import { idSchema, instantSchema } from "@domain/values"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import type { Question } from "@functions/platform/model/askModel"
 import { question } from "./question"
 

@@ -1,4 +1,4 @@
-import type { z } from "zod"
+import type * as z from "zod"
 import type { Question } from "@functions/platform/model/askModel"
 
 /** With a second request's reason this stays under 9,000, which a 4,000-token context holds. */

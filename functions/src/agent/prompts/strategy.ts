@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import type { Channel } from "@domain/channel"
 import type { Project } from "@domain/project"
 import { LANGUAGE_NAMES } from "@functions/drafts/text/language"

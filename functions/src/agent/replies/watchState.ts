@@ -1,5 +1,5 @@
 import { type DocumentReference, FieldValue } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { draftSchema } from "@domain/draft"
 import { countSchema, daySchema, idSchema, instantSchema, languageSchema } from "@domain/values"
 import { validatorsSchema } from "@functions/channels/feeds/validators"

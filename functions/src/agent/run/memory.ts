@@ -1,5 +1,5 @@
 import type { DocumentReference } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { audienceSchema } from "@domain/channel"
 import { rhythmSchema } from "@domain/strategy"
 import { daySchema, idSchema, instantSchema, translationsSchema } from "@domain/values"

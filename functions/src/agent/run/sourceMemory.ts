@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { daySchema } from "@domain/values"
 
 /** The part of the agent's memory that serves the website, the strategy, the facts and replies. */

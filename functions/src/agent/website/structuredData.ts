@@ -1,5 +1,5 @@
 import { textContent } from "domutils"
-import { z } from "zod"
+import * as z from "zod"
 import { knownEntries } from "@domain/utils/forwardCompatible"
 import { elementsNamed } from "@functions/platform/html/elements"
 import type { HtmlPage } from "@functions/platform/html/htmlPage"

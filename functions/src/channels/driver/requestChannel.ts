@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { later, SECOND_MS } from "@domain/utils/days"
 import { webLinkSchema } from "@domain/webAddress"
 import {

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 
 /** What the last answer gave, by which the server can tell that nothing has changed. */
 export const validatorsSchema = z.object({

@@ -1,5 +1,5 @@
 import { FormData } from "undici"
-import type { z } from "zod"
+import type * as z from "zod"
 import { MINUTE_MS } from "@domain/utils/days"
 import type { LoadedPicture } from "@functions/pictures/loadPictures"
 import type { FetchOptions } from "@functions/platform/http/guardedFetch"

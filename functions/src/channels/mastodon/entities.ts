@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { htmlToText } from "@functions/platform/html/htmlToText"
 import { pageUrlSchema } from "../driver/requestChannel"
 

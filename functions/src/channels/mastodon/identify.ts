@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { type LengthRule, MASTODON_LENGTH } from "@domain/lengthRule"
 import type { Refusal } from "@domain/refusal"
 import { causeOf, channelRefused, requireAccess } from "../driver/connectRefusals"

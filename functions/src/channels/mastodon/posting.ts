@@ -1,5 +1,5 @@
 import { setTimeout as pause } from "node:timers/promises"
-import { z } from "zod"
+import * as z from "zod"
 import type { Draft, SourcePost } from "@domain/draft"
 import { SECOND_MS } from "@domain/utils/days"
 import { knownEntries } from "@domain/utils/forwardCompatible"

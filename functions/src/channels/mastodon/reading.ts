@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { HOUR_MS, later } from "@domain/utils/days"
 import { knownEntries } from "@domain/utils/forwardCompatible"
 import type { FoundPost, Identity } from "../driver/driver"

@@ -1,6 +1,6 @@
 import { type Request, Router } from "express"
 import type { DocumentReference } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { notificationPrefSchema } from "@domain/device"
 import { type ListName, type ListParams, LISTS } from "@domain/lists"
 import { OPERATIONS } from "@domain/operations"

@@ -1,5 +1,5 @@
 import type { DocumentReference, Query, QueryDocumentSnapshot } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { countSchema, idSchema, instantSchema } from "@domain/values"
 import type { Runtime } from "../runtime"
 import { privateCollection } from "../store/privateCollection"

@@ -1,5 +1,5 @@
 import * as logger from "firebase-functions/logger"
-import { z } from "zod"
+import * as z from "zod"
 import type { Settings } from "../settings"
 
 /** Of a model server's four slots, this leaves two for owners who are waiting. */

@@ -1,5 +1,5 @@
 import { type DocumentReference, FieldValue, Timestamp } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 import { Refusal } from "@domain/refusal"
 import { SECOND_MS } from "@domain/utils/days"
 import type { Runtime } from "../runtime"

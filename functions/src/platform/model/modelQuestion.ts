@@ -1,4 +1,4 @@
-import type { z } from "zod"
+import type * as z from "zod"
 import { SECOND_MS } from "@domain/utils/days"
 
 export const MODEL_TIMEOUT_MS = 75 * SECOND_MS

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 import { AUDIO_EXTENSIONS } from "@domain/operations/chat"
 import { SECOND_MS } from "@domain/utils/days"
 import type { Language } from "@domain/values"

@@ -5,7 +5,7 @@ import {
   type Firestore,
   Timestamp,
 } from "firebase-admin/firestore"
-import { z } from "zod"
+import * as z from "zod"
 
 export const timestampSchema = z.custom<Timestamp>((value) => value instanceof Timestamp)
 

@@ -51,15 +51,21 @@ export function reviseContent(
   return changedFields(draft, revised)
 }
 
-/** The flag for a "tomorrow" or a poster that the change would make wrong, unless the owner has seen it. */
-export function wrongDayOrPoster(
+/**
+ * A flag that an approval's own edit or new time would raise, and that the owner hasn't seen: a wrong
+ * "tomorrow", a poster that the text contradicts, or a claim whose note doesn't hold on the new day.
+ */
+export function flagRaisedByApproval(
   context: DraftContext,
   draft: Draft,
   change: ContentChange,
 ): Flag | undefined {
   const { flags } = checkedRevision(context, draft, change)
+  const atItsOwnTime = checkedRevision(context, draft, { ...change, time: undefined }).flags
+  // "Post now" during a closure is the owner's own request.
+  const raisedByTime = newFlags(flags, atItsOwnTime).filter(({ type }) => type !== "closed")
   return newFlags(flags, draft.flags).find(
-    ({ type }) => type === "relativeDay" || type === "poster",
+    (flag) => flag.type === "relativeDay" || flag.type === "poster" || raisedByTime.includes(flag),
   )
 }
 

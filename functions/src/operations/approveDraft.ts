@@ -2,19 +2,25 @@ import type { DocumentSnapshot } from "firebase-admin/firestore"
 import { dueTime, isLate, lacksPicture } from "@domain/approval"
 import type { Draft, Flag } from "@domain/draft"
 import type { CheckedInput } from "@domain/operations"
-import { Refusal } from "@domain/refusal"
+import { Refusal, type RefusalDetails } from "@domain/refusal"
+import { HOUR_MS, later } from "@domain/utils/days"
 import { type DraftContext, readDraftContext } from "@functions/drafts/draftContext"
 import { requireUsableText, requireWaitingAsSeen } from "@functions/drafts/draftRefusals"
 import { type Change, tryChangeDraft, withDraft } from "@functions/drafts/moveDraft"
 import {
   type ContentChange,
+  flagRaisedByApproval,
   reviseContent,
-  wrongDayOrPoster,
 } from "@functions/drafts/reviseContent"
 import { requestJob } from "@functions/platform/jobs/job"
 import type { Handler } from "./handler"
 
 type Input = CheckedInput<"approveDraft">
+
+const CAUSES: Partial<Record<Flag["type"], RefusalDetails["cause"]>> = {
+  relativeDay: "wrongDay",
+  poster: "wrongPoster",
+}
 
 export const approveDraft: Handler<"approveDraft"> = (runtime, owner, input) =>
   withDraft(runtime, owner, input.draftId, async (draft, read) => {
@@ -27,12 +33,13 @@ export const approveDraft: Handler<"approveDraft"> = (runtime, owner, input) =>
     const goesOutAt = dueAt.toISOString()
     const { text: editedText = draft.text } = input
     const isMoved = goesOutAt !== draft.scheduledAt
+    const isEarly = later(dueAt, HOUR_MS) < dueTime(draft)
     // An ordinary approval can outdate nothing, and so needs no further read.
-    const needsCheck = editedText !== draft.text || (isMoved && draft.relativeTo)
+    const needsCheck = editedText !== draft.text || isEarly || (isMoved && draft.relativeTo)
     const context = needsCheck ? await readDraftContext(runtime, uid, draft.projectId) : undefined
 
     const time = isMoved ? { scheduledAt: goesOutAt, onApproval: true } : undefined
-    const flag = context && wrongDayOrPoster(context, draft, { editedText, time })
+    const flag = context && flagRaisedByApproval(context, draft, { editedText, time })
     if (flag) return reviseAndRefuse(context, read, { editedText, time }, flag)
 
     const approve: Change = (_, batch) => {
@@ -64,9 +71,9 @@ async function reviseAndRefuse(
 ): Promise<false> {
   const revise: Change = (draft, batch) => reviseContent(batch, context, draft, change)
   if (!(await tryChangeDraft(context.runtime, read, revise))) return false
-  throw new Refusal("A day that it names, or its poster, would be wrong", {
+  throw new Refusal("Something in it would be wrong", {
     reason: "changed",
     status: "waiting",
-    cause: type === "poster" ? "wrongPoster" : "wrongDay",
+    cause: CAUSES[type],
   })
 }

@@ -97,6 +97,13 @@ test("a note outranks a fact, and supports a claim only while it holds", async (
   expect((await bakery.draft("offer")).flags).toMatchObject([{ text: "£3" }])
 })
 
+test("Post now flags an offer that has not begun, instead of approving it", async () => {
+  await addNote({ kind: "news", text: "The rye loaf is £3.", from: "2027-01-08" })
+  await write("Our rye loaf is £3.")
+  await expectRefusal(bakery.ask("approveDraft", { ...seen(), now: true }), { reason: "changed" })
+  expect(await flagged()).toEqual(["price £3"])
+})
+
 test("a closure and a rule flag earlier drafts, but not what the owner then asks for", async () => {
   await write("Cheap bread for all.")
   await addNote({ kind: "closed", text: "New oven.", from: "2027-01-08", until: "2027-01-09" })

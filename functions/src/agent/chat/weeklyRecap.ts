@@ -1,7 +1,7 @@
 import { type Figures, figuresFor, WEEK } from "@domain/figures"
 import type { ChatMessage, FigureName } from "@domain/message"
 import type { Stats } from "@domain/stats"
-import { dayIn } from "@domain/utils/days"
+import { dayIn, shiftDay } from "@domain/utils/days"
 import { ALL_PROJECTS, type Language, type Translations } from "@domain/values"
 import { mondayOf } from "@functions/drafts/text/dayNames"
 import { stableId } from "@functions/platform/hashing"
@@ -87,7 +87,7 @@ async function recapFor(
 }
 
 /**
- * On a week's first morning, says in the chat what the last one brought. It asks no model. The
+ * On Monday, says in the chat what the last week brought. It asks no model. The
  * "all" thread gets one recap a week, which each project's morning brings up to date.
  */
 export async function sendWeeklyRecap(run: AgentRun): Promise<void> {
@@ -99,6 +99,8 @@ export async function sendWeeklyRecap(run: AgentRun): Promise<void> {
     today,
   } = run
   const monday = mondayOf(today)
+  // Tuesday makes up for a Monday on which the job could not run.
+  if (today > shiftDay(monday, 1)) return
   if ((memory.recappedOn ?? dayIn(project.createdAt, project.timeZone)) >= monday) return
 
   const stats = await store.list(uid, "stats", {})

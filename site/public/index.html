@@ -3,7 +3,10 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <meta name="description" content="An AI agent writes your small business's posts. Nothing goes out without your nod." />
+    <meta
+      name="description"
+      content="An AI agent writes your small business's posts. Nothing goes out without your nod."
+    />
     <title>Nodpost</title>
     <style>
       html,

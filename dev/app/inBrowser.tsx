@@ -40,5 +40,7 @@ if (location.search === "?bare") {
   relayPushes(push)
   // A closed app launches too, as one does that a notification wakes: with no screen.
   const launching = launch(browserServices(push))
+  // A phone keeps its token and its reminders while the app is closed. This page must get them again.
+  if (phone.appClosed) void launching.then(({ sessions }) => sessions.goLive())
   registerRootComponent(() => <Preview launching={launching} />)
 }

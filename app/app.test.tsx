@@ -9,6 +9,7 @@ import { phonePersistence } from "./services/hosted/persistence"
 import { watchNetwork } from "./services/network/watchNetwork"
 import { phoneSystem } from "./services/system/phoneSystem"
 
+jest.mock("@react-native-community/datetimepicker", () => jest.fn())
 jest.mock("expo-file-system", () => ({ File: jest.fn() }))
 jest.mock("expo-network", () => ({
   addNetworkStateListener: jest.fn(),

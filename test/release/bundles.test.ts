@@ -8,6 +8,7 @@ import { TEST_LOGIN } from "@dev/testLogin"
 import { OPERATION_NAMES } from "@domain/operations"
 import { SECRET_NAMES } from "@functions/platform/settings"
 import { dependencies } from "../../functions/package.json"
+import { BUNDLED_PACKAGES } from "../../scripts/functionsBundle"
 
 // These tests read what `npm run build` has made.
 
@@ -49,9 +50,13 @@ test.each(CLIENTS)("%s reads no secret", (folder) => {
 })
 
 test("the functions bundle needs exactly the packages that its folder declares", () => {
-  const required = [...read(FUNCTIONS).matchAll(/(?:require|import)\("((?:@[^/]+\/)?[^/"]+)/g)]
+  const required = [
+    ...read(FUNCTIONS).matchAll(
+      /(?:require(?:\.resolve)?|import)\(\s*["`](?!\.)((?:@[^/]+\/)?[^/"]+)/g,
+    ),
+  ]
   const packages = new Set(required.map(([, name]) => name).filter((name) => !isBuiltin(name)))
-  expect([...packages].sort()).toEqual(Object.keys(dependencies).sort())
+  expect([...packages, ...BUNDLED_PACKAGES].sort()).toEqual(Object.keys(dependencies).sort())
 })
 
 function deployedEndpoints() {

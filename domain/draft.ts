@@ -147,6 +147,7 @@ export const draftSchema = z.object({
   /** The post's id on the channel. */
   remoteId: z.string().optional(),
   reactions: countSchema.optional(),
+  /** On an unconfirmed draft: why it fails, unless the owner has posted it already. */
   failure: draftFailureSchema.optional(),
   /** The draft that "Draft again" made of this failed one. */
   redraftedAs: idSchema.optional(),

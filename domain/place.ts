@@ -52,9 +52,19 @@ export const PLACES: Record<Place, PlaceRules> = {
   other: { lengthRule: PLAIN_LENGTH, links: true, hashtags: 3 },
 }
 
+interface Placed {
+  place?: Place | "unknown"
+}
+
 /** The rules for a channel or a draft. One without a known place has those of `other`. */
-export function placeRules({ place }: { place?: Place | "unknown" }): PlaceRules {
+export function placeRules({ place }: Placed): PlaceRules {
   return PLACES[!place || place === "unknown" ? "other" : place]
+}
+
+/** The order in which channels are shown everywhere. */
+export function byPlace(one: Placed, other: Placed): number {
+  const rank = (placed: Placed): number => Object.values(PLACES).indexOf(placeRules(placed))
+  return rank(one) - rank(other)
 }
 
 const SPELLINGS: [Place, RegExp][] = [

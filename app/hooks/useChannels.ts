@@ -1,7 +1,8 @@
 import type { Channel } from "@domain/channel"
 import type { Draft } from "@domain/draft"
+import { byPlace } from "@domain/place"
 import { ALL_PROJECTS } from "@domain/values"
-import { byPlace, type Story } from "@/utils/stories"
+import type { Story } from "@/utils/stories"
 import { useList } from "./useList"
 
 /** A project's channels, in the order in which they are shown. */

@@ -1,6 +1,6 @@
-import { type Channel, CHANNEL_TYPES } from "@domain/channel"
+import { CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
-import { placeRules, PLACES } from "@domain/place"
+import { byPlace } from "@domain/place"
 import { groupByStory } from "@domain/story"
 
 /** Some of one story's drafts or plan items, and at least one. */
@@ -19,14 +19,6 @@ export function mapStory<Row, Result>(
 
 export function storiesOf<Row extends { id: string; storyId?: string }>(rows: Row[]): Story<Row>[] {
   return groupByStory(rows).filter(isStory)
-}
-
-type Placed = Pick<Channel, "place">
-
-/** The order in which channels are shown everywhere. */
-export function byPlace(one: Placed, other: Placed): number {
-  const rank = (placed: Placed): number => Object.values(PLACES).indexOf(placeRules(placed))
-  return rank(one) - rank(other)
 }
 
 export function inChannelOrder<Row extends Draft>(story: Story<Row>): Story<Row> {
@@ -51,5 +43,12 @@ export function isPostedByHand({ channelType }: Draft): boolean {
 
 /** Approved, and now the owner's to publish. */
 export function isHandOver(draft: Draft): boolean {
-  return draft.status === "approved" && isPostedByHand(draft)
+  return draft.status === "approved" && !draft.unconfirmedAt && isPostedByHand(draft)
+}
+
+export type ReviewScreen = "Draft" | "Story"
+
+/** Several waiting drafts of one story are read together, so that one tap approves them. */
+export function reviewScreen(waitingCount: number): ReviewScreen {
+  return waitingCount > 1 ? "Story" : "Draft"
 }

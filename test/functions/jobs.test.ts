@@ -35,7 +35,7 @@ test("a job waits for its time, runs once and is then gone", async () => {
   world.advance(MINUTE_MS)
   await world.settle()
   await world.settle()
-  expect(worker.run.mock.calls).toEqual([[expect.anything(), job]])
+  expect(worker.run.mock.calls).toEqual([[expect.anything(), job, expect.anything()]])
   expect((await stored()).exists).toBe(false)
 })
 

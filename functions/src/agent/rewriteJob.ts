@@ -1,6 +1,7 @@
 import type { Draft } from "@domain/draft"
 import { dayIn } from "@domain/utils/days"
 import { nameRelativeDays } from "@functions/drafts/claims/relativeDays"
+import { channelNames } from "@functions/drafts/mirrors/describeDraft"
 import { latestRewriteRequest } from "@functions/drafts/rewriteRequests"
 import { translate } from "@functions/platform/texts"
 import { awaitedTextsWorker } from "./awaitedTexts"
@@ -9,7 +10,6 @@ import { signalsOfDraft, signalsOfWish } from "./learning/signals"
 import { LONGEST_REWRITTEN } from "./prompts/rewrite"
 import { CRASH, FAULTY } from "./run/agentFailure"
 import { rewriteTexts, shortenWhereTooLong } from "./writing/rewriteTexts"
-import { channelNames } from "./writing/storyOrder"
 
 const TOO_LONG = translate((t) => t.writing.tooLongToRewrite)
 

@@ -1,9 +1,9 @@
 import { dayIn } from "@domain/utils/days"
+import { channelNames } from "@functions/drafts/mirrors/describeDraft"
 import { translate } from "@functions/platform/texts"
 import { awaitedTextsWorker } from "./awaitedTexts"
 import { readHistory } from "./learning/history"
 import { CRASH, FAULTY } from "./run/agentFailure"
-import { channelNames } from "./writing/storyOrder"
 import { writeStory } from "./writing/writeStory"
 
 /** Gives a story that the owner has just asked for its first text. */

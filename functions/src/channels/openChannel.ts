@@ -1,7 +1,7 @@
-import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { DocumentReference, DocumentSnapshot } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
 import type { Runtime } from "@functions/platform/runtime"
-import { intactRow } from "@functions/platform/store/store"
+import { intactRow, type Store } from "@functions/platform/store/store"
 import { type Credentials, credentialsOf, decryptToken } from "./credentials"
 import type { ChannelClient } from "./driver/driver"
 import { ChannelProblem } from "./driver/problem"
@@ -26,17 +26,27 @@ export interface Connection {
   stored: DocumentSnapshot
 }
 
-/** Reads the channel and its token at one instant, so that a reconnect can't come between them. */
+/** The channel and its token. Read them at one instant, so that no reconnect comes between them. */
+export function connectionRefs(store: Store, uid: string, channelId: string): DocumentReference[] {
+  return [store.doc(uid, "channels", channelId), credentialsOf(store, uid).doc(channelId)]
+}
+
 export async function readConnection(
   runtime: Runtime,
   uid: string,
   channelId: string,
 ): Promise<Connection | undefined> {
   const { store } = runtime
-  const [stored, credentials] = (await store.db.getAll(
-    store.doc(uid, "channels", channelId),
-    credentialsOf(store, uid).doc(channelId),
-  )) as [DocumentSnapshot, DocumentSnapshot<Credentials>]
+  const read = await store.db.getAll(...connectionRefs(store, uid, channelId))
+  return connectionFrom(runtime, uid, read)
+}
+
+export function connectionFrom(
+  runtime: Runtime,
+  uid: string,
+  read: DocumentSnapshot[],
+): Connection | undefined {
+  const [stored, credentials] = read as [DocumentSnapshot, DocumentSnapshot<Credentials>]
   const channel = intactRow("channels", stored)
   if (!channel) return undefined
 

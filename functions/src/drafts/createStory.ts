@@ -9,7 +9,8 @@ import { channelFields } from "./channelFields"
 import type { DraftContext } from "./draftContext"
 import { findFlags, relativeToFor } from "./flags/findFlags"
 import { setPlanItem } from "./mirrors/mirrorToPlan"
-import { addStoryTask, REVIEW_TASK } from "./mirrors/storyTasks"
+import { REVIEW_TASK } from "./mirrors/storyTaskKinds"
+import { addStoryTask } from "./mirrors/storyTasks"
 import { requestRecheck } from "./requestRecheck"
 
 export interface StoryPart extends Pick<

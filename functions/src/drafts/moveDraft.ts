@@ -1,7 +1,6 @@
 import type { DocumentSnapshot, FieldValue, WriteBatch } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
 import { type DraftMove, statusAfter } from "@domain/draftStates"
-import { Refusal } from "@domain/refusal"
 import type { Runtime } from "@functions/platform/runtime"
 import { retryOnConflict, tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { requireRow } from "@functions/platform/store/store"
@@ -11,6 +10,9 @@ export type DraftChanges = { [Field in Exclude<keyof Draft, "status">]?: Draft[F
 
 /** Says what changes in the draft. It may add writes that must land with it, or throw a Refusal. */
 export type Change = (draft: Draft, batch: WriteBatch) => DraftChanges | Promise<DraftChanges>
+
+/** A change, and the move that goes with it. */
+export type DraftStep = [change: Change, move?: DraftMove]
 
 /** Adds a draft's change, and with `move` its new status. The batch fails if it was written since it was read. */
 export async function addDraftChange(
@@ -73,15 +75,4 @@ export async function moveDraft(
   await withDraft(runtime, reader, draftId, (_, read) =>
     tryChangeDraft(runtime, read, change, move),
   )
-}
-
-/** For the server's own moves, which have nothing to do if somebody else was quicker. */
-export async function tryMoveDraft(...move: Parameters<typeof moveDraft>): Promise<boolean> {
-  try {
-    await moveDraft(...move)
-    return true
-  } catch (error) {
-    if (error instanceof Refusal) return false
-    throw error
-  }
 }

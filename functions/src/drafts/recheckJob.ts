@@ -8,7 +8,8 @@ import { retryOnConflict, tryConditionalWrite } from "@functions/platform/store/
 import { rowOf } from "@functions/platform/store/store"
 import type { DraftContext } from "./draftContext"
 import { findFlags, newFlags } from "./flags/findFlags"
-import { addStoryTask, IN_DOUBT_TASK, updateStoryTask } from "./mirrors/storyTasks"
+import { IN_DOUBT_TASK } from "./mirrors/storyTaskKinds"
+import { addStoryTask, updateStoryTask } from "./mirrors/storyTasks"
 import { addDraftChange } from "./moveDraft"
 import { reviseContent } from "./reviseContent"
 

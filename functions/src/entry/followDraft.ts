@@ -3,7 +3,13 @@ import { isUndecided } from "@domain/draftStates"
 import type { TaskKind } from "@domain/task"
 import { completeDraftTasks } from "@functions/drafts/mirrors/draftTasks"
 import { mirrorToPlan } from "@functions/drafts/mirrors/mirrorToPlan"
-import { IN_DOUBT_TASK, REVIEW_TASK, updateStoryTask } from "@functions/drafts/mirrors/storyTasks"
+import {
+  HAND_OVER_TASK,
+  IN_DOUBT_TASK,
+  LET_GO_TASK,
+  REVIEW_TASK,
+} from "@functions/drafts/mirrors/storyTaskKinds"
+import { updateStoryTask } from "@functions/drafts/mirrors/storyTasks"
 import { countDrafts, countPending } from "@functions/figures/countDrafts"
 import type { Runtime } from "@functions/platform/runtime"
 import { announceDraft } from "@functions/push/announceDraft"
@@ -38,5 +44,9 @@ async function completeSettledTasks(runtime: Runtime, uid: string, draft: Draft)
   // Kept even where they can't exist yet: the draft may have moved on since it was read.
   const kept: TaskKind[] = status === "approved" ? TASKS_AFTER_APPROVAL : ["seeFailure"]
   await completeDraftTasks(runtime, uid, draft, kept)
-  if (draft.flags.length > 0) await updateStoryTask(runtime, uid, IN_DOUBT_TASK, draft)
+  const shared = [
+    ...(draft.flags.length > 0 ? [IN_DOUBT_TASK] : []),
+    ...(draft.handedOverAt ? [HAND_OVER_TASK, LET_GO_TASK] : []),
+  ]
+  await Promise.all(shared.map((task) => updateStoryTask(runtime, uid, task, draft)))
 }

@@ -15,6 +15,8 @@ export interface NewTask extends Pick<
   subjectId: string
   project: Pick<Project, "id" | "timeZone" | "language">
   title: Translations
+  /** Without it, those of its kind. */
+  minutes?: number
 }
 
 export function taskId(kind: TaskKind, subjectId: string): string {

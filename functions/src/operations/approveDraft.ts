@@ -43,7 +43,8 @@ export const approveDraft: Handler<"approveDraft"> = (runtime, owner, input) =>
     if (flag) return reviseAndRefuse(context, read, { editedText, time }, flag)
 
     const approve: Change = (_, batch) => {
-      requestJob(batch, runtime.store, { uid, kind: "publish", targetId: draft.id }, dueAt)
+      const route = { projectId: draft.projectId, channelId: draft.channelId }
+      requestJob(batch, runtime.store, { uid, kind: "publish", targetId: draft.id, route }, dueAt)
       const timing = { approvedAt, scheduledAt: goesOutAt }
       const edit = context && reviseContent(batch, context, { ...draft, ...timing }, { editedText })
       return { ...edit, ...timing }

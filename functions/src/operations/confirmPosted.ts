@@ -1,3 +1,4 @@
+import { FieldValue } from "firebase-admin/firestore"
 import { CHANNEL_TYPES } from "@domain/channel"
 import { Refusal } from "@domain/refusal"
 import { isApprovedAccount } from "@functions/drafts/channelFields"
@@ -19,7 +20,11 @@ export const confirmPosted: Handler<"confirmPosted"> = async (runtime, owner, { 
     batch.delete(jobRef(store, { uid, kind: "publish", targetId: draftId }))
     const channel = await store.read(uid, "channels", draft.channelId)
     const postUrl = channel && isApprovedAccount(draft, channel) ? channel.url : draft.channelUrl
-    return { postedAt: draft.sendingSince ?? now().toISOString(), postUrl }
+    return {
+      postedAt: draft.sendingSince ?? now().toISOString(),
+      postUrl,
+      failure: FieldValue.delete(),
+    }
   })
   return {}
 }

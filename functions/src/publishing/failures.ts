@@ -11,15 +11,20 @@ export interface Failure {
   sourcePost?: SourcePost
 }
 
-/** What a draft gets when it fails. */
-export function failureFields(
-  { channel }: Draft,
-  { reason, words, sourcePost }: Failure,
-): DraftChanges {
+export function describeFailure({ channel }: Draft, { reason, words }: Failure): Draft["failure"] {
   const translations = translate(({ publishing }) => {
     const why = publishing.failure[reason]
     const sentence = typeof why === "string" ? why : why(channel)
     return words ? `${sentence} ${publishing.channelSays(words)}` : sentence
   })
-  return { failure: { reason, translations }, sourcePost, dismissed: false }
+  return { reason, translations }
+}
+
+/** What a draft gets when it fails. */
+export function failureFields(draft: Draft, failure: Failure): DraftChanges {
+  return {
+    failure: describeFailure(draft, failure),
+    sourcePost: failure.sourcePost,
+    dismissed: false,
+  }
 }

@@ -1,23 +1,25 @@
 import { FieldValue, type WriteBatch } from "firebase-admin/firestore"
+import { CHANNEL_TYPES } from "@domain/channel"
 import type { Draft } from "@domain/draft"
 import type { Project } from "@domain/project"
 import type { TaskKind } from "@domain/task"
 import type { Receipt } from "@functions/channels/driver/driver"
 import { describeDraftEvent, type DraftEvent } from "@functions/drafts/mirrors/describeDraft"
 import { addDraftTask } from "@functions/drafts/mirrors/draftTasks"
-import type { Change } from "@functions/drafts/moveDraft"
+import { HAND_OVER_TASK, LET_GO_TASK } from "@functions/drafts/mirrors/storyTaskKinds"
+import { addStoryTask, storyTaskId } from "@functions/drafts/mirrors/storyTasks"
+import type { Change, DraftStep } from "@functions/drafts/moveDraft"
 import { addActivity } from "@functions/feed/activity"
-import { taskId } from "@functions/feed/tasks"
 import type { Runtime } from "@functions/platform/runtime"
-import { type Failure, failureFields } from "./failures"
+import { describeFailure, type Failure, failureFields } from "./failures"
 import { sendRecordRef } from "./sendRecords"
 
 /** What can become of an approved draft. Its task or feed line lands in the same write. */
 export class Outcomes {
   constructor(
-    private readonly runtime: Runtime,
-    private readonly uid: string,
-    private readonly project: Project,
+    readonly runtime: Runtime,
+    readonly uid: string,
+    readonly project: Project,
   ) {}
 
   posted(receipt: Receipt): Change {
@@ -27,33 +29,36 @@ export class Outcomes {
     }
   }
 
-  failed(failure: Failure): Change {
-    return (draft, batch) => {
+  /** The owner may have posted it by hand ahead of its time, so there they are asked first. */
+  failed({ channelType }: Draft, failure: Failure): DraftStep {
+    if (CHANNEL_TYPES[channelType].postedByHand) return [this.unconfirmed(failure)]
+    const fail: Change = (draft, batch) => {
       this.addTask(batch, draft, "seeFailure", "failed")
       return failureFields(draft, failure)
     }
+    return [fail, "fail"]
   }
 
   /** Only the owner can tell whether it went out, so it stays approved until they do. */
-  unconfirmed(): Change {
+  unconfirmed(failure?: Failure): Change {
     return (draft, batch) => {
       this.addTask(batch, draft, "confirmSend", "unconfirmed")
-      return { unconfirmedAt: this.now() }
+      return { unconfirmedAt: this.now(), failure: failure && describeFailure(draft, failure) }
     }
   }
 
   /** The question takes the place of the task to post it. */
   leftOpen(): Change {
     return (draft, batch) => {
-      batch.delete(this.runtime.store.doc(this.uid, "tasks", taskId("postByHand", draft.id)))
-      this.addTask(batch, draft, "postOrLetGo", "postOrLetGo")
+      batch.delete(this.runtime.store.doc(this.uid, "tasks", storyTaskId(HAND_OVER_TASK, draft)))
+      addStoryTask(batch, this, LET_GO_TASK, [draft])
       return { askedToLetGoAt: this.now() }
     }
   }
 
   handedOver(): Change {
     return (draft, batch) => {
-      this.addTask(batch, draft, "postByHand", "postByHand")
+      addStoryTask(batch, this, HAND_OVER_TASK, [draft])
       return { handedOverAt: this.now() }
     }
   }

@@ -1,14 +1,14 @@
 import { setTimeout as pause } from "node:timers/promises"
-import type { DocumentSnapshot } from "firebase-admin/firestore"
+import type { DocumentReference, DocumentSnapshot } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
 import type { DraftMove } from "@domain/draftStates"
 import type { Project } from "@domain/project"
-import { type Connection, readConnection } from "@functions/channels/openChannel"
+import { type Connection, connectionFrom, connectionRefs } from "@functions/channels/openChannel"
 import { type Change, tryChangeDraft } from "@functions/drafts/moveDraft"
 import type { Job } from "@functions/platform/jobs/job"
 import type { Runtime } from "@functions/platform/runtime"
 import { activeAccount } from "@functions/platform/store/activeAccount"
-import { intactRow } from "@functions/platform/store/store"
+import { intactRow, type Store } from "@functions/platform/store/store"
 import { Outcomes } from "./outcomes"
 import { type SendRecord, sendRecordRef } from "./sendRecords"
 
@@ -32,25 +32,63 @@ export interface PublishContext {
   outcomes: Outcomes
 }
 
+function contextRefs(
+  store: Store,
+  { uid, targetId }: Job,
+  route: NonNullable<Job["route"]>,
+): DocumentReference[] {
+  return [
+    store.doc(uid, "drafts", targetId),
+    sendRecordRef(store, uid, targetId),
+    store.doc(uid, "projects", route.projectId),
+    ...connectionRefs(store, uid, route.channelId),
+  ]
+}
+
+export function publishReadsAhead(store: Store, job: Job): DocumentReference[] {
+  return job.route ? contextRefs(store, job, job.route) : []
+}
+
+/** The account and then `contextRefs`, as they were at one instant. */
+type Documents = [
+  DocumentSnapshot,
+  DocumentSnapshot,
+  DocumentSnapshot<SendRecord>,
+  DocumentSnapshot,
+  ...DocumentSnapshot[],
+]
+
+async function readDocuments(
+  store: Store,
+  job: Job,
+  readAhead: DocumentSnapshot[],
+): Promise<Documents | undefined> {
+  if (readAhead.length > 1) return readAhead as Documents
+  const draft = await store.readIntact(job.uid, "drafts", job.targetId)
+  return (
+    draft &&
+    ((await store.db.getAll(
+      store.account(job.uid),
+      ...contextRefs(store, job, draft),
+    )) as Documents)
+  )
+}
+
 /** Undefined, unless the draft is approved and not waiting for the owner's word. */
 export async function readPublishContext(
   runtime: Runtime,
-  { uid, targetId }: Job,
+  job: Job,
+  readAhead: DocumentSnapshot[] = [],
 ): Promise<PublishContext | undefined> {
-  const { store } = runtime
-  // At one instant, since the two are written together.
-  const [read, record] = (await store.db.getAll(
-    store.doc(uid, "drafts", targetId),
-    sendRecordRef(store, uid, targetId),
-  )) as [DocumentSnapshot, DocumentSnapshot<SendRecord>]
+  const { uid } = job
+  const documents = await readDocuments(runtime.store, job, readAhead)
+  if (!documents) return undefined
+  const [account, read, record, storedProject, ...channel] = documents
   const draft = intactRow("drafts", read)
   if (draft?.status !== "approved" || draft.unconfirmedAt) return undefined
 
-  const [account, project, connection] = await Promise.all([
-    store.account(uid).get(),
-    store.readIntact(uid, "projects", draft.projectId),
-    readConnection(runtime, uid, draft.channelId),
-  ])
+  const project = intactRow("projects", storedProject)
+  const connection = connectionFrom(runtime, uid, channel)
   if (!project || !activeAccount(account)) return undefined
   const outcomes = new Outcomes(runtime, uid, project)
   const sendRecord = record.data()

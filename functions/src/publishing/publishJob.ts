@@ -4,6 +4,7 @@ import { followUpHandOver } from "./handOver"
 import {
   type NextStep,
   type PublishContext,
+  publishReadsAhead,
   readPublishContext,
   recordOutcome,
 } from "./publishContext"
@@ -11,6 +12,8 @@ import { reconcileSend } from "./reconcileSend"
 import { sendDraft } from "./sendDraft"
 
 export const worker: Worker = {
+  readsAhead: publishReadsAhead,
+
   run: withContext(async (context) => {
     const { handedOverAt, sendingSince, approvedAt = "" } = context.draft
     if (handedOverAt) return followUpHandOver(context, handedOverAt)
@@ -32,13 +35,13 @@ export const worker: Worker = {
     const { draft, outcomes } = context
     if (draft.handedOverAt) return "done"
     if (draft.sendingSince) return recordOutcome(context, outcomes.unconfirmed())
-    return recordOutcome(context, outcomes.failed({ reason: "crashed" }), "fail")
+    return recordOutcome(context, ...outcomes.failed(draft, { reason: "crashed" }))
   }),
 }
 
 function withContext(step: (context: PublishContext) => Promise<NextStep>): Worker["run"] {
-  return async (runtime, job) => {
-    const context = await readPublishContext(runtime, job)
+  return async (runtime, job, readAhead) => {
+    const context = await readPublishContext(runtime, job, readAhead)
     const next = context ? await step(context) : "done"
     if (next === "done") return undefined
     return next === "runAgain" ? runtime.now() : next.runAt

@@ -12,6 +12,7 @@ import { openFormat1 } from "./format1World"
 jest.mock("firebase-functions/logger")
 
 const PROJECT = format1.documents["users/owner/drafts/approved"].projectId
+const UNCONFIRMED_PATH = "users/owner/drafts/unconfirmed"
 const LESSON_IDS = [
   "topicWeight:Boilers",
   "topicWeight:Radiators",
@@ -49,9 +50,12 @@ test("the first operation upgrades the account, and nothing is missing or revise
     "deletedHashtag:leeds",
     "droppedTopic:Friends and neighbours",
   ]
+  const { failure: _, ...unconfirmed } = saved.documents[UNCONFIRMED_PATH]
   expect(await storedDocuments()).toMatchObject({
     ...saved.documents,
     [memory]: { ...saved.documents[memory], lessons },
+    [UNCONFIRMED_PATH]: { ...unconfirmed, status: "approved" },
+    "users/owner/tasks/seeFailure-unconfirmed": { done: true },
   })
   expect(await storedFormat()).toBe(CURRENT_FORMAT)
   expect(await lessonIds()).toEqual(LESSON_IDS)
@@ -101,6 +105,22 @@ test("a post that it had delayed may be out, so the owner is asked", async () =>
   expect(await world.draft("approved-hook")).toHaveProperty("unconfirmedAt")
 })
 
+test("a post that it could not confirm is asked about, and not sent again", async () => {
+  await world.settle()
+  expect(await world.store.list(OWNER, "openTasks", {})).toContainEqual(
+    expect.objectContaining({ title: "Did it go out? Check Town forum for “unconfirmed”" }),
+  )
+  await world.call(OWNER, "confirmPosted", { draftId: "unconfirmed" })
+  expect((await world.draft("unconfirmed")).status).toBe("posted")
+  expect(saved.webhook.sent()).toEqual([])
+})
+
+test("one that the owner has drafted again stays failed", async () => {
+  await world.store.db.doc(UNCONFIRMED_PATH).update({ redraftedAs: "rewriting" })
+  await world.settle()
+  expect((await world.draft("unconfirmed")).status).toBe("failed")
+})
+
 test("its drafts are stories that today's lists and operations take", async () => {
   const handedOver = await world.draft("handed-over")
   const { channelId } = handedOver
@@ -108,7 +128,7 @@ test("its drafts are stories that today's lists and operations take", async () =
   const { mediaUrls, media } = await world.draft("approved")
   expect(await world.draft(draftId)).toMatchObject({ storyId: "approved", mediaUrls, media })
   const unpublished = await world.store.list(OWNER, "unpublished", { scope: PROJECT, limit: 9 })
-  expect(unpublished.map(({ id }) => id).sort()).toEqual(["rejected", "unconfirmed"])
+  expect(unpublished.map(({ id }) => id)).toEqual(["rejected"])
 })
 
 test("the agent goes on planning, and tells no lesson again", async () => {

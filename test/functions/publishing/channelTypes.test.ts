@@ -41,37 +41,6 @@ describe.each(channelTypeSchema.options)("every channel: %s", (type) => {
     expect(await delivered()).toEqual([TEXT])
   })
 
-  test("a post fails when we are a day late, counted from its time or its later approval", async () => {
-    await bakery.approve(channel)
-    bakery.advance(1)
-    await bakery.write(channel, { id: "cake", scheduledAt: later(NOW, -3 * DAY_MS) })
-    await bakery.ask("approveDraft", { draftId: "cake", revision: 1, now: true })
-    await bakery.approve(channel, { id: "tart", scheduledAt: later(NOW, HOUR_MS) })
-    await bakery.wait(DAY_MS - 1)
-    expect((await bakery.draft()).failure?.reason).toBe("tooLate")
-    expect((await delivered()).sort()).toEqual(["Fresh cake loaves.", "Fresh tart loaves."])
-  })
-
-  test("a changed picture fails the draft, which keeps its text and becomes a task", async () => {
-    await bakery.approve(channel, { pictures: bakery.pictures })
-    bakery.picture.content = "something else"
-    await bakery.settle()
-    expect(await delivered()).toEqual([])
-    expect(await bakery.draft()).toMatchObject({
-      status: "failed",
-      text: TEXT,
-      failure: {
-        translations: {
-          de: "Ein Bild auf deiner Website hat sich seit dem Entwurf geändert.",
-          en: "A picture on your website has changed since the draft was made.",
-        },
-      },
-    })
-    expect(await bakery.openTasks()).toMatchObject([
-      { title: "Not published on Town Square: “Fresh bread”", targetId: "bread" },
-    ])
-  })
-
   test("can be read by the agent, and made a community without giving its token again", async () => {
     const fields = { channelId: channel.id, audience: "community" }
     expect((await bakery.write(channel, { id: "cake" })).kind).toBe("post")
@@ -98,6 +67,37 @@ describe.each(SENDING_TYPES)("every channel that sends: %s", (type) => {
       expect(await (await fetch(url)).text()).toContain(TEXT)
     }
     expect(await bakery.feed()).toEqual(["Published “Fresh bread” on Town Square"])
+  })
+
+  test("a post fails when we are a day late, counted from its time or its later approval", async () => {
+    await bakery.approve(channel)
+    bakery.advance(1)
+    await bakery.write(channel, { id: "cake", scheduledAt: later(NOW, -3 * DAY_MS) })
+    await bakery.ask("approveDraft", { draftId: "cake", revision: 1, now: true })
+    await bakery.approve(channel, { id: "tart", scheduledAt: later(NOW, HOUR_MS) })
+    await bakery.wait(DAY_MS - 1)
+    expect((await bakery.draft()).failure?.reason).toBe("tooLate")
+    expect(bakery.sentTexts().sort()).toEqual(["Fresh cake loaves.", "Fresh tart loaves."])
+  })
+
+  test("a changed picture fails the draft, which keeps its text and becomes a task", async () => {
+    await bakery.approve(channel, { pictures: bakery.pictures })
+    bakery.picture.content = "something else"
+    await bakery.settle()
+    expect(bakery.sentTexts()).toEqual([])
+    expect(await bakery.draft()).toMatchObject({
+      status: "failed",
+      text: TEXT,
+      failure: {
+        translations: {
+          de: "Ein Bild auf deiner Website hat sich seit dem Entwurf geändert.",
+          en: "A picture on your website has changed since the draft was made.",
+        },
+      },
+    })
+    expect(await bakery.openTasks()).toMatchObject([
+      { title: "Not published on Town Square: “Fresh bread”", targetId: "bread" },
+    ])
   })
 
   test("a lasting refusal to take any request is waited out, with one line in the feed and no task", async () => {

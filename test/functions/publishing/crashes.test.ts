@@ -120,7 +120,8 @@ test("a job that gives up after sending began doesn't report the post as unsent"
 
 test("a job that runs again hands no post over a second time", async () => {
   await bakery.publish(await bakery.connect("manual"))
-  await bakery.store.doc(OWNER, "tasks", "postByHand-bread").update({ done: true })
+  const [task] = await bakery.openTasks()
+  await bakery.store.doc(OWNER, "tasks", task.id).update({ done: true })
   await worker.run(bakery.runtime, JOB)
   expect(await bakery.openTasks()).toEqual([])
 })

@@ -186,6 +186,8 @@ async function check(id: string, drafts: Draft[], approvedText: string | undefin
   // What is reported is true: a post that is out never reads as failed, nor an absent one as posted.
   if (status === "failed") expect(sent).toEqual([])
   if (last.handedOverAt) expect(["posted", "stopped"]).toContain(ending)
+  // The owner may have posted it ahead of its time.
+  if (channelType === "manual" && status === "failed") expect(ending).toBe("stopped")
   if (status === "posted") expect(sent).toHaveLength(channelType === "manual" ? 0 : 1)
 
   const isOpen = async (kind) =>

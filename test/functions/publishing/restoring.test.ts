@@ -1,5 +1,6 @@
-import { HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
+import { DAY_MS, HOUR_MS, later, MINUTE_MS } from "@domain/utils/days"
 import { jobsOf } from "@functions/platform/jobs/job"
+import { sendRecordRef } from "@functions/publishing/sendRecords"
 import { NOW } from "../../support/rows"
 import { Bakery, OWNER, UNCONFIRMED } from "./bakery"
 
@@ -26,6 +27,25 @@ test.each([
   expect(bakery.sentTexts()).toHaveLength(1)
   expect(await bakery.draft()).toMatchObject(ending)
 })
+
+test.each([HOUR_MS, 2 * DAY_MS])(
+  "in an empty database, %i ms later, only what isn't on Mastodon yet is sent",
+  async (downtime) => {
+    const channel = await bakery.connect("mastodon")
+    await bakery.approve(channel)
+    await bakery.approve(channel, {
+      id: "cake",
+      scheduledAt: later(NOW, downtime - 30 * MINUTE_MS),
+    })
+    const restore = await backUp()
+    await bakery.settle()
+    await sendRecordRef(bakery.store, OWNER, "bread").delete()
+    await restore()
+    await bakery.wait(downtime)
+    expect(bakery.sentTexts().sort()).toEqual(["Fresh bread loaves.", "Fresh cake loaves."])
+    expect((await bakery.draft()).status).toBe("posted")
+  },
+)
 
 test("a restored approval stays stopped, so only its correction goes out", async () => {
   await bakery.approve(await bakery.connect("webhook"), { scheduledAt: later(NOW, HOUR_MS) })

@@ -1,7 +1,7 @@
 import { FirebaseAuthError, getAuth } from "firebase-admin/auth"
 import { later } from "@domain/utils/days"
 import { deleteSite } from "@functions/figures/sites"
-import { jobsOf, type Worker } from "@functions/platform/jobs/job"
+import { findJobs, type Worker } from "@functions/platform/jobs/job"
 import type { Runtime } from "@functions/platform/runtime"
 import { changeMarksRef } from "../sessions/changeMarks"
 import { retryDeletionLater, SECOND_PASS_AFTER_MS } from "./deletion"
@@ -34,9 +34,8 @@ async function deleteSites(runtime: Runtime, uid: string): Promise<void> {
 }
 
 async function dropOtherJobs({ store }: Runtime, uid: string): Promise<void> {
-  // eslint-disable-next-line no-restricted-properties -- across lanes; see `fieldOverrides`
-  const { docs } = await jobsOf(store).where("uid", "==", uid).get()
-  const others = docs.filter((job) => job.get("kind") !== "closeAccount")
+  const jobs = await findJobs(store, "uid", "==", uid)
+  const others = jobs.filter((job) => job.get("kind") !== "closeAccount")
   await Promise.all(others.map((job) => job.ref.delete()))
 }
 

@@ -1,11 +1,12 @@
 import type { WriteBatch } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
 import { addStory, composeStory } from "@functions/drafts/createStory"
+import { channelNames } from "@functions/drafts/mirrors/describeDraft"
 import { translate } from "@functions/platform/texts"
 import type { AgentRun } from "../run/AgentRun"
 import type { Knowledge } from "./knowledge"
 import { currentDraftContext } from "./readKnowledge"
-import { channelNames, type StoryOrder } from "./storyOrder"
+import type { StoryOrder } from "./storyOrder"
 import { writeStory, type WritingOptions } from "./writeStory"
 
 /** Writes a story and stores its waiting drafts. */

@@ -80,10 +80,6 @@ export function orderForItems(items: PlanItem[], channels: Channel[]): StoryOrde
   return { id: storyIdOf(item), title, topic, reason, occasion, targets }
 }
 
-export function channelNames(rows: { channel: string }[]): string {
-  return rows.map(({ channel }) => channel).join(", ")
-}
-
 export function askedForReason(words: string, language: Language): string {
   return TEXTS[language].chat.askedFor(clip(words, 200))
 }

@@ -1,4 +1,5 @@
 import type { Draft } from "@domain/draft"
+import { byPlace } from "@domain/place"
 import type { Translations } from "@domain/values"
 import { translate } from "@functions/platform/texts"
 import type { Texts } from "@functions/platform/texts/en"
@@ -13,4 +14,11 @@ function nameOf({ name }: Texts["drafts"], { sourcePost, title }: Draft): string
 /** A task's title or a line of the feed about this draft. */
 export function describeDraftEvent(draft: Draft, event: DraftEvent): Translations {
   return translate(({ drafts }) => drafts.event[event](nameOf(drafts, draft), draft.channel))
+}
+
+export function channelNames(rows: Pick<Draft, "channel" | "place">[]): string {
+  return [...rows]
+    .sort(byPlace)
+    .map(({ channel }) => channel)
+    .join(", ")
 }

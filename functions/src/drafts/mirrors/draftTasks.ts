@@ -3,7 +3,8 @@ import type { TaskKind } from "@domain/task"
 import { addTask, completeTask, type NewTask, taskId } from "@functions/feed/tasks"
 import type { Runtime } from "@functions/platform/runtime"
 import type { Writer } from "@functions/platform/store/store"
-import { IN_DOUBT_TASK, REVIEW_TASK, storyTaskId } from "./storyTasks"
+import { STORY_TASKS } from "./storyTaskKinds"
+import { storyTaskId } from "./storyTasks"
 
 /** Adds a task that opens the draft. */
 export function addDraftTask(
@@ -24,7 +25,7 @@ export async function completeDraftTasks(
   except: TaskKind[] = [],
 ): Promise<void> {
   const kept = [
-    ...[REVIEW_TASK, IN_DOUBT_TASK].map((task) => storyTaskId(task, draft)),
+    ...STORY_TASKS.map((task) => storyTaskId(task, draft)),
     ...except.map((kind) => taskId(kind, draft.id)),
   ]
   const tasks = await runtime.store.find(uid, "tasks", { filters: [["targetId", "==", draft.id]] })

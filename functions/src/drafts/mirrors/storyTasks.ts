@@ -1,54 +1,52 @@
 import { FieldValue } from "firebase-admin/firestore"
 import type { Draft } from "@domain/draft"
-import { isUndecided } from "@domain/draftStates"
+import { byPlace } from "@domain/place"
 import type { Project } from "@domain/project"
-import { storyIdOf } from "@domain/story"
-import type { TaskKind } from "@domain/task"
-import { addTask, taskId } from "@functions/feed/tasks"
+import { TASK_MINUTES } from "@domain/task"
+import { addTask, type NewTask, taskId } from "@functions/feed/tasks"
 import type { Runtime } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import type { Writer } from "@functions/platform/store/store"
-import { describeDraftEvent, type DraftEvent } from "./describeDraft"
+import { channelNames, describeDraftEvent } from "./describeDraft"
+import type { StoryTask } from "./storyTaskKinds"
 
-/** A task that a story has once, however many of its drafts it is about. */
-interface StoryTask {
-  kindFor: (draft: Draft) => TaskKind
-  title: DraftEvent
-  isAbout: (draft: Draft) => boolean
+type Content = Pick<NewTask, "title" | "targetId" | "channelCount" | "minutes">
+
+export function storyTaskId({ kindFor, subjectOf }: StoryTask, draft: Draft): string {
+  return taskId(kindFor(draft), subjectOf(draft))
 }
 
-export const REVIEW_TASK: StoryTask = {
-  kindFor: ({ kind }) => (kind === "reply" ? "reviewReply" : "reviewPost"),
-  title: "review",
-  isAbout: ({ status }) => isUndecided(status),
-}
+/** It opens the channel that the app shows first. Undefined without drafts. */
+function contentOf(
+  { kindFor, title, isWorkPerChannel }: StoryTask,
+  drafts: Draft[],
+): Content | undefined {
+  const [first] = drafts.toSorted(byPlace)
+  if (!first) return undefined
 
-export const IN_DOUBT_TASK: StoryTask = {
-  kindFor: () => "checkApproved",
-  title: "inDoubt",
-  isAbout: ({ status, flags }) => status === "approved" && flags.length > 0,
-}
-
-export function storyTaskId({ kindFor }: StoryTask, draft: Draft): string {
-  return taskId(kindFor(draft), storyIdOf(draft))
+  return {
+    title: describeDraftEvent({ ...first, channel: channelNames(drafts) }, title),
+    targetId: first.id,
+    channelCount: drafts.length > 1 ? drafts.length : undefined,
+    minutes: TASK_MINUTES[kindFor(first)] * (isWorkPerChannel ? drafts.length : 1),
+  }
 }
 
 export function addStoryTask(
   writer: Writer,
   { runtime, uid, project }: { runtime: Runtime; uid: string; project: Project },
-  { kindFor, title }: StoryTask,
+  storyTask: StoryTask,
   drafts: Draft[],
 ): void {
-  const [first] = drafts
-  if (!first) return
+  const [draft] = drafts
+  const content = contentOf(storyTask, drafts)
+  if (!draft || !content) return
   addTask(writer, runtime, uid, {
-    kind: kindFor(first),
-    subjectId: storyIdOf(first),
+    ...content,
+    kind: storyTask.kindFor(draft),
+    subjectId: storyTask.subjectOf(draft),
     project,
-    title: describeDraftEvent(first, title),
     targetType: "draft",
-    targetId: first.id,
-    channelCount: drafts.length > 1 ? drafts.length : undefined,
   })
 }
 
@@ -64,12 +62,23 @@ export async function updateStoryTask(
   const task = await store.doc(uid, "tasks", storyTaskId(storyTask, draft)).get()
   if (task.get("done") !== false) return
   const story = draft.storyId ? await store.list(uid, "story", { id: draft.storyId }) : [draft]
-  const open = story.filter(storyTask.isAbout)
-  const target = open.find(({ id }) => id === task.get("targetId")) ?? open[0]
-  if (target?.id === task.get("targetId") && open.length === (task.get("channelCount") ?? 1)) return
+  const open = story.filter(
+    (each) => storyTask.isAbout(each) && storyTaskId(storyTask, each) === task.id,
+  )
+  const isCurrent =
+    open.some(({ id }) => id === task.get("targetId")) &&
+    open.length === (task.get("channelCount") ?? 1)
+  if (isCurrent) return
 
-  const fields = target
-    ? { targetId: target.id, channelCount: open.length > 1 ? open.length : FieldValue.delete() }
+  const content = contentOf(storyTask, open)
+  const language = task.get("title") === task.get("translations.de") ? "de" : "en"
+  const fields = content
+    ? {
+        ...content,
+        title: content.title[language],
+        translations: content.title,
+        channelCount: content.channelCount ?? FieldValue.delete(),
+      }
     : { done: true, doneAt: now().toISOString() }
   await tryConditionalWrite(task.ref.update(fields, { lastUpdateTime: task.updateTime }))
   await updateStoryTask(runtime, uid, storyTask, draft)

@@ -10,7 +10,7 @@ import { type JobRecord, jobRecordSchema, jobRef } from "@functions/platform/job
 import { JOB_TIMEOUT_SECONDS } from "@functions/platform/jobs/timeouts"
 import { upgradeAccount } from "@functions/platform/migrations/upgradeAccount"
 import type { Runtime } from "@functions/platform/runtime"
-import { readActiveAccount } from "@functions/platform/store/activeAccount"
+import { activeAccount } from "@functions/platform/store/activeAccount"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { WORKERS } from "./workers"
 
@@ -40,28 +40,32 @@ export async function runJob(runtime: Runtime, snapshot: DocumentSnapshot): Prom
   const record = runnableJob(runtime, snapshot)
   if (!record) return
 
+  const { store } = runtime
   const { uid, kind, targetId } = record
-  const ref = jobRef(runtime.store, record)
+  const { worker } = await WORKERS[kind]()
+  const ref = jobRef(store, record)
   const attempts = (record.attempts ?? 0) + 1
   const claimedUntil = later(runtime.now(), CLAIM_MS).toISOString()
   const claiming = ref.update(
     { dueAt: claimedUntil, claimedUntil, attempts },
     { lastUpdateTime: snapshot.updateTime },
   )
-  const [claimed, account] = await Promise.all([
+  const [claimed, readAhead] = await Promise.all([
     tryConditionalWrite(claiming),
-    readActiveAccount(runtime.store, uid),
+    store.db.getAll(store.account(uid), ...(worker.readsAhead?.(store, record) ?? [])),
   ])
   // The schedule marks a due job every minute, which would void each event that takes longer.
   if (!claimed) return runJob(runtime, await ref.get())
 
   const claim = { ref, claimedUntil, writtenAt: (await claiming).writeTime }
   try {
-    const { worker } = await WORKERS[kind]()
+    const account = activeAccount(readAhead[0])
     const step = attempts > MOST_CRASHES ? worker.giveUp : worker.run
-    if (account) await upgradeAccount(runtime, account)
+    const upgraded = account && (await upgradeAccount(runtime, account))
     const admitted = account !== undefined || kind === "closeAccount"
-    const next = admitted ? await step(runtime, { uid, kind, targetId }) : undefined
+    const next = admitted
+      ? await step(runtime, { uid, kind, targetId }, upgraded ? [] : readAhead)
+      : undefined
     await release(runtime, claim, next ?? undefined, 0)
   } catch (error) {
     logger.error(`Job ${ref.id} crashed on attempt ${attempts}`, error)

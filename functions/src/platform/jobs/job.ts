@@ -1,4 +1,9 @@
-import type { DocumentReference, Query, QueryDocumentSnapshot } from "firebase-admin/firestore"
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  QueryDocumentSnapshot,
+} from "firebase-admin/firestore"
 import * as z from "zod"
 import { countSchema, idSchema, instantSchema } from "@domain/values"
 import type { Runtime } from "../runtime"
@@ -15,15 +20,19 @@ const jobSchema = z.object({
   targetId: idSchema,
   /** An owner is waiting for this run of an unattended job, so it goes before the others. */
   awaited: z.literal(true).optional(),
+  /** Where a draft belongs, so that all that its sending needs can be read in one round trip. */
+  route: z.object({ projectId: idSchema, channelId: idSchema }).optional(),
 })
 export type Job = z.infer<typeof jobSchema>
 
 /** Each step may return the time to run again; without one the job is over. */
 export interface Worker {
+  /** Documents to read with the account while the job is being claimed. The steps get them all. */
+  readsAhead?: (store: Store, job: Job) => DocumentReference[]
   /** Runs at least once, so it must be safe to repeat. A throw counts as a crash. */
-  run: (runtime: Runtime, job: Job) => Promise<Date | void>
+  run: (runtime: Runtime, job: Job, readAhead?: DocumentSnapshot[]) => Promise<Date | void>
   /** Tells the owner, after too many crashes in a row. */
-  giveUp: (runtime: Runtime, job: Job) => Promise<Date | void>
+  giveUp: Worker["run"]
 }
 
 /** Kept apart from its document, so that claims wake none of the owner's listeners. */
@@ -61,7 +70,11 @@ export function jobRef(store: Store, { uid, kind, targetId }: Job): DocumentRefe
 
 /** Asks for a run at `dueAt`, along with the writer's other changes. A run in progress ends first. */
 export function requestJob(writer: Writer, store: Store, job: Job, dueAt: Date): void {
-  const { uid, kind, targetId, awaited } = job
+  const { uid, kind, targetId, awaited, route } = job
   const record: JobRecord = { uid, kind, targetId, dueAt: dueAt.toISOString() }
-  writer.set(jobRef(store, job), { ...record, ...(awaited && { awaited }) }, { merge: true })
+  writer.set(
+    jobRef(store, job),
+    { ...record, ...(awaited && { awaited }), ...(route && { route }) },
+    { merge: true },
+  )
 }

@@ -3,9 +3,10 @@ import { addLessonIds } from "./addLessonIds"
 import { addStories } from "./addStories"
 import { migrateDocument, type Migration, type MigrationContext } from "./migration"
 import { moveSessions } from "./moveSessions"
+import { reopenUnconfirmed } from "./reopenUnconfirmed"
 
 /** In order: the first leads from format 1 to format 2. Each is safe to repeat. */
-const MIGRATIONS: Migration[] = [addLessonIds, addStories, moveSessions]
+const MIGRATIONS: Migration[] = [addLessonIds, addStories, moveSessions, reopenUnconfirmed]
 export const CURRENT_FORMAT = MIGRATIONS.length + 1
 
 /**

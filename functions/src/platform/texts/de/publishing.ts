@@ -13,8 +13,7 @@ export const publishing: Texts["publishing"] = {
     rejected: (channel) => `${channel} hat den Beitrag abgelehnt.`,
     blocked: (channel) =>
       `Die Adresse von ${channel} ist keine öffentliche https-Adresse mehr. Verbinde den Kanal im Web neu.`,
-    channelRemoved: (channel) =>
-      `Der Kanal ${channel} wurde entfernt, bevor der Beitrag erschienen ist.`,
+    channelRemoved: (channel) => `Der Kanal ${channel} wurde entfernt.`,
     accountChanged: (channel) =>
       `${channel} ist inzwischen mit einem anderen Konto verbunden. Dafür gilt deine Freigabe nicht.`,
     pictureChanged: "Ein Bild auf deiner Website hat sich seit dem Entwurf geändert.",

@@ -10,8 +10,7 @@ export const publishing = {
     rejected: (channel: string) => `${channel} rejected the post.`,
     blocked: (channel: string) =>
       `The address of ${channel} is no longer a public https address. Reconnect the channel on the web.`,
-    channelRemoved: (channel: string) =>
-      `The channel ${channel} was removed before the post went out.`,
+    channelRemoved: (channel: string) => `The channel ${channel} has been removed.`,
     accountChanged: (channel: string) =>
       `${channel} is now connected to another account, which your approval doesn't cover.`,
     pictureChanged: "A picture on your website has changed since the draft was made.",

@@ -63,9 +63,10 @@ export function figuresFor(
   const days = daysBetween(projects, start, today)
   const total = visitorsOn(days)
   return {
-    reported: projects.some((project) => firstCountedDay(project) !== undefined),
+    reported: projects.some(isReporting),
     total,
-    change: changeBefore(projects, today, period),
+    // Whole days only, since today isn't over.
+    change: changeBefore(projects, start, shiftDay(today, -1), period),
     days: daysFrom(start, period).map((date) => ({
       date,
       count: visitorsOn(days.filter((day) => day.date === date)),
@@ -83,6 +84,21 @@ export function figuresFor(
     postsPublished: sum(projects, (project) => project.postsPublished),
     repliesSent: sum(projects, (project) => project.repliesSent),
     pendingApprovals: sum(projects, (project) => project.pendingApprovals),
+  }
+}
+
+export type WeekVisitors = Pick<Figures, "reported" | "total" | "change" | "posts">
+
+/** The visitors of the seven whole days before this one. */
+export function visitorsOfWeekBefore(stats: Stats[], scope: string, day: string): WeekVisitors {
+  const projects = stats.filter(({ projectId }) => isInScope(projectId, scope))
+  const [first, last] = [shiftDay(day, -WEEK), shiftDay(day, -1)]
+  const days = daysBetween(projects, first, last)
+  return {
+    reported: projects.some(isReporting),
+    total: visitorsOn(days),
+    change: changeBefore(projects, first, last, WEEK),
+    posts: bestPosts(projects, days),
   }
 }
 
@@ -125,28 +141,34 @@ function firstCountedDay({
   return [firstVisitAt?.slice(0, 10), ...visited.map((day) => day.date)].sort()[0]
 }
 
+function isReporting(project: Stats): boolean {
+  return firstCountedDay(project) !== undefined
+}
+
 /**
- * Compares the period's whole days with the same weekdays a period earlier, since today isn't over.
- * A website that began to report in that time would pass for growth.
+ * Compares the days with the same weekdays a period earlier. A website that began to report in that
+ * time would pass for growth.
  */
-function changeBefore(projects: Stats[], today: string, period: Period): number | undefined {
-  const wholeDaysBefore = (day: string): number =>
-    visitorsOn(daysBetween(projects, periodStart(day, period), shiftDay(day, -1)))
-  const earlierEnd = shiftDay(today, -period)
+function changeBefore(
+  projects: Stats[],
+  first: string,
+  last: string,
+  period: Period,
+): number | undefined {
+  const earlierStart = shiftDay(first, -period)
   const joinedLate = projects.some(
-    (project) =>
-      (firstCountedDay(project) ?? project.websiteChangedAt ?? "") >
-      periodStart(earlierEnd, period),
+    (project) => (firstCountedDay(project) ?? project.websiteChangedAt ?? "") > earlierStart,
   )
-  const before = wholeDaysBefore(earlierEnd)
-  return joinedLate || before === 0 ? undefined : (wholeDaysBefore(today) - before) / before
+  const before = visitorsOn(daysBetween(projects, earlierStart, shiftDay(last, -period)))
+  if (joinedLate || before === 0) return undefined
+  return (visitorsOn(daysBetween(projects, first, last)) - before) / before
 }
 
 /** A channel's visitors came through its posts' links or through the link in its profile. */
 function channelsOf(project: Stats, today: string, period: Period): Figures["channels"] {
   const { projectId, channels = [], creditedPosts } = project
   const days = daysBetween([project], periodStart(today, period), today)
-  const reports = firstCountedDay(project) !== undefined
+  const reports = isReporting(project)
   return channels.map(({ id, name, posts }) => {
     const own = creditedPosts.filter((post) =>
       post.channelId ? post.channelId === id : post.channel === name,

@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { noteContentSchema } from "./note"
 import { mediaSchema } from "./picture"
 import { knownEntries } from "./utils/forwardCompatible"
 import { idSchema, instantSchema, languageSchema, translationsSchema } from "./values"
@@ -16,6 +17,8 @@ const cardSchema = z.object({
   type: z.enum(["draft", "task", "figure"]),
   refId: z.string(),
   title: z.string(),
+  /** A figure of a week that is over, which `title` names. Without it, Stats has the number. */
+  value: z.number().optional(),
   actions: knownEntries(z.enum(["approve", "rewrite", "drop", "done", "open"])),
 })
 export type Card = z.infer<typeof cardSchema>
@@ -39,6 +42,12 @@ export const messageSchema = z.object({
   state: z.enum(["sending", "sent", "failed"]),
   /** On the agent's messages: what the server noted from the owner's, in its own words. */
   noted: z.array(z.object({ noteId: idSchema, summary: z.string() })).optional(),
+  /** Notes from words that may be a stranger's. Each is saved only if the owner says so. */
+  offered: z
+    .array(
+      z.object({ summary: z.string(), note: noteContentSchema.extend({ projectId: idSchema }) }),
+    )
+    .optional(),
   /** The rest are on the owner's messages only. */
   mediaUrls: z.array(z.string()).optional(),
   media: z.array(mediaSchema).optional(),

@@ -13,6 +13,8 @@ export const noteSchema = z.object({
   projectId: idSchema,
   kind: orUnknown(noteKindSchema),
   text: z.string(),
+  /** The agent's question, where the words are a mere "No" or the like. */
+  question: z.string().optional(),
   /** Its first and its last day, in the project's time zone. */
   from: daySchema.optional(),
   until: daySchema.optional(),
@@ -22,6 +24,11 @@ export const noteSchema = z.object({
   updatedAt: instantSchema,
 })
 export type Note = z.infer<typeof noteSchema>
+
+export const noteContentSchema = noteSchema
+  .pick({ text: true, from: true, until: true, words: true })
+  .extend({ kind: noteKindSchema })
+export type NoteContent = z.infer<typeof noteContentSchema>
 
 export function holdsOn({ from, until }: Pick<Note, "from" | "until">, day: string): boolean {
   return (from ?? day) <= day && day <= (until ?? day)

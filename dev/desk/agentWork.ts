@@ -11,10 +11,13 @@ import { AgentRun } from "@functions/agent/run/AgentRun"
 import { memoryRef } from "@functions/agent/run/memory"
 import { draftStory } from "@functions/agent/writing/draftStory"
 import { readKnowledge } from "@functions/agent/writing/readKnowledge"
+import { offerPictures, showsTitle } from "@functions/agent/writing/storyPictures"
 import { draftIdFor } from "@functions/drafts/createStory"
 import type { Runtime } from "@functions/platform/runtime"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
 import { clip } from "@functions/platform/text"
+
+const titleOf = (fact: string): string => clip(fact, 40)
 
 /** Has the agent write one more post as if it had planned it: for one channel, or for all social ones. */
 export async function draftExtra(
@@ -52,10 +55,13 @@ export async function draftExtra(
   }))
 
   // A plain draft states one fact and has no picture, so that a notification can show all of it.
-  const facts = project.strategy?.facts ?? []
+  const pictures = await offerPictures(run, "")
+  const facts = (project.strategy?.facts ?? []).filter(
+    (one) => !pictures.some(({ alt }) => showsTitle(alt, titleOf(one))),
+  )
   const fact = facts[Date.now() % facts.length] ?? project.description
   const plain = {
-    title: clip(fact, 40),
+    title: titleOf(fact),
     news: { words: fact, saidOn: run.today },
     proposed: { text: fact, poster: "" },
   }

@@ -3,6 +3,8 @@ import { MASTODON_LENGTH } from "@domain/lengthRule"
 import { withLinkTag } from "@domain/linkTag"
 import { PLACES } from "@domain/place"
 import { postLength, textProblem } from "@domain/postLength"
+import { isPlainlyOwners } from "@functions/agent/chat/ownerVoice"
+import { mayQuoteSomebody } from "@functions/agent/chat/strangersText"
 import { checkText } from "@functions/agent/writing/checkText"
 import { disagree } from "@functions/drafts/claims/disagree"
 import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
@@ -15,6 +17,7 @@ import { certainLanguage } from "@functions/drafts/text/language"
 import { tagLinks } from "@functions/drafts/text/links"
 import { addressTo } from "@functions/drafts/text/mentions"
 import { repairText } from "@functions/drafts/text/repairText"
+import { readRuleWords } from "@functions/drafts/text/ruleWords"
 import { isNearDuplicate } from "@functions/drafts/text/words"
 import { cleanTranscript } from "@functions/platform/model/cleanTranscript"
 import { unwrapAnswer } from "@functions/platform/model/unwrapAnswer"
@@ -50,6 +53,9 @@ export const RULES: Record<string, (text: string) => unknown> = {
   addressTo: (text) => addressTo("@a@b.de", text),
   isNearDuplicate: (text) => isNearDuplicate(text, `${text} neu`),
   findForbiddenWords: (text) => findForbiddenWords(text, ["a a", text.slice(0, 9).toWellFormed()]),
+  readRuleWords: (text) => readRuleWords(`Sag nie ${text}`),
+  mayQuoteSomebody,
+  isPlainlyOwners: (text) => isPlainlyOwners({ text }),
   findWrongDays: (text) => findWrongDays(text, "2027-01-07", "2027-01-11"),
   nameRelativeDays: (text) => nameRelativeDays(text, "2027-01-07", "de"),
   claimsOfADraft: (text) => findUnsupportedClaims(text, FACTS, "2027-01-07"),

@@ -27,7 +27,7 @@ function factFor(brief: PostBrief, subject: string | undefined, isOwnAngle: bool
   )
   const note = (brief.notes ?? [])
     .map((noted) => asSentence(noted.replace(/ \((?:from|until) .*\)$/, "")))
-    .find((noted) => noted.includes(" ") && isAllowed(noted))
+    .find((noted) => !noted.includes("?") && isAllowed(noted))
   if (note && !recentPosts.slice(0, 3).join().includes(note.slice(0, 30))) return note
   return shuffled(facts, title).sort((a, b) => score(b) - score(a))[0] ?? ""
 }
@@ -41,13 +41,21 @@ function newsIn({ news = "", language }: PostBrief): string {
   return asSentence(told.replace(BARE_DATE, `${isGerman(language) ? "am" : "on"} $&`))
 }
 
+/** It can't count days, so it leaves out what an article says of today and tomorrow. */
+function teaserOf(article: string): string {
+  const lasting = sentencesOf(article).filter(
+    (one) => !/\b(?:today|tomorrow|heute|morgen)\b/i.test(one),
+  )
+  return lasting.slice(0, 2).map(asSentence).join(" ")
+}
+
 /** `wasRepeat` is set when the first text was refused as too like an earlier post. */
 function proseFor(brief: PostBrief, wasRepeat: boolean): string {
   const { business, title, topic = "", recentPosts } = brief
   const { posts, adviceIntros, signOffs, invitations } = phrasesIn(brief.language)
   const subject = subjectOf(topic, brief)
   const seed = `${title} ${wasRepeat} ${recentPosts.join()}`
-  if (brief.article) return sentencesOf(brief.article).slice(0, 2).map(asSentence).join(" ")
+  if (brief.article) return teaserOf(brief.article)
   if (brief.news) return fill(phrasesIn(brief.language).news, { business, fact: newsIn(brief) })
   if (brief.occasion) return `${brief.occasion} ${freshPhrase(signOffs, seed)}`
 

@@ -79,13 +79,11 @@ const CHANGES: Record<Wish, Change> = {
 export function composeRewrite(brief: RewriteBrief): { text: string } {
   const wished = wishesIn(brief.wish)
   const [, mentions = "", original = "", trailing = ""] = brief.text.trim().match(PARTS) ?? []
-  const endsOnQuestion = wished.includes("question")
-  const tail = endsOnQuestion || wished.includes("noHashtags") ? dropWords(trailing, "#") : trailing
+  const tail = wished.includes("noHashtags") ? dropWords(trailing, "#") : trailing
 
   const rewritten = (source: string, changes: Change[]): string => {
-    const [start, end] = endsOnQuestion ? [source + tail, ""] : [source, tail]
     const text = singleSpaced(
-      mentions + changes.reduce((prose, change) => change(prose, brief), start) + end,
+      mentions + changes.reduce((prose, change) => change(prose, brief), source) + tail,
     )
     const overflows = text.length > Math.max(brief.maxCharacters, brief.text.length)
     return overflows && sentencesOf(source).length > 1

@@ -1,3 +1,4 @@
+import { splitText } from "@domain/fitText"
 import { MASTODON_LENGTH } from "@domain/lengthRule"
 import { nextTopics } from "@functions/agent/planning/topics"
 import { checkText } from "@functions/agent/writing/checkText"
@@ -91,7 +92,11 @@ describe.each(BUSINESSES)("in %s for %s", (language, business, description, topi
     [["Friendlier", "FREUNDLICHER"], (text) => text.includes("😊")],
     [["More formal", "Förmlicher"], (text) => !/!|n't|\b(?:du|dein\w*|dich|dir)\b/i.test(text)],
     [["No hashtags", "Ohne Hashtags"], (text) => !text.includes("#")],
-    [["End with a question", "Mit einer Frage enden"], (text) => text.endsWith("?")],
+    [
+      ["End with a question", "Mit einer Frage enden"],
+      (text, before) =>
+        splitText(text).body.endsWith("?") && text.split("#").length === before.split("#").length,
+    ],
     [["More pizzazz", "Irgendwie anders"], (text) => text.length > 20],
   ])("it obeys %j", (wishes, isObeyed) => {
     expect(

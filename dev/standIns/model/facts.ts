@@ -10,8 +10,8 @@ const SENTENCE_END = new RegExp(
 const GOAL =
   /\b(?:want|would like|goal|target|posts?|marketing|möchten?|wollen|will mehr|ziel\w*|beiträge)\b/i
 const FILLER = new Set(
-  `about also anyone been does every from good have here just know like looking make near need only open that them there they this very what when where which will with would your
-   aber alle auch dass eine einem einen einer euch eure gibt gute guten habe haben habt hier jede jeden jemand kann kennt nach nicht noch oder sich sind suche über unser unsere wenn`.split(
+  `about also anyone been best days does every from good have here just know like looking make near need only open small team that them there they this very what when where which will with would your
+   aber alle auch dass eine einem einen einer euch eure gibt gute guten habe haben habt hier jede jeden jemand kann kennt kleine nach nicht noch oder sich sind suche tage über unser unsere wenn`.split(
     /\s+/,
   ),
 )

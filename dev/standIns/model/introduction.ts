@@ -1,6 +1,7 @@
 import { isGerman } from "./phrasing"
 
-const HAS_SUBJECT = /\b(?:we|i|our|my|is|are|wir|ich|unser\w*|mein\w*|ist|sind|gibt)\b/i
+const HAS_SUBJECT =
+  /\b(?:we|i|our|my|is|are|costs?|wir|ich|unser\w*|mein\w*|ist|sind|gibt|koste[nt])\b/i
 const AFTER_HEAD =
   /(?: (?:in|for|with|from|near|on|that|serving|offering|selling|based|speciali\w+|im|für|mit|aus|bei|am|seit) |, (?:der|die|das) |[.!:]).*/
 

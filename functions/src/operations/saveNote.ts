@@ -6,6 +6,7 @@ import {
   isSameNote,
   readProjectNotes,
 } from "@functions/agent/notes/storeNotes"
+import { readRuleWords } from "@functions/drafts/text/ruleWords"
 import type { Handler } from "./handler"
 
 /** Adds a note, or replaces the one with `noteId`. */
@@ -17,20 +18,21 @@ export const saveNote: Handler<"saveNote"> = async (runtime, { uid }, { noteId, 
   if (input.kind === "closed" && !input.from && !input.until) {
     throw new Refusal("A closure needs a first or a last day", { reason: "invalid", field: "from" })
   }
+  // Only on a note that is changed does an empty list say that the owner has removed the words.
+  const given = noteId || input.words?.length ? input.words : undefined
   const note: Note = {
     ...input,
     id: noteId ?? store.collection(uid, "notes").doc().id,
-    words: input.kind === "rule" ? (input.words ?? []) : [],
+    words: input.kind === "rule" ? (given ?? readRuleWords(input.text)) : [],
     updatedAt: now().toISOString(),
   }
 
   return store.db.runTransaction(async (transaction) => {
     const current = await readProjectNotes(transaction, store, uid, note.projectId)
     if (noteId) {
-      if (!current.stored.some(({ id }) => id === noteId)) {
-        throw new Refusal(`The project has no note ${noteId}`, { reason: "notFound" })
-      }
-      transaction.set(store.doc(uid, "notes", noteId), note)
+      const earlier = current.stored.find(({ id }) => id === noteId)
+      if (!earlier) throw new Refusal(`The project has no note ${noteId}`, { reason: "notFound" })
+      transaction.set(store.doc(uid, "notes", noteId), { ...note, question: earlier.question })
       followNotes(transaction, runtime, uid, note.projectId)
       return { noteId }
     }

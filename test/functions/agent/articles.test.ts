@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { forgetTodaysReading } from "@dev/desk/agentWork"
+import { DAY_MS, later } from "@domain/utils/days"
 import { AgentWorld, OWNER, PLUMBER } from "./agentWorld"
 import { startBlog } from "./blog"
 
@@ -20,6 +21,11 @@ const articleTitles = async () =>
     .map(({ title }) => title)
     .filter((title) => title.startsWith("All about"))
     .sort()
+
+async function readFeedAgain() {
+  await forgetTodaysReading(world.runtime, OWNER, projectId)
+  await world.run("plan", projectId)
+}
 
 beforeEach(async () => {
   world = await AgentWorld.open()
@@ -50,11 +56,36 @@ test("a new entry is read, and becomes one story with its link and picture", asy
 test("if the model fails, the headline and the link make the story", async () => {
   blog.entries.unshift(entry("showers"))
   world.model.script("post", "", "")
-  await forgetTodaysReading(world.runtime, OWNER, projectId)
-  await world.run("plan", projectId)
+  await readFeedAgain()
   expect((await world.waiting()).map(({ text }) => text.split("?")[0])).toContain(
     `All about showers\n\n${blog.url}/showers`,
   )
+})
+
+test("a value that the post states twice is supported by both of its sentences", async () => {
+  const text = "Version 2.4 gives every boiler a timer."
+  blog.entries.unshift(
+    entry("app", { title: "All about Heat 2.4", text: `${text} It took 9 months.` }),
+  )
+  world.model.script("post", { text: `All about Heat 2.4! ${text}` })
+  await readFeedAgain()
+
+  const draft = (await world.waiting()).find(({ title }) => title === "All about Heat 2.4")
+  expect(draft).toMatchObject({ flags: [], sources: [`${blog.url}/app`, draft.title, text] })
+})
+
+test("an entry's “tomorrow” counts from its own day, and its story goes out in time", async () => {
+  const title = "Open workshop tomorrow"
+  blog.entries.unshift(entry("workshop", { title, at: later(world.time, -DAY_MS) }))
+  world.model.script("post", { text: `${title}!` }, { text: "Today we announce a workshop." })
+  await readFeedAgain()
+
+  expect(world.briefs("post").at(-1).articleDay).toBe("Wednesday 2027-01-06")
+  expect((await world.waiting()).find((draft) => draft.title === title)).toMatchObject({
+    text: expect.stringMatching(/^Open workshop Thursday,? 7 January\n/),
+    scheduledAt: expect.stringMatching(/^2027-01-07/),
+    flags: [],
+  })
 })
 
 test("old, edited and renumbered entries make none, and new ones at most two a day", async () => {

@@ -1,6 +1,8 @@
 import { AgentWorld } from "./agentWorld"
 import { callsPerRewrite, longestPrompts } from "./workloads"
 
+jest.mock("firebase-functions/logger")
+
 let world: AgentWorld
 beforeEach(async () => {
   world = await AgentWorld.open()

@@ -151,11 +151,22 @@ describe("the weekly review", () => {
         postedAt,
         status: "posted",
         remoteId: id,
+        text: `https://hartley.example/?np=${id}`,
+        linkTag: id,
       })
     })
     const visitorsDaily = [{ date: "2027-01-06", count: 40, posts: { "post-0": 22, "post-3": 18 } }]
     await world.put(OWNER, "drafts", ...posts)
-    await world.put(OWNER, "stats", someStats({ id: projectId, projectId, visitorsDaily }))
+    await world.put(
+      OWNER,
+      "stats",
+      someStats({
+        id: projectId,
+        projectId,
+        visitorsDaily,
+        firstVisitAt: "2027-01-01T00:00:00.000Z",
+      }),
+    )
   }
 
   const UNTIL_MONDAY = 4
@@ -167,6 +178,16 @@ describe("the weekly review", () => {
     await world.put(OWNER, "drafts", ...[..."abc"].map((id) => aDraft({ id, ...byHand })))
     await sleep(UNTIL_MONDAY)
     expect(await world.feed(/Compared/)).toEqual([])
+  })
+
+  test("doesn't take a post without a link for one that brought nobody", async () => {
+    await addPosts(6)
+    for (const id of ["post-2", "post-5"])
+      await world.store.doc(OWNER, "drafts", id).update({ text: "Bleed your radiators." })
+    await sleep(UNTIL_MONDAY)
+    const [review] = await world.feed(/Compared/)
+    expect(review).toContain("“Boilers” did best")
+    expect(review).not.toContain("Radiators")
   })
 
   test("isn't waited for by the reactions to a new post", async () => {
@@ -199,7 +220,7 @@ describe("the weekly review", () => {
     })
     expect(recap.sentAt).toMatch(/^2027-01-11/)
     expect(recap.text).toMatch(
-      /^Your week: you published 2 posts. Your website had 40 visitors. “Boiler care” on Mastodon did best, and brought 22 of them.\n\n“Boilers” did best, so/,
+      /^Your week: you published 3 posts. Your website had 40 visitors. “Boiler care” on Mastodon did best, and brought 22 of them.\n\n“Boilers” did best, so/,
     )
   })
 

@@ -207,8 +207,11 @@ describe("the question of the week", () => {
     ])
     expect(await askedOn("2027-01-12")).toHaveLength(1)
     expect(await askedOn("2027-01-14")).toEqual([])
-    expect(await askedOn("2027-03-18")).toMatchObject([
+    expect(await askedOn("2027-03-14")).toMatchObject([
       { question: { en: "Are you open on Good Friday, Friday 26 March?" } },
+    ])
+    expect(await askedOn("2027-03-23")).toMatchObject([
+      { question: { en: "Are you open on Easter Monday, Monday 29 March?" } },
     ])
   })
 
@@ -222,6 +225,21 @@ describe("the question of the week", () => {
     const { cards } = await world.tell(projectId, "No", { notes, stories }, { questionId })
     const drafts = await Promise.all(cards.map(({ refId }) => world.draft(refId)))
     expect(drafts.map(({ flags }) => flags.length)).toEqual([0, 1])
+  })
+
+  test("stays with a note that doesn't name its day, also for the model and after a change", async () => {
+    const [{ id: questionId, question }] = await askedOn("2027-03-18")
+    const quotes = ["Yes.", "Taps are half price until 26 March."]
+    const notes = quotes.map((quote) => ({ kind: "news", quote, until: "2027-03-26" }))
+    const { noted } = await world.tell(projectId, quotes.join(" "), { notes }, { questionId })
+    const changed = { projectId, kind: "news", text: "Yes, all day.", until: "2027-03-26" }
+    await world.call(OWNER, "saveNote", { ...changed, noteId: noted[0].noteId })
+    await askedOn("2027-03-21")
+
+    expect(world.briefs("post").at(-1).notes.sort()).toEqual([
+      `${question.en} Yes, all day. (until Friday 2027-03-26)`,
+      `${quotes[1]} (until Friday 2027-03-26)`,
+    ])
   })
 
   test("for a photo puts the answer into the planned story", async () => {

@@ -277,6 +277,14 @@ describe("createPost", () => {
     channelIds = await world.addPlaces(projectId, "instagram", "facebook")
   })
 
+  test.each([
+    ["fresh taps from Italy", "Fresh taps from Italy"],
+    ["iPhone repairs", "iPhone repairs"],
+  ])("gives %j the title %j", async (text, title) => {
+    const { draftIds } = await create({ text })
+    expect(await world.draft(draftIds[0])).toMatchObject({ text, title })
+  })
+
   test("takes the owner's words as typed, with no call and no flag, and only once", async () => {
     const text = "**Half price** tomorrow:  taps for £9! Call 0113 496 0000 #deal"
     const results = await Promise.all([create({ text }), create({ text })])

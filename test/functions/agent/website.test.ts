@@ -1,3 +1,4 @@
+import { lookup as dnsLookup } from "node:dns"
 import { fetchWebsite } from "@functions/agent/website/fetchWebsite"
 import { findWebsiteFeed } from "@functions/agent/website/findWebsiteFeed"
 import { pageText } from "@functions/agent/website/pageText"
@@ -122,6 +123,20 @@ test("a feed that only the blog names is found, and not that of its comments", a
     "/a/feed": feed,
   }
   expect(await findWebsiteFeed(world.runtime, site.url)).toBe(`${site.url}/a/feed`)
+})
+
+test("a blog's feed is found on a host below the website, and not on a stranger's", async () => {
+  const hosted = (host) => site.url.replace("127.0.0.1", host)
+  const lookup = (_host, options, answer) => dnsLookup("127.0.0.1", options, answer)
+  const runtime = { addresses: { ...world.runtime.addresses, lookup } }
+  site.pages = {
+    "/": ["blog.other.test", "blog.shop.test"].map((host) => link(`${hosted(host)}/a/`)).join(""),
+    "/a/": '<link rel="alternate" type="application/rss+xml" href="feed">',
+    "/a/feed": '<rss version="2.0"><channel><title>News</title></channel></rss>',
+  }
+  expect(await findWebsiteFeed(runtime, hosted("www.shop.test"))).toBe(
+    `${hosted("blog.shop.test")}/a/feed`,
+  )
 })
 
 test("an article is read without its page's menus and its readers' comments", async () => {

@@ -300,6 +300,20 @@ describe("a note", () => {
     expect(await notes()).toEqual(stored)
   })
 
+  test("forbids a rule's words although the model lists none", async () => {
+    const quote = "Never say cheap or bargain"
+    await tell(quote, { notes: [{ kind: "rule", quote }] })
+    expect(await notes()).toMatchObject([{ words: ["cheap", "bargain"] }])
+  })
+
+  test("saved as a rule without words forbids those that it names, until they are removed", async () => {
+    const rule = { projectId: "bakery", kind: "rule", text: "Never say cheap", words: [] }
+    const { noteId } = await world.call("owner", "saveNote", rule)
+    expect(await notes()).toMatchObject([{ words: ["cheap"] }])
+    await world.call("owner", "saveNote", { ...rule, noteId })
+    expect(await notes()).toMatchObject([{ words: [] }])
+  })
+
   test("that shortens a closure says that the earlier one still holds", async () => {
     const close = (until) => {
       const quote = `We are closed from 11 to ${until} January`
@@ -363,6 +377,19 @@ describe("a stranger's text", () => {
     expect(text).toMatch(/^Your message seems to hold somebody else's words/)
     expect(await notes()).toEqual([])
     expect(await drafts()).toMatchObject([{ kind: "reply", sourcePost: { text: review } }])
+  })
+
+  test("that nothing gives away is noted only by the owner's tap", async () => {
+    const quote = "Bread is 1 € now."
+    const { text, noted, offered } = await tell(`Crust to die for. ${quote}`, {
+      notes: [{ kind: "news", quote }],
+    })
+    expect([await notes(), noted]).toEqual([[], undefined])
+    expect(text).toMatch(/^I take notes only from your own words/)
+    expect(offered).toMatchObject([{ summary: `“${quote}”` }])
+
+    await world.call("owner", "saveNote", offered[0].note)
+    expect(await notes()).toMatchObject([{ kind: "news", text: quote }])
   })
 
   test("stays one when the next message continues it", async () => {

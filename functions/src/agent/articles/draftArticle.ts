@@ -1,7 +1,8 @@
 import type { WriteBatch } from "firebase-admin/firestore"
 import type { Channel } from "@domain/channel"
-import { daysFrom, HOUR_MS, later } from "@domain/utils/days"
+import { dayIn, daysFrom, HOUR_MS, later } from "@domain/utils/days"
 import type { FeedEntry } from "@functions/channels/feeds/parseFeed"
+import { findRelativeDays, nameRelativeDays } from "@functions/drafts/claims/relativeDays"
 import { draftIdFor } from "@functions/drafts/createStory"
 import { LONGEST_TITLE } from "@functions/drafts/text/words"
 import { stableId } from "@functions/platform/hashing"
@@ -18,14 +19,16 @@ import type { Knowledge } from "../writing/knowledge"
 import { type Articles, asSeen } from "./newEntries"
 
 const MOST_A_DAY = 2
-/** A post that is this far from all others has its day to itself. */
-const OWN_DAY_MS = 12 * HOUR_MS
+const LEAD_LENGTH = 500
+/** How far a story would like to be from all other posts: on a day of its own, or else some hours. */
+const DISTANCES_MS = [12 * HOUR_MS, 3 * HOUR_MS, HOUR_MS]
 
-/** The next usual hour, if possible on a day that has no post yet, and never on a quiet one. */
+/** The next usual hour that keeps its distance, and never on a quiet day. */
 async function timeForArticle(
   run: AgentRun,
   knowledge: Knowledge,
   channels: Channel[],
+  { title, text }: FeedEntry,
 ): Promise<Date | undefined> {
   const { runtime, project, today } = run
   const items = await readPlan(run, 0, PLANNED_DAYS)
@@ -33,7 +36,11 @@ async function timeForArticle(
     daysFrom(today, DRAFTED_DAYS).filter((day) => !isQuietDay(knowledge, day)),
     project.timeZone,
   ).filter((time) => time >= later(runtime.now(), NOTICE_MS))
-  return firstFreeTime(times, items, channels, OWN_DAY_MS) ?? firstFreeTime(times, items, channels)
+  // What happens "tomorrow" or "on Friday" can't wait for a day of its own.
+  const isPressing = findRelativeDays(`${title}\n${clip(text, LEAD_LENGTH)}`).length > 0
+  return DISTANCES_MS.slice(isPressing ? 1 : 0)
+    .map((distance) => firstFreeTime(times, items, channels, distance))
+    .find(Boolean)
 }
 
 /** Whether the entry is dealt with. If not, the next morning meets it again. */
@@ -47,10 +54,11 @@ export async function draftArticle(
   const channels = run.channels.filter(({ audience }) => audience === "social")
   const writtenToday = run.memory.articleDays.filter((day) => day === today)
   if (writtenToday.length >= MOST_A_DAY || (await hasTooManyWaiting(run))) return false
-  const scheduledAt = (await timeForArticle(run, knowledge, channels))?.toISOString()
+  const scheduledAt = (await timeForArticle(run, knowledge, channels, entry))?.toISOString()
   if (!scheduledAt || !(await run.isStillActive())) return false
 
-  const article = (await readArticle(runtime, entry.url)) ?? entry
+  const publishedOn = dayIn(entry.publishedAt ?? runtime.now(), project.timeZone)
+  const article = { ...((await readArticle(runtime, entry.url)) ?? entry), publishedOn }
   const id = stableId("article", project.id, entry.url)
   const title = clip(entry.title || article.title, LONGEST_TITLE)
   const remember = (batch: WriteBatch): void =>
@@ -67,7 +75,8 @@ export async function draftArticle(
     targets: channels.map((channel) => ({ id: draftIdFor(id, channel.id), channel, scheduledAt })),
   }
   // If the model fails, the headline and the link still make a post.
-  for (const proposed of [undefined, { text: title, poster: title }]) {
+  const headline = nameRelativeDays(title, publishedOn, project.language)
+  for (const proposed of [undefined, { text: headline, poster: headline }]) {
     const outcome = await draftStory(
       run,
       knowledge,
@@ -81,7 +90,7 @@ export async function draftArticle(
     run.logActivity(
       batch,
       `unwritten ${id}`,
-      translate((t) => t.writing.failed(title)),
+      translate((t) => t.planning.articleFailed(title)),
     )
   })
 }

@@ -6,8 +6,9 @@ import type { Knowledge } from "../writing/knowledge"
 import { draftArticle } from "./draftArticle"
 import { type Articles, asSeen, wasSeen } from "./newEntries"
 
-/** Of a feed, only this many entries count, and twice as many are remembered. */
-const MOST_ENTRIES = 100
+/** Twice as many as are read of a feed. */
+const MOST_REMEMBERED = 200
+
 /** Reads the website's feed once a day, and makes one story of each new entry. */
 export async function draftArticles(run: AgentRun, knowledge: Knowledge): Promise<void> {
   const { runtime, project, memory, today } = run
@@ -30,7 +31,7 @@ export async function draftArticles(run: AgentRun, knowledge: Knowledge): Promis
     return
   }
 
-  const entries = read.entries.slice(0, MOST_ENTRIES)
+  const { entries } = read
   const inFeed = entries.map(asSeen)
   const { firstReadAt, seen = [] } = known ?? {}
   const fresh = entries.filter(
@@ -49,7 +50,7 @@ export async function draftArticles(run: AgentRun, knowledge: Knowledge): Promis
       // Those that have left the feed keep only their link, so that a later entry may take their id.
       seen: [...dealtWith, ...gone.map(({ link }) => ({ link, id: "", title: "" }))].slice(
         0,
-        2 * MOST_ENTRIES,
+        MOST_REMEMBERED,
       ),
     }
   }

@@ -23,15 +23,22 @@ const SHOP_DAYS: Record<string, Translations> = {
   "02-14": { de: "Valentinstag", en: "Valentine’s Day" },
   "10-31": { de: "Halloween", en: "Halloween" },
 }
-const REMEMBRANCE_SUNDAY = { country: "GB", rule: "2nd sunday in November" }
+/** Days of mourning that the library lacks, by country and in its notation. */
+const UNLISTED_MOURNING: Record<string, Record<string, Translations>> = {
+  AT: {
+    "easter -2": { de: "Karfreitag", en: "Good Friday" },
+    "11-02": { de: "Allerseelen", en: "All Souls’ Day" },
+  },
+  GB: { "2nd sunday in November": { de: "Remembrance Sunday", en: "Remembrance Sunday" } },
+}
 
 async function occasionsOfYear(
   project: Region & Pick<Project, "language">,
   year: number,
 ): Promise<Occasion[]> {
   const holidays = await holidaysOf(project)
-  if (project.country === REMEMBRANCE_SUNDAY.country) {
-    holidays.setHoliday(REMEMBRANCE_SUNDAY.rule, { name: "Remembrance Sunday", type: "observance" })
+  for (const [rule, name] of Object.entries(UNLISTED_MOURNING[project.country ?? ""] ?? {})) {
+    holidays.setHoliday(rule, { name, type: "observance" })
   }
   const inEnglish = holidays.getHolidays(year, "en")
   const listed = holidays

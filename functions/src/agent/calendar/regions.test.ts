@@ -9,6 +9,9 @@ test.each([
   ["America/New_York", { country: "US" }],
   ["Australia/Perth", { country: "AU", region: "WA" }],
   ["Europe/Kyiv", { country: "UA" }],
+  ["Europe/Helsinki", { country: "FI" }],
+  ["Africa/Johannesburg", { country: "ZA" }],
+  ["Africa/Lagos", { country: "NG" }],
   ["UTC", {}],
 ])("a project in %s is guessed to be in %j", async (zone, region) => {
   expect(await guessRegion(timeZoneSchema.parse(zone))).toEqual(region)

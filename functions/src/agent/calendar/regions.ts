@@ -24,6 +24,9 @@ async function codesInZone(
   return found
 }
 
+/** The library gives these countries' zones to their neighbours too, such as Helsinki to Åland. */
+const SHARING_THEIR_ZONE = "CH CI CW ES FI IT KE MZ NG NO PA RS TH TT ZA".split(" ")
+
 const guesses = new Map<string, Region>()
 
 /** The zone's country, and its region where only one lies in that zone. */
@@ -33,7 +36,7 @@ export async function guessRegion(timeZone: string): Promise<Region> {
 
   const all = await holidaysOf()
   const [country] = await codesInZone(
-    Object.keys(all.getCountries()),
+    [...SHARING_THEIR_ZONE, ...Object.keys(all.getCountries())],
     (code) => ({ country: code }),
     timeZone,
   )

@@ -20,7 +20,7 @@ import { readChatContext } from "./readChatContext"
 import { nextSentAt, type OwnerMessage } from "./thread"
 import { writeBriefing } from "./writeBriefing"
 
-type Reply = Pick<ChatMessage, "text" | "cards" | "noted" | "continues" | "pasted">
+type Reply = Pick<ChatMessage, "text" | "cards" | "noted" | "offered" | "continues" | "pasted">
 
 /** Answers one message. The owner is waiting, so a failure is shown at once, not waited out. */
 export const worker: Worker = {
@@ -56,7 +56,7 @@ async function composeReply(runtime: Runtime, uid: string, message: OwnerMessage
     throw new FaultyAnswer("The chat answer held debris")
 
   const checked = checkAnswer(answer, message, context)
-  const { cards, noted, problems } = await applyAnswer(
+  const { cards, noted, offered, problems } = await applyAnswer(
     runtime,
     uid,
     message,
@@ -83,6 +83,7 @@ async function composeReply(runtime: Runtime, uid: string, message: OwnerMessage
         ? cards
         : chosenCards(answer.cards, briefing, context, message.locale),
     noted: noted.length > 0 ? noted : undefined,
+    offered,
     continues: answer.continues || undefined,
     pasted: checked.holdsPasted || undefined,
   }

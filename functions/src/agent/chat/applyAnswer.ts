@@ -12,7 +12,7 @@ import { draftCard, storyCards } from "./cards"
 import type { CheckedAnswer } from "./checkAnswer"
 import { draftStories } from "./draftStories"
 import type { Outcome } from "./outcome"
-import { storeChatNotes } from "./storeChatNotes"
+import { offerChatNotes, storeChatNotes } from "./storeChatNotes"
 import type { OwnerMessage } from "./thread"
 
 /** A photo that the agent asked for goes into the planned story that it was for. */
@@ -46,7 +46,13 @@ export async function applyAnswer(
     Object.assign(outcome, part, { problems: [...outcome.problems, ...(part.problems ?? [])] })
   if (!project) return outcome
 
-  if (notes.length > 0) add(await storeChatNotes(runtime, uid, message, project.id, notes))
+  if (notes.length > 0) {
+    add(
+      checked.isPlainlyOwners
+        ? await storeChatNotes(runtime, uid, message, project.id, notes, question)
+        : offerChatNotes(message, project.id, notes),
+    )
+  }
   if (reply) {
     const draft = await requestReply(runtime, uid, {
       ...reply,

@@ -1,12 +1,14 @@
 import { type Channel, CHANNEL_TYPES } from "@domain/channel"
+import type { NoteContent } from "@domain/note"
 import { type Attachments, MOST_PICTURES } from "@domain/picture"
 import type { Project } from "@domain/project"
 import { dayIn } from "@domain/utils/days"
 import { holdsWords } from "@functions/drafts/text/words"
 import { TEXTS } from "@functions/platform/texts"
 import type { ChatAnswer } from "./chatPrompt"
-import { checkNotes, type NoteContent } from "./checkNotes"
+import { checkNotes } from "./checkNotes"
 import { channelsNamed, checkStories, type StoryWish } from "./checkStories"
+import { isPlainlyOwners } from "./ownerVoice"
 import type { ChatContext } from "./readChatContext"
 import { type ChatRequest, readRequest } from "./readRequest"
 import { mayQuoteSomebody } from "./strangersText"
@@ -25,6 +27,8 @@ export interface CheckedAnswer {
   continued: string[]
   holdsPasted: boolean
   notes: NoteContent[]
+  /** Otherwise the notes are only offered. */
+  isPlainlyOwners: boolean
   stories: StoryWish[]
   reply?: { text: string; channel: Channel }
   /** What the owner asked for and can't have, in the server's words. */
@@ -57,6 +61,7 @@ export function checkAnswer(
     continued: messages.slice(0, -1).map(({ id }) => id),
     holdsPasted: pasted !== undefined,
     notes: [],
+    isPlainlyOwners: isPlainlyOwners({ text: words, questionId: messages[0]?.questionId }),
     stories: [],
     ...checkProposals(answer, message, request, context, project),
   }

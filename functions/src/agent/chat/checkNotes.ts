@@ -1,7 +1,8 @@
-import { LONGEST_NOTE, type Note } from "@domain/note"
+import { LONGEST_NOTE, type NoteContent } from "@domain/note"
 import { shiftDay } from "@domain/utils/days"
 import { daySchema } from "@domain/values"
 import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
+import { readRuleWords } from "@functions/drafts/text/ruleWords"
 import { splitSentences } from "@functions/drafts/text/sentences"
 import { holdsWords } from "@functions/drafts/text/words"
 import type { ChatAnswer } from "./chatPrompt"
@@ -10,8 +11,6 @@ const MOST_NOTES_A_MESSAGE = 6
 /** The line under the answer names no year, so the owner would not notice a wrong one. */
 const MOST_DAYS_AHEAD = 364
 
-export type NoteContent = Pick<Note, "kind" | "text" | "from" | "until" | "words">
-
 /** The message's whole sentences that the quote holds, or else the one that holds the quote. */
 function quotedSentences(quote: string, message: string): string[] {
   const sentences = splitSentences(message)
@@ -19,6 +18,16 @@ function quotedSentences(quote: string, message: string): string[] {
   return whole.length > 0
     ? whole
     : sentences.filter((sentence) => holdsWords(sentence, quote)).slice(0, 1)
+}
+
+/** The words that the server reads in the rule, and those of the model's that stand in it too. */
+function forbiddenBy(rule: string, proposed: string[]): string[] {
+  const read = readRuleWords(rule)
+  const stated = proposed.filter((word) => findForbiddenWords(rule, [word]).length > 0)
+  const all = [...read, ...stated]
+  return all.filter(
+    (word, at) => all.findIndex((other) => other.toLowerCase() === word.toLowerCase()) === at,
+  )
 }
 
 function checkNote(
@@ -37,11 +46,7 @@ function checkNote(
   if ((days.until ?? days.from ?? today) > shiftDay(today, MOST_DAYS_AHEAD)) return undefined
 
   const kind = proposed.kind === "closed" && !isClosure ? "news" : proposed.kind
-  const words =
-    kind === "rule"
-      ? proposed.words.filter((word) => findForbiddenWords(text, [word]).length > 0)
-      : []
-  return { kind, text, ...days, words: [...new Set(words)] }
+  return { kind, text, ...days, words: kind === "rule" ? forbiddenBy(text, proposed.words) : [] }
 }
 
 /** The model only points at the owner's sentences: a note holds no word of its own. */

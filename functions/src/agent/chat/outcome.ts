@@ -4,6 +4,7 @@ import type { Card, ChatMessage } from "@domain/message"
 export interface Outcome {
   cards: Card[]
   noted: NonNullable<ChatMessage["noted"]>
+  offered?: ChatMessage["offered"]
   /** What the server could not do, in its own words. */
   problems: string[]
 }

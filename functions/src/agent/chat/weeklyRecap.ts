@@ -1,47 +1,16 @@
-import { type Figures, figuresFor, WEEK } from "@domain/figures"
-import type { ChatMessage, FigureName } from "@domain/message"
+import type { Draft } from "@domain/draft"
+import { visitorsOfWeekBefore, WEEK } from "@domain/figures"
+import type { ChatMessage } from "@domain/message"
 import type { Stats } from "@domain/stats"
-import { dayIn, shiftDay } from "@domain/utils/days"
-import { ALL_PROJECTS, type Language, type Translations } from "@domain/values"
+import { dayIn, dayStart, shiftDay } from "@domain/utils/days"
+import { ALL_PROJECTS, isInScope, type Translations } from "@domain/values"
 import { mondayOf } from "@functions/drafts/text/dayNames"
 import { stableId } from "@functions/platform/hashing"
-import { TEXTS, translate } from "@functions/platform/texts"
+import { translate } from "@functions/platform/texts"
 import type { AgentRun } from "../run/AgentRun"
 import { memoryRef } from "../run/memory"
-import { figureCard } from "./cards"
+import { describeWeek, type PastWeek } from "./describeWeek"
 import { nextSentAt } from "./thread"
-
-function describePublished(
-  { postsPublished, repliesSent, pendingApprovals }: Figures,
-  language: Language,
-): string {
-  const { recap } = TEXTS[language].chat
-  const counted = [
-    ...(postsPublished > 0 ? [recap.posts(postsPublished)] : []),
-    ...(repliesSent > 0 ? [recap.replies(repliesSent)] : []),
-  ]
-  if (counted.length > 0) return recap.wentOut(counted)
-  return pendingApprovals > 0 ? `${recap.nothingOut} ${recap.draftsWait}` : recap.nothingOut
-}
-
-function describeWeek(figures: Figures, changes: Translations[], language: Language): string {
-  const { recap } = TEXTS[language].chat
-  const {
-    reported,
-    total,
-    change,
-    posts: [best],
-  } = figures
-  const percent = Math.round((change ?? 0) * 100)
-  const results = [
-    describePublished(figures, language),
-    reported && recap.visitors(total),
-    percent !== 0 && recap[percent > 0 ? "more" : "fewer"](Math.abs(percent)),
-    best && recap.best(best.title, best.channel, best.visitors),
-  ]
-  const outlook = changes.map((lesson) => lesson[language]).join(" ") || recap.noChange
-  return `${results.filter(Boolean).join(" ")}\n\n${outlook}`
-}
 
 /** What this week's reviews have changed in all of the owner's projects so far. */
 async function changesInAllProjects({
@@ -61,28 +30,55 @@ async function changesInAllProjects({
   return (await Promise.all(changes)).flat()
 }
 
+interface Results {
+  stats: Stats[]
+  /** Last week's, of all projects. */
+  published: Draft[]
+}
+
+async function readLastWeek({
+  runtime: { store },
+  uid,
+  project,
+  today,
+}: AgentRun): Promise<Results> {
+  const start = (day: string): string => dayStart(day, project.timeZone).toISOString()
+  const [stats, published] = await Promise.all([
+    store.list(uid, "stats", {}),
+    store.find(uid, "drafts", {
+      filters: [
+        ["status", "==", "posted"],
+        ["postedAt", ">=", start(shiftDay(mondayOf(today), -WEEK))],
+        ["postedAt", "<", start(mondayOf(today))],
+      ],
+      order: ["postedAt", "desc"],
+    }),
+  ])
+  return { stats, published }
+}
+
 /** In the language that the owner last wrote in, or else the project's. */
 async function recapFor(
-  run: AgentRun,
+  { runtime, uid, project, today }: AgentRun,
   scope: string,
-  stats: Stats[],
+  { stats, published }: Results,
   changes: Translations[],
 ): Promise<ChatMessage> {
-  const { runtime, uid, project, today } = run
   const thread = await runtime.store.list(uid, "messages", { scope, limit: 6 })
-  const language = thread.find(({ locale }) => locale)?.locale ?? project.language
-  const figures = figuresFor(stats, scope, today, WEEK)
-  const shown: FigureName[] = figures.reported
-    ? ["visitors", "postsPublished"]
-    : ["postsPublished", "repliesSent"]
+  const inScope = ({ projectId }: { projectId: string }): boolean => isInScope(projectId, scope)
+  const week: PastWeek = {
+    published: published.filter(inScope),
+    visitors: visitorsOfWeekBefore(stats, scope, mondayOf(today)),
+    draftsWait: stats.filter(inScope).some(({ pendingApprovals }) => pendingApprovals > 0),
+    changes,
+  }
   return {
     id: stableId("recap", scope, mondayOf(today)),
     projectId: scope,
     role: "agent",
     state: "sent",
     sentAt: await nextSentAt(runtime, uid, scope),
-    text: describeWeek(figures, changes, language),
-    cards: shown.map((name) => figureCard(name, language)),
+    ...describeWeek(week, thread.find(({ locale }) => locale)?.locale ?? project.language),
   }
 }
 
@@ -103,10 +99,10 @@ export async function sendWeeklyRecap(run: AgentRun): Promise<void> {
   if (today > shiftDay(monday, 1)) return
   if ((memory.recappedOn ?? dayIn(project.createdAt, project.timeZone)) >= monday) return
 
-  const stats = await store.list(uid, "stats", {})
+  const results = await readLastWeek(run)
   const recaps = [
-    await recapFor(run, project.id, stats, memory.reviewChanges),
-    await recapFor(run, ALL_PROJECTS, stats, await changesInAllProjects(run)),
+    await recapFor(run, project.id, results, memory.reviewChanges),
+    await recapFor(run, ALL_PROJECTS, results, await changesInAllProjects(run)),
   ]
   await run.commit((batch) => {
     for (const recap of recaps) batch.set(store.doc(uid, "messages", recap.id), recap)

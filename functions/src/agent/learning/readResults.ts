@@ -4,6 +4,7 @@ import { postVisitors } from "@domain/figures"
 import { STATS_DAYS } from "@domain/stats"
 import { clockIn, DAY_MS, later } from "@domain/utils/days"
 import type { Filter } from "@domain/utils/query"
+import { sum } from "@domain/utils/sum"
 import { catchChannelProblem } from "@functions/channels/driver/problem"
 import { openChannel } from "@functions/channels/openChannel"
 import { tryConditionalWrite } from "@functions/platform/store/conditionalWrite"
@@ -76,15 +77,20 @@ export async function readResults(run: AgentRun): Promise<PostResult[]> {
     postsWithReactions(run, STATS_DAYS),
     runtime.store.read(uid, "stats", project.id),
   ])
-  return posts.flatMap((post) => {
-    const { kind, reactions, channelId, topic, postedAt = post.updatedAt } = post
-    const visitors = stats && postVisitors([stats], post)
-    if (kind === "reply" || (visitors ?? reactions) === undefined) return []
-    return {
-      channelId,
-      topic,
-      time: clockIn(postedAt, project.timeZone),
-      points: (visitors ?? 0) + (reactions ?? 0),
-    }
-  })
+  const measured = posts
+    .map((post) => ({ ...post, visitors: stats && postVisitors([stats], post) }))
+    .filter(
+      ({ kind, visitors, reactions }) => kind !== "reply" && (visitors ?? reactions) !== undefined,
+    )
+  // A post that has only one of the two measures is taken to be average in the other.
+  const average = (measure: "visitors" | "reactions"): number => {
+    const known = measured.filter((post) => post[measure] !== undefined)
+    return sum(known, (post) => post[measure]) / Math.max(known.length, 1)
+  }
+  return measured.map(({ channelId, topic, visitors, reactions, updatedAt, postedAt }) => ({
+    channelId,
+    topic,
+    time: clockIn(postedAt ?? updatedAt, project.timeZone),
+    points: (visitors ?? average("visitors")) + (reactions ?? average("reactions")),
+  }))
 }

@@ -38,3 +38,15 @@ test("at any hour, on any day and with any rhythm, a first channel has two slots
   )
   assert(cases, { seed: 8, numRuns: 200 })
 })
+
+test("a forum that is the first channel gets one post at once, not two", () => {
+  const rhythms = [{ channelId: "social", weekdays: [2], time: "18:00" }]
+  const now = new Date("2027-01-08T09:00:00Z")
+  const slots = openSlots(
+    { project: { ...aProject(), strategy: { rhythms } }, notes: [], occasions: [] },
+    [aChannel({ audience: "community", createdAt: now.toISOString() })],
+    [],
+    now,
+  )
+  expect(slots.map(({ date }) => date)).toEqual(["2027-01-08", "2027-01-12"])
+})

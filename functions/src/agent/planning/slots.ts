@@ -50,7 +50,7 @@ export function openSlots(
   const planned = items.filter((item) => item.topic)
 
   return channels
-    .flatMap((channel, index) => {
+    .flatMap((channel) => {
       const rhythm = rhythmOf(project.strategy?.rhythms, channel.id)
       if (!rhythm?.weekdays.length) return []
 
@@ -79,7 +79,8 @@ export function openSlots(
       const withStory = free.filter(
         (slot) => isSocial && isSoon(slot) && planned.some(({ date }) => date === slot.date),
       )
-      const wanted = planned.length === 0 && (isSocial || index === 0) ? FIRST_STORIES : 1
+      // A community would take two posts in two days for spam.
+      const wanted = planned.length === 0 && isSocial ? FIRST_STORIES : 1
       const soon = [...new Set([...withStory, ...regular, ...free])].filter(isSoon)
       return [...new Set([...regular, ...withStory, ...soon.slice(0, wanted)])]
     })

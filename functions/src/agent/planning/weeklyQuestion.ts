@@ -31,17 +31,21 @@ function holidayQuestion({ name, day }: Occasion): Translations {
   return translate((t, language) => t.planning.ask.holiday(name, spokenDay(day, language)))
 }
 
-function chooseQuestion(
+function holidayToAskAbout(
+  { memory, today }: AgentRun,
   { notes, occasions }: Knowledge,
+): Occasion | undefined {
+  const { holidayAskedAbout = "" } = memory
+  return occasionsWithin(occasions, shiftDay(today, HOLIDAY_DAYS.from), HOLIDAY_DAYS.span).find(
+    ({ day, isDayOff }) => isDayOff && day > holidayAskedAbout && !hasNoteOn(notes, day),
+  )
+}
+
+function chooseQuestion(
+  { memory, today }: AgentRun,
   items: PlanItem[],
-  today: string,
-  mayAskForPhoto: boolean,
+  holiday?: Occasion,
 ): WeeklyQuestion {
-  const holiday = occasionsWithin(
-    occasions,
-    shiftDay(today, HOLIDAY_DAYS.from),
-    HOLIDAY_DAYS.span,
-  ).find(({ day, isDayOff }) => isDayOff && !hasNoteOn(notes, day))
   if (holiday) {
     return {
       title: translate((t) => t.planning.ask.holidayTask(holiday.name)),
@@ -52,7 +56,7 @@ function chooseQuestion(
   const story = items.findLast(
     (item) => lacksDraft(item) && item.date >= shiftDay(today, DRAFTED_DAYS),
   )
-  if (mayAskForPhoto && story) {
+  if (memory.asksForPhotoNext && story) {
     return {
       title: translate((t) => t.planning.ask.photoTask),
       question: translate((t) => t.planning.ask.photo(story.title)),
@@ -143,11 +147,13 @@ export async function askWeeklyQuestion(
   if (isBusy && today < shiftDay(dueOn, LONGEST_WAIT_DAYS)) return
 
   const social = items.filter((item) => run.audienceOf(item) === "social")
-  const question = chooseQuestion(knowledge, social, today, memory.asksForPhotoNext)
+  const holiday = holidayToAskAbout(run, knowledge)
+  const question = chooseQuestion(run, social, holiday)
   await run.commit((batch) => {
     run.updateMemory(batch, {
       nextQuestionOn: shiftDay(today, WEEK),
       asksForPhotoNext: !question.targetId,
+      holidayAskedAbout: holiday?.day ?? memory.holidayAskedAbout,
     })
     addTask(batch, runtime, uid, {
       ...question,

@@ -63,6 +63,8 @@ export const memorySchema = sourceMemorySchema.extend({
   /** The day on which each of the latest stories on an article was written. */
   articleDays: z.array(daySchema).default([]),
   nextQuestionOn: daySchema.optional(),
+  /** The day of the latest holiday that the owner was asked about. */
+  holidayAskedAbout: daySchema.optional(),
   asksForPhotoNext: z.boolean().default(false),
   /** The drafts that changed until then have given their signals. */
   learnedUntil: instantSchema.optional(),

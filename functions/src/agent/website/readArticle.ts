@@ -16,6 +16,8 @@ export interface Article {
   /** Its beginning, in whole lines. */
   text: string
   picture?: PagePicture
+  /** The day from which its "today" and "tomorrow" count, where that is known. */
+  publishedOn?: string
 }
 
 /** One page without its menus and footer; nothing if it can't be read. */

@@ -1,4 +1,9 @@
 import { shiftDay } from "@domain/utils/days"
+import { readClaims } from "@functions/drafts/claims/readClaims"
+import { dateReading } from "@functions/drafts/claims/relativeDays"
+import { CLOSED, OPEN } from "@functions/drafts/claims/values/calendarWords"
+import { wholeWords } from "@functions/drafts/claims/values/pattern"
+import { shareReading } from "@functions/drafts/claims/values/value"
 import { sourcesOn } from "@functions/drafts/flags/sources"
 import { spokenDay } from "@functions/drafts/text/dayNames"
 import { splitSentences } from "@functions/drafts/text/sentences"
@@ -11,10 +16,24 @@ import type { Knowledge } from "./knowledge"
 const WEEK_AHEAD = 6
 const NAMED_AHEAD = 60
 
-const OPEN_OR_CLOSED =
-  /\b(?:open|opens|opening|closed?|closing|shut|offen|geschlossen|here for you|für (?:dich|euch|sie) da|(?:haben|bleib\w+|ist|sind) [^,]{0,40}zu(?=\W*$))\b|öffne|öffnung|schließen/i
-const ANY_HOLIDAY = /\b(?:holidays?|easter|christmas|whitsun|feiertag|oster|weihnacht|pfingst)/i
-const TODAY = /\b(?:today|heute)\b/i
+const OPEN_OR_CLOSED = wholeWords(
+  [
+    OPEN,
+    CLOSED,
+    "here for you|as usual|a break|we(?:['’]re| are|['’]ll be| will be) (?:away|off|working)|(?:pop|drop|come) (?:in|by)",
+    "für (?:dich|euch|sie) da|wie gewohnt|erreichbar|machen (?:wir )?(?:urlaub|pause|frei)|wir arbeiten|arbeiten wir",
+    "komm\\w* [^,]{0,40}vorbei|(?:haben|bleib\\w+|ist|sind) [^,]{0,40}(?:zu|auf)(?=\\W*$)",
+  ].join("|"),
+)
+const ANY_HOLIDAY =
+  /\b(?:holidays?|long weekend|langen? wochenende|easter|christmas|whitsun|feiertag|oster|weihnacht|pfingst)/i
+
+/** In any spelling, or as the "today" of a text that is read on `readOn`. */
+function namesDate(sentence: string, date: string, readOn: string): boolean {
+  return readClaims(sentence, readOn)
+    .flatMap(({ claims }) => claims)
+    .some(({ gives }) => shareReading(gives, [dateReading(date)]))
+}
 
 /**
  * Refuses a text that says whether the business is open on a holiday, unless the owner did. The
@@ -27,7 +46,7 @@ export function faultInHolidayHours(
   ownerWords: string[],
 ): string | undefined {
   const aboutHours = (whole: string): string[] =>
-    splitSentences(whole).filter((sentence) => OPEN_OR_CLOSED.test(sentence))
+    splitSentences(whole).filter((sentence) => sentence.replaceAll("-", " ").match(OPEN_OR_CLOSED))
   const claims = aboutHours(text)
   if (claims.length === 0) return undefined
 
@@ -45,15 +64,10 @@ export function faultInHolidayHours(
       coming.some(({ name }) => holdsWords(sentence, name))
         ? holdsWords(sentence, holiday.name)
         : holiday.isDayOff && next.includes(holiday) && ANY_HOLIDAY.test(sentence)
-    const dayNames = [
-      spokenDay(holiday.day, project.language, { day: "numeric", month: "long" }),
-      ...(holiday.day <= shiftDay(day, WEEK_AHEAD)
-        ? [spokenDay(holiday.day, project.language, { weekday: "long" })]
-        : []),
-    ]
+    const weekday = spokenDay(holiday.day, project.language, { weekday: "long" })
     const isMeantBy = (sentence: string): boolean =>
-      dayNames.some((name) => holdsWords(sentence, name)) ||
-      (holiday.day === day && TODAY.test(sentence))
+      namesDate(sentence, holiday.day, day) ||
+      (holiday.day <= shiftDay(day, WEEK_AHEAD) && holdsWords(sentence, weekday))
     const isClaimed = claims.some(
       (claim) => isNamedIn(claim) || (holiday.isDayOff && isMeantBy(claim)),
     )

@@ -35,11 +35,13 @@ function namedText({ text, updatedAt }: Note, { timeZone, language }: Project): 
 
 /** A note for the model: its "tomorrow" named, and with its days. */
 function describeNote(note: Note, project: Project): string {
-  const { from, until } = note
+  const { question, from, until } = note
   const days = [from && `from ${namedDay(from)}`, until && `until ${namedDay(until)}`].filter(
     Boolean,
   )
-  return namedText(note, project) + (days.length > 0 ? ` (${days.join(" ")})` : "")
+  return [question, namedText(note, project), days.length > 0 && `(${days.join(" ")})`]
+    .filter(Boolean)
+    .join(" ")
 }
 
 /**

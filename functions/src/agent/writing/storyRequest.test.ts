@@ -81,6 +81,13 @@ describe("hours on a holiday", () => {
       { facts: ["Closed on public holidays."] },
       true,
     ],
+    ["2027-03-20", "We're open on March 29.", {}, false],
+    ["2027-03-20", "We're taking a break over Easter.", {}, false],
+    ["2027-03-20", "Business as usual on Easter Monday.", {}, false],
+    ["2027-03-20", "Pop in on Good Friday!", {}, false],
+    ["2027-03-24", "We are open all through the long weekend.", {}, false],
+    ["2027-03-20", "Ostermontag: Ruhetag.", {}, false],
+    ["2027-03-27", "An Easter egg for open-source projects.", {}, true],
     ["2027-03-27", "Order your Easter buns in good time.", {}, true],
   ])("on %s, %j with %j passes: %s", async (day, text, known, passes) => {
     const { check } = await requestOn(day, known)

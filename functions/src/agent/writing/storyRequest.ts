@@ -2,6 +2,7 @@ import type { Draft } from "@domain/draft"
 import { fitText, splitText } from "@domain/fitText"
 import { PLAIN_LENGTH } from "@domain/lengthRule"
 import { LINK_TAG_PARAMETER, withLinkTag } from "@domain/linkTag"
+import { namedDay } from "@functions/drafts/text/dayNames"
 import { proseOf } from "@functions/drafts/text/language"
 import { linkTagFor } from "@functions/platform/hashing"
 import type { Question } from "@functions/platform/model/askModel"
@@ -85,9 +86,10 @@ export function storyRequest(
     { id, lengthRule: byLimit.at(-1) ?? PLAIN_LENGTH },
     news ? [news] : [],
   )
+  const relativeTo = order.news?.saidOn ?? article?.publishedOn
   const rules: TextRules = {
     ...usual,
-    days: order.news && { relativeTo: order.news.saidOn, goesOutOn: day },
+    days: relativeTo ? { relativeTo, goesOutOn: day } : undefined,
     earlierTexts:
       news || order.proposed
         ? []
@@ -120,6 +122,7 @@ export function storyRequest(
     title,
     occasion,
     article: article && (article.text || article.title).slice(0, LONGEST_ARTICLE).toWellFormed(),
+    articleDay: article?.publishedOn && namedDay(article.publishedOn),
     news,
   })
 

@@ -2,16 +2,15 @@ import { isOnWebsite } from "@domain/linkTag"
 import { type Attachments, attachmentsOf, type Picture } from "@domain/picture"
 import { placeRules } from "@domain/place"
 import { channelFields } from "@functions/drafts/channelFields"
-import { findUnsupportedClaims } from "@functions/drafts/claims/findUnsupportedClaims"
 import { sourcesOn } from "@functions/drafts/flags/sources"
 import { replaceLinks } from "@functions/drafts/text/links"
-import { splitSentences } from "@functions/drafts/text/sentences"
 import { importWebsitePicture } from "@functions/pictures/importWebsitePicture"
 import { linkTagFor } from "@functions/platform/hashing"
 import type { History } from "../learning/history"
 import type { AgentRun } from "../run/AgentRun"
 import { askWithRetry } from "../run/askWithRetry"
 import { type Article, readArticle } from "../website/readArticle"
+import { supportIn } from "./articleSupport"
 import { forbiddenWordsOn, type Knowledge } from "./knowledge"
 import { shortenWhereTooLong } from "./rewriteTexts"
 import { dayOfStory, newsSources, type StoryOrder } from "./storyOrder"
@@ -44,19 +43,6 @@ async function readLinkedPage(
     return link
   })
   return links[0] && readArticle(runtime, links[0].href)
-}
-
-/** Only the article's sentences that the text needs, since phones load a draft's sources. */
-function supportIn({ url, title, text }: Article, written: string): string[] {
-  const claims = findUnsupportedClaims(written, [url]).length
-  const sentences = claims > 0 ? splitSentences(text) : []
-  return [
-    url,
-    title,
-    ...sentences.filter(
-      (sentence) => findUnsupportedClaims(written, [url, sentence]).length < claims,
-    ),
-  ]
 }
 
 async function pictureFor(
@@ -115,10 +101,11 @@ export async function writeStory(
   })
   if (!answer) return undefined
 
+  const day = dayOfStory(order, project, now)
   const sources = [
     newsSources(order, project),
     order.occasion ?? [],
-    article ? supportIn(article, answer.text) : [],
+    article ? supportIn(article, answer.text, day, project.language) : [],
   ].flat()
   const fitted = targets.map((target) => ({
     ...target,
@@ -132,7 +119,6 @@ export async function writeStory(
   )
   if (attachments.media.length > 0) return { texts, sources, attachments }
 
-  const day = dayOfStory(order, project, now)
   const picture = await pictureFor(run, order, offers[answer.picture - 1], () =>
     posterWordsFor([answer.poster, title], answer.text, {
       trustedSources: [...sources, ...sourcesOn(project, knowledge.notes, day)],

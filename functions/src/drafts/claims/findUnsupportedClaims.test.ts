@@ -271,6 +271,7 @@ test.each([
   ["The webinar is on 28 January", "The webinar is on Thursday.", false],
   ["The webinar is on 21 January", "The webinar is on Thursdays.", false],
   ["The webinar is on 21 January", "There is a webinar every Thursday.", false],
+  ["We are open on Friday", "We are open on Good Friday.", false],
 ])("on Monday 18 January, %j supports %j: %s", (source, text, isSupported) => {
   expect(findUnsupportedClaims(text, [source], "2027-01-18").length === 0).toBe(isSupported)
 })

@@ -125,7 +125,7 @@ const NAMES_A_WEEKDAY = new RegExp(`${LONG_WEEKDAY}|weekend|wochenende`, "i")
 
 const LEADS_TO_ONE_DAY = /\b(?:on|this|am|diese[mn]) $/i
 
-function dateReading(day: string): Reading {
+export function dateReading(day: string): Reading {
   const date = new Date(day)
   return ["date", date.getUTCDate(), date.getUTCMonth(), date.getUTCFullYear()]
 }

@@ -34,6 +34,7 @@ export const chat: Texts["chat"] = {
     notNoted: "Ich konnte nicht alles notieren. Sag es in einem kurzen Satz, mit den Tagen dazu.",
     strangersWords:
       "Deine Nachricht enthält wohl fremde Worte, und daraus übernehme ich keine Neuigkeiten oder Notizen. Schick mir deine eigenen in einer Nachricht für sich oder nimm „Neuer Beitrag“.",
+    unsureWhose: "Ich notiere nur deine eigenen Worte. Wenn das deine sind, tippe auf „Notieren“.",
     notesFull: (most) =>
       `Das konnte ich nicht notieren: Ein Projekt fasst ${most} Notizen. Entferne welche unter „Plan“.`,
   },
@@ -45,6 +46,11 @@ export const chat: Texts["chat"] = {
     from: (day) => `von ${day}`,
     since: (day) => `ab ${day}`,
     until: (day) => `bis ${day}`,
+  },
+  offered: {
+    news: (text) => `„${text}“`,
+    rule: (text) => `Als Regel: „${text}“`,
+    closed: (days) => `Geschlossen ${days}`,
   },
   recap: {
     sent: "Die Woche im Chat zusammengefasst",
@@ -58,6 +64,13 @@ export const chat: Texts["chat"] = {
     fewer: (percent) => `Das sind ${percent} % weniger als in der Woche davor.`,
     best: (title, channel, visitors) =>
       `Am besten lief „${title}“ auf ${channel} und brachte ${visitors} davon.`,
+    mostReactions: (title, channel, count) =>
+      `Am besten lief „${title}“ auf ${channel}, mit ${count} ${count === 1 ? "Reaktion" : "Reaktionen"}.`,
+    figure: {
+      visitors: "Besucher, Montag bis Sonntag",
+      postsPublished: "Beiträge, Montag bis Sonntag",
+      repliesSent: "Antworten, Montag bis Sonntag",
+    },
     noChange: "Ich sehe diese Woche keinen Grund, etwas zu ändern.",
   },
   figure: {

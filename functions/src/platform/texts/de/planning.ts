@@ -15,6 +15,8 @@ export const planning: Texts["planning"] = {
     reason: "Nach einer Pause soll deine Kundschaft wissen, dass du wieder da bist.",
   },
   article: (title) => `„${title}“ ist neu auf deiner Website.`,
+  articleFailed: (title) =>
+    `Zu „${title}“ ist mir kein Beitrag gelungen. Schick mir den Link im Chat, dann versuche ich es neu.`,
   ask: {
     newsTask: "Erzähl mir, was es Neues gibt",
     news: "Was gibt es nächste Woche Neues? Ein Produkt, ein Angebot, einen freien Tag?",

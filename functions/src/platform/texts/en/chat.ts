@@ -30,6 +30,7 @@ export const chat = {
     notNoted: "I couldn't note all of that. Say it in one short sentence, with its days.",
     strangersWords:
       "Your message seems to hold somebody else's words, and I take no news or notes from those. Send me your own in a message by themselves, or use “New post”.",
+    unsureWhose: "I take notes only from your own words. If these are yours, tap “Note it”.",
     notesFull: (most: number) =>
       `I couldn't note that: a project holds ${most} notes. Remove some under Plan.`,
   },
@@ -41,6 +42,11 @@ export const chat = {
     from: (day: string) => `from ${day}`,
     since: (day: string) => `from ${day} on`,
     until: (day: string) => `until ${day}`,
+  },
+  offered: {
+    news: (text: string) => `“${text}”`,
+    rule: (text: string) => `As a rule: “${text}”`,
+    closed: (days: string) => `Closed ${days}`,
   },
   recap: {
     sent: "Summed up the week in the chat",
@@ -55,6 +61,13 @@ export const chat = {
     fewer: (percent: number) => `That is ${percent}% fewer than the week before.`,
     best: (title: string, channel: string, visitors: number) =>
       `“${title}” on ${channel} did best, and brought ${visitors} of them.`,
+    mostReactions: (title: string, channel: string, count: number) =>
+      `“${title}” on ${channel} did best, with ${count} ${count === 1 ? "reaction" : "reactions"}.`,
+    figure: {
+      visitors: "Visitors, Monday to Sunday",
+      postsPublished: "Posts, Monday to Sunday",
+      repliesSent: "Replies, Monday to Sunday",
+    },
     noChange: "I see no reason to change anything this week.",
   },
   figure: {

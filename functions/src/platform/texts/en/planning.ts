@@ -11,6 +11,8 @@ export const planning = {
     reason: "After a break, your customers should know that you are there again.",
   },
   article: (title: string) => `“${title}” is new on your website.`,
+  articleFailed: (title: string) =>
+    `I couldn't write a post on “${title}”. Send me its link in chat, and I'll try again.`,
   ask: {
     newsTask: "Tell me what's new",
     news: "What's new next week? A product, an offer, a day off?",

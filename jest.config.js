@@ -8,7 +8,7 @@ const shared = {
     "^@functions/(.*)$": "<rootDir>/functions/src/$1",
     "^@dev/(.*)$": "<rootDir>/dev/$1",
   },
-  modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/.cache/"],
+  modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/dev/stack/dist/", "<rootDir>/.cache/"],
 }
 
 const onNode = (displayName, folders) => ({

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar"
 import { observer } from "mobx-react-lite"
 import { type ReactNode, useEffect } from "react"
 import { AppProviders } from "@/components/AppProviders"
-import { Toast } from "@/components/Toast"
+import { ToastTimer } from "@/components/Toast"
 import { NodpostContext, ServerContext } from "@/hooks/contexts"
 import { useAwaited } from "@/hooks/useAwaited"
 import type { Nodpost } from "@/launch"
@@ -27,7 +27,7 @@ const Screens = observer(function Screens({ app }: { app: Nodpost }): ReactNode 
       ) : (
         <SignInScreen />
       )}
-      <Toast />
+      <ToastTimer />
     </NodpostContext>
   )
 })

@@ -1,3 +1,4 @@
+import { loadAsync as loadFonts } from "expo-font"
 import { t } from "i18next"
 import { autorun } from "mobx"
 import { z } from "zod"
@@ -11,7 +12,9 @@ import { ScopedStorage } from "@/services/storage/ScopedStorage"
 import { approveFromNotification } from "@/services/workspace/approveFromNotification"
 import { Sessions } from "@/services/workspace/Sessions"
 import type { Workspace } from "@/services/workspace/workspace"
+import { fontFiles } from "@/theme"
 import { onAppState } from "@/utils/foreground"
+import { reviewScreen } from "@/utils/stories"
 
 // A compiled parser costs more at start than it saves on lists of twenty rows.
 z.config({ jitless: true })
@@ -59,6 +62,8 @@ function draftToOpen(
 /** Starts all that needs no screen, so that a notification can be handled with none mounted. */
 export function launch(services: Services): Promise<Nodpost> {
   const { push, notifier } = services
+  // They load while the saved data is read. AppProviders waits for them.
+  loadFonts(fontFiles).catch(console.warn)
   const launching = restore(services)
 
   async function addressedTo({ userId }: Announcement): Promise<Nodpost | undefined> {
@@ -80,7 +85,8 @@ export function launch(services: Services): Promise<Nodpost> {
     if (action === "approve" && announcement.approvable) {
       await approveFromNotification(workspace, announcement, notifier)
     } else {
-      app.state.review.askToOpen(draftToOpen(workspace, announcement))
+      const waiting = announcement.kind ? [] : announcedDrafts(announcement)
+      app.state.review.askToOpen(draftToOpen(workspace, announcement), reviewScreen(waiting.length))
     }
   })
 

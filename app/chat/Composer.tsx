@@ -129,7 +129,7 @@ export const Composer = observer(function Composer(props: ComposerProps): ReactN
 
 const $bar: ViewStyle = {
   flex: 1,
-  minWidth: 200,
+  minWidth: 230,
   flexDirection: "row",
   alignItems: "center",
   borderRadius: radii.card,

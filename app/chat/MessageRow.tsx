@@ -33,6 +33,10 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
       {message.role === "agent" ? (
         <>
           <AgentText markdown={message.text} />
+          {/* Above the cards, where the owner sees that it needs a tap. */}
+          {message.offered?.map((offer, index) => (
+            <NotedLine key={index} {...offer} thread={message.projectId} />
+          ))}
           {message.cards.map((card) => (
             <ChatCard key={card.type + card.refId} card={card} />
           ))}

@@ -1,50 +1,58 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type ViewStyle } from "react-native"
-import { Button, Hint, Tag } from "@/components"
+import type { ChatMessage } from "@domain/message"
+import { Button, Tag } from "@/components"
 import { StickyNote } from "@/components/icons"
+import { StatusLine } from "@/components/StatusLine"
 import { useNodpost } from "@/hooks/contexts"
 import { useList } from "@/hooks/useList"
 import { useOnline } from "@/hooks/useOnline"
 import { useOperation } from "@/hooks/useOperation"
+import { useTapGuard } from "@/hooks/useTapGuard"
 import { describeFailure } from "@/services/server/describeFailure"
-import { $row, sizes } from "@/theme"
+import type { Outcome } from "@/services/server/outcome"
 
-interface NotedLineProps {
-  noteId: string
-  summary: string
-  thread: string
-}
+type NotedLineProps = NonNullable<ChatMessage["noted" | "offered"]>[number] & { thread: string }
 
-/** The server's own word on what it has noted. */
-export function NotedLine({ noteId, summary, thread }: NotedLineProps): ReactNode {
+/** The server's own word on what it has noted, or would note if the owner says so. */
+export function NotedLine({ summary, thread, ...about }: NotedLineProps): ReactNode {
   const { t } = useTranslation()
   const { toast } = useNodpost().state
-  const online = useOnline()
-  const { run, busy } = useOperation("deleteNote")
-  const removed = useList("notes", { scope: thread }).rows?.every(({ id }) => id !== noteId)
+  const save = useOperation("saveNote")
+  const remove = useOperation("deleteNote")
+  const { rows } = useList("notes", { scope: thread })
+  const stored = rows?.find(({ id, projectId, text }) =>
+    "note" in about
+      ? projectId === about.note.projectId && text === about.note.text
+      : id === about.noteId,
+  )
+  const gate = { disabled: !useOnline(), held: !useTapGuard(stored?.id ?? "") }
 
-  async function undo(): Promise<void> {
-    const outcome = await run({ noteId })
-    if (outcome.kind !== "ok") toast.warn(describeFailure(outcome))
+  function button(label: string, call: () => Promise<Outcome<unknown>>): ReactNode {
+    async function press(): Promise<void> {
+      const outcome = await call()
+      if (outcome.kind !== "ok") toast.warn(describeFailure(outcome))
+    }
+    return (
+      <Button
+        {...gate}
+        variant="quiet"
+        label={label}
+        busy={save.busy || remove.busy}
+        onPress={press}
+      />
+    )
+  }
+
+  function action(): ReactNode {
+    if (stored) return button(t("notes.undo"), () => remove.run({ noteId: stored.id }))
+    if ("note" in about) return button(t("notes.noteIt"), () => save.run(about.note))
+    return <Tag label={t("notes.removed")} />
   }
 
   return (
-    <View style={$line}>
-      <Hint icon={StickyNote} text={summary} />
-      {removed ? (
-        <Tag label={t("notes.removed")} />
-      ) : (
-        <Button
-          variant="quiet"
-          label={t("notes.undo")}
-          busy={busy}
-          disabled={!online}
-          onPress={undo}
-        />
-      )}
-    </View>
+    <StatusLine icon={StickyNote} text={summary}>
+      {rows && action()}
+    </StatusLine>
   )
 }
-
-const $line: ViewStyle = { ...$row, justifyContent: "space-between", minHeight: sizes.touch }

@@ -157,6 +157,12 @@ test("Open on the posts card lands on Posted, with each post's reactions", async
   expect(shows("7 reactions")).toBe(true)
 })
 
+test("a figure card with a number of its own shows that one", async () => {
+  const card = { type: "figure", refId: "visitors", title: "Visitors last week", value: 1234 }
+  await openChat({ cards: [{ ...card, actions: [] }] })
+  expect([shows("1,234"), shows(card.title)]).toEqual([true, true])
+})
+
 test("text typed in a deleted project's thread no longer counts as unsent", async () => {
   const { server, state } = await openChat()
   await settle(() => state.review.chooseScope("bakery"))

@@ -12,6 +12,7 @@ import { useLinks } from "@/hooks/useLinks"
 import { useProjectLabel } from "@/hooks/useProjects"
 import { translated } from "@/i18n"
 import { $spreadRow, sizes, spacing } from "@/theme"
+import { reviewScreen } from "@/utils/stories"
 import { CheckMark } from "./Checkbox"
 import { Caption, Text } from "./Text"
 import { Touchable } from "./Touchable"
@@ -36,22 +37,22 @@ export const TaskRow = memo(function TaskRow({
   const { openSite } = useLinks()
   const project = useProjectLabel(task.projectId)
   const title = translated(task.translations, task.title)
+  const isByHand = hasKind(task, "postByHand", "postOrLetGo")
 
   function toggle(): void {
     onTick?.(task)
     ticks.tick(task.id, !task.done)
-    if (task.targetId && hasKind(task, "postByHand", "postOrLetGo")) {
-      handOvers.setQuestion(task.targetId, !task.done)
-    }
+    if (task.targetId && isByHand) handOvers.setQuestion(task.targetId, !task.done)
     void selectionAsync()
   }
 
   function open(): void {
-    const { targetType, targetId, projectId } = task
+    const { targetType, targetId, projectId, channelCount = 1 } = task
     if (targetType === "web") {
       openSite(SITE_PAGES.find((page) => page === targetId) ?? "project", projectId)
     } else if (targetType === "draft" && targetId) {
-      navigation.navigate("Draft", { draftId: targetId })
+      const screen = hasKind(task, "reviewPost") ? reviewScreen(channelCount) : "Draft"
+      navigation.navigate(screen, { draftId: targetId })
     } else {
       navigation.navigate("Tabs", { screen: targetType === "plan" ? "Plan" : "Approvals" })
     }
@@ -77,7 +78,9 @@ export const TaskRow = memo(function TaskRow({
           <Caption
             parts={[
               !task.done && hasKind(task, "postByHand") && t("today.dueNow"),
-              (task.channelCount ?? 0) > 1 && t("story.channels", { count: task.channelCount }),
+              (task.channelCount ?? 0) > 1 &&
+                !isByHand &&
+                t("story.channels", { count: task.channelCount }),
               project,
             ]}
           />

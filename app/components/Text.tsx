@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
-import { $shrink, tones, typography, type Tone } from "@/theme"
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native"
+import { $shrink, type Tone, tones, typography } from "@/theme"
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography
@@ -15,7 +15,7 @@ export function Text({ variant = "body", tone = "plain", style, ...rest }: TextP
       // Headings grow less, as the systems' own do, so that their words stay whole.
       maxFontSizeMultiplier={HEADINGS.includes(variant) ? 1.5 : 2}
       {...rest}
-      style={[typography[variant], { color: tones[tone] }, style]}
+      style={[$bounded, typography[variant], { color: tones[tone] }, style]}
     />
   )
 }
@@ -29,3 +29,6 @@ export function Caption({ parts }: { parts: (string | false | undefined)[] }): R
     </Text>
   ) : null
 }
+
+/** A word that is longer than its line breaks, where a browser would let it run over. */
+const $bounded: TextStyle = { maxWidth: "100%" }

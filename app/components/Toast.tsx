@@ -1,45 +1,63 @@
-import { observer } from "mobx-react-lite"
 import { type ReactNode, useEffect } from "react"
-import { View, type ViewStyle } from "react-native"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { type StyleProp, View, type ViewStyle } from "react-native"
 import { useNodpost } from "@/hooks/contexts"
-import { $card, $row, $shrink, colors, sizes, spacing, timing } from "@/theme"
-import { Icon } from "./Icon"
+import { useObserved } from "@/hooks/useObserved"
+import type { ToastMessage } from "@/models/ToastStore"
+import { colors, radii, sizes, spacing, timing } from "@/theme"
 import { Check, Info } from "./icons"
-import { useAnnouncement } from "./Notice"
-import { Text } from "./Text"
+import { Hint, useAnnouncement } from "./Notice"
 
-/** Lies below the header, far from the buttons at a screen's foot, and lets taps through. */
-export const Toast = observer(function Toast(): ReactNode {
+/** Toasts that have shown for a moment. A screen that opens later has nothing to do with them. */
+const seen = new WeakSet<ToastMessage>()
+
+/** Speaks each toast and ends it, on whichever screen it shows. */
+export function ToastTimer(): ReactNode {
   const { toast } = useNodpost().state
-  const { message } = toast
-  const { top } = useSafeAreaInsets()
+  const message = useObserved(() => toast.message)
   useAnnouncement(message?.text)
   useEffect(() => {
-    const timer = message && setTimeout(toast.clear, timing.toast)
-    return () => clearTimeout(timer)
+    if (!message) return
+    const timers = [
+      setTimeout(() => seen.add(message), timing.settle),
+      setTimeout(toast.clear, timing.toast),
+    ]
+    return () => timers.forEach(clearTimeout)
   }, [message, toast])
+  return null
+}
 
-  if (!message) return null
-  const tone = message.isError ? "danger" : "plain"
+interface ToastProps {
+  style?: StyleProp<ViewStyle>
+  /** What stands in its place while there is no toast. */
+  children?: ReactNode
+}
+
+/** Takes room of its own, so that it covers no control. */
+export function Toast({ style, children }: ToastProps): ReactNode {
+  const { toast } = useNodpost().state
+  const message = useObserved(() => toast.message)
+  // "Approved" must not head the next draft, which is not.
+  useEffect(() => {
+    if (toast.message && !toast.message.isError && seen.has(toast.message)) toast.clear()
+  }, [toast])
+  if (!message) return children
+  const { text, isError } = message
   return (
-    <View role="alert" style={[$toast, { top: top + sizes.bar }]}>
-      <Icon glyph={message.isError ? Info : Check} tone={tone} small />
-      <Text tone={tone} style={$shrink}>
-        {message.text}
-      </Text>
+    <View role="alert" style={[$toast, isError && $error, style]}>
+      <Hint icon={isError ? Info : Check} tone={isError ? "danger" : "plain"} text={text} />
     </View>
   )
-})
+}
 
 const $toast: ViewStyle = {
-  ...$card,
-  ...$row,
-  position: "absolute",
-  right: spacing.lg,
-  left: spacing.lg,
-  marginTop: spacing.lg,
-  borderColor: colors.raised,
+  justifyContent: "center",
+  minHeight: sizes.touch,
+  margin: spacing.sm,
+  paddingHorizontal: spacing.sm,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  borderRadius: radii.card,
   backgroundColor: colors.field,
-  pointerEvents: "none",
 }
+
+const $error: ViewStyle = { borderColor: colors.danger }

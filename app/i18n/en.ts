@@ -246,6 +246,7 @@ export const en = {
     keepEdit: "Use my version",
     discardEdit: "Discard it",
     checkAgain: "Check before it goes out",
+    yourNote: "You said: “{{fact}}”",
     nearestFact: "Nearest fact: “{{fact}}”",
     lostMention: "Without {{handle}} in the text, they won't be told of your reply.",
     restoreMention: "Put it back",
@@ -424,6 +425,7 @@ export const en = {
   unconfirmed: {
     title: "Did it go out?",
     hint: "{{channel}} gave no clear answer, so it was not sent again. Please look there.",
+    byHandHint: "You may have posted it on {{channel}} already.",
     yes: "Yes, it's there",
     no: "No, it isn't",
   },
@@ -545,6 +547,7 @@ export const en = {
     remove: "Remove this note",
     removed: "Removed",
     undo: "Undo",
+    noteIt: "Note it",
   },
   figures: {
     title: "Figures",

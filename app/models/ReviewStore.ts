@@ -1,5 +1,6 @@
 import { types } from "mobx-state-tree"
 import { ALL_PROJECTS } from "@domain/values"
+import type { ReviewScreen } from "@/utils/stories"
 
 /** The chosen project, and the state of reviewing drafts. */
 export const ReviewStore = types
@@ -13,6 +14,7 @@ export const ReviewStore = types
     offersNext: false,
     /** A draft that a notification asked to open. */
     draftToOpen: undefined as string | undefined,
+    screenToOpen: "Draft" as ReviewScreen,
   }))
   .actions((self) => ({
     chooseScope(scope: string): void {
@@ -24,7 +26,8 @@ export const ReviewStore = types
     offerNext(offersNext: boolean): void {
       self.offersNext = offersNext
     },
-    askToOpen(draftId: string | undefined): void {
+    askToOpen(draftId: string | undefined, screen: ReviewScreen = "Draft"): void {
       self.draftToOpen = draftId
+      self.screenToOpen = screen
     },
   }))

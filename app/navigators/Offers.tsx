@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { observer } from "mobx-react-lite"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
@@ -9,6 +9,7 @@ import { ChevronRight, X } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
 import { useEnableNotifications } from "@/hooks/useEnableNotifications"
 import { $fill, $row, colors, spacing } from "@/theme"
+import { isWaiting, reviewScreen, storiesOf } from "@/utils/stories"
 
 interface OfferProps {
   title: string
@@ -38,11 +39,15 @@ function Offer({ title, text, lines, onTake, onClose }: OfferProps): ReactNode {
 }
 
 /** A bar above the tabs, which offers reminders or the next draft without standing in the way. */
-export const Offers = observer(function Offers({ next }: { next?: Draft }): ReactNode {
+export const Offers = observer(function Offers({ drafts = [] }: { drafts?: Draft[] }): ReactNode {
   const { t } = useTranslation()
   const { review, handOvers } = useNodpost().state
   const navigation = useNavigation()
   const { on, enable } = useEnableNotifications()
+  const roundIsOver = review.offersNext && drafts.length === 0
+  useEffect(() => {
+    if (roundIsOver) review.offerNext(false)
+  }, [roundIsOver, review])
 
   if (handOvers.offersReminders && !on) {
     const close = (): void => handOvers.offerReminders(false)
@@ -55,13 +60,15 @@ export const Offers = observer(function Offers({ next }: { next?: Draft }): Reac
       />
     )
   }
-  if (!review.offersNext || !next) return null
+  const [story] = review.offersNext ? storiesOf(drafts.filter(isWaiting)) : []
+  if (!story) return null
+  const [next] = story
   return (
     <Offer
       title={t("approvals.next")}
       text={next.title || next.channel}
       lines={1}
-      onTake={() => navigation.navigate("Draft", { draftId: next.id })}
+      onTake={() => navigation.navigate(reviewScreen(story.length), { draftId: next.id })}
       onClose={() => review.offerNext(false)}
     />
   )

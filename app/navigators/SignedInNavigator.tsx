@@ -54,7 +54,7 @@ export function SignedInNavigator(): ReactNode {
     () =>
       autorun(() => {
         if (!ready || !review.draftToOpen) return
-        container.navigate("Draft", { draftId: review.draftToOpen })
+        container.navigate(review.screenToOpen, { draftId: review.draftToOpen })
         review.askToOpen(undefined)
       }),
     [container, ready, review],

@@ -27,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <>
-      <Offers next={rows?.find(({ status }) => status === "waiting")} />
+      <Offers drafts={rows} />
       <View role="tablist" style={[$bar, { paddingBottom: insets.bottom }]}>
         {(state.routeNames as (keyof TabRoutes)[]).map((name, index) => {
           const selected = index === state.index

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 import { CrashGuard } from "@/components/CrashGuard"
+import { useList } from "@/hooks/useList"
+import { useScope } from "@/hooks/useProjects"
 import { usePlan } from "@/screens/PlanScreen/planDays"
 import { TodayScreen } from "@/screens/TodayScreen/TodayScreen"
 import { AfterFirstPaint } from "./AfterFirstPaint"
@@ -13,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>()
 /** Loads the plan without its screen, so that it is there when the network has gone. */
 function PlanLoader(): ReactNode {
   usePlan()
+  useList("notes", { scope: useScope() })
   return null
 }
 

@@ -5,6 +5,7 @@ import type { TextStyle, ViewStyle } from "react-native"
 import { Header, IconButton, Screen, Text } from "@/components"
 import { ArrowLeft, Plus, Settings } from "@/components/icons"
 import { OfflineBanner } from "@/components/OfflineBanner"
+import { Toast } from "@/components/Toast"
 import { sizes, spacing } from "@/theme"
 import { ProjectSwitcher } from "./ProjectSwitcher"
 
@@ -36,6 +37,7 @@ export function TabFrame({ loadedAt, children }: FrameProps): ReactNode {
       </Header>
       <OfflineBanner loadedAt={loadedAt} />
       {children}
+      <Toast />
     </Screen>
   )
 }
@@ -56,15 +58,18 @@ export function StackFrame({
           label={t("common.back")}
           onPress={navigation.goBack}
         />
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={$title}
-        >
-          {title}
-        </Text>
+        {/* At the foot it would move the buttons under the owner's thumb. */}
+        <Toast style={$toast}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={$title}
+          >
+            {title}
+          </Text>
+        </Toast>
       </Header>
       <OfflineBanner loadedAt={loadedAt} />
       {children}
@@ -74,3 +79,4 @@ export function StackFrame({
 
 const $title: TextStyle = { flex: 1, marginRight: sizes.touch + spacing.sm, textAlign: "center" }
 const $atTheEnd: ViewStyle = { marginLeft: "auto" }
+const $toast: ViewStyle = { flex: 1, marginVertical: 0, marginLeft: 0 }

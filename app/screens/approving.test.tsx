@@ -215,6 +215,13 @@ test("a flag shows the nearest fact, and leaves the card once its words are edit
   expect(shows("Check the price")).toBe(false)
 })
 
+test("a flag that comes from a note quotes the owner", async () => {
+  const { server } = await openDraft()
+  const flags = [{ type: "forbiddenWord", text: "cheap", nearest: "Never say cheap" }]
+  await settle(() => server.put("drafts", aDraft({ text: "A cheap loaf", flags })))
+  expect(shows("You said: “Never say cheap”")).toBe(true)
+})
+
 test("a reply shows its original's warning, and warns when it has lost its mention", async () => {
   const { server } = await openDraft()
   const sourcePost = {

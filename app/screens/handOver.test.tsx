@@ -1,8 +1,9 @@
 import { setStringAsync } from "expo-clipboard"
+import { timing } from "@/theme"
 import { turnApp } from "../../test/app/appState"
 import { STOPPED } from "../../test/app/MemoryServer"
-import { offers, openApp, restart, settle, shows, tap } from "../../test/app/screens"
-import { BODY, inputsOf, picturesNamed, withStory } from "../../test/app/stories"
+import { offers, openApp, pass, restart, settle, shows, tap } from "../../test/app/screens"
+import { BODY, inputsOf, openFirstDraft, picturesNamed, withStory } from "../../test/app/stories"
 import { aTask, NOW } from "../../test/support/rows"
 
 const SHARE = "Copy text, share photo"
@@ -59,12 +60,24 @@ test("a reply opens its original", async () => {
   expect(inputsOf(system.openLink)).toEqual([sourcePost.url])
 })
 
+test("a toast takes the title's place for a while, beside Back", async () => {
+  await openHandOver()
+  await tap("I posted it")
+  expect([shows(/^Marked as posted/), shows("Post on Facebook"), offers("Back")]).toEqual([
+    true,
+    false,
+    true,
+  ])
+  await pass(timing.toast)
+  expect([shows(/^Marked as posted/), shows("Post on Facebook")]).toEqual([false, true])
+})
+
 test("the question outlasts a restart, and comes before Edit and Stop", async () => {
   const phone = await openHandOver()
   await tap(SHARE)
   await restart(phone)
   await tap("Not yet")
-  await tap(/^Review the story/)
+  await openFirstDraft()
   await tap("Edit")
   expect(offers("No, edit it")).toBe(true)
   await tap("Close")
@@ -95,11 +108,10 @@ test("a stop that no listener has reported is seen on return to the app", async 
 
 test("“Post now” leads straight there, and the first approval offers notifications", async () => {
   const { state } = await openApp(withStory())
-  await tap(/^Review the story/)
+  await openFirstDraft()
   await tap("Post now")
   expect(offers(SHARE)).toBe(true)
-  await tap("Back")
-  await tap(/^Turn on notifications/)
+  for (const button of ["Back", "Back", /^Turn on notifications/]) await tap(button)
   expect(state.notifications.enabled).toBe(true)
 })
 
@@ -140,4 +152,15 @@ test("the question waits for a sheet that is open when the network returns", asy
   expect([shows("Choose a project"), shows(QUESTION)]).toEqual([true, false])
   await tap("Close")
   expect([shows("Choose a project"), shows(QUESTION)]).toEqual([false, true])
+})
+
+test("one that could not be handed over says why, and asks whether it is out", async () => {
+  const failure = {
+    reason: "channelRemoved",
+    translations: { de: "Weg", en: "The channel is gone." },
+  }
+  await openHandOver(() => ({ unconfirmedAt: NOW, failure }))
+  expect([shows(failure.translations.en), shows(/^You may have posted it/), offers(SHARE)]).toEqual(
+    [true, true, false],
+  )
 })

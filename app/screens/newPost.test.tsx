@@ -15,6 +15,7 @@ import {
   BODY,
   CHANNEL_IDS,
   inputsOf,
+  openFirstDraft,
   picturesNamed,
   revisionsOf,
   withStory,
@@ -120,12 +121,14 @@ describe("New post", () => {
 describe("a draft's pictures", () => {
   async function openStory(fields = {}) {
     const phone = await openApp(withStory(() => fields))
-    await tap(/^Review the story/)
+    await openFirstDraft()
     return phone.server.on
   }
 
-  test("are plainly missing until they have loaded", async () => {
+  test("are plainly missing when they can't be loaded, and not while they load", async () => {
     await openStory()
+    expect(shows("Picture not loaded")).toBe(false)
+    fireEvent(screen.getByLabelText("A loaf"), "error", { nativeEvent: { error: "No network" } })
     expect(shows("Picture not loaded")).toBe(true)
     fireEvent(screen.getByLabelText("A loaf"), "load", {
       nativeEvent: { source: { width: 4, height: 3 } },
@@ -171,6 +174,7 @@ describe("a draft's pictures", () => {
     const { reviseDraft, makePoster } = await openStory(picturesNamed())
     expect(control("Approve")).toBeDisabled()
     await tap("Make a poster")
+    expect(inputsOf(makePoster)).toMatchObject([{ words: "Walnut loaf", layout: "plain" }])
     await type("Words on the poster", "Back again")
     await goTo("Band")
     await tap("Use this poster")

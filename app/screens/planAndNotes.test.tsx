@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native"
+import { STOPPED } from "../../test/app/MemoryServer"
 import { control, goTo, offers, openApp, settle, shows, tap, type } from "../../test/app/screens"
 import { inputsOf } from "../../test/app/stories"
 import { aDraft, aPlanItem, aProject, aTask, NOW } from "../../test/support/rows"
@@ -11,6 +12,15 @@ const CLOSED = {
   from: "2027-01-11",
   until: "2027-01-12",
   updatedAt: NOW,
+}
+const ANSWER = {
+  id: "m",
+  projectId: "all",
+  role: "agent",
+  text: "Fine",
+  cards: [],
+  state: "sent",
+  sentAt: NOW,
 }
 const QUESTION = aTask({
   id: "ask",
@@ -34,8 +44,9 @@ test("a story is one row a day, which can be skipped or written", async () => {
   expect(offers("Approve")).toBe(true)
 })
 
-test("offline, a plan that was never opened shows an approval just made", async () => {
+test("offline, a plan that was never opened shows its notes, and an approval just made", async () => {
   const phone = await openApp(({ server }) => {
+    server.put("notes", CLOSED)
     server.put("drafts", aDraft({ planItemId: "thursday" }))
     server.put("planItems", aPlanItem({ draftId: "dough", draftStatus: "waiting" }))
   })
@@ -43,7 +54,20 @@ test("offline, a plan that was never opened shows an approval just made", async 
   await tap("Approve")
   await settle(() => phone.setNetwork(false))
   await goTo("Plan")
-  expect(offers("Approved")).toBe(true)
+  expect([offers("Approved"), shows(`“${CLOSED.text}”`)]).toEqual([true, true])
+})
+
+test("a story that was posted but for a stopped channel reads as posted", async () => {
+  await openApp(({ server }) => {
+    server.put("drafts", aDraft(STOPPED))
+    server.put(
+      "planItems",
+      aPlanItem({ id: "a", storyId: "s", draftId: "dough", draftStatus: "failed" }),
+      aPlanItem({ id: "b", storyId: "s", draftId: "other", draftStatus: "posted" }),
+    )
+  })
+  await goTo("Plan")
+  expect([shows("Posted"), shows("Stopped")]).toEqual([true, false])
 })
 
 test("a paused project says so on Today, in Plan and in chat", async () => {
@@ -95,6 +119,17 @@ describe("a note", () => {
     })
   })
 
+  test.each([
+    ["2027-01-08", "2027-01-10", 3],
+    ["2027-01-08", "2027-02-28", 1],
+    ["2026-12-01", "2027-01-12", 2],
+  ])("of news from %s until %s shows on %i days", async (from, until, days) => {
+    const news = { ...CLOSED, kind: "news", from, until }
+    await openApp((phone) => phone.server.put("notes", news))
+    await goTo("Plan")
+    expect(screen.getAllByText(`“${news.text}”`)).toHaveLength(days)
+  })
+
   test("of a closure needs a day, or it would end all planning", async () => {
     await openApp((phone) => phone.server.put("notes", CLOSED))
     await goTo("Plan")
@@ -106,20 +141,24 @@ describe("a note", () => {
     expect(control("Save")).toBeDisabled()
   })
 
+  test("that is only offered is saved with a tap, and can then be undone", async () => {
+    const note = { projectId: "bakery", kind: "news", text: "Walnut loaf" }
+    const { server } = await openApp((phone) =>
+      phone.server.put("messages", { ...ANSWER, offered: [{ summary: "Walnut loaf", note }] }),
+    )
+    await goTo("Chat")
+    await tap("Note it")
+    expect(inputsOf(server.on.saveNote)).toMatchObject([note])
+    await settle(() => server.put("notes", { ...note, id: "walnut", updatedAt: NOW }))
+    await tap("Undo")
+    expect([server.rows("notes"), offers("Note it")]).toEqual([[], true])
+  })
+
   test("can be undone under the answer", async () => {
     const noted = [{ noteId: "oven", summary: "Noted: closed on Monday" }]
     const { server } = await openApp((phone) => {
       phone.server.put("notes", CLOSED)
-      phone.server.put("messages", {
-        id: "m",
-        projectId: "all",
-        role: "agent",
-        text: "Fine",
-        cards: [],
-        state: "sent",
-        sentAt: NOW,
-        noted,
-      })
+      phone.server.put("messages", { ...ANSWER, noted })
     })
     await goTo("Chat")
     await tap("Undo")

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native"
 import { ok } from "@/services/server/outcome"
 import { colors } from "@/theme"
+import { anAnnouncement } from "../../test/app/announcement"
 import { refused, STOPPED } from "../../test/app/MemoryServer"
 import {
   control,
@@ -17,11 +18,12 @@ import {
   BODY,
   CHANNEL_IDS,
   inputsOf,
+  openFirstDraft,
   picturesNamed,
   revisionsOf,
   withStory,
 } from "../../test/app/stories"
-import { aDraft, aTask, NOW } from "../../test/support/rows"
+import { aDraft, aPlanItem, aTask, NOW } from "../../test/support/rows"
 
 const OPEN_STORY = /^Review the story/
 const SIBLINGS = revisionsOf("facebook", "mastodon")
@@ -111,12 +113,67 @@ describe("a story on its own screen", () => {
 
   async function openStory(fieldsOf: (place: string) => object | false) {
     const phone = await openApp(withStory(fieldsOf))
-    phone.server.on.createPost.mockReturnValueOnce(ok({ draftIds: CHANNEL_IDS }))
-    await tap("New post")
-    await type("What's it about?", BODY)
-    await tap("Use my words")
+    await tap(OPEN_STORY)
     return phone
   }
+
+  test("takes two taps from Today, and so does the next one", async () => {
+    const { server } = await openStory(() => false)
+    await settle(() =>
+      server.put("drafts", ...["a", "b"].map((id) => aDraft({ id, storyId: "rye" }))),
+    )
+    for (const button of ["Approve all 3", "Close"]) await tap(button)
+    expect(shows("Approved for 3 channels")).toBe(true)
+    await tap(/^Next draft/)
+    expect(shows("Approved for 3 channels")).toBe(false)
+    await tap("Approve both")
+    expect(inputsOf(server.on.approveDraft)).toEqual(revisionsOf(...CHANNEL_IDS, "a", "b"))
+  })
+
+  test("ends the round if it was the last, so a later draft is not offered", async () => {
+    const { server } = await openStory(() => false)
+    for (const button of ["Approve all 3", "Close"]) await tap(button)
+    await settle(() => server.put("drafts", aDraft()))
+    expect(shows("Next draft")).toBe(false)
+  })
+
+  test("is opened by its row in the plan", async () => {
+    const { server } = await openApp(withStory())
+    const items = CHANNEL_IDS.map((id) =>
+      aPlanItem({ id, draftId: id, storyId: "walnut", status: "waiting" }),
+    )
+    await settle(() => server.put("planItems", ...items))
+    await goTo("Plan")
+    await tap("Waiting")
+    expect(offers("Approve all 3")).toBe(true)
+  })
+
+  test("is opened by its notification", async () => {
+    const { push } = await openApp(withStory())
+    await settle(() =>
+      push.press("open", anAnnouncement({ draftId: "instagram", siblings: SIBLINGS })),
+    )
+    expect([shows("Your post"), offers("Approve all 3")]).toEqual([true, true])
+  })
+
+  test("is skipped on the way back once its drafts were decided one by one", async () => {
+    await openApp(withStory())
+    await openFirstDraft()
+    for (const button of ["Approve", "Approve", "Approve"]) await tap(button)
+    expect(shows("Today for you")).toBe(true)
+  })
+
+  test("is opened by a late card, and can be moved instead of posted", async () => {
+    const { server } = await openApp(withStory(() => LATE))
+    await goTo("Approvals")
+    for (const button of [BODY, "Approve all 3", "Move it instead"]) await tap(button)
+    await tap("Tomorrow", "radio")
+    await tap(/^Move to/)
+    expect(server.on.approveDraft).not.toHaveBeenCalled()
+    expect(inputsOf(server.on.reviseDraft)).toMatchObject([
+      { draftId: "instagram", siblings: SIBLINGS },
+    ])
+  })
 
   test("can be approved with a long text, which is uncut, but not with a flag", async () => {
     const text = `${"Long. ".repeat(60)}The end.`
@@ -149,14 +206,14 @@ describe("the draft screen", () => {
   test("says that “tomorrow” would be wrong if the post went out now", async () => {
     const { server } = await openApp(withStory())
     server.on.approveDraft.mockReturnValueOnce(refused({ reason: "changed", cause: "wrongDay" }))
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await tap("Post now")
     expect(shows(/^Not approved: a word like “tomorrow”/)).toBe(true)
   })
 
   test("goes on to the story's next channel after an approval", async () => {
     const { server } = await openApp(withStory())
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await type("Your post", "Only here")
     await tap("For all 3 channels", "checkbox")
     await tap("Approve")
@@ -168,7 +225,7 @@ describe("the draft screen", () => {
 
   test("shows an edit's results on all channels before any is approved", async () => {
     const { server } = await openApp(withStory())
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await type("Your post", "Rye is back.")
     expect(offers("Approve")).toBe(false)
     await tap("Apply to all 3")
@@ -184,7 +241,7 @@ describe("the draft screen", () => {
       (input) =>
         server.change(input, { revision: 2 }) && ok({ revision: 2, skipped: ["mastodon"] }),
     )
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await type("Your post", "Mine")
     await tap("Change")
     await tap("Sun 10", "radio")
@@ -201,10 +258,35 @@ describe("the draft screen", () => {
     expect(screen.getByLabelText("Your post")).toHaveDisplayValue("Mine")
   })
 
+  test("moves a channel too that loads after the sheet has opened", async () => {
+    const { server } = await openApp(
+      withStory((place) => place === "mastodon" && { storyId: "other" }),
+    )
+    await openFirstDraft()
+    await tap("Change")
+    await settle(() => server.put("drafts", { id: "mastodon", storyId: "walnut" }))
+    await tap("Tomorrow", "radio")
+    await tap(/^Move to/)
+    expect(inputsOf(server.on.reviseDraft)).toMatchObject([{ siblings: SIBLINGS }])
+  })
+
+  test("takes no further step until the moved draft has arrived", async () => {
+    const { server } = await openApp(withStory())
+    server.on.reviseDraft.mockReturnValueOnce({ kind: "ok", value: { revision: 2 } })
+    await openFirstDraft()
+    await tap("Change")
+    await tap("Tomorrow", "radio")
+    await tap(/^Move to/)
+    expect(control("Approve")).toBeDisabled()
+    await settle(() => server.put("drafts", { id: "instagram", revision: 2 }))
+    await tap("Approve")
+    expect(inputsOf(server.on.approveDraft)).toMatchObject([{ revision: 2 }])
+  })
+
   test("takes the device's times, names the project's zone, and refuses the past", async () => {
     setTimeZone("Asia/Tokyo")
     await openApp(withStory())
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await tap("Change")
     await tap("12:00", "radio")
     expect(control("Move to today, 12:00")).toBeDisabled()
@@ -216,7 +298,7 @@ describe("the draft screen", () => {
 
   test("drops with a reason, or moves instead", async () => {
     const { server } = await openApp(withStory())
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await tap("Drop")
     await tap("Wrong time", "radio")
     await tap("Move it instead")
@@ -233,7 +315,7 @@ describe("the draft screen", () => {
   test("offers a failed rewrite's wish again, for all channels", async () => {
     const rewriteFailure = { en: "No luck", de: "Pech" }
     const { server } = await openApp(withStory(() => ({ wish: "warmer", rewriteFailure })))
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await tap("Rewrite")
     await tap("Rewrite")
     expect(inputsOf(server.on.rewriteDraft)).toEqual([
@@ -245,7 +327,7 @@ describe("the draft screen", () => {
     const { server } = await openApp(
       withStory((place) => place === "facebook" && { status: "dropped" }),
     )
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await tap("Also post on…")
     expect(offers("Mastodon")).toBe(false)
     await tap("Facebook")
@@ -256,7 +338,7 @@ describe("the draft screen", () => {
 
   test("changes nothing offline", async () => {
     const phone = await openApp(withStory((place) => place === "facebook" && { status: "dropped" }))
-    await tap(OPEN_STORY)
+    await openFirstDraft()
     await settle(() => phone.setNetwork(false))
     for (const name of ["Approve", "Change", "Add photo", "Also post on…"])
       expect(control(name)).toBeDisabled()

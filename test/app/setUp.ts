@@ -27,7 +27,7 @@ jest.mock("expo-clipboard", () => ({
   getStringAsync: jest.fn(async () => ""),
 }))
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"))
-jest.mock("expo-font", () => ({ useFonts: () => [true, null] }))
+jest.mock("expo-font", () => ({ loadAsync: async () => {}, useFonts: () => [true, null] }))
 jest.mock("expo-localization", () => ({
   getLocales: jest.fn(() => []),
   getCalendars: () => [Intl.DateTimeFormat().resolvedOptions()],

@@ -1,5 +1,6 @@
 import { PLACES } from "@domain/place"
 import { aChannel, aDraft, aTask } from "../support/rows"
+import { tap } from "./screens"
 import type { TestPhone } from "./TestPhone"
 
 export const BODY = "Walnut loaf is back."
@@ -44,3 +45,9 @@ export const withStory =
 
 export const inputsOf = (operation: jest.Mock) => operation.mock.calls.map(([input]) => input)
 export const revisionsOf = (...ids: string[]) => ids.map((draftId) => ({ draftId, revision: 1 }))
+
+/** From Today, through the story's screen. */
+export async function openFirstDraft() {
+  await tap(/^Review the story/)
+  await tap(BODY)
+}

@@ -6,7 +6,7 @@ import { WEEK } from "@domain/figures"
 import { type Card, FIGURE_NAMES } from "@domain/message"
 import { Button, Caption, Text } from "@/components"
 import { useFigures } from "@/hooks/useFigures"
-import { formatFigure } from "@/i18n/format"
+import { formatFigure, formatNumber } from "@/i18n/format"
 import { $fill, $row } from "@/theme"
 import { CardPlaceholder } from "./CardPlaceholder"
 
@@ -19,13 +19,18 @@ export function FigureInChat({ card }: { card: Card }): ReactNode {
     return <CardPlaceholder title={card.title} gone={figures && t("failure.notFound")} />
 
   const figure = t(`figures.name.${name}`)
+  const [value, caption] =
+    card.value === undefined
+      ? [
+          formatFigure(figures, name),
+          name === "pendingApprovals" ? figure : t("chat.figureOfWeek", { figure }),
+        ]
+      : [formatNumber(card.value), card.title]
   return (
     <View style={$row}>
       <View accessible style={$fill}>
-        <Text variant="figure">{formatFigure(figures, name)}</Text>
-        <Caption
-          parts={[name === "pendingApprovals" ? figure : t("chat.figureOfWeek", { figure })]}
-        />
+        <Text variant="figure">{value}</Text>
+        <Caption parts={[caption]} />
       </View>
       {card.actions.includes("open") && (
         <Button

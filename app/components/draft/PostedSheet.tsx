@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import type { ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
 import { useConfirmPosted } from "@/hooks/useConfirmPosted"
 import { useHandOver } from "@/hooks/useHandOver"
@@ -7,6 +8,7 @@ import { Button } from "../Button"
 import { Check, Share } from "../icons"
 import { Sheet } from "../Sheet"
 import { Text } from "../Text"
+import { Toast } from "../Toast"
 
 interface PostedSheetProps {
   draft: Draft
@@ -30,6 +32,7 @@ export function PostedSheet({ draft, no, onNo, onClose, children }: PostedSheetP
       <Text tone="secondary">
         {t("handOver.askHint", { title: draft.title, channel: draft.channel })}
       </Text>
+      <Toast style={$flush} />
       {hasMore && (
         <Button
           large
@@ -59,3 +62,5 @@ export function PostedSheet({ draft, no, onNo, onClose, children }: PostedSheetP
     </Sheet>
   )
 }
+
+const $flush: ViewStyle = { margin: 0 }

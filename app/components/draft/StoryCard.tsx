@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { View, type ViewStyle } from "react-native"
 import type { EditedDraft } from "@/hooks/useEditedDraft"
 import { $card, $spreadRow } from "@/theme"
-import { isWaiting, type Story } from "@/utils/stories"
+import { isWaiting, type ReviewScreen, type Story } from "@/utils/stories"
 import { Icon } from "../Icon"
 import { ChevronRight } from "../icons"
 import { StoryHints } from "./StoryHints"
@@ -12,10 +12,11 @@ interface StoryCardProps {
   story: Story<EditedDraft>
   /** The button at its foot. */
   action?: ReactNode
+  opens?: ReviewScreen
 }
 
 /** A story in a list. */
-export function StoryCard({ story, action }: StoryCardProps): ReactNode {
+export function StoryCard({ story, action, opens }: StoryCardProps): ReactNode {
   const foot = (
     <View style={$spreadRow}>
       <StoryHints story={story} />
@@ -26,7 +27,9 @@ export function StoryCard({ story, action }: StoryCardProps): ReactNode {
   )
   return (
     <View role="article" style={$card}>
-      <StoryPreview story={story}>{!action && foot}</StoryPreview>
+      <StoryPreview story={story} opens={opens}>
+        {!action && foot}
+      </StoryPreview>
       {action && foot}
     </View>
   )

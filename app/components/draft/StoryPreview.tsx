@@ -9,7 +9,7 @@ import { differenceFrom, sharedTextOf } from "@domain/story"
 import { useClock, useToday } from "@/hooks/useClock"
 import { formatChannels, formatMoment } from "@/i18n/format"
 import { $shrink, $spreadRow, $stack, $wrappingRow, colors, spacing } from "@/theme"
-import { isWaiting, type Story } from "@/utils/stories"
+import { isWaiting, type ReviewScreen, type Story } from "@/utils/stories"
 import { Tag } from "../Tag"
 import { Caption, Text } from "../Text"
 import { Touchable } from "../Touchable"
@@ -20,13 +20,20 @@ interface StoryPreviewProps {
   story: Story
   /** Shows the whole texts and the whole original post, however long. */
   whole?: boolean
+  /** The screen that a tap leads to. */
+  opens?: ReviewScreen
   children?: ReactNode
 }
 
 const differ = (values: string[]): boolean => new Set(values).size > 1
 
 /** All that a story would publish: its shared text once, and what differs for each channel. */
-export function StoryPreview({ story, whole, children }: StoryPreviewProps): ReactNode {
+export function StoryPreview({
+  story,
+  whole,
+  opens = "Draft",
+  children,
+}: StoryPreviewProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
@@ -51,7 +58,7 @@ export function StoryPreview({ story, whole, children }: StoryPreviewProps): Rea
   const hasRows = [times, differences, statuses].some(differ) || differences.some(Boolean)
 
   return (
-    <Touchable onPress={() => navigation.navigate("Draft", { draftId: id })} style={$stack}>
+    <Touchable onPress={() => navigation.navigate(opens, { draftId: id })} style={$stack}>
       <View style={$spreadRow}>
         <View style={[$wrappingRow, $shrink]}>
           <Tag label={t(`draft.kind.${kind}`)} />
@@ -64,7 +71,7 @@ export function StoryPreview({ story, whole, children }: StoryPreviewProps): Rea
       {sourcePost && (
         <Text variant="small" tone="secondary" numberOfLines={whole ? undefined : 2} style={$quote}>
           {sourcePost.warning ? `${t("draft.warning", { warning: sourcePost.warning })}\n` : ""}
-          {[sourcePost.author, sourcePost.text].filter(Boolean).join(": ")}
+          {[sourcePost.author, sourcePost.text.replace(/\s+/g, " ")].filter(Boolean).join(": ")}
         </Text>
       )}
       {shared !== "" && (

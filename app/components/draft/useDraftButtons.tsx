@@ -10,8 +10,9 @@ import { useSheet } from "@/hooks/useSheet"
 import { phraseMoment } from "@/i18n/format"
 import type { Decision } from "@/services/drafts/decideDraft"
 import type { Story } from "@/utils/stories"
-import type { ButtonProps } from "../Button"
+import { Button, type ButtonProps } from "../Button"
 import { ConfirmSheet } from "../ConfirmSheet"
+import { Clock } from "../icons"
 import { Sheet } from "../Sheet"
 import { Caption } from "../Text"
 import { DropSheet } from "./DropSheet"
@@ -43,6 +44,7 @@ export function useDraftButtons(
   drafts: Story<EditedDraft>,
   options: DraftButtonOptions,
 ): DraftButtons {
+  const { siblings = [] } = options
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
@@ -53,11 +55,10 @@ export function useDraftButtons(
     onDecided:
       options.onDecided ??
       ((_decided, handOver) => handOver && navigation.navigate("Draft", { draftId: handOver.id })),
-    onLate: (late) => ask({ about: "late", drafts: late, siblings: [] }),
+    onLate: (late) => ask({ about: "late", drafts: late, siblings }),
   })
 
-  const openSheet = (about: Question["about"]): void =>
-    ask({ about, drafts, siblings: options.siblings ?? [] })
+  const openSheet = (about: Question["about"]): void => ask({ about, drafts, siblings })
   const unfit = drafts.some((draft) => approvalProblem(draft) || draft.hasUnsentPhoto)
   const approving = { ...buttonState, disabled: buttonState.disabled || unfit }
 
@@ -71,7 +72,12 @@ export function useDraftButtons(
     void revision.revise(seen, change)
   }
 
-  function sheetFor({ about, ...seen }: Question): ReactNode {
+  function sheetFor({ about, ...atTheTap }: Question): ReactNode {
+    // The story's other channels may load only after the sheet has opened.
+    const loadedSince = siblings.filter(({ id }) =>
+      atTheTap.siblings.every((other) => other.id !== id),
+    )
+    const seen = { ...atTheTap, siblings: [...atTheTap.siblings, ...loadedSince] }
     switch (about) {
       case "late":
         return (
@@ -87,6 +93,11 @@ export function useDraftButtons(
             onClose={close}
           >
             <Caption parts={seen.drafts.map(({ channel }) => channel)} />
+            <Button
+              icon={Clock}
+              label={t("drop.moveInstead")}
+              onPress={() => ask({ ...seen, about: "time" })}
+            />
           </ConfirmSheet>
         )
       case "time":

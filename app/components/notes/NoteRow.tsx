@@ -12,7 +12,7 @@ import { Touchable } from "../Touchable"
 
 interface NoteRowProps {
   note: Note
-  /** Also shows its kind and its days, and cuts nothing. */
+  /** Cuts nothing, and names a closure's days too. */
   whole?: boolean
   onOpen: (note: Note) => void
 }
@@ -25,9 +25,12 @@ export function NoteRow({ note, whole, onOpen }: NoteRowProps): ReactNode {
       <Icon glyph={StickyNote} small />
       <View style={$fill}>
         <Text tone={whole ? "plain" : "secondary"} numberOfLines={whole ? undefined : 2}>
+          {note.question !== undefined && `${note.question} `}
           {t("notes.quoted", { text: note.text })}
         </Text>
-        <Caption parts={[...(whole ? describeNote(note) : []), project]} />
+        <Caption
+          parts={[...(whole || note.kind !== "closed" ? describeNote(note) : []), project]}
+        />
       </View>
       <Icon glyph={ChevronRight} small />
     </Touchable>

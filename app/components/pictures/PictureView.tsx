@@ -19,22 +19,23 @@ interface PictureViewProps {
   height: number
 }
 
-/** A whole picture, since all of it goes out. Until it has loaded, it is plainly missing. */
+/** A whole picture, since all of it goes out. One that can't be loaded is plainly missing. */
 export function PictureView({ uri, media, height }: PictureViewProps): ReactNode {
   const { t } = useTranslation()
   const online = useOnline()
-  const [loaded, setLoaded] = useState<{ width: number; height: number }>()
+  const [state, setState] = useState<"loading" | "failed" | { width: number; height: number }>(
+    "loading",
+  )
+  const loaded = typeof state === "object" ? state : undefined
   const size = media?.width ? media : loaded
   const aspectRatio = size?.width && size.height ? size.width / size.height : USUAL_ASPECT
   return (
     <View style={[$frame, { aspectRatio, width: height * aspectRatio }, !loaded && $missing]}>
+      {state === "failed" && <Icon glyph={ImageOff} small />}
       {!loaded && (
-        <>
-          <Icon glyph={ImageOff} small />
-          <Text variant="small" tone="secondary" maxFontSizeMultiplier={1} style={$centered}>
-            {t("pictures.missing")}
-          </Text>
-        </>
+        <Text variant="small" tone="secondary" maxFontSizeMultiplier={1} style={$centered}>
+          {t(state === "failed" ? "pictures.missing" : "common.loading")}
+        </Text>
       )}
       <Image
         // Tries again when the connection is back.
@@ -44,8 +45,8 @@ export function PictureView({ uri, media, height }: PictureViewProps): ReactNode
         accessibilityLabel={media?.alt || t("pictures.picture")}
         contentFit="contain"
         cachePolicy="memory-disk"
-        onLoad={({ source }) => setLoaded(source)}
-        onError={() => setLoaded(undefined)}
+        onLoad={({ source }) => setState(source)}
+        onError={() => setState("failed")}
         style={$image}
       />
     </View>

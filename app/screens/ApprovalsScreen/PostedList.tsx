@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { View, type ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
 import { postVisitors } from "@domain/figures"
 import type { Stats } from "@domain/stats"
@@ -10,7 +10,7 @@ import { StoryPreview } from "@/components/draft/StoryPreview"
 import { useLinks } from "@/hooks/useLinks"
 import { useList, usePagedList } from "@/hooks/useList"
 import { useProjectLabel, useScope } from "@/hooks/useProjects"
-import { $card, $fill, $row } from "@/theme"
+import { $card, $spreadRow } from "@/theme"
 import type { Story } from "@/utils/stories"
 
 interface ResultProps {
@@ -28,8 +28,8 @@ function Result({ draft, stats, label }: ResultProps): ReactNode {
   const visitors = postVisitors(stats, draft)
   if ([postUrl, reactions, visitors].every((known) => known === undefined)) return null
   return (
-    <View style={$row}>
-      <View style={$fill}>
+    <View style={$spreadRow}>
+      <View style={$figures}>
         <Caption
           parts={[
             label,
@@ -80,3 +80,5 @@ export function PostedList(): ReactNode {
     />
   )
 }
+
+const $figures: ViewStyle = { flex: 1, minWidth: "60%" }

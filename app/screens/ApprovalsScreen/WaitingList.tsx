@@ -10,7 +10,7 @@ import { Check } from "@/components/icons"
 import { type EditedDraft, useEditedDrafts } from "@/hooks/useEditedDraft"
 import { useStory } from "@/hooks/useStory"
 import type { Waiting } from "@/hooks/useWaiting"
-import { isStory, type Story } from "@/utils/stories"
+import { isStory, reviewScreen, type Story } from "@/utils/stories"
 
 interface WaitingCardProps {
   stored: Story
@@ -40,9 +40,11 @@ function WaitingCard({
 }: WaitingCardProps & { complete: boolean }): ReactNode {
   const story = useEditedDrafts(stored)
   const approvable = useApprovable(story) && complete
+  const approvableOnceRead = useApprovable(story, true) && !approvable
   return (
     <StoryCard
       story={story}
+      opens={approvableOnceRead ? reviewScreen(story.length) : "Draft"}
       action={approvable && <ApproveButton story={story} position={position} />}
     />
   )

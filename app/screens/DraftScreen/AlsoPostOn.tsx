@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import type { ViewStyle } from "react-native"
 import { Button, Sheet } from "@/components"
 import { Plus } from "@/components/icons"
 import { useNodpost } from "@/hooks/contexts"
@@ -39,6 +40,7 @@ export function AlsoPostOn({ draft, siblings }: Omit<FooterProps, "onDone">): Re
         busy={busy}
         disabled={!online}
         onPress={() => choose(true)}
+        style={$atTheStart}
       />
       {choosing && (
         <Sheet title={t("story.alsoPostOn")} onClose={close}>
@@ -50,3 +52,5 @@ export function AlsoPostOn({ draft, siblings }: Omit<FooterProps, "onDone">): Re
     </>
   )
 }
+
+const $atTheStart: ViewStyle = { alignSelf: "flex-start" }

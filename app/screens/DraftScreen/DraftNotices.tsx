@@ -17,6 +17,8 @@ import { $half, $wrappingRow, sizes, spacing } from "@/theme"
 import { isWaiting } from "@/utils/stories"
 import { CopyButton } from "./footerParts"
 
+const FROM_A_NOTE = ["closed", "forbiddenWord"]
+
 interface Props {
   draft: EditedDraft
   stored: Draft
@@ -78,7 +80,14 @@ function Flags({ draft }: { draft: Draft }): ReactNode {
               text={[t(`draft.check.${type}`), text].filter(Boolean).join(": ")}
             />
             <View style={$nearest}>
-              <Caption parts={[nearest && t("draft.nearestFact", { fact: nearest })]} />
+              <Caption
+                parts={[
+                  nearest &&
+                    t(FROM_A_NOTE.includes(type) ? "draft.yourNote" : "draft.nearestFact", {
+                      fact: nearest,
+                    }),
+                ]}
+              />
             </View>
           </View>
         ))}

@@ -10,6 +10,7 @@ import { useDraft } from "@/hooks/useDraft"
 import { useEditedDrafts } from "@/hooks/useEditedDraft"
 import { useProjects } from "@/hooks/useProjects"
 import { useStory } from "@/hooks/useStory"
+import { backToList } from "@/navigators/backToList"
 import { StackFrame } from "@/navigators/frames"
 import type { StackRoutes } from "@/navigators/routes"
 import { $wrappingRow } from "@/theme"
@@ -43,7 +44,7 @@ function DraftDetail({ stored, route, navigation }: Props & { stored: Draft }): 
       siblings.find((other) => isWaiting(other) && handled.every(({ id }) => id !== other.id))
     if (next) return show(next.id)
     review.offerNext(true)
-    navigation.goBack()
+    navigation.dispatch(backToList)
   }
 
   return (

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react"
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
@@ -98,16 +98,24 @@ function Poster({ draft, media, onChange, children }: PictureSheetProps): ReactN
   const ready = online && length > 0 && length <= LONGEST_POSTER_WORDS
 
   async function draw(wanted: PosterLayout): Promise<Picture | undefined> {
-    if (busy) return undefined
-    setLayout(wanted)
     if (!ready) return undefined
     const made = await makePoster.run({
       projectId: draft.projectId,
       words: words.value,
       layout: wanted,
     })
-    if (made) setPreview(made.picture)
     return made?.picture
+  }
+
+  const show = (wanted: PosterLayout): void =>
+    void draw(wanted).then((made) => made && setPreview(made))
+  const showFirst = useEffectEvent(() => media ?? show(layout))
+  useEffect(() => void showFirst(), [])
+
+  function choose(wanted: PosterLayout): void {
+    if (busy) return
+    setLayout(wanted)
+    show(wanted)
   }
 
   async function save(): Promise<void> {
@@ -129,7 +137,7 @@ function Poster({ draft, media, onChange, children }: PictureSheetProps): ReactN
         values={posterLayoutSchema.options}
         chosen={layout}
         labelOf={(each) => t(`poster.layouts.${each}`)}
-        onChoose={draw}
+        onChoose={choose}
       />
       <DictatedField typed={words} limit={LONGEST_POSTER_WORDS} label={t("poster.words")} />
       <ErrorLine text={makePoster.problem} />

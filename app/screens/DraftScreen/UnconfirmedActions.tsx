@@ -7,6 +7,7 @@ import { useNodpost } from "@/hooks/contexts"
 import { useDraftOperation } from "@/hooks/useDraftOperation"
 import { useLinks } from "@/hooks/useLinks"
 import { $half, $wrappingRow } from "@/theme"
+import { isPostedByHand } from "@/utils/stories"
 import type { FooterProps } from "./footerParts"
 
 /** Neither answer is the main one: only a look at the channel can tell. */
@@ -25,7 +26,9 @@ export function UnconfirmedActions({ draft, onDone }: FooterProps): ReactNode {
       <Text role="heading" aria-level={2} variant="heading">
         {t("unconfirmed.title")}
       </Text>
-      <Text tone="secondary">{t("unconfirmed.hint", { channel })}</Text>
+      <Text tone="secondary">
+        {t(isPostedByHand(draft) ? "unconfirmed.byHandHint" : "unconfirmed.hint", { channel })}
+      </Text>
       {channelUrl !== undefined && (
         <Link label={t("draft.lookOnChannel", { channel })} onPress={() => openLink(channelUrl)} />
       )}

@@ -1,17 +1,17 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { View, type ViewStyle } from "react-native"
 import type { Figures } from "@domain/figures"
 import { Caption, Section, Text } from "@/components"
 import { useProjectLabel } from "@/hooks/useProjects"
 import { formatNumber } from "@/i18n/format"
-import { $fill, $listRow } from "@/theme"
+import { $listRow, $spreadRow } from "@/theme"
 
 function ChannelRow({ projectId, name, posts, visitors }: Figures["channels"][number]): ReactNode {
   const { t } = useTranslation()
   return (
-    <View accessible style={$listRow}>
-      <View style={$fill}>
+    <View accessible style={[$listRow, $spreadRow]}>
+      <View style={$what}>
         <Text>{name}</Text>
         <Caption parts={[t("figures.posts", { count: posts }), useProjectLabel(projectId)]} />
       </View>
@@ -36,3 +36,5 @@ export function ByChannel({ figures: { channels, reported } }: { figures: Figure
     </Section>
   )
 }
+
+const $what: ViewStyle = { flex: 1, minWidth: "55%" }

@@ -9,17 +9,18 @@ import { useDraft } from "@/hooks/useDraft"
 import { useProjectLabel } from "@/hooks/useProjects"
 import { formatChannels, formatTime } from "@/i18n/format"
 import { $listRow, spacing } from "@/theme"
-import { isStory, type Story } from "@/utils/stories"
+import { isStory, reviewScreen, type Story } from "@/utils/stories"
 
 /** A story's row shows the first of these that one of its channels has. */
 const BY_URGENCY = ["waiting", "rewriting", "failed", "planned", "approved", "posted"]
 
 const statusOf = (item: PlanItem): DraftStatus | "planned" => item.draftStatus ?? item.status
 
-/** Only the draft knows whether its owner stopped it. */
-function FailedTag({ draftId }: { draftId: string }): ReactNode {
+/** Only the draft knows whether its owner stopped it. If so, the other channels say more. */
+function FailedTag({ draftId, other }: { draftId: string; other?: PlanItem }): ReactNode {
   const draft = useDraft(draftId).rows?.[0]
-  return <StatusTag status={draft ? shownStatus(draft) : "failed"} />
+  const status = draft ? shownStatus(draft) : "failed"
+  return <StatusTag status={status === "stopped" && other ? statusOf(other) : status} />
 }
 
 interface PlanRowProps {
@@ -32,12 +33,13 @@ export function PlanRow({ items, onOpenPlanned }: PlanRowProps): ReactNode {
   const [{ at, title, projectId }] = items
   const project = useProjectLabel(projectId)
   const urgency = (item: PlanItem): number => BY_URGENCY.indexOf(statusOf(item))
-  const shown = items.reduce((most, item) => (urgency(item) < urgency(most) ? item : most))
+  const [shown = items[0], ...others] = [...items].sort((a, b) => urgency(a) - urgency(b))
   const { draftId } = shown
 
   function open(): void {
     const unwritten = items.filter((item) => !item.draftId)
-    if (draftId) navigation.navigate("Draft", { draftId })
+    const waiting = items.filter((item) => statusOf(item) === "waiting")
+    if (draftId) navigation.navigate(reviewScreen(waiting.length), { draftId })
     else if (isStory(unwritten)) onOpenPlanned(unwritten)
   }
 
@@ -49,7 +51,7 @@ export function PlanRow({ items, onOpenPlanned }: PlanRowProps): ReactNode {
         <Caption parts={[formatChannels(items), project]} />
       </View>
       {draftId && statusOf(shown) === "failed" ? (
-        <FailedTag draftId={draftId} />
+        <FailedTag draftId={draftId} other={others.find((item) => statusOf(item) !== "failed")} />
       ) : (
         <StatusTag status={statusOf(shown)} />
       )}
@@ -61,6 +63,7 @@ const $item: ViewStyle = {
   ...$listRow,
   flexWrap: "wrap",
   alignContent: "center",
+  justifyContent: "flex-end",
   rowGap: spacing.xs,
 }
-const $what: ViewStyle = { flex: 1, minWidth: "40%" }
+const $what: ViewStyle = { flex: 1, minWidth: "50%" }

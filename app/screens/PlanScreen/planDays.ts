@@ -26,9 +26,14 @@ export function usePlan(): Paged<PlanItem> {
   })
 }
 
-/** A note without an end shows on its first day only, or it would stand on every day for good. */
-function notesOn(day: string, notes: Note[]): Note[] {
-  return notes.filter((note) => (note.until ? holdsOn(note, day) : note.from === day))
+/** News that outlasts the plan would fill it, so it shows on its first day there and on its last. */
+function notesOn(day: string, notes: Note[], today: string): Note[] {
+  return notes.filter((note) => {
+    const { kind, from = today, until } = note
+    if (!until) return note.from === day
+    const isLasting = kind !== "closed" && until >= shiftDay(from, PLAN_DAYS)
+    return holdsOn(note, day) && (!isLasting || [today, from, until].includes(day))
+  })
 }
 
 /** The last day that the list is known to cover: it may be cut short, or saved on an earlier day. */
@@ -47,7 +52,7 @@ export function planDays(items: PlanItem[], notes: Note[], today: string): PlanL
   }
   return [...days].flatMap(([day, ofDay]) => {
     const lines: PlanLine[] = [{ kind: "heading", key: day, day }]
-    for (const note of notesOn(day, notes))
+    for (const note of notesOn(day, notes, today))
       lines.push({ kind: "note", key: `${day} ${note.id}`, day, note })
     for (const items of storiesOf(ofDay))
       lines.push({ kind: "story", key: `story ${items[0].id}`, day, items })

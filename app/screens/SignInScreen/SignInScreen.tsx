@@ -6,6 +6,7 @@ import { Link, Notice, Page, Screen, Segments } from "@/components"
 import { CodeSignIn } from "@/components/signIn/CodeSignIn"
 import { LegalLinks } from "@/components/signIn/LegalLinks"
 import { Welcome } from "@/components/signIn/Welcome"
+import { Toast } from "@/components/Toast"
 import { useNodpost } from "@/hooks/contexts"
 import { useLinks } from "@/hooks/useLinks"
 import type { Identity } from "@/models/SessionStore"
@@ -59,6 +60,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
           <LegalLinks onOpen={openLink} />
         </View>
       </Page>
+      <Toast />
     </Screen>
   )
 })

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type TextStyle, type ViewStyle } from "react-native"
+import { type TextStyle, View, type ViewStyle } from "react-native"
 import type { AgentActivity } from "@domain/activity"
 import { PAGE_SIZE } from "@domain/lists"
 import { Caption, Section, Text } from "@/components"
@@ -47,4 +47,4 @@ const $line: ViewStyle = { ...$wrappingRow, alignItems: "baseline", rowGap: 0 }
 
 const $what: ViewStyle = { flex: 1, minWidth: "75%" }
 
-const $when: TextStyle = { minWidth: 52 }
+const $when: TextStyle = { minWidth: 60 }

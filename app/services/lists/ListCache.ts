@@ -34,6 +34,20 @@ export class ListCache {
       .find((row) => row.id === id)
   }
 
+  /** Waits until the loaded lists meet the condition, but no longer than that. */
+  until(condition: () => boolean, timeoutMs: number): Promise<void> {
+    if (condition()) return Promise.resolve()
+    return new Promise((resolve) => {
+      const timer = setTimeout(end, timeoutMs)
+      const unsubscribe = this.client.getQueryCache().subscribe(() => condition() && end())
+      function end(): void {
+        clearTimeout(timer)
+        unsubscribe()
+        resolve()
+      }
+    })
+  }
+
   /** Shows a change that the server has confirmed, ahead of its listener. */
   updateRow<Name extends CollectionName>(
     collection: Name,

@@ -33,6 +33,7 @@ test("a story's by-hand channels that are due together share one reminder, in th
     byHand("Google", { scheduledAt: tomorrow }),
     byHand("Mastodon", { channelType: "mastodon" }),
     byHand("X", { status: "waiting" }),
+    byHand("Threads", { unconfirmedAt: NOW }),
   )
   expect(scheduled(phone)).toEqual([
     ["Time to post on Instagram, Facebook", TONIGHT],

@@ -6,7 +6,7 @@ import { type Stop, stopAll } from "@/utils/stop"
 import type { Workspace } from "./workspace"
 
 function problemOf(draft: Draft): "failed" | "unconfirmed" | "delayed" | undefined {
-  const ownerKnows = isStopped(draft) || draft.failure?.reason === "didNotArrive"
+  const ownerKnows = isStopped(draft) || draft.unconfirmedAt !== undefined
   if (draft.status === "failed") return ownerKnows ? undefined : "failed"
   if (draft.unconfirmedAt) return "unconfirmed"
   return draft.delayedSince ? "delayed" : undefined

@@ -57,7 +57,7 @@ test("check 11, Language: every tab and date turns German", async ({ app }) => {
   await app.button("Wie läuft die Woche?").click()
   await expect(app.cards("Besucher, letzte 7 Tage")).toBeVisible()
   await app.tab("Plan").click()
-  await expect(app.text("Die nächsten 7 Tage")).toBeVisible()
+  await expect(app.text("Nächste 7 Tage")).toBeVisible()
   await expect(app.text(/^(Heute|Mittwoch|\w+tag) · \d+\. /)).toHaveCount(7)
 })
 

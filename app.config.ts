@@ -67,7 +67,7 @@ const config: ExpoConfig = {
   android: {
     versionCode: Number(BUILD_NUMBER),
     package: APP_ID,
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BLACK },
     // A backup would carry the session and the saved drafts to another phone.
     allowBackup: false,

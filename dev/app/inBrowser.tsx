@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo"
 import { observer } from "mobx-react-lite"
 import type { ReactNode } from "react"
-import { useWindowDimensions } from "react-native"
+import { InteractionManager, useWindowDimensions } from "react-native"
 import { launch, type Nodpost } from "@/launch"
 import { Root } from "@/Root"
 import { BareView } from "./BareView"
@@ -16,6 +16,9 @@ import { SystemDialog } from "./SystemDialog"
 
 /** From this width on, `public/index.html` keeps the app as narrow as a phone. */
 const WIDE = 800
+
+// Without a deadline, a list adds rows only in an idle callback, which Chromium can hold back for good.
+InteractionManager.setDeadline(16)
 
 const push = new FakePush(pushToken)
 

@@ -5,10 +5,11 @@ import { functionsBundle } from "../../scripts/functionsBundle"
 import { EMULATOR_PORTS, FIRESTORE_SOCKET_PORT, LOOPBACK, PROJECT_ID } from "../addresses"
 import { bindHost } from "../standIns/listen"
 import { startChild } from "./child"
-import { ROOT, SCRATCH } from "./folders"
+import { ROOT } from "./folders"
 import { requireFreePorts, requirePrograms } from "./prerequisites"
 
-const FOLDER = path.join(SCRATCH, "emulators")
+/** Not in `.cache`: the emulator reloads no functions whose path has a hidden folder. */
+const FOLDER = path.join(ROOT, "dev/stack/dist")
 const OPEN_TO_PHONES = ["auth", "firestore", "functions"]
 
 /** These keep the CLI from calling out, and its memory within bounds. */

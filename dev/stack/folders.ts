@@ -2,7 +2,7 @@ import path from "node:path"
 
 export const ROOT = path.join(__dirname, "../..")
 
-/** All that the dev stack writes. Git ignores it. */
+/** Git ignores it. */
 export const SCRATCH = path.join(ROOT, ".cache")
 
 /** What `npm run dev` keeps between runs. */

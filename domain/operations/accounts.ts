@@ -54,6 +54,8 @@ export const accountOperations = {
       /** Whether a push gateway announces new drafts. */
       pushes: z.boolean(),
       ownServer: z.boolean(),
+      /** What the owner enters in the app under "Own server". */
+      apiUrl: z.string().optional(),
       /** Whether this owner gets the daily mail. */
       dailyMail: z.boolean().optional(),
       /** An own server's `OfferedOperations`. */

@@ -7,7 +7,7 @@ import { altSchema, done, pictureIdsSchema } from "./common"
 
 export const LONGEST_WISH = 200
 export const wishSchema = z.string().trim().min(1).max(LONGEST_WISH)
-export const LONGEST_PASTED_TEXT = 4000
+const LONGEST_PASTED_TEXT = 4000
 const LONGEST_TEXT = 64_000
 
 /** An instant with any offset; yields it in UTC. */

@@ -28,8 +28,5 @@ export function operatorSettings(project?: string): Settings {
     ...(project && { ...readEnvFile(`.env.${project}`), ...readSecrets(project) }),
     ...process.env,
   }
-  return new Settings(
-    (name) => (values[name]?.trim() === "none" ? undefined : values[name]),
-    SECRET_NAMES,
-  )
+  return new Settings((name) => values[name], SECRET_NAMES)
 }

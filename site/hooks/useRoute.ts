@@ -19,7 +19,7 @@ function subscribe(changed: () => void): Stop {
 export function useRoute(): Route {
   const [, name, subject] = useSyncExternalStore(subscribe, () => location.hash).split("/")
   const page = SITE_PAGES.find((each) => each === name) ?? "start"
-  return name === STOP_MAIL_PAGE ? { page, stopMailToken: subject } : { page, projectId: subject }
+  return { page, projectId: subject, stopMailToken: name === STOP_MAIL_PAGE ? subject : undefined }
 }
 
 export function goTo(page: SitePage, projectId?: string): void {

@@ -83,7 +83,8 @@ export const de: typeof en = {
     more: "Weitere warten in der App.",
     app: "Hol dir die App",
     appHint: "Öffne Nodpost auf deinem Handy und melde dich als {{email}} an.",
-    ownServer: "Für „Eigener Server“ in der App legst du zuerst unter Konto ein Passwort fest.",
+    ownServer:
+      "Für „Eigener Server“ in der App findest du unter Konto die Adresse und legst ein Passwort fest.",
     phone: { appStore: "iPhone", playStore: "Android" },
     storeLink: { appStore: "Nodpost fürs iPhone", playStore: "Nodpost für Android" },
     scan: "Richte die Kamera deines Handys auf den Code.",
@@ -104,8 +105,10 @@ export const de: typeof en = {
     askEverywhere: "Überall abmelden?",
     askEverywhereHint:
       "Du musst dich auf jedem Handy und in jedem Browser neu anmelden, auch hier. Freigegebene Beiträge gehen trotzdem raus.",
-    password: "Passwort für den eigenen Server",
-    passwordHint: "Die App fragt unter „Eigener Server“ danach. Ein neues meldet deine Geräte ab.",
+    ownServer: "Eigener Server",
+    ownServerHint:
+      "Unter „Eigener Server“ fragt die App nach dieser Adresse, deiner E-Mail und einem Passwort.",
+    passwordHint: "Ein neues meldet deine Geräte ab.",
     newPassword: "Neues Passwort",
     shortPassword: "Nimm mindestens {{least}} Zeichen",
     setPassword: "Passwort festlegen",
@@ -231,7 +234,19 @@ export const de: typeof en = {
     other: "Woanders",
     name: "Name des Kanals: {{place}}",
     nameMissing: "Gib jedem Kanal einen Namen",
-    connectInstead: "Lieber Mastodon oder einen Webhook verbinden",
+    connectInstead: "Lieber einen Webhook verbinden",
+    mastodon: "Mastodon verbinden",
+    mastodonHint:
+      "Dann postet Nodpost dort für dich und entwirft Antworten, wenn dich jemand erwähnt.",
+    byHand: "Ich poste dort lieber selbst",
+    leaveOut: "Weglassen",
+    whichForum: "Welches Forum?",
+    forumAddress: "Seine Adresse",
+    forumAddressHint: "Die App öffnet sie, wenn du postest.",
+    watch: "Neue Fragen mitlesen",
+    watchNote: "Wo du helfen kannst, entwirft der Agent eine Antwort.",
+    noFeed:
+      "Diese Seite nennt keinen Feed zum Mitlesen. Gib eine andere ein oder schalte das Mitlesen aus.",
     length: "Höchstens {{limit, number}} Zeichen",
     noLinks: "keine Links",
     needsPicture: "braucht ein Bild",

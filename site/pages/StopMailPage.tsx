@@ -1,16 +1,19 @@
 import type { ReactNode } from "react"
-import { Page } from "@/components"
+import { useTranslation } from "react-i18next"
+import { Mark, Page } from "@/components"
 import { LegalLinks } from "@/components/signIn/LegalLinks"
 import { StopDailyMail } from "@/components/signIn/StopDailyMail"
-import { Welcome } from "@/components/signIn/Welcome"
 import { $form } from "@/theme"
+import { PageTitle } from "../components/PageTitle"
 import type { Site } from "../launchSite"
 import { openInNewTab } from "../utils/openInNewTab"
 
 export function StopMailPage({ site, token }: { site: Site; token: string }): ReactNode {
+  const { t } = useTranslation("site")
   return (
     <Page style={$form}>
-      <Welcome />
+      <Mark size={40} />
+      <PageTitle>{t("dailyMail.title")}</PageTitle>
       <StopDailyMail service={site.hosted} token={token} />
       <LegalLinks onOpen={openInNewTab} />
     </Page>

@@ -19,6 +19,12 @@ import type { Handler } from "./handler"
 
 const LONGEST_OWN_TITLE = 40
 
+/** The first sentence, with a capital unless it begins with a name such as "iPhone". */
+function titleOf(text: string): string {
+  const title = clip(splitSentences(proseOf(text))[0] ?? text, LONGEST_OWN_TITLE)
+  return title.replace(/^\p{Ll}(?=\p{Ll}*(?: |$))/u, (first) => first.toUpperCase())
+}
+
 export const createPost: Handler<"createPost"> = (runtime, { uid }, input) =>
   retryOnConflict(async () => {
     const { store, now } = runtime
@@ -59,7 +65,7 @@ export const createPost: Handler<"createPost"> = (runtime, { uid }, input) =>
     const stored = await storeRequestedStory(context, {
       ...content,
       id,
-      title: clip(splitSentences(proseOf(text))[0] ?? text, LONGEST_OWN_TITLE),
+      title: titleOf(text),
       attachments: describedBy(text, attachmentsOf(pictures)),
       parts: channels.map((channel) => ({ channel, text, scheduledAt, timeSetByOwner: true })),
     })

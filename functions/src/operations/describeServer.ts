@@ -10,10 +10,13 @@ const OFFERED: OfferedOperations = Object.fromEntries(
   ]),
 )
 
-export const describeServer: Handler<"describeServer"> = async ({ settings }, { account }) => ({
+export const describeServer: Handler<"describeServer"> = async (
+  { settings, apiUrl },
+  { account },
+) => ({
   pushes: settings.optional("PUSH_URL") !== undefined,
   ownServer: isApiOn(settings),
   dailyMail: account.dailyMail !== undefined,
   allowances: account.allowances,
-  ...(isApiOn(settings) && { operations: OFFERED }),
+  ...(isApiOn(settings) && { apiUrl, operations: OFFERED }),
 })

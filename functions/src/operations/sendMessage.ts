@@ -16,16 +16,17 @@ export const sendMessage: Handler<"sendMessage"> = async (runtime, { uid }, inpu
   const { store, now } = runtime
   const ref = store.doc(uid, "messages", input.id)
   const { pictureIds = [], ...content } = input
-  const [sentAt, pictures] = await Promise.all([
-    nextSentAt(runtime, uid, input.projectId),
-    requirePictures(store, uid, input.projectId, pictureIds),
-  ])
+  const project =
+    input.projectId === ALL_PROJECTS ? [] : [store.doc(uid, "projects", input.projectId)]
 
   await store.db.runTransaction(async (transaction) => {
-    if (input.projectId !== ALL_PROJECTS) {
-      requireRow("projects", await transaction.get(store.doc(uid, "projects", input.projectId)))
-    }
-    const stored = rowOf("messages", await transaction.get(ref))
+    const [[storedMessage, storedProject], sentAt, pictures] = await Promise.all([
+      transaction.getAll(ref, ...project),
+      nextSentAt(runtime, uid, input.projectId),
+      requirePictures(store, uid, input.projectId, pictureIds),
+    ])
+    if (storedProject) requireRow("projects", storedProject)
+    const stored = storedMessage && rowOf("messages", storedMessage)
     if (stored && !mayRetry(stored.answer, now())) return
 
     const message: OwnerMessage = {

@@ -25,6 +25,9 @@ export type SettingName =
 
 export type SettingSource = (name: SettingName) => string | undefined
 
+/** Secret Manager stores no empty value, so this one stands for a secret that isn't needed. */
+const UNSET = "none"
+
 /** The operator's settings, as one function may see them. */
 export class Settings {
   constructor(
@@ -37,7 +40,8 @@ export class Settings {
     if (SECRET_NAMES.some((secret) => secret === name && !this.boundSecrets.includes(secret))) {
       throw new Error(`This function reads the secret ${name} without binding it`)
     }
-    return this.source(name)?.trim() || undefined
+    const value = this.source(name)?.trim()
+    return value && value !== UNSET ? value : undefined
   }
 
   required(name: SettingName): string {

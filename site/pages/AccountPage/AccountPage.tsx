@@ -11,7 +11,7 @@ import { goTo, goToNewProject } from "../../hooks/useRoute"
 import { useServerDescription } from "../../hooks/useServerDescription"
 import type { Site } from "../../launchSite"
 import { ExportData } from "./ExportData"
-import { PasswordForm } from "./PasswordForm"
+import { OwnServer } from "./OwnServer"
 
 export interface AccountPageProps {
   site: Site
@@ -20,7 +20,7 @@ export interface AccountPageProps {
 
 export function AccountPage({ site, email }: AccountPageProps): ReactNode {
   const { t } = useTranslation(["site", "app"])
-  const hasOwnServer = useServerDescription()?.ownServer
+  const apiUrl = useServerDescription()?.apiUrl
   const isNew = useProjects()?.length === 0
   const everywhere = useForm("signOutEverywhere", {
     stored: {},
@@ -46,7 +46,7 @@ export function AccountPage({ site, email }: AccountPageProps): ReactNode {
           consequence={t("account.askEverywhereHint")}
         />
       </Section>
-      {hasOwnServer && <PasswordForm />}
+      {apiUrl && <OwnServer address={apiUrl} />}
       <ExportData />
       <Section title={t("account.leaving")}>
         <Button

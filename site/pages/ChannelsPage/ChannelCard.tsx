@@ -4,7 +4,7 @@ import { View, type ViewStyle } from "react-native"
 import { type Channel, CHANNEL_TYPES } from "@domain/channel"
 import { taggedLink } from "@domain/linkTag"
 import { Button, Caption, Sheet, Tag, Text } from "@/components"
-import { $card, $fill, $row, $shrink, $spreadRow, $wrappingRow, colors, spacing } from "@/theme"
+import { $card, $shrink, $spreadRow, $wrappingRow, colors, spacing } from "@/theme"
 import { hostOf } from "@/utils/links"
 import { ConfirmedSubmit } from "../../components/ConfirmedSubmit"
 import { CopyButton } from "../../components/CopyButton"
@@ -26,6 +26,7 @@ export function ChannelCard({ channel, website }: ChannelCardProps): ReactNode {
   const removal = useForm("removeChannel", { stored: {}, inputOf: () => ({ channelId: id }) })
   const close = (): void => setEditing(false)
   const isRefused = state === "refused"
+  const account = hasHandle ? channel.account : hostOf(channel.address ?? "")
 
   return (
     <View role="article" style={$card}>
@@ -33,7 +34,9 @@ export function ChannelCard({ channel, website }: ChannelCardProps): ReactNode {
         <Text variant="heading" style={$shrink}>
           {name}
         </Text>
-        <Tag label={t(`channels.state.${postedByHand ? "byHand" : state}`)} filled={isRefused} />
+        <View style={$shrink}>
+          <Tag label={t(`channels.state.${postedByHand ? "byHand" : state}`)} filled={isRefused} />
+        </View>
       </View>
       <Caption
         parts={[
@@ -41,8 +44,7 @@ export function ChannelCard({ channel, website }: ChannelCardProps): ReactNode {
             type !== "unknown" && !postedByHand && t(`channels.types.${type}`),
             place && place !== "unknown" && placeName(place),
             t(`channels.audiences.${audience}`),
-            hasHandle ? channel.account : hostOf(channel.address ?? ""),
-            feed && t("channels.watching", { host: hostOf(feed) }),
+            feed ? t("channels.watching", { host: hostOf(feed) }) : account,
           ]),
         ].filter((part) => part !== name)}
       />
@@ -77,7 +79,7 @@ function ProfileLink({ link }: { link: string }): ReactNode {
   const { t } = useTranslation("site")
   return (
     <View style={$profileLink}>
-      <View style={$fill}>
+      <View style={$link}>
         <Caption parts={[t("channels.profileLink")]} />
         <Text selectable variant="small">
           {link}
@@ -88,8 +90,10 @@ function ProfileLink({ link }: { link: string }): ReactNode {
   )
 }
 
+const $link: ViewStyle = { flex: 1, minWidth: "55%" }
+
 const $profileLink: ViewStyle = {
-  ...$row,
+  ...$wrappingRow,
   paddingTop: spacing.sm,
   borderTopWidth: 1,
   borderTopColor: colors.line,

@@ -8,12 +8,15 @@ import { AddButton } from "../../components/AddButton"
 import { PageTitle } from "../../components/PageTitle"
 import { ChannelCard } from "./ChannelCard"
 import { NewChannel, useNewChannelType } from "./NewChannel"
+import { PlaceDetails, usePendingPlaces } from "./PlaceDetails"
 
 export function ChannelsPage({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation("site")
   const newType = useNewChannelType(project.id)
+  const pending = usePendingPlaces(project.id)
   const { rows: channels } = useList("channels", { scope: project.id })
   if (!channels) return <NotLoaded />
+  if (pending.value?.length) return <PlaceDetails projectId={project.id} />
   if (newType.value) return <NewChannel projectId={project.id} channels={channels} />
 
   return (

@@ -7,6 +7,7 @@ import { type Kept, useKept } from "../../hooks/useKept"
 import { goTo } from "../../hooks/useRoute"
 import { discardKeptInput } from "../../utils/keptInput"
 import { ChannelForm } from "./ChannelForm"
+import { usePendingPlaces } from "./PlaceDetails"
 import { PlacesForm } from "./PlacesForm"
 
 /** The type of the channel that is being added, while one is. */
@@ -22,11 +23,12 @@ interface NewChannelProps {
 export function NewChannel({ projectId, channels }: NewChannelProps): ReactNode {
   const { t } = useTranslation(["site", "app"])
   const { value: type = "manual", set: setType } = useNewChannelType(projectId)
+  const pending = usePendingPlaces(projectId)
   const close = (): void => discardKeptInput(`newChannel/${projectId}/`)
 
   function finish(): void {
     close()
-    if (channels.length === 0) goTo("start", projectId)
+    if (channels.length === 0) goTo(pending.read()?.length ? "places" : "start", projectId)
   }
 
   return (
@@ -46,6 +48,7 @@ export function NewChannel({ projectId, channels }: NewChannelProps): ReactNode 
         <PlacesForm
           projectId={projectId}
           takenNames={channels.map(({ name }) => name)}
+          withDetails={["forum"]}
           submitLabel={t("form.add")}
           onDone={finish}
         />

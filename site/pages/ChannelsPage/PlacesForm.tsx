@@ -1,41 +1,54 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
-import type { OperationInput } from "@domain/operations"
 import { type Place, PLACES, placeSchema } from "@domain/place"
 import { Chip, Field } from "@/components"
 import { $wrappingRow } from "@/theme"
 import { Submit } from "../../components/Submit"
 import { useForm } from "../../hooks/useForm"
 import { randomGuid } from "../../utils/random"
+import { type TickedPlace, usePendingPlaces } from "./PlaceDetails"
 import { placeName, unusedName } from "./places"
 
 interface PlacesFormProps {
   projectId: string
   takenNames: string[]
   submitLabel: string
+  /** These get a step of their own afterwards, in this order. */
+  withDetails: Place[]
   onDone?: () => void
 }
+
+export const ticksKey = (projectId: string): string => `newChannel/${projectId}/manual`
 
 /** Makes a by-hand channel of each ticked place. */
 export function PlacesForm({
   projectId,
   takenNames,
   submitLabel,
+  withDetails,
   onDone,
 }: PlacesFormProps): ReactNode {
   const { t } = useTranslation("site")
-  const { values, edit, errorAt, submit } = useForm("addPlaces", {
-    keepAs: `newChannel/${projectId}/manual`,
-    stored: { channels: [] as OperationInput<"addPlaces">["channels"] },
-    inputOf: ({ channels }) => ({ projectId, channels }),
+  const pending = usePendingPlaces(projectId)
+  const isComplete = ({ place }: TickedPlace): boolean => !withDetails.includes(place)
+  const { values, edit, discard, errorAt, submit } = useForm("addPlaces", {
+    keepAs: ticksKey(projectId),
+    stored: { channels: [] as TickedPlace[] },
+    inputOf: ({ channels }) => ({ projectId, channels: channels.filter(isComplete) }),
     explain({ reason, field, limit }) {
       if (field === "channels") return t("channels.tooMany", { limit })
       return reason === "invalid" ? t("places.nameMissing") : undefined
     },
-    onDone,
+    onDone: goOn,
   })
   const { channels } = values
+
+  function goOn(): void {
+    pending.set(withDetails.flatMap((next) => channels.filter(({ place }) => place === next)))
+    discard()
+    onDone?.()
+  }
 
   function toggle(place: Place): void {
     const others = channels.filter((channel) => channel.place !== place)
@@ -44,8 +57,9 @@ export function PlacesForm({
     edit({ channels: wasTicked ? others : [...others, { id: randomGuid(), place, name }] })
   }
 
-  const needsName = (place: Place): boolean =>
-    unusedName(placeName(place), takenNames) !== PLACES[place].name
+  const needsName = (ticked: TickedPlace): boolean =>
+    isComplete(ticked) &&
+    unusedName(placeName(ticked.place), takenNames) !== PLACES[ticked.place].name
 
   return (
     <>
@@ -63,7 +77,7 @@ export function PlacesForm({
       </View>
       {channels.map(
         (channel, index) =>
-          needsName(channel.place) && (
+          needsName(channel) && (
             <Field
               key={channel.id}
               label={t("places.name", { place: placeName(channel.place) })}
@@ -77,6 +91,7 @@ export function PlacesForm({
       )}
       <Submit
         {...submit}
+        onPress={channels.some(isComplete) ? submit.onPress : goOn}
         error={errorAt("channels") ?? submit.error}
         disabled={channels.length === 0}
         label={submitLabel}
@@ -85,5 +100,5 @@ export function PlacesForm({
   )
 }
 
-// Even cells, so that a tick moves no other place under the finger.
-const $place: ViewStyle = { flexGrow: 1, flexBasis: 140 }
+// Even cells, so that a tick moves no other place under the finger. Large text widens them.
+const $place: ViewStyle = { flexGrow: 1, flexBasis: 140, minWidth: "auto" }

@@ -27,7 +27,7 @@ export function NotesPage({ project }: { project: Project }): ReactNode {
       {some.map((note) => (
         <ListRow
           key={note.id}
-          text={note.text}
+          text={[note.question, note.text].filter(Boolean).join(" ")}
           caption={describeNote(note)}
           onPress={() => setOpen({ note })}
         />

@@ -41,7 +41,7 @@ export function PictureGrid({ pictures, onOpen }: PictureGridProps): ReactNode {
 
 const $grid: CSSProperties = {
   display: "grid",
-  gridTemplateColumns: "repeat(auto-fill, minmax(132px, 1fr))",
+  gridTemplateColumns: "repeat(auto-fill, minmax(8.25em, 1fr))",
   gap: `${spacing.lg}px ${spacing.md}px`,
 }
 

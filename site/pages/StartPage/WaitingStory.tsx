@@ -1,6 +1,7 @@
 import type { CSSProperties, ReactNode } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
+import { byPlace } from "@domain/place"
 import { previewOf } from "@domain/preview"
 import { sharedTextOf } from "@domain/story"
 import { Caption, Tag, Text } from "@/components"
@@ -23,7 +24,7 @@ export function WaitingStory({ drafts }: { drafts: Draft[] }): ReactNode {
         <Text style={$text}>{previewOf(sharedTextOf(drafts))}</Text>
       </View>
       <View style={$wrappingRow}>
-        {drafts.map(({ id, channel }) => (
+        {[...drafts].sort(byPlace).map(({ id, channel }) => (
           <Tag key={id} label={channel} />
         ))}
       </View>
@@ -33,7 +34,7 @@ export function WaitingStory({ drafts }: { drafts: Draft[] }): ReactNode {
 
 const $content: ViewStyle = { ...$wrappingRow, alignItems: "flex-start", gap: spacing.md }
 
-// On a narrow phone it goes below the picture, where long words fit.
-const $text: TextStyle = { flex: 1, minWidth: 200 }
+// On a phone it goes below the picture, where long words fit.
+const $text: TextStyle = { flex: 1, minWidth: 240 }
 
 const $picture: CSSProperties = { width: 104, borderRadius: radii.button }

@@ -40,6 +40,7 @@ export function RhythmFields({
               aria-label={formatDate(day, "weekday")}
               variant={chosen ? "main" : "outlined"}
               label={formatDate(day, "shortWeekday")}
+              style={$day}
               onPress={() =>
                 onChange({ ...rhythm, weekdays: chosen ? others : [...others, weekday] })
               }
@@ -59,3 +60,5 @@ export function RhythmFields({
 }
 
 const $week: ViewStyle = { ...$wrappingRow, gap: spacing.xs }
+
+const $day: ViewStyle = { paddingHorizontal: spacing.xs }

@@ -13,6 +13,7 @@ test("an account gets a password, is exported, and is signed out everywhere", as
   owner,
 }) => {
   await openSite(site, owner.email, "account")
+  await expect(site.text(LOCAL.ownServer)).toBeVisible()
   await site.field("New password").fill("a new long password")
   await site.button("Set password").click()
   await expect(site.text(/^Saved$/)).toBeVisible()

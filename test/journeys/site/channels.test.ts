@@ -80,6 +80,13 @@ test("by-hand channels have a place, a link and a feed, and a second one is no f
     await site.button("Add").click()
     await expect(site.cards("Threads")).toHaveCount(count)
   }
+  await site.button("Add a channel").click()
+  await checkbox(site, "Forum").click()
+  await site.button("Add").click()
+  await site.button("Leave it out").click()
+  await expect(site.cards("Threads")).toHaveCount(2)
+  await expect(site.cards(/^Forum/)).toHaveCount(0)
+
   const card = site.cards("Threads 2")
   const { id, linkTag } = await stored("Threads 2")
   await expect(card).toContainText("You post this yourself")

@@ -1,4 +1,6 @@
 import { LOCAL } from "@dev/addresses"
+import { startMastodon } from "@dev/standIns/channels/startMastodon"
+import { startForum } from "@dev/standIns/forum"
 import { listen } from "@dev/standIns/listen"
 import { inspect } from "../support/inspect"
 import { newAddress } from "../support/journey"
@@ -53,7 +55,10 @@ test("from no account to drafts for four places, with three typed fields", async
   await salon.close()
 })
 
-test("a website that names no colour fills in the form too", async ({ phone: site }) => {
+test("a website needs no colour, and Mastodon and a forum get steps of their own", async ({
+  phone: site,
+}) => {
+  const [mastodon, forum] = await Promise.all([startMastodon(), startForum()])
   const salon = await listen((_request, response) =>
     response.setHeader("content-type", "text/html").end(SALON.replace("theme-color", "other")),
   )
@@ -61,7 +66,22 @@ test("a website that names no colour fills in the form too", async ({ phone: sit
   await site.field("Website").fill(salon.url)
   await site.button("Continue").click()
   await expect(site.field("Name")).toHaveValue("Salon Schönherr")
-  await salon.close()
+  await site.button("Continue").click()
+  for (const place of ["Forum", "Mastodon", "Bluesky"]) await checkbox(site, place).click()
+  await site.button("Continue").click()
+
+  await site.field("Server address").fill(mastodon.url)
+  await site.field("Access token").fill(mastodon.addAccount({ handle: "salon" }).token)
+  await site.button("Connect").click()
+  await site.field("Its address").fill(salon.url)
+  await site.button("Continue").click()
+  await expect(site.alert).toContainText("This page names no feed")
+  await site.field("Its address").fill(forum.boardUrl("hair"))
+  await site.button("Continue").click()
+
+  await site.tab("Channels").click()
+  await expect(site.cards()).toContainText([/^Bluesky/, /^Forum.*watches/, /^MastodonConnected/])
+  await Promise.all([salon.close(), mastodon.close(), forum.close()])
 })
 
 test("from the app, with no website, to a first approved draft", async ({ phone, context }) => {

@@ -18,7 +18,7 @@ runMain(async () => {
   const app = new Phone(page)
   async function take(showing: string): Promise<Buffer> {
     await app.text(showing).first().waitFor()
-    for (const passing of [app.alert, app.text(app.words.pictures.missing).first()])
+    for (const passing of [app.alert, app.text(app.words.common.loading).first()])
       await passing.waitFor({ state: "hidden" })
     await page.waitForTimeout(timing.settle)
     return page.screenshot()

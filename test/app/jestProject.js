@@ -15,10 +15,7 @@ module.exports = (platform) => ({
   testEnvironment: "<rootDir>/test/app/environment.js",
   testMatch: ["<rootDir>/app/**/*.test.ts?(x)"],
   transform: {
-    "\\.m?[jt]sx?$": [
-      "babel-jest",
-      { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "metro", platform } },
-    ],
+    "\\.m?[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
   setupFilesAfterEnv: ["<rootDir>/test/app/setUp.ts"],

@@ -2,7 +2,7 @@ import type { Draft } from "@domain/draft"
 import { holdsOn, type Note } from "@domain/note"
 import type { Project } from "@domain/project"
 import { dayIn } from "@domain/utils/days"
-import { disagree } from "../claims/disagree"
+import { disagreesWithAny } from "../claims/disagree"
 import { readSource } from "../claims/readSource"
 import { nameRelativeDays } from "../claims/relativeDays"
 
@@ -28,8 +28,8 @@ function withoutSentences(text: string, isOutdated: (sentence: string) => boolea
     .reduce((rest, sentence) => rest.replace(sentence, ""), text)
 }
 
-function isOverruledBy(notes: Note[], sentence: string): boolean {
-  return notes.some((note) => note.kind === "news" && disagree(note.text, sentence))
+function overruledBy(notes: Note[]): (sentence: string) => boolean {
+  return disagreesWithAny(notes.filter(({ kind }) => kind === "news").map(({ text }) => text))
 }
 
 /** What a text that goes out on this day may state. A note outranks the facts and older notes. */
@@ -38,18 +38,14 @@ export function sourcesOn(project: Project, notes: Note[], day: string): string[
   const holding = notes.filter((note) => statesSomethingOn(note, day))
   const current = holding.filter(
     ({ text, updatedAt }) =>
-      !isOverruledBy(
-        holding.filter((other) => other.updatedAt > updatedAt),
-        text,
-      ),
+      !overruledBy(holding.filter((other) => other.updatedAt > updatedAt))(text),
   )
+  const isOverruled = overruledBy(current)
   return [
     ...current.map(({ text, updatedAt }) =>
       nameRelativeDays(text, dayIn(updatedAt, timeZone), language),
     ),
-    ...[...(strategy?.facts ?? []), description].map((text) =>
-      withoutSentences(text, (sentence) => isOverruledBy(current, sentence)),
-    ),
+    ...[...(strategy?.facts ?? []), description].map((text) => withoutSentences(text, isOverruled)),
     name,
     website,
   ].filter(Boolean)
@@ -65,12 +61,14 @@ export function isNotedSince(
 /** A draft's own sources, less what has ended as a note and what a later note overrules. */
 export function ownSourcesOn(draft: Draft, notes: Note[], day: string): string[] {
   const ended = notes.filter(({ until = day }) => until < day)
-  const newer = notes.filter((note) => isNotedSince(note, draft) && holdsOn(note, day))
+  const isOverruled = overruledBy(
+    notes.filter((note) => isNotedSince(note, draft) && holdsOn(note, day)),
+  )
   return draft.sources.map((source) =>
     withoutSentences(
       source,
       (sentence) =>
-        ended.some(({ text }) => text.includes(sentence.trim())) || isOverruledBy(newer, sentence),
+        ended.some(({ text }) => text.includes(sentence.trim())) || isOverruled(sentence),
     ),
   )
 }

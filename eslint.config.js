@@ -47,7 +47,6 @@ module.exports = defineConfig([
     },
     linterOptions: { reportUnusedDisableDirectives: "error" },
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       // tsc checks these, without parsing every library a second time.
       "import/namespace": "off",
       "import/default": "off",

@@ -1,4 +1,4 @@
-import { findFolderCycle } from "./folderCycles"
+import { findFileCycle, findFolderCycle } from "./cycles"
 
 const importsIn = (text) =>
   text.split(", ").map((pair) => ({ from: pair.split(" ")[0], to: pair.split(" ")[1] }))
@@ -16,4 +16,10 @@ test.each([
 test("finds none in a diamond, or within one folder", () => {
   const imports = importsIn("a/x b/x, a/x c/x, b/x d/x, c/x d/x, d/x d/y, d/y d/z")
   expect(findFolderCycle(imports)).toEqual([])
+})
+
+test("files form a circle only through themselves", () => {
+  const circle = importsIn("a/x a/y, a/y b/x, b/x a/x")
+  expect(findFileCycle(circle)).toEqual(circle)
+  expect(findFileCycle(importsIn("a/one b/one, b/two a/two"))).toEqual([])
 })

@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { InteractionManager, useWindowDimensions } from "react-native"
 import { launch, type Nodpost } from "@/launch"
 import { Root } from "@/Root"
+import { BareNavigators } from "./BareNavigators"
 import { BareView } from "./BareView"
 import { browserServices } from "./browserServices"
 import { DevPanel } from "./DevPanel"
@@ -39,6 +40,8 @@ const Preview = observer(function Preview({
 
 if (location.search === "?bare") {
   registerRootComponent(BareView)
+} else if (location.search === "?navigators") {
+  registerRootComponent(BareNavigators)
 } else {
   relayPushes(push)
   // A closed app launches too, as one does that a notification wakes: with no screen.

@@ -9,12 +9,16 @@ export function useProjects(): Project[] | undefined {
   return useList("projects", {}).rows
 }
 
-/** The chosen project's id, or "all", also where the chosen one has been deleted. */
-export function useScope(): string {
+function useScopeAmong(projects: Project[] | undefined): string {
   const { review } = useNodpost().state
   const chosen = useObserved(() => review.scope)
-  const deleted = useProjects()?.every(({ id }) => id !== chosen)
+  const deleted = projects?.every(({ id }) => id !== chosen)
   return deleted ? ALL_PROJECTS : chosen
+}
+
+/** The chosen project's id, or "all", also where the chosen one has been deleted. */
+export function useScope(): string {
+  return useScopeAmong(useProjects())
 }
 
 export function useProject(projectId: string): Project | undefined {
@@ -22,8 +26,9 @@ export function useProject(projectId: string): Project | undefined {
 }
 
 export function useProjectsInScope(): Project[] {
-  const scope = useScope()
-  return useProjects()?.filter(({ id }) => isInScope(id, scope)) ?? []
+  const projects = useProjects()
+  const scope = useScopeAmong(projects)
+  return projects?.filter(({ id }) => isInScope(id, scope)) ?? []
 }
 
 /** The project's name, where a list mixes projects. */

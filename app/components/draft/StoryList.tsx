@@ -7,6 +7,9 @@ import { $page } from "@/theme"
 import { inChannelOrder, storiesOf, type Story } from "@/utils/stories"
 import { NotLoaded, Placeholder } from "../Placeholder"
 
+/** About as many as fill a screen. */
+const FIRST_STORIES = 3
+
 interface StoryListProps {
   drafts: Draft[] | undefined
   renderStory: (story: Story, position: number) => ReactElement
@@ -22,7 +25,7 @@ export function StoryList({ drafts, renderStory, empty, loadMore }: StoryListPro
       data={drafts && storiesOf(drafts).map(inChannelOrder)}
       keyExtractor={([draft]) => storyIdOf(draft)}
       renderItem={({ item, index }) => renderStory(item, index)}
-      initialNumToRender={5}
+      initialNumToRender={FIRST_STORIES}
       windowSize={7}
       onEndReached={loadMore}
       onEndReachedThreshold={1}

@@ -1,7 +1,7 @@
 import { isClosed, mayMeanOpening, saysOpenOrClosed, statesOpening } from "./openingHours"
 import { relativeDayValues, withComingDate } from "./relativeDays"
 import { type PlacedValue, placeValues } from "./scope"
-import { splitStatements, type Statement, type Token, wordsBefore } from "./statements"
+import { splitStatements, type Statement, type Token, wordsBefore, wordsIn } from "./statements"
 import { type Subject, subjectOf } from "./subject"
 import { findValues } from "./values/findValues"
 import { type FoundValue, type Reading, readingsOf, shareReading } from "./values/value"
@@ -29,8 +29,18 @@ export interface ReadStatement {
 const DENIAL =
   /(?:^| )(?:not|no|\S+n['’]t|no longer|instead of|except(?: on)?|nicht|nicht mehr|kein\S*|(?:an)?statt|bisher|vorher|früher|außer(?: am)?)$/
 
+/** Without a word of change, "from 28 € to 45 €" is a range. */
+const CHANGE =
+  /(?:^| )(?:von … auf|(?:up|down|rose|(?:ra?is|increas|reduc|lower|dropp?|chang)(?:e?[ds]?|ing))(?: \S+){0,5} from … to)$/
+
+/** Whether it is the first value of "up from 28 € to 32 €". */
+function isReplaced(tokens: Token[], at: number): boolean {
+  return tokens[at + 2]?.value !== undefined && CHANGE.test(wordsIn(tokens.slice(0, at + 2)))
+}
+
 function isDenied(tokens: Token[], { value, at, clause, scope }: PlacedValue): boolean {
   if (DENIAL.test(wordsBefore(tokens, at))) return true
+  if (value.type !== "date" && isReplaced(tokens, at)) return true
   if (value.unit === "price") return tokens[at - 1]?.word === "was"
   return value.type === "date" && isClosed(clause, scope)
 }

@@ -4,6 +4,7 @@ import { MONTHS, WEEKDAYS } from "./calendarWords"
 import { ORDINAL, rankOf } from "./numberWords"
 import { patternsOf } from "./pattern"
 import { HOURS, UNTIL } from "./times"
+import { UNITS } from "./units"
 import type { Reading, Value } from "./value"
 
 const MONTH = `(${MONTHS.source})`
@@ -11,6 +12,10 @@ const DAY = "(3[01]|[12]\\d|0?[1-9])"
 const NTH = `${DAY}(?:\\.|st|nd|rd|th)?`
 const ENGLISH_NTH = `${DAY}(?:st|nd|rd|th)?(?![.:]\\d|${HOURS})`
 const MONTH_NUMBER = "(1[0-2]|0?[1-9])"
+/** People leave it out. "14.2" is then a date by the word before it, unless a unit follows. */
+const LAST_DOT = `(?:\\.|(?<=\\b(?:am|vom|ab|bis|zum) [\\d. –-]{3,14})(?![.,]\\d|${HOURS}| ?${UNITS.source}(?!\\w)))`
+const DOTTED_YEAR = "((?<=\\.)(?:\\d{4}|\\d\\d))?"
+const TO_OR_AND = `(?:${UNTIL}| [au]nd )(?:the )?`
 const YEAR = "(?:,? ((?:19|20)\\d\\d))?"
 const ON_WEEKDAY = `(?:(?!(?:so|do) )(${WEEKDAYS.source})\\.?,? (?:the |de[mnr] )?)?`
 
@@ -40,7 +45,7 @@ export const DATES = patternsOf(
   ["(\\d{4})-(\\d\\d)-(\\d\\d)", ({ groups: [year, month, day] }) => days(date(day, month, year))],
   // "24.–26.12.", "24.–26. Dezember", "October 9–11"
   [
-    `(?<!\\d\\.)${NTH}${UNTIL}(?:the )?${NTH}(?:(?<=\\.)${MONTH_NUMBER}\\.(?:\\d{4})?| ?(?:of )?${MONTH})`,
+    `(?<!\\d\\.)${NTH}${TO_OR_AND}${NTH}(?:(?<=\\.)${MONTH_NUMBER}${LAST_DOT}${DOTTED_YEAR}| ?(?:of )?${MONTH})`,
     ({ groups: [from, to, number, name] }) =>
       days(date(from, number || name), date(to, number || name)),
   ],
@@ -49,7 +54,7 @@ export const DATES = patternsOf(
     ({ groups: [month, from, to] }) => days(date(from, month), date(to, month)),
   ],
   [
-    `(?<!\\d\\.|version )${ON_WEEKDAY}${DAY}\\.${MONTH_NUMBER}\\.(\\d{4}|\\d\\d)?`,
+    `(?<!\\d\\.|version )${ON_WEEKDAY}${DAY}\\.${MONTH_NUMBER}${LAST_DOT}${DOTTED_YEAR}`,
     ({ groups: [weekday, day, month, year] }) => days(date(day, month, year, weekday)),
   ],
   [
@@ -63,6 +68,11 @@ export const DATES = patternsOf(
   [
     `(ersten?|first|${ORDINAL}) (?:of )?${MONTH}`,
     ({ groups: [day = "", month] }) => days(date(String(rankOf(day) || 1), month)),
+  ],
+  // "from the 11th to the 23rd", "vom 11. bis 23."
+  [
+    `(?<=\\b(?:(?:on|from) the|am|vom) )${NTH}(?<!\\d)${TO_OR_AND}${NTH}(?<!\\d)`,
+    ({ groups: [from, to] }) => days(date(from), date(to)),
   ],
   // "on the 15th", "am 15."
   [

@@ -1,4 +1,5 @@
 import { MOST_NOTES } from "@domain/note"
+import type { Place } from "@domain/place"
 import { NOW } from "../../support/rows"
 import { AgentWorld, OWNER, PLUMBER } from "./agentWorld"
 
@@ -14,8 +15,8 @@ afterEach(() => world.close())
 const save = (note, uid = OWNER) =>
   world.call(uid, "saveNote", { projectId, kind: "news", text: "Taps are £9", ...note })
 const refusal = (details) => expect.objectContaining({ details: expect.objectContaining(details) })
-async function start() {
-  await world.addPlaces(projectId, "facebook")
+async function start(place: Place = "facebook") {
+  await world.addPlaces(projectId, place)
   await world.settle()
 }
 
@@ -93,6 +94,48 @@ test("posts, rewrites and chat get the notes that hold on their day, in the plac
   expect(world.model.requests.find(({ name }) => name === "chat").prompt).toMatch(
     /"ownerRules":\["Never say cheap"\],"notes":\["A call-out costs £95 now".*"facts":\["(?![^\]]*£80)/,
   )
+})
+
+test("a rule takes the hashtags with its word out of the prompt and the post", async () => {
+  await start("instagram")
+  await world.store
+    .doc(OWNER, "projects", projectId)
+    .update({ "strategy.hashtags": ["Cheap", "CheapTaps", "Leeds"] })
+  await save({ kind: "rule", text: "never say cheap" })
+  world.model.script("post", { text: "New taps are in.\n\n#Cheap #CheapTaps #Leeds" })
+  world.time = new Date("2027-01-09T05:00:00Z")
+  await world.settle()
+
+  expect(world.briefs("post").at(-1).hashtags).toEqual(["Leeds"])
+  expect((await world.waiting()).at(-1).text).toBe("New taps are in.\n\n#Leeds")
+})
+
+test("a rewrite takes away a hashtag that a new rule forbids", async () => {
+  world.model.script("post", { text: "New taps are in.\n\n#CheapTaps" })
+  await start("instagram")
+  await save({ kind: "rule", text: "never say cheap" })
+  await world.settle()
+  const [{ id: draftId, revision, flags }] = await world.waiting()
+  expect(flags).toMatchObject([{ type: "forbiddenWord", text: "Cheap" }])
+
+  world.model.script("rewrite", { text: "New taps!\n\n#CheapTaps" })
+  await world.call(OWNER, "rewriteDraft", { draftId, revision, wish: "shorter" })
+  await world.settle()
+  expect(await world.draft(draftId)).toMatchObject({ text: "New taps!", flags: [] })
+})
+
+test("a new rule flags its word on a poster too", async () => {
+  await world.addPlaces(projectId, "instagram")
+  const stories = [{ title: "Cheap taps", text: "New taps are in." }]
+  const { cards } = await world.tell(projectId, "post about our taps", { stories })
+  world.advance(1000)
+  await save({ kind: "rule", text: "never say cheap" })
+  await world.settle()
+
+  expect(await world.draft(cards[0].refId)).toMatchObject({
+    media: [{ poster: { words: "Cheap taps" } }],
+    flags: [{ type: "poster", text: "Cheap" }],
+  })
 })
 
 test("a closure empties its days, flags what is drafted, and is followed by a return", async () => {

@@ -2,6 +2,7 @@ import type { Draft } from "@domain/draft"
 import { postLength } from "@domain/postLength"
 import { findOtherDays, nameRelativeDays } from "@functions/drafts/claims/relativeDays"
 import { outgoingDay } from "@functions/drafts/flags/findFlags"
+import { isForbiddenHashtag } from "@functions/drafts/text/forbiddenWords"
 import { hashtagsIn } from "@functions/drafts/text/hashtags"
 import { certainLanguage, languageOrDefault } from "@functions/drafts/text/language"
 import { kindsOfWish, type WishKind } from "../learning/wishes"
@@ -52,9 +53,11 @@ export function rewriteRequest(
   const staysInLanguage =
     !wished.includes("otherLanguage") && (certainLanguage(text) ?? language) === language
 
-  const ownersHashtags = hashtagsIn(`${text} ${wish}`)
   const forProject = textRulesOn(knowledge, day, draft, [...draft.sources, wish])
   const usual = sourcePost ? replyRules(draft, forProject) : forProject
+  const ownersHashtags = hashtagsIn(`${text} ${wish}`).filter(
+    (hashtag) => !isForbiddenHashtag(hashtag, usual.forbiddenWords),
+  )
   const rules: TextRules = {
     ...usual,
     language: staysInLanguage ? language : undefined,

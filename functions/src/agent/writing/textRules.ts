@@ -1,6 +1,6 @@
 import type { LengthRule } from "@domain/lengthRule"
 import { sourcesOn } from "@functions/drafts/flags/sources"
-import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
+import { findForbiddenWords, isForbiddenHashtag } from "@functions/drafts/text/forbiddenWords"
 import { linkTagFor } from "@functions/platform/hashing"
 import type { TextRules } from "./checkText"
 import { faultInHolidayHours } from "./holidayHours"
@@ -16,6 +16,10 @@ export function textRulesOn(
   const { project, notes, preferences } = knowledge
   const trustedSources = [...ownerWords, ...sourcesOn(project, notes, day)]
   const said = ownerWords.join("\n")
+  // The owner may break their own rule.
+  const forbiddenWords = forbiddenWordsOn(knowledge, day).filter(
+    (word) => findForbiddenWords(said, [word]).length === 0,
+  )
   return {
     businessName: project.name,
     language: project.language,
@@ -23,12 +27,11 @@ export function textRulesOn(
     lengthRule: draft.lengthRule,
     linkTag: draft.linkTag ?? linkTagFor(draft.id),
     trustedSources,
-    // The owner may break their own rule.
-    forbiddenWords: forbiddenWordsOn(knowledge, day).filter(
-      (word) => findForbiddenWords(said, [word]).length === 0,
-    ),
+    forbiddenWords,
     isUnwantedHashtag: (hashtag) =>
-      preferences.habits.includes("noHashtags") || preferences.unwantedHashtags.includes(hashtag),
+      preferences.habits.includes("noHashtags") ||
+      preferences.unwantedHashtags.includes(hashtag) ||
+      isForbiddenHashtag(hashtag, forbiddenWords),
     findFault: (text) => faultInHolidayHours(text, knowledge, day, ownerWords),
   }
 }

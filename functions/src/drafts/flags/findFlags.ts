@@ -95,11 +95,12 @@ function noteFlags(draft: Draft, holding: Note[]): Flag[] {
       .filter((note) => !draft.askedFor || isNotedSince(note, draft))
       .flatMap(({ kind, text, words }): Flag[] => {
         if (kind === "closed") return draft.kind === "reply" ? [] : [{ type: "closed", text }]
-        return findForbiddenWords(draft.text, words).map((word) => ({
-          type: "forbiddenWord",
-          text: word,
-          nearest: text,
-        }))
+        const inText = findForbiddenWords(draft.text, words)
+        const onPosters = findForbiddenWords(posterWords(draft).join("\n"), words)
+        return [
+          ...inText.map((word): Flag => ({ type: "forbiddenWord", text: word, nearest: text })),
+          ...onPosters.map((word): Flag => ({ type: "poster", text: word })),
+        ]
       })
   )
 }

@@ -164,6 +164,34 @@ test("a closure empties its days, flags what is drafted, and is followed by a re
   expect((await world.draft(saturday.id)).flags).toEqual([])
 })
 
+test.each([
+  ["23", []],
+  ["24", ["24 January"]],
+])("a closure in other words supports the days that it names: until %s", async (last, flagged) => {
+  await start()
+  const quote = "refit 11-23 jan"
+  const notes = [{ kind: "closed", quote, from: "2027-01-11", until: `2027-01-${last}` }]
+  const stories = [{ title: "Closed", text: `We are closed from 11 January to ${last} January.` }]
+  const { cards } = await world.tell(projectId, quote, { notes, stories })
+  expect((await world.draft(cards[0].refId)).flags.map(({ text }) => text)).toEqual(flagged)
+})
+
+test.each([
+  ["we're closed from 11 january", "2027-01-11", "from Mon 11 January on"],
+  ["ab montag geschlossen", "2027-01-11", "from Mon 11 January on"],
+  ["we're closed until further notice", "", "from Thu 7 January on"],
+  ["closed on monday from 2pm", "2027-01-11", "on Mon 11 January"],
+])("%j, with no last day from the model, is noted as it was said", async (quote, from, days) => {
+  const { noted } = await world.tell(projectId, quote, { notes: [{ kind: "closed", quote, from }] })
+  expect(noted).toMatchObject([{ summary: `Noted: closed ${days}` }])
+})
+
+test("a weekly day off until further notice is no closure", async () => {
+  const quote = "closed on mondays until further notice"
+  await world.tell(projectId, quote, { notes: [{ kind: "closed", quote }] })
+  expect(await world.all("notes")).toMatchObject([{ kind: "news" }])
+})
+
 test("a closure needs a day, and one with no last day brings a task each week", async () => {
   const closed = { kind: "closed", text: "Closed until further notice" }
   await expect(save(closed)).rejects.toEqual(refusal({ reason: "invalid", field: "from" }))

@@ -1,6 +1,7 @@
 import { LONGEST_NOTE, type NoteContent } from "@domain/note"
 import { shiftDay } from "@domain/utils/days"
 import { daySchema } from "@domain/values"
+import { readClaims } from "@functions/drafts/claims/readClaims"
 import { findForbiddenWords } from "@functions/drafts/text/forbiddenWords"
 import { readRuleWords } from "@functions/drafts/text/ruleWords"
 import { splitSentences } from "@functions/drafts/text/sentences"
@@ -10,6 +11,8 @@ import type { ChatAnswer } from "./chatPrompt"
 const MOST_NOTES_A_MESSAGE = 6
 /** The line under the answer names no year, so the owner would not notice a wrong one. */
 const MOST_DAYS_AHEAD = 364
+const BEFORE_FIRST_DAY = /\b(?:from|starting|ab)(?: the| dem| next| nächste[mn])? $/i
+const NO_LAST_DAY = /further notice|auf weiteres/i
 
 /** The message's whole sentences that the quote holds, or else the one that holds the quote. */
 function quotedSentences(quote: string, message: string): string[] {
@@ -30,6 +33,14 @@ function forbiddenBy(rule: string, proposed: string[]): string[] {
   )
 }
 
+/** Whether the words say when a closure begins and nothing else, or that it has no end. */
+function hasOpenEnd(text: string): boolean {
+  const [first, ...others] = readClaims(text).flatMap(({ claims }) => claims)
+  if (!first) return NO_LAST_DAY.test(text)
+  const isOneDay = first.unit === "day" && first.needs.length === 1 && others.length === 0
+  return isOneDay && BEFORE_FIRST_DAY.test(text.slice(0, first.at))
+}
+
 function checkNote(
   proposed: ChatAnswer["notes"][number],
   message: string,
@@ -40,8 +51,11 @@ function checkNote(
   if (!text || text.length > LONGEST_NOTE) return undefined
 
   // A closure stops the plan, so it needs its days. "Closed on Mondays" is news.
-  const isClosure = proposed.kind === "closed" && (from ?? until) !== undefined
-  const days = isClosure ? { from: from ?? today, until: until ?? from } : { from, until }
+  const isEndless = proposed.kind === "closed" && hasOpenEnd(text)
+  const isClosure = isEndless || (proposed.kind === "closed" && (from ?? until) !== undefined)
+  const days = isClosure
+    ? { from: from ?? today, until: isEndless ? until : (until ?? from) }
+    : { from, until }
   if (days.until && (days.until < today || days.until < (days.from ?? today))) return undefined
   if ((days.until ?? days.from ?? today) > shiftDay(today, MOST_DAYS_AHEAD)) return undefined
 

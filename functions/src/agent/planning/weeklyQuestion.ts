@@ -121,7 +121,8 @@ export function closedHolidayStatement(
   )
   const { language } = project
   return (
-    holiday && TEXTS[language].planning.closedOn(holiday.name, spokenDay(holiday.day, language))
+    holiday &&
+    TEXTS[language].planning.closedOn(`${spokenDay(holiday.day, language)} (${holiday.name})`)
   )
 }
 

@@ -2,9 +2,13 @@ import type { Draft } from "@domain/draft"
 import { holdsOn, type Note } from "@domain/note"
 import type { Project } from "@domain/project"
 import { dayIn } from "@domain/utils/days"
+import type { Language } from "@domain/values"
+import { TEXTS } from "@functions/platform/texts"
 import { disagreesWithAny } from "../claims/disagree"
 import { readSource } from "../claims/readSource"
-import { nameRelativeDays } from "../claims/relativeDays"
+import { dateReading, nameRelativeDays } from "../claims/relativeDays"
+import { shareReading } from "../claims/values/value"
+import { spokenDay } from "../text/dayNames"
 
 /** What is known about a business. */
 export interface Knowledge {
@@ -32,6 +36,20 @@ function overruledBy(notes: Note[]): (sentence: string) => boolean {
   return disagreesWithAny(notes.filter(({ kind }) => kind === "news").map(({ text }) => text))
 }
 
+/**
+ * "Urlaub 11.-23.1." says "closed" only by its kind. A model may have chosen the note's days, so
+ * only those count that its words name.
+ */
+function closedDays({ kind, from, until }: Note, words: string, language: Language): string[] {
+  if (kind !== "closed") return []
+  const named = readSource(words).flatMap(({ claims }) => claims.flatMap(({ gives }) => gives))
+  return [...new Set([from, until])].flatMap((day) =>
+    day && shareReading(named, [dateReading(day)])
+      ? TEXTS[language].planning.closedOn(spokenDay(day, language))
+      : [],
+  )
+}
+
 /** What a text that goes out on this day may state. A note outranks the facts and older notes. */
 export function sourcesOn(project: Project, notes: Note[], day: string): string[] {
   const { name, description, website = "", strategy, timeZone, language } = project
@@ -42,9 +60,10 @@ export function sourcesOn(project: Project, notes: Note[], day: string): string[
   )
   const isOverruled = overruledBy(current)
   return [
-    ...current.map(({ text, updatedAt }) =>
-      nameRelativeDays(text, dayIn(updatedAt, timeZone), language),
-    ),
+    ...current.flatMap((note) => {
+      const words = nameRelativeDays(note.text, dayIn(note.updatedAt, timeZone), language)
+      return [words, ...closedDays(note, words, language)]
+    }),
     ...[...(strategy?.facts ?? []), description].map((text) => withoutSentences(text, isOverruled)),
     name,
     website,

@@ -6,7 +6,7 @@ export const planning: Texts["planning"] = {
   nextInTurn: (topic) =>
     `Von den Themen deiner Strategie ist „${topic}“ als Nächstes an der Reihe.`,
   occasion: (name, day) => `${name} ist am ${day}.`,
-  closedOn: (holiday, day) => `Wir haben am ${day} (${holiday}) geschlossen.`,
+  closedOn: (day) => `Wir haben am ${day} geschlossen.`,
   stillClosed: "Hast du noch geschlossen? Ich plane nichts, bis du die Notiz beendest",
   back: {
     occasion: (lastDay) =>

@@ -3,7 +3,7 @@ export const planning = {
   plannedMany: (count: number) => `Planned ${count} posts`,
   nextInTurn: (topic: string) => `Of your strategy's topics, “${topic}” is next in turn.`,
   occasion: (name: string, day: string) => `${name} is on ${day}.`,
-  closedOn: (holiday: string, day: string) => `We are closed on ${day} (${holiday}).`,
+  closedOn: (day: string) => `We are closed on ${day}.`,
   stillClosed: "Are you still closed? I plan nothing until you end that note",
   back: {
     occasion: (lastDay: string) => `We are back and open again, after a break until ${lastDay}.`,

@@ -2,9 +2,9 @@ import type { Voice } from "@functions/agent/prompts/voice"
 import { asSentence } from "./phrasing"
 import { lowerCaseWords } from "./reading"
 
-const ABBREVIATION = String.raw`(?:^|[\s.])(?:\p{L}|Dr|St|Str|Nr|ca|bzw|inkl|Mrs?|(?:[AaIi]m|de[mnr]|[Vv]om|zum|[Aa]b|bis|\w+tag,|Mittwoch,) \d\d?)\.`
+const ABBREVIATION = String.raw`(?:^|[\s.])(?:\p{L}|Dr|St|Str|Nr|ca|bzw|inkl|Mrs?|[\d.-]+\.(?:0?[1-9]|1[0-2])|(?:[AaIi]m|de[mnr]|[Vv]om|zum|[Aa]b|bis|\w+tag,|Mittwoch,) \d\d?)\.`
 const SENTENCE_END = new RegExp(
-  String.raw`(?<=[.!?][“”]?)(?<!${ABBREVIATION})\s+(?=[\p{Lu}\p{N}„“])|\s*\n\s*`,
+  String.raw`(?<=[.!?][“”]?)(?<!${ABBREVIATION})\s+(?=[\p{Lu}\p{N}„“]|(?<=[\p{L}€%][.!] ))|\s*\n\s*`,
   "u",
 )
 const GOAL =

@@ -146,6 +146,15 @@ test.each([
   ["a cut is 32 € now", { kind: "news", from: "", until: "" }],
   ["Ab 1. März kostet ein Schnitt 32 €", { kind: "news", from: "2027-03-01", until: "" }],
   ["Nächste Woche Betriebsferien", { kind: "closed", from: "2027-01-11", until: "2027-01-17" }],
+  ["wir haben vom 11.-23.1. zu", { kind: "closed", from: "2027-01-11", until: "2027-01-23" }],
+  ["closed jan 11-23, back on 25 jan", { kind: "closed", from: "2027-01-11", until: "2027-01-23" }],
+  ["we're closed until 23 january", { kind: "closed", from: "", until: "2027-01-23" }],
+  ["we're closed from 4 to 15 january", { kind: "closed", from: "", until: "2027-01-15" }],
+  ["ab 11.1. geschlossen", { kind: "closed", from: "2027-01-11", until: "" }],
+  ["Am 14.2. Geschlossen", { kind: "closed", from: "2027-02-14", until: "2027-02-14" }],
+  ["montags geschlossen", { from: "", until: "" }],
+  ["20% auf farbe bis 14.2", { kind: "news", from: "", until: "2027-02-14" }],
+  ["bitte nicht billig schreiben", { kind: "rule", words: ["billig"] }],
   ["Morgen zu", { kind: "closed", from: "2027-01-08" }],
   ["We are not closed on Monday", { kind: "news" }],
   ["Bitte nie das Wort billig", { kind: "rule", words: ["billig"] }],
@@ -153,6 +162,14 @@ test.each([
   ["Sag nie „billig“ oder „günstig“", { kind: "rule", words: ["billig", "günstig"] }],
 ])("notes %j", (quote, note) => {
   expect(talk([quote], bakery()).notes).toMatchObject([{ ...note, quote }])
+})
+
+test.each([
+  ["never say cheap. a cut is 32€ now", [{ words: ["cheap"] }, { quote: "a cut is 32€ now" }]],
+  ["montag zu. schnitt jetzt 32€", [{ until: "2027-01-11" }, { kind: "news", until: "" }]],
+  ["closed monday and wednesday", [{ until: "2027-01-11" }, { from: "2027-01-13" }]],
+])("makes two notes of %j", (message, notes) => {
+  expect(talk([message], bakery()).notes).toMatchObject(notes)
 })
 
 test("takes “this” for the news before it", () => {

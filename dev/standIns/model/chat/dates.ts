@@ -62,17 +62,18 @@ export function daysNamedIn(text: string, { now }: Briefing): string[] {
 function weekdayPattern(day: string): RegExp {
   const names = LANGUAGES.map((language) => plain(weekdayOf(day, language)))
   const weekend = names.includes("saturday") ? ["weekend", "wochenende"] : []
-  return new RegExp(`\\b(${[...names, ...weekend].join("|")})`)
+  return new RegExp(`\\b(${[...names, ...weekend].join("|")})(?!s)`)
 }
 
 function datePattern(day: string): RegExp {
   const [, month, date] = day.split("-").map(Number)
   const names = LANGUAGES.map((language) => plain(monthOf(day, language)))
   const name = `(${[...names, ...names.map((whole) => whole.slice(0, 3))].join("|")})\\b`
-  const ordinal = `\\b0?${date}(st|nd|rd|th)?\\b`
-  const untilLater = "( ?(-|–|to|and|bis|und) ?(zum )?\\d+\\w*\\.?)?"
-  const isLast = shiftDay(day, 1).endsWith("-01")
+  const ordinal = `(?<!\\d\\.)\\b0?${date}(st|nd|rd|th)?\\b`
+  const to = "\\.? ?(-|–|to|and|bis|und) ?(zum )?"
+  const ofMonth = `(\\.0?${month}(\\.|\\b(?<=(am|vom|ab|bis) [\\d.-]+))|\\.? (of )?${name})`
+  const end = shiftDay(day, 1).endsWith("-01") ? `\\b(end of|ende) ${name}|` : ""
   return new RegExp(
-    `${isLast ? `\\b(end of|ende) ${name}|` : ""}${day}|\\b0?${date}\\.0?${month}\\.|${ordinal}\\.?${untilLater} (of )?${name}|\\b${name} ${ordinal}`,
+    `${end}${day}|${ordinal}((${to}\\d+\\w*)?${ofMonth}|(?<=\\b${name} (\\d+\\w*${to})?\\w+))`,
   )
 }

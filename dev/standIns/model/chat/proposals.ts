@@ -11,7 +11,10 @@ import { NETWORKS, type News, wordsForbiddenBy } from "./readNews"
 type Notes = ChatAnswer["notes"]
 type Stories = ChatAnswer["stories"]
 
-const CLOSED = words`(?<!not |longer )(closed|shut)|on (holiday|vacation)|^(no|nein)(?=\W*$|,)|(?<!nicht |mehr )geschlossen|\w*urlaub|\w*ferien|zu(?=\W*$|,)`
+const CLOSED = words`(?<!not |longer )(closed|shut)|on (holiday|vacation)|^(no|nein)(?=\W*$|,)|(?<!nicht |mehr )geschlossen|\w*urlaub|\w*ferien|zu(?=\W*$|[,.])`
+const BEGINS = words`from|ab|vom`
+const ENDS = words`(until|till|bis)(?! further| auf weiteres)`
+const RANGE = /[-–]|\b(?:to|until|till|bis|week|woche)\b/
 
 function dateName(day: string, language: Language): string {
   const date = Number(day.slice(8))
@@ -20,56 +23,49 @@ function dateName(day: string, language: Language): string {
 
 /** An answer to the question of the week takes its day from the question. */
 function daysOf(text: string, briefing: Briefing): string[] {
+  const { yourQuestion = "" } = briefing
   const named = daysNamedIn(text, briefing)
-  return (
-    named.length > 0 || !/\d/.test(briefing.yourQuestion ?? "")
-      ? named
-      : daysNamedIn(briefing.yourQuestion ?? "", briefing)
-  ).sort()
+  return named.length === 0 && /\d/.test(yourQuestion) ? daysNamedIn(yourQuestion, briefing) : named
+}
+
+/** The first and last days, each empty if unsaid. "Monday and Thursday" are two such spans. */
+function spansOf(text: string, briefing: Briefing): [from: string, until: string][] {
+  const typed = plain(text)
+  const days = daysOf(text, briefing)
+  const [first = "", last] = days
+  if (!last) return [[ENDS.test(typed) ? "" : first, BEGINS.test(typed) ? "" : first]]
+  if (words`and|und`.test(typed) && !RANGE.test(typed)) return days.map((day) => [day, day])
+  // A first day that comes after the last has passed already.
+  return [[first > last ? "" : first, last]]
+}
+
+function noteOf(kind: Notes[number]["kind"], quote: string, from = "", until = ""): Notes[number] {
+  return { kind, quote, from, until, words: kind === "rule" ? wordsForbiddenBy(quote) : [] }
 }
 
 export function proposeNotes({ rules, items }: News, briefing: Briefing): Notes {
-  const ofRules = rules.map((quote) => ({
-    kind: "rule" as const,
-    quote,
-    from: "",
-    until: "",
-    words: wordsForbiddenBy(quote),
-  }))
-  const ofNews = items.flatMap((quote): Notes => {
-    const days = daysOf(quote, briefing)
-    const [first = "", last = first] = [days[0], days.at(-1)]
-    if (CLOSED.test(plain(quote)))
-      return [{ kind: "closed", quote, from: first, until: last, words: [] }]
-    if (
-      /https?:/.test(quote) ||
-      (!first && !/\d/.test(quote) && !briefing.yourQuestion) ||
-      briefing.photos
-    )
-      return []
-    const begins = words`from|ab|vom`.test(plain(quote))
-    return [
-      {
-        kind: "news",
-        quote,
-        from: begins ? first : "",
-        until: begins && first === last ? "" : last,
-        words: [],
-      },
-    ]
-  })
-  return [...ofRules, ...ofNews]
+  const quotes = items.flatMap((item) => (CLOSED.test(plain(item)) ? sentencesOf(item) : item))
+  const ofNews = quotes.flatMap((quote) =>
+    spansOf(quote, briefing).flatMap(([from, until]) => {
+      if (CLOSED.test(plain(quote))) return noteOf("closed", quote, from, until)
+      const matters = from || until || /\d/.test(quote) || briefing.yourQuestion
+      if (!matters || /https?:/.test(quote) || briefing.photos) return []
+      return noteOf("news", quote, BEGINS.test(plain(quote)) ? from : "", until)
+    }),
+  )
+  return [...rules.map((quote) => noteOf("rule", quote)), ...ofNews]
 }
 
 /** In the owner's words. Only a closure is worded anew, so only that can change its language. */
 function postFor(item: string, briefing: Briefing, language: Language): string {
   if (/https?:/.test(item)) return item
-  const days = daysOf(item, briefing).map((day) => dateName(day, language))
-  if (!CLOSED.test(plain(item)) || days.length === 0) {
+  const [span = [], ...others] = spansOf(item, briefing)
+  const days = [...new Set(span)].map((day) => day && dateName(day, language))
+  if (!CLOSED.test(plain(item)) || days.includes("") || others.length > 0) {
     return asSentence(
       item.replace(
         /(?:the day after )?tomorrow|(?:über)?morgen\b/i,
-        `${{ de: "am", en: "on" }[language]} ${days[0]}`,
+        days.includes("") ? days.join("") : `${{ de: "am", en: "on" }[language]} ${days[0]}`,
       ),
     )
   }

@@ -18,10 +18,10 @@ const REQUEST = new RegExp(
 )
 const INTRODUCES_NEWS = /,? (?:that|dass|about|über) (?=\S+ \S)|:(?![\d/])| (?=https?:|our |unser)/i
 const RULE =
-  /^(?:please |bitte )?(?:never|always|nie(?:mals)? |stop saying|(?:don['’]?t|do not) (?:say|use|mention|call))|\b(?:sag|schreib|erwähn|verwende|benutz|nenn)e? (?:bitte )?(?:nie|niemals|immer|nicht)\b/i
+  /^(?:please |bitte )?(?:never|always|nie(?:mals)? |stop saying|(?:don['’]?t|do not) (?:say|use|mention|call))|\b(?:sag|schreib|erwähn|verwende|benutz|nenn)e? (?:\S+ )?(?:nie|niemals|immer|nicht)\b|^bitte nicht \S+ (?:sagen|schreiben)/i
 const FORBIDS = words`(dont|do not) (tell|post|announce|write)|nicht (posten|ankundigen|weitersagen)`
 const STATES_NEWS = words`
-  ^(we|were|weve|our|wir|unser\w*)|closed|sold out|fully booked|(is|are) back|^new(?! drafts?)|until|costs?|\d.* now|now \D?\d+|\d+ ?% off
+  ^(we|were|weve|our|wir|unser\w*)|closed|sold out|fully booked|(is|are) back|^new(?! drafts?)|until|costs?|\d.* now|now \D?\d+|\d+(?= ?[%€])|(?<=[€£$])\d+
   geschlossen|ausverkauft|ausgebucht|wieder da|^neu\w{0,2}|\w*urlaub|\w*ferien|(morgen|tag) zu$|bis (ende|zum)|kostet|jetzt \d+|rabatt|https?
 `
 

@@ -27,6 +27,7 @@ const SHOP_DAYS: Record<string, Translations> = {
 const UNLISTED_MOURNING: Record<string, Record<string, Translations>> = {
   AT: {
     "easter -2": { de: "Karfreitag", en: "Good Friday" },
+    "easter -1": { de: "Karsamstag", en: "Holy Saturday" },
     "11-02": { de: "Allerseelen", en: "All Souls’ Day" },
   },
   GB: { "2nd sunday in November": { de: "Remembrance Sunday", en: "Remembrance Sunday" } },

@@ -11,7 +11,8 @@ const NEVER_EXCLUSIVE = ["link", "code", "award"]
 /** More than a fact or a note can hold in sentences. */
 const MOST_CLAIMS = 30
 
-const unitOf = ({ unit }: Claim): string => (unit === "free" ? "price" : unit)
+const isPrice = ({ unit, mayBePrice = false }: Claim): boolean =>
+  mayBePrice || unit === "price" || unit === "free"
 const daysOf = ({ days }: Claim): Reading[] => days.flatMap(({ needs }) => needs.flat())
 
 /** Stricter than for support: most of one subject must be in the other. */
@@ -31,7 +32,8 @@ function aboutOneThing(one: Claim, other: Claim): boolean {
 
 /** Two days only clash where one is open and the other closed, and two hours only on the same day. */
 function canClash(one: Claim, other: Claim): boolean {
-  if (unitOf(one) !== unitOf(other) || NEVER_EXCLUSIVE.includes(one.unit)) return false
+  const isOneKind = one.unit === other.unit || (isPrice(one) && isPrice(other))
+  if (!isOneKind || NEVER_EXCLUSIVE.includes(one.unit)) return false
   if (one.denied !== other.denied) return shareReading(one.needs.flat(), other.needs.flat())
   if (one.denied || one.unit === "day") return false
   return one.days.length + other.days.length === 0 || shareReading(daysOf(one), daysOf(other))

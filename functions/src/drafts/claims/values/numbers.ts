@@ -1,5 +1,5 @@
 import { amountOf, NUMBER, ORDINAL, rankOf, scaled } from "./numberWords"
-import { LETTER, namesOf, patternsOf } from "./pattern"
+import { LETTER, type Match, namesOf, patternsOf } from "./pattern"
 import { UNITS } from "./units"
 import { type Value, valueOf } from "./value"
 
@@ -26,6 +26,13 @@ const bare = (amount: number | string = ""): Value => ({
   needs: [[["number", amount]]],
 })
 const ranked = (ordinal: string): Value => valueOf("rank", rankOf(ordinal))
+
+function countsNothing({ before, after }: Match): boolean {
+  return (
+    /\b(?:is|are|now|jetzt|(?:costs?|koste[nt])(?: \S+){0,3}) $/i.test(before) &&
+    /^ ?(?:[.,;!\n]|$|(?:now|from|instead|ab|statt)\b)/i.test(after)
+  )
+}
 
 export const QUANTITIES = patternsOf(
   "number",
@@ -74,7 +81,13 @@ export const NUMBERS = patternsOf(
   ],
   [`(?<=\\b(?:only|nur noch) )(?:one|ein(?:e[mnrs]?|s)?)`, () => bare(1)],
   // Otherwise, "one" and "ein" are a pronoun and an article.
-  [NUMBER, ({ text }) => (/^(?:one|ein)$/i.test(text) ? undefined : bare(amountOf(text)))],
+  [
+    NUMBER,
+    (match) =>
+      /^(?:one|ein)$/i.test(match.text)
+        ? undefined
+        : { ...bare(amountOf(match.text)), mayBePrice: countsNothing(match) },
+  ],
   [
     `(\\d+)(${LETTER}*)`,
     ({ groups: [digits = "", about] }) => ({ ...bare(amountOf(digits)), about }),

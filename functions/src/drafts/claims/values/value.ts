@@ -20,6 +20,8 @@ export interface Value {
   term?: string
   /** A day that is claimed only beside opening hours, such as "daily" or "Easter". */
   vague?: boolean
+  /** A number that counts nothing, as in "a cut is 32 now". */
+  mayBePrice?: boolean
 }
 
 export interface FoundValue extends Value {

@@ -78,13 +78,14 @@ describe("operations that make the server call out", () => {
           timeZone: "UTC",
           website: site.url,
         }),
+        world.call("owner", "saveStrategy", { projectId: "bakery" }),
         world.call("owner", "setProjectActive", { projectId: "bakery", active: true }),
         world.call("owner", "setProjectActive", { projectId: "bakery", active: false }),
       ].map(outcome),
     )
     await site.close()
     expect(connecting).toEqual({ channelRefused: 3, allowance: 3 })
-    expect(others).toEqual(["allowance", "allowance", "allowance", "ok"])
+    expect(others).toEqual(["allowance", "allowance", "allowance", "allowance", "ok"])
     expect(requests).toHaveBeenCalledTimes(3)
   })
 

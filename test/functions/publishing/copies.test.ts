@@ -51,3 +51,14 @@ test("Draft again moves a removed channel's post only to a channel that lacks th
   await bakery.ask("draftAgain", { draftId: "hook" })
   expect(await waiting()).toMatchObject([{ channelId }])
 })
+
+test("Edit counts as an outside call, since its copy can be sent, and Stop never does", async () => {
+  await bakery.ask("approveDraft", { draftId: "hook", revision: 1 })
+  await bakery.store.account(OWNER).update({ "allowances.outsideCallsPerDay": 0 })
+  await expectRefusal(bakery.ask("editApproved", { draftId: "hook" }), {
+    allowance: "outsideCallsPerDay",
+  })
+  await bakery.ask("stopDraft", { draftId: "hook" })
+  expect(await bakery.draft("hook")).toMatchObject({ failure: { reason: "stopped" } })
+  expect(await waiting()).toMatchObject([{ id: "toot" }])
+})

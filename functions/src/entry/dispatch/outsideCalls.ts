@@ -12,11 +12,13 @@ const CALLS_OUT: { [Name in OperationName]?: (input: CheckedInput<Name>) => bool
   addPlaces: always,
   previewWebsite: always,
   saveProject: always,
+  saveStrategy: always,
   setProjectActive: ({ active }) => active,
   sendMessage: mayHoldLink,
   createPost: always,
   addStoryChannel: always,
   draftAgain: always,
+  editApproved: always,
 }
 
 export function callsOut<Name extends OperationName>(

@@ -282,6 +282,7 @@ export const de: typeof en = {
       unknown: "Beitrag prüfen",
     },
     goesOut: "Geht {{when}} raus",
+    goesOutOnceTaken: "Geht raus, sobald {{channel}} ihn annimmt",
     dueByHand: "Von dir zu posten: {{when}}",
     onApproval: "nach deiner Freigabe",
     rightAway: "sofort",

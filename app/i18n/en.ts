@@ -274,6 +274,7 @@ export const en = {
       unknown: "Check this post",
     },
     goesOut: "Goes out {{when}}",
+    goesOutOnceTaken: "Goes out once {{channel}} takes it",
     dueByHand: "Yours to post {{when}}",
     onApproval: "when you approve",
     rightAway: "right away",

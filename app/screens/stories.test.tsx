@@ -408,6 +408,17 @@ describe("after the approval", () => {
     expect(shows("“Overnight dough” did not go out on Mastodon")).toBe(true)
   })
 
+  test("a delayed post is not said to go out right away", async () => {
+    await openApp((phone) =>
+      phone.server.put(
+        "drafts",
+        aDraft({ status: "approved", scheduledAt: NOW, delayedSince: NOW }),
+      ),
+    )
+    await tap(/Review the dough post/)
+    expect([shows("Goes out once Mastodon takes it"), shows(/right away/)]).toEqual([true, false])
+  })
+
   test.each([
     ["Yes, it's there", "posted"],
     ["No, it isn't", "failed"],

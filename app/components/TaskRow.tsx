@@ -42,7 +42,9 @@ export const TaskRow = memo(function TaskRow({
   function toggle(): void {
     onTick?.(task)
     ticks.tick(task.id, !task.done)
-    if (task.targetId && isByHand) handOvers.setQuestion(task.targetId, !task.done)
+    // A tick doesn't say whether the post is out, and only that settles its draft.
+    if (task.targetId && (isByHand || hasKind(task, "confirmSend")))
+      handOvers.setQuestion(task.targetId, !task.done)
     void selectionAsync()
   }
 

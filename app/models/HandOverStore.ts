@@ -5,7 +5,7 @@ export const HandOverStore = types
   .model("HandOvers", {
     /** By draft: how often it was shared, which is once for each picture. */
     shares: types.map(types.integer),
-    /** The drafts about which "Did you post it?" is still to be asked. */
+    /** The drafts about which "Did you post it?" or "Did it go out?" is still to be asked. */
     questions: types.array(types.string),
   })
   .volatile(() => ({

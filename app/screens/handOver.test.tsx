@@ -4,7 +4,7 @@ import { turnApp } from "../../test/app/appState"
 import { STOPPED } from "../../test/app/MemoryServer"
 import { offers, openApp, pass, restart, settle, shows, tap } from "../../test/app/screens"
 import { BODY, inputsOf, openFirstDraft, picturesNamed, withStory } from "../../test/app/stories"
-import { aTask, NOW } from "../../test/support/rows"
+import { aDraft, aTask, NOW } from "../../test/support/rows"
 
 const SHARE = "Copy text, share photo"
 const QUESTION = "Did you post it?"
@@ -130,6 +130,21 @@ test("a tick changes no draft, and asks once the phone is online", async () => {
   expect(phone.server.on.confirmPosted).not.toHaveBeenCalled()
   await tap("Yes, I posted it")
   expect(inputsOf(phone.server.on.confirmPosted)).toEqual([{ draftId: "facebook" }])
+})
+
+test.each([
+  ["Yes, it's there", "posted", "Today for you"],
+  ["No, it isn't", "failed", "Draft again"],
+])("ticking “Did it go out?” asks too, and “%s” settles it", async (answer, status, next) => {
+  const { server } = await openApp((phone) => {
+    phone.server.put("drafts", aDraft({ status: "approved", unconfirmedAt: NOW }))
+    phone.server.put("tasks", aTask({ kind: "confirmSend", title: "Check it", targetId: "dough" }))
+  })
+  await tap("Check it", "checkbox")
+  expect(server.rows("drafts")).toMatchObject([{ status: "approved" }])
+  await tap(answer)
+  expect(server.rows("drafts")).toMatchObject([{ status }])
+  expect([shows("Did it go out?"), shows(next)]).toEqual([false, true])
 })
 
 test("after three days it can be let go", async () => {

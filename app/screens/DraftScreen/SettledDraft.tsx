@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useWindowDimensions, View } from "react-native"
 import { Link, Text } from "@/components"
+import { UnconfirmedActions } from "@/components/draft/UnconfirmedActions"
 import { Check, Clock, RefreshCw } from "@/components/icons"
 import { PictureRow } from "@/components/pictures/PictureRow"
 import { StatusLine } from "@/components/StatusLine"
@@ -15,10 +16,21 @@ import { AlsoPostOn } from "./AlsoPostOn"
 import { ApprovedActions } from "./ApprovedActions"
 import { FailedActions } from "./FailedActions"
 import type { FooterProps } from "./footerParts"
-import { UnconfirmedActions } from "./UnconfirmedActions"
 
 /** Of the window's height, so that the hand-over's button shows on a small phone too. */
 const LONE_PICTURE_SHARE = 0.29
+
+function UnconfirmedFooter({ draft, onDone }: FooterProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <>
+      <Text role="heading" aria-level={2} variant="heading">
+        {t("unconfirmed.title")}
+      </Text>
+      <UnconfirmedActions draft={draft} onPosted={() => onDone([draft])} />
+    </>
+  )
+}
 
 function Footer(props: FooterProps): ReactNode {
   const { t } = useTranslation()
@@ -27,7 +39,7 @@ function Footer(props: FooterProps): ReactNode {
   const { status, postedAt, updatedAt, postUrl, writing, unconfirmedAt, sendingSince } = props.draft
   switch (status) {
     case "approved":
-      if (unconfirmedAt) return <UnconfirmedActions {...props} />
+      if (unconfirmedAt) return <UnconfirmedFooter {...props} />
       return sendingSince ? (
         <StatusLine icon={Clock} text={t("draft.sending")} />
       ) : (

@@ -179,8 +179,9 @@ async function check(id: string, drafts: Draft[], approvedText: string | undefin
   const { status, failure, channelType, unconfirmedAt, ...last } = drafts.find(
     ({ redraftedAs }) => !redraftedAs,
   )
+  // An unconfirmed post may carry the failure that the owner's no would give it.
   const ending =
-    failure?.reason ?? (status === "approved" && unconfirmedAt ? "unconfirmed" : status)
+    status === "approved" && unconfirmedAt ? "unconfirmed" : (failure?.reason ?? status)
   endings[ending] = (endings[ending] ?? 0) + 1
   expect(["waiting", "approved"]).not.toContain(ending)
   // What is reported is true: a post that is out never reads as failed, nor an absent one as posted.

@@ -101,6 +101,7 @@ export const de: typeof en = {
     lostPhone: "Handy verloren?",
     everywhereHint:
       "Beende alle Sitzungen auf einmal. Die Geräte bekommen dann keine Entwürfe und Mitteilungen mehr.",
+    passwordFirst: "Wenn du „Eigener Server“ nutzt, leg zuerst unten ein neues Passwort fest.",
     everywhere: "Überall abmelden",
     askEverywhere: "Überall abmelden?",
     askEverywhereHint:

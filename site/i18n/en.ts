@@ -96,6 +96,7 @@ export const en = {
     firstProject: "Create a project",
     lostPhone: "Lost a phone?",
     everywhereHint: "End every session at once. Those phones get no more drafts or notifications.",
+    passwordFirst: "If you use “Own server”, first set a new password below.",
     everywhere: "Sign out everywhere",
     askEverywhere: "Sign out everywhere?",
     askEverywhereHint:

@@ -39,6 +39,7 @@ export function AccountPage({ site, email }: AccountPageProps): ReactNode {
       <DailyMail />
       <Section title={t("account.lostPhone")}>
         <Text>{t("account.everywhereHint")}</Text>
+        {apiUrl && <Text>{t("account.passwordFirst")}</Text>}
         <ConfirmedSubmit
           submit={everywhere.submit}
           label={t("account.everywhere")}

@@ -22,6 +22,12 @@ describe("Today", () => {
     expect(textsLike(/^Task/)).toEqual(["Task one", "Task failed"])
   })
 
+  test("has the feed below many tasks, though the list never reports its end", async () => {
+    const tasks = Array.from({ length: 30 }, (_, index) => aTask({ id: `task-${index}` }))
+    await openApp(({ server }) => server.put("tasks", ...tasks))
+    expect(shows("Agent did")).toBe(true)
+  })
+
   test("shows a task of the project's new day, and a lone project's name once", async () => {
     setTimeZone("America/New_York")
     jest.setSystemTime(new Date("2027-01-06T19:55-05:00"))

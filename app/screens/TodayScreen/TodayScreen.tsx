@@ -40,8 +40,6 @@ export function TodayScreen(): ReactNode {
   const date = formatDate(useToday(), "fullDate")
   const [sortedAsDone, hold] = useHeldPlaces()
   const { rows: tasks, loadedAt } = useTodaysTasks(sortedAsDone)
-  const [endReached, setEndReached] = useState(false)
-  const endIsNear = endReached || (tasks?.length ?? 0) <= FIRST_TASKS
 
   return (
     <TabFrame loadedAt={loadedAt}>
@@ -68,10 +66,8 @@ export function TodayScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={tasks ? <Placeholder title={t("today.empty")} /> : <NotLoaded />}
-        ListFooterComponent={endIsNear ? BELOW_THE_TASKS : null}
+        ListFooterComponent={BELOW_THE_TASKS}
         ListFooterComponentStyle={$foot}
-        onEndReached={() => setEndReached(true)}
-        onEndReachedThreshold={1}
         initialNumToRender={FIRST_TASKS}
         windowSize={3}
         contentContainerStyle={$list}

@@ -49,6 +49,11 @@ export function Toast({ style, children }: ToastProps): ReactNode {
   )
 }
 
+/** For a sheet, which covers its screen's toast. */
+export function SheetToast(): ReactNode {
+  return <Toast style={$flush} />
+}
+
 const $toast: ViewStyle = {
   justifyContent: "center",
   minHeight: sizes.touch,
@@ -61,3 +66,5 @@ const $toast: ViewStyle = {
 }
 
 const $error: ViewStyle = { borderColor: colors.danger }
+
+const $flush: ViewStyle = { margin: 0 }

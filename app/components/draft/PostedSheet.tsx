@@ -1,6 +1,5 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import type { ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
 import { useConfirmPosted } from "@/hooks/useConfirmPosted"
 import { useHandOver } from "@/hooks/useHandOver"
@@ -8,7 +7,7 @@ import { Button } from "../Button"
 import { Check, Share } from "../icons"
 import { Sheet } from "../Sheet"
 import { Text } from "../Text"
-import { Toast } from "../Toast"
+import { SheetToast } from "../Toast"
 
 interface PostedSheetProps {
   draft: Draft
@@ -32,7 +31,7 @@ export function PostedSheet({ draft, no, onNo, onClose, children }: PostedSheetP
       <Text tone="secondary">
         {t("handOver.askHint", { title: draft.title, channel: draft.channel })}
       </Text>
-      <Toast style={$flush} />
+      <SheetToast />
       {hasMore && (
         <Button
           large
@@ -62,5 +61,3 @@ export function PostedSheet({ draft, no, onNo, onClose, children }: PostedSheetP
     </Sheet>
   )
 }
-
-const $flush: ViewStyle = { margin: 0 }

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import type { ViewStyle } from "react-native"
 import type { Draft } from "@domain/draft"
 import { Sheet } from "../Sheet"
 import { Text } from "../Text"
-import { Toast } from "../Toast"
+import { SheetToast } from "../Toast"
 import { UnconfirmedActions } from "./UnconfirmedActions"
 
 interface UnconfirmedSheetProps {
@@ -20,7 +19,7 @@ export function UnconfirmedSheet({ draft, onClose }: UnconfirmedSheetProps): Rea
   return (
     <Sheet title={t("unconfirmed.title")} onClose={onClose}>
       <Text>{t("handOver.askHint", { title: draft.title, channel: draft.channel })}</Text>
-      <Toast style={$flush} />
+      <SheetToast />
       <UnconfirmedActions
         draft={draft}
         onFailed={() => navigation.navigate("Draft", { draftId: draft.id })}
@@ -28,5 +27,3 @@ export function UnconfirmedSheet({ draft, onClose }: UnconfirmedSheetProps): Rea
     </Sheet>
   )
 }
-
-const $flush: ViewStyle = { margin: 0 }
